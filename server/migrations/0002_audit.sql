@@ -1,0 +1,67 @@
+-- One audit record for each inserted, updated or deleted row, written in the same transaction.
+
+-- No foreign key to tenants: it would lock the tenant's row in every write.
+create table audit_records (
+  tenant_id uuid not null,
+  id bigint generated always as identity,
+  at timestamptz(3) not null default app.get_current_time(),
+  actor_id text default app.get_user_id(),
+  table_name text not null,
+  record_id uuid not null,
+  action text not null check (action in ('insert', 'update', 'delete')),
+  old_values jsonb,
+  new_values jsonb,
+  primary key (tenant_id, id)
+);
+create index on audit_records (tenant_id, record_id, id);
+
+call app.protect_table('audit_records');
+revoke insert, update, delete on audit_records from firmstead_app;
+
+-- The trigger's arguments name the columns to leave out. An update records changed columns only.
+create function app.write_audit_record() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  omitted_columns text[] := array['tenant_id', 'id', 'created_at', 'updated_at'] || tg_argv;
+  old_row jsonb := to_jsonb(old);
+  new_row jsonb := to_jsonb(new);
+  record_id uuid := coalesce(new_row, old_row) ->> 'id';
+  row_tenant_id uuid := coalesce((coalesce(new_row, old_row) ->> 'tenant_id')::uuid, record_id);
+begin
+  -- Rows that are deleted with their tenant leave no audit record.
+  if tg_op = 'DELETE' then
+    if not exists (select from tenants where id = row_tenant_id) then
+      return null;
+    end if;
+  end if;
+
+  old_row := old_row - omitted_columns;
+  new_row := new_row - omitted_columns;
+  if tg_op = 'UPDATE' then
+    select jsonb_object_agg(key, old_row -> key), jsonb_object_agg(key, value)
+    into old_row, new_row
+    from jsonb_each(new_row)
+    where value is distinct from old_row -> key;
+    if new_row is null then
+      return null;
+    end if;
+  end if;
+
+  insert into audit_records (tenant_id, table_name, record_id, action, old_values, new_values)
+  values (row_tenant_id, tg_table_name, record_id, lower(tg_op), old_row, new_row);
+  return null;
+end
+$$;
+
+-- The table needs a uuid column named id. Generated columns are left out of its audit records.
+create procedure app.audit_table(table_name regclass)
+language plpgsql as $$
+begin
+  execute format(
+    'create or replace trigger write_audit_record after insert or update or delete on %s
+     for each row execute function app.write_audit_record(%s)',
+    table_name,
+    (select string_agg(quote_literal(attname), ', ') from pg_attribute where attrelid = table_name and attgenerated <> '')
+  );
+end
+$$;

@@ -1,0 +1,37 @@
+import {fileURLToPath} from 'node:url';
+import express from 'express';
+import helmet from 'helmet';
+import {NotFoundError} from './errors.js';
+import {createRouteHandler} from './http/createRouteHandler.js';
+import {createErrorHandler} from './http/handleError.js';
+import {createRequestLogger} from './http/logRequests.js';
+import {routes} from './modules/index.js';
+
+const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+
+function preventCaching(request, response, next) {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
+export function createApp(dependencies) {
+  const {logger, middleware, settings} = dependencies;
+  const app = express();
+  app.set('etag', false);
+  app.set('trust proxy', settings.TRUSTED_PROXY_COUNT);
+  app.use(createRequestLogger(logger), helmet(), preventCaching, ...middleware);
+
+  for (const route of routes) {
+    const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1');
+    app[route.method](expressPath, createRouteHandler(route, dependencies));
+  }
+  app.get('/openapi.json', (request, response) =>
+    response.sendFile('openapi.json', {root: SERVER_DIRECTORY}),
+  );
+
+  app.use(request => {
+    throw new NotFoundError(`no operation matches ${request.method} ${request.path}`);
+  });
+  app.use(createErrorHandler(logger));
+  return app;
+}

@@ -1,0 +1,9 @@
+import {writeFile} from 'node:fs/promises';
+import {buildOpenApiDocument} from '../http/buildOpenApiDocument.js';
+import {routes} from '../modules/index.js';
+
+const document = buildOpenApiDocument(routes);
+await writeFile(
+  new URL('../../openapi.json', import.meta.url),
+  `${JSON.stringify(document, null, 2)}\n`,
+);

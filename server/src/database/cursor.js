@@ -1,0 +1,21 @@
+import {z} from 'zod';
+import {InvalidFieldError} from '../errors.js';
+
+const cursorValuesSchema = z.array(z.union([z.string(), z.number(), z.boolean()]));
+
+export function encodeCursor(values) {
+  return Buffer.from(JSON.stringify(values)).toString('base64url');
+}
+
+export function decodeCursor(cursor, valueCount) {
+  try {
+    const values = JSON.parse(Buffer.from(cursor, 'base64url').toString());
+    return cursorValuesSchema.length(valueCount).parse(values);
+  } catch {
+    throw new InvalidFieldError(
+      'cursor',
+      'invalid_cursor',
+      'cursor is not a nextCursor of this list',
+    );
+  }
+}

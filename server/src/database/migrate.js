@@ -1,0 +1,15 @@
+import {fileURLToPath} from 'node:url';
+import {runner} from 'node-pg-migrate';
+
+/** Applies the pending migrations in one transaction and returns their names. */
+export async function migrateDatabase(databaseUrl) {
+  const migrations = await runner({
+    databaseUrl,
+    dir: fileURLToPath(new URL('../../migrations', import.meta.url)),
+    migrationsTable: 'migrations',
+    direction: 'up',
+    singleTransaction: true,
+    log: () => {},
+  });
+  return migrations.map(migration => migration.name);
+}

@@ -1,0 +1,78 @@
+import {translateConnectionError, translateQueryError} from './translateError.js';
+
+// Each connection keeps its prepared statements, so their number is bounded.
+const MAX_PREPARED_STATEMENT_COUNT = 1000;
+const statementNames = new Map();
+
+function getStatementName(text) {
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENT_COUNT) {
+    statementNames.set(text, `statement_${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
+/** Runs statements built with the `sql` tag of sql-template-tag. */
+class Transaction {
+  /** The active member, once `beginMemberRequest` has found one. */
+  member = null;
+  commitCallbacks = [];
+  #client;
+  #begun;
+
+  constructor(client) {
+    this.#client = client;
+    // Not awaited here: the pipeline sends BEGIN and the first statement in one round trip.
+    this.#begun = client.query('begin');
+    this.#begun.catch(() => {});
+  }
+
+  async queryRows({text, values}) {
+    try {
+      const [, result] = await Promise.all([
+        this.#begun,
+        this.#client.query({name: getStatementName(text), text, values}),
+      ]);
+      return result.rows;
+    } catch (error) {
+      throw translateQueryError(error);
+    }
+  }
+
+  /** Returns the first row, or undefined. */
+  async queryRow(statement) {
+    const rows = await this.queryRows(statement);
+    return rows[0];
+  }
+
+  async execute(statement) {
+    await this.queryRows(statement);
+  }
+
+  /** Registers an effect outside the database that must happen only if the transaction commits. */
+  afterCommit(callback) {
+    this.commitCallbacks.push(callback);
+  }
+}
+
+/**
+ * Calls `work(transaction)` and commits, or rolls back if it throws.
+ * The transaction runs as the database owner and sees every row until `beginMemberRequest` restricts it.
+ */
+export async function runTransaction(pool, work) {
+  const client = await pool.connect().catch(error => {
+    throw translateConnectionError(error);
+  });
+  const transaction = new Transaction(client);
+  let result;
+  try {
+    result = await work(transaction);
+    await transaction.execute({text: 'commit'});
+    client.release();
+  } catch (error) {
+    // Passing the rollback's own error to release() discards the broken connection.
+    await client.query('rollback').then(() => client.release(), client.release);
+    throw error;
+  }
+  await Promise.all(transaction.commitCallbacks.map(callback => callback()));
+  return result;
+}

@@ -1,0 +1,42 @@
+/** An error that the API answers as RFC 9457 problem details. */
+export class ApiError extends Error {
+  /** `extensions` become further members of the problem object. */
+  constructor(status, code, detail, extensions = {}) {
+    super(detail);
+    this.status = status;
+    this.code = code;
+    this.extensions = extensions;
+  }
+}
+
+export class UnauthorizedError extends ApiError {
+  constructor(code, detail) {
+    super(401, code, detail);
+  }
+}
+
+export class ForbiddenError extends ApiError {
+  constructor(code, detail) {
+    super(403, code, detail);
+  }
+}
+
+export class NotFoundError extends ApiError {
+  constructor(detail) {
+    super(404, 'not_found', detail);
+  }
+}
+
+/** A rule broken by stored state. */
+export class ConflictError extends ApiError {
+  constructor(code, detail, extensions) {
+    super(409, code, detail, extensions);
+  }
+}
+
+/** A rule broken by the value of one request field. */
+export class InvalidFieldError extends ApiError {
+  constructor(field, code, detail) {
+    super(422, code, detail, {errors: [{field, code, detail}]});
+  }
+}

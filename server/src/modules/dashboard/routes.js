@@ -1,0 +1,35 @@
+import {defineRoute} from '../../http/defineRoute.js';
+import {hasPermission} from '../../permissions.js';
+import {summarizeTasks} from '../tasks/queries.js';
+import {summarizeTickets} from '../tickets/queries.js';
+import {listPopulatedTables} from './queries.js';
+import {dashboardSchema} from './schemas.js';
+
+/** Each section is named after the module whose view permission it needs. */
+const SECTION_LOADERS = {
+  tasks: summarizeTasks,
+  tickets: summarizeTickets,
+};
+
+const getDashboard = defineRoute({
+  operationId: 'getDashboard',
+  summary: "Get the figures of the modules that the caller's role permits",
+  method: 'get',
+  path: '/dashboard',
+  access: 'member',
+  response: dashboardSchema,
+  async handler({transaction, member}) {
+    const sections = await Promise.all(
+      Object.entries(SECTION_LOADERS)
+        .filter(([module]) => hasPermission(member, `${module}:view`))
+        .map(async ([module, loadSection]) => [module, await loadSection(transaction)]),
+    );
+    return {
+      today: member.tenant.today,
+      ...Object.fromEntries(sections),
+      populatedTables: await listPopulatedTables(transaction),
+    };
+  },
+});
+
+export const routes = [getDashboard];

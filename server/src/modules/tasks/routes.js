@@ -1,0 +1,80 @@
+import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
+import {deleteRecord, getRecord, insertRecord, updateRecord} from '../../database/records.js';
+import {defineRoute} from '../../http/defineRoute.js';
+import {createPageSchema} from '../../http/schemas.js';
+import {assertActiveMembers} from '../directory/queries.js';
+import {TASK_ORDERS, taskTable} from './queries.js';
+import {taskCreateSchema, taskListQuerySchema, taskSchema, taskUpdateSchema} from './schemas.js';
+
+const listTasks = defineRoute({
+  operationId: 'listTasks',
+  summary: 'List tasks, newest first or by due date',
+  method: 'get',
+  path: '/tasks',
+  access: 'tasks:view',
+  query: taskListQuerySchema,
+  response: createPageSchema(taskSchema),
+  handler({transaction, query: {limit, cursor, search, sort = 'newest', ...filters}}) {
+    const conditions = buildFilterConditions(taskTable, filters);
+    return listRecords(transaction, taskTable, {
+      limit,
+      cursor,
+      search,
+      order: TASK_ORDERS[sort],
+      conditions,
+    });
+  },
+});
+
+const getTask = defineRoute({
+  operationId: 'getTask',
+  summary: 'Get a task',
+  method: 'get',
+  path: '/tasks/{id}',
+  access: 'tasks:view',
+  response: taskSchema,
+  handler: ({transaction, params}) => getRecord(transaction, taskTable, params.id),
+});
+
+const createTask = defineRoute({
+  operationId: 'createTask',
+  summary: 'Create a task, assigned to the caller by default',
+  method: 'post',
+  path: '/tasks',
+  access: 'tasks:create',
+  body: taskCreateSchema,
+  response: taskSchema,
+  status: 201,
+  changes: ['tasks'],
+  async handler({transaction, member, body}) {
+    await assertActiveMembers(transaction, 'assigneeId', [body.assigneeId]);
+    return insertRecord(transaction, taskTable, {assigneeId: member.userId, ...body});
+  },
+});
+
+const updateTask = defineRoute({
+  operationId: 'updateTask',
+  summary: 'Change a task',
+  method: 'patch',
+  path: '/tasks/{id}',
+  access: 'tasks:edit',
+  body: taskUpdateSchema,
+  response: taskSchema,
+  changes: ['tasks'],
+  async handler({transaction, params, body}) {
+    await assertActiveMembers(transaction, 'assigneeId', [body.assigneeId]);
+    return updateRecord(transaction, taskTable, params.id, body);
+  },
+});
+
+const deleteTask = defineRoute({
+  operationId: 'deleteTask',
+  summary: 'Delete a task',
+  method: 'delete',
+  path: '/tasks/{id}',
+  access: 'tasks:delete',
+  changes: ['tasks'],
+  handler: ({transaction, params}) => deleteRecord(transaction, taskTable, params.id),
+});
+
+export const routes = [listTasks, getTask, createTask, updateTask, deleteTask];

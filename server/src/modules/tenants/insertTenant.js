@@ -1,0 +1,24 @@
+// Runs outside any tenant, with the database owner's rights.
+import {randomUUID} from 'node:crypto';
+import sql from 'sql-template-tag';
+import {getCurrency} from './currencies.js';
+
+const ADMIN_ROLE_NAME = 'Tenant Admin';
+
+/** Creates the tenant, its system role and the membership of `userId`. Returns the tenant's id. */
+export async function insertTenant(
+  transaction,
+  userId,
+  {id = randomUUID(), name, currency, timeZone},
+) {
+  await transaction.execute(sql`
+    insert into tenants (id, name, currency, currency_decimals, time_zone)
+    values (${id}, ${name}, ${currency}, ${getCurrency(currency).decimals}, ${timeZone})`);
+  const role = await transaction.queryRow(sql`
+    insert into roles (tenant_id, name, system) values (${id}, ${ADMIN_ROLE_NAME}, true) returning id`);
+  await transaction.execute(sql`
+    insert into memberships (tenant_id, user_id, role_id, status, invited_email)
+    select ${id}, id, ${role.id}, 'active', email from users where id = ${userId}`);
+  await transaction.execute(sql`update users set last_tenant_id = ${id} where id = ${userId}`);
+  return id;
+}

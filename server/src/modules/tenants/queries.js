@@ -1,0 +1,47 @@
+import sql from 'sql-template-tag';
+import {buildAssignments, selectFields} from '../../database/records.js';
+import {getCurrency} from './currencies.js';
+import {listUtcOffsets} from './timeZones.js';
+
+export const tenantColumns = sql`
+  ${selectFields('tenants', [
+    'id',
+    'name',
+    'currency',
+    'currencyDecimals',
+    'timeZone',
+    'workWeek',
+    'managesClients',
+    'parentTenantId',
+    'plan',
+    'planExpiresOn',
+    'seatLimit',
+  ])},
+  app.format_instant(tenants.created_at) as "createdAt",
+  to_char(tenants.late_threshold, 'HH24:MI') as "lateThreshold",
+  app.get_local_date(tenants.time_zone) as today,
+  app.get_plan_status(tenants.plan_expires_on, app.get_local_date(tenants.time_zone)) as "planStatus",
+  app.count_used_seats(tenants.id) as "seatsUsed"`;
+
+/** Adds the currency and time zone data to a row of `tenantColumns`. */
+export function presentTenant(row) {
+  return {
+    ...row,
+    currencySymbol: getCurrency(row.currency).symbol,
+    utcOffsets: listUtcOffsets(row.timeZone, Number(row.today.slice(0, 4))),
+  };
+}
+
+export async function getTenant(transaction, tenantId) {
+  return presentTenant(
+    await transaction.queryRow(sql`select ${tenantColumns} from tenants where id = ${tenantId}`),
+  );
+}
+
+export async function updateTenant(transaction, values) {
+  const row = await transaction.queryRow(sql`
+    update tenants set ${buildAssignments(values)}
+    where id = ${transaction.member.tenantId}
+    returning ${tenantColumns}`);
+  return presentTenant(row);
+}
