@@ -1,0 +1,133 @@
+import sql from 'sql-template-tag';
+import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
+import {getRecord, insertRecord, selectFields} from '../../database/records.js';
+import {buildEmployeeScopeCondition} from '../../database/scope.js';
+import {defineRoute} from '../../http/defineRoute.js';
+import {createListQuerySchema, createPageSchema} from '../../http/schemas.js';
+import {
+  adjustmentSchema,
+  balanceEntryListQuerySchema,
+  balanceEntrySchema,
+  employeeBalanceSchema,
+} from './balanceSchemas.js';
+import {
+  acquireLeaveLock,
+  buildEmployeeSearchConditions,
+  buildNotLeftCondition,
+  employeeBalanceTable,
+  EMPLOYEES_BY_NAME,
+  getLeaveEmployee,
+  selectEmployeeName,
+} from './leaveEmployees.js';
+
+const requestOfEntry = sql`
+  from leave_requests
+  where (tenant_id, id) = (leave_balance_entries.tenant_id, leave_balance_entries.request_id)`;
+
+const balanceEntryTable = {
+  name: 'leave_balance_entries',
+  module: 'leave',
+  columns: sql`
+    ${selectFields('leave_balance_entries', [
+      'id',
+      'sequenceNumber',
+      'employeeId',
+      'type',
+      'kind',
+      'reason',
+      'requestId',
+      'leaveYear',
+      'createdBy',
+      'createdAt',
+    ])},
+    ${selectEmployeeName('leave_balance_entries')},
+    leave_balance_entries.days::float8,
+    (select start_date ${requestOfEntry}) as "requestStart",
+    (select end_date ${requestOfEntry}) as "requestEnd",
+    (
+      select (coalesce(sum(earlier.days), 0) + leave_balance_entries.days)::float8
+      from leave_balance_entries as earlier
+      where (earlier.tenant_id, earlier.employee_id, earlier.type)
+          = (leave_balance_entries.tenant_id, leave_balance_entries.employee_id, leave_balance_entries.type)
+        and earlier.sequence_number < leave_balance_entries.sequence_number
+    ) as "balanceAfter"`,
+  buildScopeCondition: member =>
+    buildEmployeeScopeCondition(member, 'leave', 'leave_balance_entries.employee_id'),
+};
+
+const LATEST_ENTRY_FIRST = {
+  columns: ['sequence_number'],
+  direction: 'desc',
+  getCursorValues: entry => [entry.sequenceNumber],
+};
+
+const listLeaveBalances = defineRoute({
+  operationId: 'listLeaveBalances',
+  summary: 'List the balances and pending days of the employees who have not left, by name',
+  method: 'get',
+  path: '/leave/balances',
+  access: 'leave:view',
+  query: createListQuerySchema(),
+  response: createPageSchema(employeeBalanceSchema),
+  handler: ({transaction, member, query}) =>
+    listRecords(transaction, employeeBalanceTable, {
+      ...query,
+      order: EMPLOYEES_BY_NAME,
+      conditions: [buildNotLeftCondition(member.tenant.today)],
+    }),
+});
+
+const getLeaveBalance = defineRoute({
+  operationId: 'getLeaveBalance',
+  summary: "Get an employee's balance and pending days",
+  method: 'get',
+  path: '/leave/balances/{employeeId}',
+  access: 'leave:view',
+  response: employeeBalanceSchema,
+  handler: ({transaction, params}) =>
+    getRecord(transaction, employeeBalanceTable, params.employeeId),
+});
+
+const listLeaveBalanceEntries = defineRoute({
+  operationId: 'listLeaveBalanceEntries',
+  summary: 'List the history of balances, newest first',
+  method: 'get',
+  path: '/leave/history',
+  access: 'leave:view',
+  query: balanceEntryListQuerySchema,
+  response: createPageSchema(balanceEntrySchema),
+  handler: ({transaction, query: {limit, cursor, search, ...filters}}) =>
+    listRecords(transaction, balanceEntryTable, {
+      limit,
+      cursor,
+      order: LATEST_ENTRY_FIRST,
+      conditions: [
+        ...buildFilterConditions(balanceEntryTable, filters),
+        ...buildEmployeeSearchConditions(balanceEntryTable.name, search),
+      ],
+    }),
+});
+
+const adjustLeaveBalance = defineRoute({
+  operationId: 'adjustLeaveBalance',
+  summary: 'Add days to a balance or take them off, with a reason',
+  method: 'post',
+  path: '/leave/adjustments',
+  access: 'leave:approve',
+  body: adjustmentSchema,
+  response: balanceEntrySchema,
+  status: 201,
+  changes: ['leave', 'employees'],
+  async handler({transaction, body}) {
+    await acquireLeaveLock(transaction);
+    await getLeaveEmployee(transaction, body.employeeId);
+    return insertRecord(transaction, balanceEntryTable, {...body, kind: 'adjustment'});
+  },
+});
+
+export const balanceRoutes = [
+  listLeaveBalances,
+  getLeaveBalance,
+  listLeaveBalanceEntries,
+  adjustLeaveBalance,
+];

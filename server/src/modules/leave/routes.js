@@ -1,0 +1,3 @@
+import {balanceRoutes} from './balanceRoutes.js';
+
+export const routes = balanceRoutes;
