@@ -16,16 +16,42 @@ create table employees (
   updated_at timestamptz(3) not null default app.get_current_time(),
   primary key (tenant_id, id),
   foreign key (tenant_id, manager_id) references employees,
-  constraint employee_email_taken unique (tenant_id, email)
+  constraint employee_email_taken unique (tenant_id, email),
+  constraint termination_date_required check (status <> 'terminated' or termination_date is not null),
+  constraint termination_before_hire check (termination_date >= hire_date)
 );
 create index on employees (tenant_id, full_name, id);
-create index on employees (tenant_id, manager_id);
+create index on employees (tenant_id, manager_id, full_name, id);
+create index on employees (tenant_id, department, full_name, id);
+create index on employees (tenant_id, status, full_name, id);
 create index on employees using gin (tenant_id, search_text gin_trgm_ops);
 
 call app.protect_table('employees');
 call app.audit_table('employees');
 call app.create_module_policies('employees', 'employees',
   $$id = any ((select app.get_scoped_employee_ids('employees'))::uuid[])$$);
+
+-- Locking the tenant's row serialises this check, so two concurrent changes cannot close a cycle.
+create function app.check_manager_cycle() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  perform from tenants where id = new.tenant_id for no key update;
+  if exists (
+    with recursive managers (id) as (
+      select new.manager_id
+      union
+      select (select manager_id from employees where tenant_id = new.tenant_id and id = managers.id)
+      from managers
+    )
+    select from managers where id = new.id
+  ) then
+    call app.raise_conflict('manager_cycle', format('managerId %s is or reports to employee %s', new.manager_id, new.id));
+  end if;
+  return null;
+end
+$$;
+create trigger check_manager_cycle after insert or update of manager_id on employees
+for each row when (new.manager_id is not null) execute function app.check_manager_cycle();
 
 alter table memberships
   add foreign key (tenant_id, employee_id) references employees on delete set null (employee_id),

@@ -1,0 +1,25 @@
+import {InvalidFieldError} from '../../errors.js';
+
+export function assertValidTermination({status, hireDate, terminationDate}) {
+  if (status === 'terminated' && !terminationDate) {
+    throw new InvalidFieldError(
+      'terminationDate',
+      'termination_date_required',
+      'status "terminated" needs a terminationDate',
+    );
+  }
+  if (terminationDate && terminationDate < hireDate) {
+    throw new InvalidFieldError(
+      'terminationDate',
+      'termination_before_hire',
+      `terminationDate "${terminationDate}" is before hireDate "${hireDate}"`,
+    );
+  }
+}
+
+/** A reinstated employee loses the termination date, which would otherwise still end their pay. */
+export function applyReinstatement(employee, changes) {
+  const isReinstated =
+    employee.status === 'terminated' && ['active', 'onLeave'].includes(changes.status);
+  return isReinstated ? {terminationDate: null, ...changes} : changes;
+}

@@ -1,0 +1,49 @@
+import sql from 'sql-template-tag';
+import {getRecord, selectFields} from '../../database/records.js';
+import {buildAccessCondition, buildEmployeeScopeCondition} from '../../database/scope.js';
+import {payColumn, presentPay} from './pay.js';
+
+/** Pass each row through `presentEmployee`. */
+export const employeeTable = {
+  name: 'employees',
+  module: 'employees',
+  columns: sql`
+    ${selectFields('employees', [
+      'id',
+      'tenantId',
+      'fullName',
+      'email',
+      'department',
+      'title',
+      'managerId',
+      'hireDate',
+      'terminationDate',
+      'status',
+      'createdAt',
+      'updatedAt',
+    ])},
+    (select full_name from employee_directory where employee_directory.id = employees.manager_id) as "managerName",
+    (
+      select json_build_object('id', membership_id, 'userId', user_id, 'status', membership_status)
+      from employee_links where employee_links.employee_id = employees.id
+    ) as membership,
+    ${payColumn}`,
+  buildScopeCondition: member => buildEmployeeScopeCondition(member, 'employees', 'employees.id'),
+};
+
+export function presentEmployee(member, {pay, ...employee}) {
+  return {...employee, ...presentPay(member, employee.id, pay)};
+}
+
+export async function getPresentedEmployee(transaction, id) {
+  return presentEmployee(transaction.member, await getRecord(transaction, employeeTable, id));
+}
+
+export function countEmployeesByDepartment(transaction) {
+  return transaction.queryRows(sql`
+    select department as name, count(*) as "employeeCount"
+    from employees
+    where ${buildAccessCondition(transaction.member, employeeTable)} and department <> ''
+    group by department
+    order by department`);
+}

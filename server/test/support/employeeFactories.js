@@ -1,0 +1,18 @@
+import {createMember, generateEmail, readBody} from './factories.js';
+
+export function createEmployee(client, fields = {}) {
+  return readBody(
+    client.post('/employees', {fullName: 'Cara Example', hireDate: '2020-01-06', ...fields}),
+  );
+}
+
+/** Creates an employee and the member linked to it. Returns the member's client, with `employeeId`. */
+export async function createEmployeeMember(
+  admin,
+  {permissions, scopes, roleId, email = generateEmail(), ...employeeFields} = {},
+) {
+  const employee = await createEmployee(admin, {email, ...employeeFields});
+  const name = employee.fullName;
+  const member = await createMember(admin, {permissions, scopes, roleId, email, name});
+  return {...member, employeeId: employee.id};
+}
