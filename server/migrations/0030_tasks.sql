@@ -3,6 +3,7 @@ create table tasks (
   id uuid not null default gen_random_uuid(),
   title text not null,
   description text not null default '',
+  project_id uuid,
   assignee_id text,
   due_date date,
   priority text not null default 'med' check (priority in ('low', 'med', 'high')),
@@ -15,12 +16,14 @@ create table tasks (
   due_sort_date date not null generated always as (coalesce(due_date, 'infinity')) stored,
   search_text text not null generated always as (app.build_search_text(title)) stored,
   primary key (tenant_id, id),
+  foreign key (tenant_id, project_id) references projects,
   foreign key (tenant_id, assignee_id) references memberships (tenant_id, user_id) on update cascade,
   foreign key (tenant_id, created_by) references memberships (tenant_id, user_id) on update cascade
 );
 create index on tasks (tenant_id, created_at, id);
 create index on tasks (tenant_id, is_open, due_sort_date, id);
 create index on tasks (tenant_id, assignee_id, is_open, due_sort_date, id);
+create index on tasks (tenant_id, project_id, is_open, due_sort_date, id);
 create index on tasks (tenant_id, created_by);
 create index on tasks using gin (tenant_id, search_text gin_trgm_ops);
 

@@ -4,6 +4,7 @@ create table tickets (
   number integer not null,
   subject text not null,
   description text not null default '',
+  account_id uuid,
   assignee_id text,
   priority text not null default 'med' check (priority in ('low', 'med', 'high')),
   status text not null default 'open' check (status in ('open', 'inProgress', 'resolved', 'closed')),
@@ -14,10 +15,12 @@ create table tickets (
   search_text text not null generated always as (app.build_search_text('#' || number::text || ' ' || subject)) stored,
   primary key (tenant_id, id),
   unique (tenant_id, number),
+  foreign key (tenant_id, account_id) references accounts,
   foreign key (tenant_id, assignee_id) references memberships (tenant_id, user_id) on update cascade,
   foreign key (tenant_id, created_by) references memberships (tenant_id, user_id) on update cascade
 );
 create index on tickets (tenant_id, is_open, number);
+create index on tickets (tenant_id, account_id, number);
 create index on tickets (tenant_id, assignee_id, number);
 create index on tickets (tenant_id, created_by, number);
 create index on tickets using gin (tenant_id, search_text gin_trgm_ops);

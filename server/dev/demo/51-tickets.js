@@ -10,6 +10,7 @@ const TICKETS = [
   },
   {
     subject: 'Invoice shows the old address',
+    account: 'marlow',
     status: 'resolved',
     assignee: 'accountant',
     hoursAgo: 170,
@@ -17,13 +18,20 @@ const TICKETS = [
   {subject: 'Guest Wi-Fi asks for a password twice', priority: 'low', hoursAgo: 75},
   {
     subject: 'Shelving arrived in the wrong finish',
+    account: 'marlow',
     assignee: 'admin',
     hoursAgo: 50,
     description: 'We ordered smoked oak and received natural oak. Six bays in total.',
   },
-  {subject: 'Door sign is missing its fixings', assignee: 'employee', hoursAgo: 26},
+  {
+    subject: 'Door sign is missing its fixings',
+    account: 'kingsway',
+    assignee: 'employee',
+    hoursAgo: 26,
+  },
   {
     subject: 'Card reader drops its connection at the front desk',
+    account: 'atlas',
     status: 'inProgress',
     priority: 'high',
     assignee: 'manager',
@@ -35,11 +43,15 @@ const TICKETS = [
   },
 ];
 
-export async function seedData({clients, server}) {
-  for (const {assignee, hoursAgo, comments = [], ...fields} of TICKETS) {
+export async function seedData({accounts, clients, server}) {
+  for (const {account, assignee, hoursAgo, comments = [], ...fields} of TICKETS) {
     server.clock.setTime(getTimeHoursAgo(hoursAgo));
     const ticket = await readBody(
-      clients.employee.post('/tickets', {...fields, assigneeId: clients[assignee]?.userId}),
+      clients.employee.post('/tickets', {
+        ...fields,
+        accountId: accounts[account]?.id,
+        assigneeId: clients[assignee]?.userId,
+      }),
     );
     for (const [index, {author, text}] of comments.entries()) {
       server.clock.setTime(getTimeHoursAgo(hoursAgo - index - 0.2));

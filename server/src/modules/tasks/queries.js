@@ -2,23 +2,27 @@ import sql from 'sql-template-tag';
 import {NEWEST_FIRST} from '../../database/listRecords.js';
 import {selectFields} from '../../database/records.js';
 import {buildAccessCondition, buildUserScopeCondition} from '../../database/scope.js';
+import {selectDirectoryName} from '../directory/nameDirectories.js';
 
 export const taskTable = {
   name: 'tasks',
   module: 'tasks',
-  columns: selectFields('tasks', [
-    'id',
-    'tenantId',
-    'title',
-    'description',
-    'assigneeId',
-    'dueDate',
-    'priority',
-    'status',
-    'createdBy',
-    'createdAt',
-    'updatedAt',
-  ]),
+  columns: sql`
+    ${selectFields('tasks', [
+      'id',
+      'tenantId',
+      'title',
+      'description',
+      'projectId',
+      'assigneeId',
+      'dueDate',
+      'priority',
+      'status',
+      'createdBy',
+      'createdAt',
+      'updatedAt',
+    ])},
+    ${selectDirectoryName('project_directory', 'tasks.project_id')} as "projectName"`,
   buildScopeCondition: member =>
     buildUserScopeCondition(member, 'tasks', ['tasks.assignee_id', 'tasks.created_by']),
 };
@@ -32,12 +36,16 @@ export const TASK_ORDERS = {
   },
 };
 
+export function buildOverdueCondition(member) {
+  return sql`tasks.is_open and tasks.due_sort_date < ${member.tenant.today}`;
+}
+
 export function summarizeTasks(transaction) {
   const {member} = transaction;
   return transaction.queryRow(sql`
     select count(*) as "openCount",
       count(*) filter (where assignee_id = ${member.userId}) as "ownOpenCount",
-      count(*) filter (where due_sort_date < ${member.tenant.today}) as "overdueCount"
+      count(*) filter (where ${buildOverdueCondition(member)}) as "overdueCount"
     from tasks
     where ${buildAccessCondition(member, taskTable)} and is_open`);
 }

@@ -1,9 +1,11 @@
+import sql from 'sql-template-tag';
 import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
-import {deleteRecord, getRecord, insertRecord, updateRecord} from '../../database/records.js';
+import {deleteRecord, getRecord, updateRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
 import {assertActiveMembers} from '../directory/queries.js';
-import {TASK_ORDERS, taskTable} from './queries.js';
+import {insertTask} from './insertTask.js';
+import {buildOverdueCondition, TASK_ORDERS, taskTable} from './queries.js';
 import {taskCreateSchema, taskListQuerySchema, taskSchema, taskUpdateSchema} from './schemas.js';
 
 const listTasks = defineRoute({
@@ -14,8 +16,16 @@ const listTasks = defineRoute({
   access: 'tasks:view',
   query: taskListQuerySchema,
   response: createPageSchema(taskSchema),
-  handler({transaction, query: {limit, cursor, search, sort = 'newest', ...filters}}) {
+  handler({
+    transaction,
+    member,
+    query: {limit, cursor, search, sort = 'newest', isOverdue, ...filters},
+  }) {
     const conditions = buildFilterConditions(taskTable, filters);
+    if (isOverdue !== undefined) {
+      const overdueCondition = buildOverdueCondition(member);
+      conditions.push(isOverdue ? overdueCondition : sql`not (${overdueCondition})`);
+    }
     return listRecords(transaction, taskTable, {
       limit,
       cursor,
@@ -45,11 +55,8 @@ const createTask = defineRoute({
   body: taskCreateSchema,
   response: taskSchema,
   status: 201,
-  changes: ['tasks'],
-  async handler({transaction, member, body}) {
-    await assertActiveMembers(transaction, 'assigneeId', [body.assigneeId]);
-    return insertRecord(transaction, taskTable, {assigneeId: member.userId, ...body});
-  },
+  changes: ['tasks', 'projects'],
+  handler: ({transaction, body}) => insertTask(transaction, body),
 });
 
 const updateTask = defineRoute({
@@ -60,7 +67,7 @@ const updateTask = defineRoute({
   access: 'tasks:edit',
   body: taskUpdateSchema,
   response: taskSchema,
-  changes: ['tasks'],
+  changes: ['tasks', 'projects'],
   async handler({transaction, params, body}) {
     await assertActiveMembers(transaction, 'assigneeId', [body.assigneeId]);
     return updateRecord(transaction, taskTable, params.id, body);
@@ -73,7 +80,7 @@ const deleteTask = defineRoute({
   method: 'delete',
   path: '/tasks/{id}',
   access: 'tasks:delete',
-  changes: ['tasks'],
+  changes: ['tasks', 'projects'],
   handler: ({transaction, params}) => deleteRecord(transaction, taskTable, params.id),
 });
 

@@ -14,6 +14,7 @@ import {
 const taskFieldsSchema = z.strictObject({
   title: nameSchema,
   description: descriptionSchema,
+  projectId: idSchema.nullable(),
   assigneeId: userIdSchema.nullable(),
   dueDate: dateSchema.nullable(),
   priority: prioritySchema,
@@ -21,7 +22,12 @@ const taskFieldsSchema = z.strictObject({
 });
 
 export const taskSchema = z
-  .object({...recordFields, ...taskFieldsSchema.shape, createdBy: userIdSchema})
+  .object({
+    ...recordFields,
+    ...taskFieldsSchema.shape,
+    projectName: z.string().nullable(),
+    createdBy: userIdSchema,
+  })
   .meta({id: 'Task'});
 
 export const taskCreateSchema = taskFieldsSchema
@@ -36,6 +42,8 @@ export const taskListQuerySchema = createListQuerySchema({
   priority: prioritySchema,
   assigneeId: userIdSchema,
   dueDate: dateSchema,
+  projectId: idSchema,
   isOpen: booleanFilterSchema,
+  isOverdue: booleanFilterSchema,
   sort: z.enum(['newest', 'dueDate']),
 });

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import {selectFields} from '../../database/records.js';
 import {buildAccessCondition, buildUserScopeCondition} from '../../database/scope.js';
+import {selectDirectoryName} from '../directory/nameDirectories.js';
 
 const commentsOfTicket = sql`
   from ticket_comments
@@ -16,6 +17,7 @@ export const ticketTable = {
       'number',
       'subject',
       'description',
+      'accountId',
       'assigneeId',
       'priority',
       'status',
@@ -23,6 +25,7 @@ export const ticketTable = {
       'createdAt',
       'updatedAt',
     ])},
+    ${selectDirectoryName('account_directory', 'tickets.account_id')} as "accountName",
     (select count(*) ${commentsOfTicket}) as "commentCount"`,
   buildScopeCondition: member =>
     buildUserScopeCondition(member, 'tickets', ['tickets.assignee_id', 'tickets.created_by']),

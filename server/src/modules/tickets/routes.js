@@ -9,6 +9,7 @@ import {
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
 import {assertActiveMembers} from '../directory/queries.js';
+import {insertTicket} from './insertTicket.js';
 import {commentTable, TICKETS_BY_NUMBER, ticketTable, ticketWithCommentsTable} from './queries.js';
 import {
   commentCreateSchema,
@@ -61,10 +62,7 @@ const createTicket = defineRoute({
   response: ticketSchema,
   status: 201,
   changes: ['tickets'],
-  async handler({transaction, body}) {
-    await assertActiveMembers(transaction, 'assigneeId', [body.assigneeId]);
-    return insertRecord(transaction, ticketWithCommentsTable, body);
-  },
+  handler: ({transaction, body}) => insertTicket(transaction, body),
 });
 
 const updateTicket = defineRoute({

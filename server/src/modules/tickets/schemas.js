@@ -14,6 +14,7 @@ import {
 const ticketFieldsSchema = z.strictObject({
   subject: nameSchema,
   description: descriptionSchema,
+  accountId: idSchema.nullable(),
   assigneeId: userIdSchema.nullable(),
   priority: prioritySchema,
   status: z.enum(['open', 'inProgress', 'resolved', 'closed']),
@@ -32,6 +33,7 @@ export const ticketListItemSchema = z
     ...recordFields,
     ...ticketFieldsSchema.shape,
     number: z.int(),
+    accountName: z.string().nullable(),
     commentCount: z.int(),
     createdBy: userIdSchema,
   })
@@ -52,5 +54,6 @@ export const ticketListQuerySchema = createListQuerySchema({
   status: ticketFieldsSchema.shape.status,
   priority: prioritySchema,
   assigneeId: userIdSchema,
+  accountId: idSchema,
   isOpen: booleanFilterSchema,
 });

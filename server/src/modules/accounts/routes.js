@@ -1,0 +1,91 @@
+import {listRecords} from '../../database/listRecords.js';
+import {deleteRecord, getRecord, insertRecord, updateRecord} from '../../database/records.js';
+import {defineRoute} from '../../http/defineRoute.js';
+import {createListQuerySchema, createPageSchema} from '../../http/schemas.js';
+import {BY_NAME, listDirectoryNames} from '../directory/nameDirectories.js';
+import {accountDirectoryTable, accountTable} from './queries.js';
+import {
+  accountCreateSchema,
+  accountSchema,
+  accountUpdateSchema,
+  directoryAccountSchema,
+} from './schemas.js';
+
+const listAccounts = defineRoute({
+  operationId: 'listAccounts',
+  summary: 'List customer accounts by name',
+  method: 'get',
+  path: '/accounts',
+  access: 'accounts:view',
+  query: createListQuerySchema(),
+  response: createPageSchema(accountSchema),
+  handler: ({transaction, query}) =>
+    listRecords(transaction, accountTable, {...query, order: BY_NAME}),
+});
+
+const listAccountNames = defineRoute({
+  operationId: 'listAccountNames',
+  summary:
+    'List the names of accounts; empty unless the role views accounts, leads, projects or tickets',
+  method: 'get',
+  path: '/directory/accounts',
+  access: 'member',
+  query: createListQuerySchema(),
+  response: createPageSchema(directoryAccountSchema),
+  handler: ({transaction, query}) => listDirectoryNames(transaction, accountDirectoryTable, query),
+});
+
+const getAccount = defineRoute({
+  operationId: 'getAccount',
+  summary: 'Get a customer account',
+  method: 'get',
+  path: '/accounts/{id}',
+  access: 'accounts:view',
+  response: accountSchema,
+  handler: ({transaction, params}) => getRecord(transaction, accountTable, params.id),
+});
+
+const createAccount = defineRoute({
+  operationId: 'createAccount',
+  summary: 'Create a customer account',
+  method: 'post',
+  path: '/accounts',
+  access: 'accounts:create',
+  body: accountCreateSchema,
+  response: accountSchema,
+  status: 201,
+  changes: ['accounts', 'directory'],
+  handler: ({transaction, body}) => insertRecord(transaction, accountTable, body),
+});
+
+const updateAccount = defineRoute({
+  operationId: 'updateAccount',
+  summary: 'Change a customer account',
+  method: 'patch',
+  path: '/accounts/{id}',
+  access: 'accounts:edit',
+  body: accountUpdateSchema,
+  response: accountSchema,
+  changes: ['accounts', 'directory', 'leads', 'projects', 'tickets'],
+  handler: ({transaction, params, body}) =>
+    updateRecord(transaction, accountTable, params.id, body),
+});
+
+const deleteAccount = defineRoute({
+  operationId: 'deleteCustomerAccount',
+  summary: 'Delete a customer account that no lead, project or ticket names',
+  method: 'delete',
+  path: '/accounts/{id}',
+  access: 'accounts:delete',
+  changes: ['accounts', 'directory'],
+  handler: ({transaction, params}) => deleteRecord(transaction, accountTable, params.id),
+});
+
+export const routes = [
+  listAccounts,
+  listAccountNames,
+  getAccount,
+  createAccount,
+  updateAccount,
+  deleteAccount,
+];

@@ -1,0 +1,32 @@
+import {z} from 'zod';
+import {
+  createTextSchema,
+  emailSchema,
+  idSchema,
+  nameSchema,
+  recordFields,
+} from '../../http/schemas.js';
+
+export const phoneSchema = createTextSchema(50);
+
+const accountFieldsSchema = z.strictObject({
+  name: nameSchema,
+  contactName: createTextSchema(200),
+  contactEmail: emailSchema.nullable(),
+  contactPhone: phoneSchema,
+});
+
+export const accountSchema = z
+  .object({...recordFields, ...accountFieldsSchema.shape, createdFromLeadId: idSchema.nullable()})
+  .meta({id: 'Account'});
+
+export const accountCreateSchema = accountFieldsSchema
+  .partial()
+  .extend({id: idSchema.optional(), name: nameSchema})
+  .meta({id: 'AccountCreate'});
+
+export const accountUpdateSchema = accountFieldsSchema.partial().meta({id: 'AccountUpdate'});
+
+export const directoryAccountSchema = z
+  .object({id: idSchema, name: z.string()})
+  .meta({id: 'DirectoryAccount'});

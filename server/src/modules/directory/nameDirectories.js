@@ -1,0 +1,24 @@
+import sql, {raw} from 'sql-template-tag';
+import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
+
+export const BY_NAME = {
+  columns: ['name', 'id'],
+  direction: 'asc',
+  getCursorValues: record => [record.name, record.id],
+};
+
+/** A sub-select of the name that the names-only view `viewName` holds for the id in `column`. */
+export function selectDirectoryName(viewName, column) {
+  return raw(`(select name from ${viewName} where ${viewName}.id = ${column})`);
+}
+
+/** Returns one page of a names-only view, which needs the columns `name` and `name_search_text`. */
+export function listDirectoryNames(transaction, table, {limit, cursor, search, ...filters}) {
+  const conditions = buildFilterConditions(table, filters);
+  if (search) {
+    conditions.push(
+      sql`name_search_text like all((select app.build_search_patterns(${search}))::text[])`,
+    );
+  }
+  return listRecords(transaction, table, {limit, cursor, order: BY_NAME, conditions});
+}

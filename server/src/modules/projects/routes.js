@@ -1,0 +1,102 @@
+import {buildFilterConditions, listRecords, NEWEST_FIRST} from '../../database/listRecords.js';
+import {deleteRecord, getRecord} from '../../database/records.js';
+import {defineRoute} from '../../http/defineRoute.js';
+import {booleanFilterSchema, createListQuerySchema, createPageSchema} from '../../http/schemas.js';
+import {listDirectoryNames} from '../directory/nameDirectories.js';
+import {buildProjectMemberCondition, projectDirectoryTable, projectTable} from './queries.js';
+import {
+  directoryProjectSchema,
+  projectCreateSchema,
+  projectListQuerySchema,
+  projectSchema,
+  projectUpdateSchema,
+} from './schemas.js';
+import {insertProject, updateProjectRecord} from './writeProject.js';
+
+const listProjects = defineRoute({
+  operationId: 'listProjects',
+  summary: 'List projects, newest first',
+  method: 'get',
+  path: '/projects',
+  access: 'projects:view',
+  query: projectListQuerySchema,
+  response: createPageSchema(projectSchema),
+  handler({transaction, query: {limit, cursor, search, memberId, ...filters}}) {
+    const conditions = buildFilterConditions(projectTable, filters);
+    if (memberId) {
+      conditions.push(buildProjectMemberCondition(memberId));
+    }
+    return listRecords(transaction, projectTable, {
+      limit,
+      cursor,
+      search,
+      order: NEWEST_FIRST,
+      conditions,
+    });
+  },
+});
+
+const listProjectNames = defineRoute({
+  operationId: 'listProjectNames',
+  summary: 'List the names of projects; empty unless the role views projects or tasks',
+  method: 'get',
+  path: '/directory/projects',
+  access: 'member',
+  query: createListQuerySchema({isOpen: booleanFilterSchema}),
+  response: createPageSchema(directoryProjectSchema),
+  handler: ({transaction, query}) => listDirectoryNames(transaction, projectDirectoryTable, query),
+});
+
+const getProject = defineRoute({
+  operationId: 'getProject',
+  summary: 'Get a project',
+  method: 'get',
+  path: '/projects/{id}',
+  access: 'projects:view',
+  response: projectSchema,
+  handler: ({transaction, params}) => getRecord(transaction, projectTable, params.id),
+});
+
+const createProject = defineRoute({
+  operationId: 'createProject',
+  summary: 'Create a project, with the caller as its member by default',
+  method: 'post',
+  path: '/projects',
+  access: 'projects:create',
+  body: projectCreateSchema,
+  response: projectSchema,
+  status: 201,
+  changes: ['projects', 'directory'],
+  handler: ({transaction, body}) => insertProject(transaction, body),
+});
+
+const updateProject = defineRoute({
+  operationId: 'updateProject',
+  summary: 'Change a project; memberIds replaces its members',
+  method: 'patch',
+  path: '/projects/{id}',
+  access: 'projects:edit',
+  body: projectUpdateSchema,
+  response: projectSchema,
+  changes: ['projects', 'directory', 'tasks'],
+  handler: ({transaction, params, body}) => updateProjectRecord(transaction, params.id, body),
+});
+
+const deleteProject = defineRoute({
+  operationId: 'deleteProject',
+  summary: 'Delete a project that has no tasks',
+  method: 'delete',
+  path: '/projects/{id}',
+  access: 'projects:delete',
+  changes: ['projects', 'directory'],
+  handler: ({transaction, params}) => deleteRecord(transaction, projectTable, params.id),
+});
+
+export const routes = [
+  listProjects,
+  listProjectNames,
+  getProject,
+  createProject,
+  updateProject,
+  deleteProject,
+];
