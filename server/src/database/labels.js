@@ -1,0 +1,57 @@
+// A label is free text that groups records, such as a category. A table stores it in a column
+// beside a generated "<column>_key", which ignores case.
+import sql, {empty, raw} from 'sql-template-tag';
+import {buildAccessCondition} from './scope.js';
+
+const MAX_SUGGESTION_COUNT = 200;
+
+/** Builds a condition for each defined filter. The keys of `filters` become column names. */
+export function buildLabelConditions(table, filters) {
+  return Object.entries(filters)
+    .filter(([, label]) => label !== undefined)
+    .map(
+      ([column, label]) =>
+        sql`${raw(`${table.name}.${column}_key`)} = app.build_label_key(${label})`,
+    );
+}
+
+/** The sub-select of a stored spelling of the label whose key is the SQL expression `key`. */
+export function selectLabelSpelling(member, table, column, key, excludedId) {
+  return sql`(
+    select ${raw(column)} from ${raw(table.name)}
+    where ${buildAccessCondition(member, table)} and ${raw(column)}_key = ${key}
+      ${excludedId ? sql`and id <> ${excludedId}` : empty}
+    limit 1)`;
+}
+
+/**
+ * Returns the spelling that records other than `recordId` use for `label`, or `label` when it is new.
+ * Passes undefined through.
+ */
+export async function resolveLabel(transaction, table, column, label, recordId) {
+  if (!label) {
+    return label;
+  }
+  const key = sql`app.build_label_key(${label})`;
+  const {spelling} = await transaction.queryRow(sql`
+    select ${selectLabelSpelling(transaction.member, table, column, key, recordId)} as spelling`);
+  return spelling ?? label;
+}
+
+/** Returns the labels of the records that the member can see, the most used first. */
+export async function listLabels(transaction, table, column, condition = sql`true`) {
+  const {member} = transaction;
+  const rows = await transaction.queryRows(sql`
+    select ${selectLabelSpelling(member, table, column, sql`labels.key`)} as label
+    from (
+      select ${raw(column)}_key as key, count(*) as use_count
+      from ${raw(table.name)}
+      where ${buildAccessCondition(member, table)} and ${condition}
+      group by key
+      order by use_count desc, key
+      limit ${MAX_SUGGESTION_COUNT}
+    ) as labels
+    where key <> ''
+    order by use_count desc, key`);
+  return rows.map(row => row.label);
+}

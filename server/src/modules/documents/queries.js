@@ -1,0 +1,67 @@
+import sql, {raw} from 'sql-template-tag';
+import {buildLabelConditions} from '../../database/labels.js';
+import {buildFilterConditions, NEWEST_FIRST} from '../../database/listRecords.js';
+import {selectFields} from '../../database/records.js';
+import {buildEmployeeScopeCondition} from '../../database/scope.js';
+
+const EXPIRY_WARNING_DAY_COUNT = 30;
+
+const today = sql`(select app.get_local_date(time_zone) from tenants where id = app.get_tenant_id())`;
+const lastFlaggedDate = sql`${today} + ${raw(String(EXPIRY_WARNING_DAY_COUNT))}`;
+
+const EXPIRY_CONDITIONS = {
+  expired: sql`documents.expiry_sort_date < ${today}`,
+  expiring: sql`documents.expiry_sort_date between ${today} and ${lastFlaggedDate}`,
+  valid: sql`documents.expiry_sort_date > ${lastFlaggedDate}`,
+};
+
+export const documentTable = {
+  name: 'documents',
+  module: 'documents',
+  columns: sql`
+    ${selectFields('documents', [
+      'id',
+      'tenantId',
+      'employeeId',
+      'category',
+      'fileName',
+      'contentType',
+      'sizeBytes',
+      'expiresOn',
+      'uploadedBy',
+      'createdAt',
+      'updatedAt',
+    ])},
+    documents.tenant_id || '/' || documents.storage_name as "storagePath",
+    (select full_name from employee_directory where id = documents.employee_id) as "employeeName",
+    case
+      when ${EXPIRY_CONDITIONS.expired} then 'expired'
+      when ${EXPIRY_CONDITIONS.valid} then 'valid'
+      else 'expiring'
+    end as "expiryStatus"`,
+  buildScopeCondition: member =>
+    buildEmployeeScopeCondition(member, 'documents', 'documents.employee_id'),
+};
+
+export const DOCUMENT_ORDERS = {
+  newest: NEWEST_FIRST,
+  expiresOn: {
+    columns: ['expiry_sort_date', 'id'],
+    direction: 'asc',
+    getCursorValues: document => [document.expiresOn ?? 'infinity', document.id],
+  },
+};
+
+export function buildDocumentConditions({employeeId, category, expiryStatus, isFlagged}) {
+  const conditions = [
+    ...buildFilterConditions(documentTable, {employeeId}),
+    ...buildLabelConditions(documentTable, {category}),
+  ];
+  if (expiryStatus) {
+    conditions.push(EXPIRY_CONDITIONS[expiryStatus]);
+  }
+  if (isFlagged !== undefined) {
+    conditions.push(isFlagged ? sql`not (${EXPIRY_CONDITIONS.valid})` : EXPIRY_CONDITIONS.valid);
+  }
+  return conditions;
+}

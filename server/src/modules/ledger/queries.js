@@ -1,0 +1,47 @@
+import sql from 'sql-template-tag';
+import {buildLabelConditions, listLabels} from '../../database/labels.js';
+import {buildFilterConditions} from '../../database/listRecords.js';
+import {selectFields} from '../../database/records.js';
+
+export const ledgerTable = {
+  name: 'ledger_entries',
+  module: 'ledger',
+  columns: selectFields('ledger_entries', [
+    'id',
+    'tenantId',
+    'kind',
+    'amount',
+    'account',
+    'category',
+    'date',
+    'memo',
+    'payrollRunId',
+    'createdBy',
+    'createdAt',
+    'updatedAt',
+  ]),
+};
+
+export const ENTRIES_BY_DATE = {
+  columns: ['date', 'created_at', 'id'],
+  direction: 'desc',
+  getCursorValues: entry => [entry.date, entry.createdAt, entry.id],
+};
+
+export function buildLedgerConditions({account, category, dateFrom, dateTo, ...filters}) {
+  return [
+    ...buildFilterConditions(ledgerTable, filters),
+    ...buildLabelConditions(ledgerTable, {account, category}),
+    dateFrom && sql`ledger_entries.date >= ${dateFrom}`,
+    dateTo && sql`ledger_entries.date <= ${dateTo}`,
+  ].filter(Boolean);
+}
+
+export async function listSuggestions(transaction) {
+  const [accounts, incomeCategories, expenseCategories] = await Promise.all([
+    listLabels(transaction, ledgerTable, 'account'),
+    listLabels(transaction, ledgerTable, 'category', sql`kind = 'income'`),
+    listLabels(transaction, ledgerTable, 'category', sql`kind = 'expense'`),
+  ]);
+  return {accounts, incomeCategories, expenseCategories};
+}
