@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import sql from 'sql-template-tag';
+import {insertOpeningBalances} from '../leave/balances.js';
 import {assertValidTermination} from './employeeRules.js';
 import {extractPay, upsertPay} from './pay.js';
 
@@ -17,5 +18,6 @@ export async function insertEmployee(transaction, body) {
   if (pay) {
     await upsertPay(transaction, id, pay);
   }
+  await insertOpeningBalances(transaction, [{employeeId: id, leaveBalance: fields.leaveBalance}]);
   return id;
 }

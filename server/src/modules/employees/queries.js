@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import {getRecord, selectFields} from '../../database/records.js';
 import {buildAccessCondition, buildEmployeeScopeCondition} from '../../database/scope.js';
+import {leaveBalanceColumn} from '../leave/balances.js';
 import {payColumn, presentPay} from './pay.js';
 
 /** Pass each row through `presentEmployee`. */
@@ -27,6 +28,7 @@ export const employeeTable = {
       select json_build_object('id', membership_id, 'userId', user_id, 'status', membership_status)
       from employee_links where employee_links.employee_id = employees.id
     ) as membership,
+    ${leaveBalanceColumn},
     ${payColumn}`,
   buildScopeCondition: member => buildEmployeeScopeCondition(member, 'employees', 'employees.id'),
 };

@@ -11,6 +11,7 @@ import {
   totalSchema,
   userIdSchema,
 } from '../../http/schemas.js';
+import {leaveBalanceSchema, openingBalanceSchema} from '../leave/balances.js';
 
 const employeeFieldsSchema = z.strictObject({
   fullName: nameSchema,
@@ -31,8 +32,6 @@ const writableFieldsSchema = employeeFieldsSchema
   })
   .partial();
 
-const openingDaysSchema = z.number().min(0).max(999).multipleOf(0.5);
-
 export const employeeSchema = z
   .object({
     ...recordFields,
@@ -46,6 +45,7 @@ export const employeeSchema = z
       })
       .nullable()
       .meta({description: 'The member or invite that has the same e-mail address.'}),
+    leaveBalance: leaveBalanceSchema.nullable(),
     baseSalary: totalSchema.nullable().optional(),
     recurringAllowance: totalSchema.optional(),
     recurringDeduction: totalSchema.optional(),
@@ -61,10 +61,7 @@ export const employeeCreateSchema = writableFieldsSchema
     id: idSchema.optional(),
     fullName: nameSchema,
     hireDate: dateSchema,
-    leaveBalance: z
-      .strictObject({annual: openingDaysSchema, sick: openingDaysSchema})
-      .partial()
-      .optional(),
+    leaveBalance: openingBalanceSchema.optional(),
   })
   .meta({id: 'EmployeeCreate'});
 
