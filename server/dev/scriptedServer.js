@@ -90,7 +90,7 @@ export async function startScriptedServer(settings, {onResponse = () => {}, ...o
     return createClient({userId, sessionId, email: identity.email, tokens});
   }
 
-  return {...server, url, clock, anonymousClient, signInAs};
+  return {...server, url, clock, anonymousClient, createClient, signInAs};
 }
 
 /** Returns the body of a successful response, and throws the problem's detail for any other. */

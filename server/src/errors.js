@@ -40,3 +40,9 @@ export class InvalidFieldError extends ApiError {
     super(422, code, detail, {errors: [{field, code, detail}]});
   }
 }
+
+export class TooManyRequestsError extends ApiError {
+  constructor(code, detail, retryAfterSeconds) {
+    super(429, code, detail, {retryAfterSeconds});
+  }
+}

@@ -7,15 +7,19 @@ export function encodeCursor(values) {
   return Buffer.from(JSON.stringify(values)).toString('base64url');
 }
 
+export function createInvalidCursorError() {
+  return new InvalidFieldError(
+    'cursor',
+    'invalid_cursor',
+    'cursor is not a nextCursor of this list',
+  );
+}
+
 export function decodeCursor(cursor, valueCount) {
   try {
     const values = JSON.parse(Buffer.from(cursor, 'base64url').toString());
     return cursorValuesSchema.length(valueCount).parse(values);
   } catch {
-    throw new InvalidFieldError(
-      'cursor',
-      'invalid_cursor',
-      'cursor is not a nextCursor of this list',
-    );
+    throw createInvalidCursorError();
   }
 }

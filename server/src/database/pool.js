@@ -1,6 +1,8 @@
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 const types = new pg.TypeOverrides();
 // A calendar date stays a string: a Date would shift with the process's time zone.
@@ -15,6 +17,12 @@ export function createPool(settings, logger) {
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_POOL_SIZE,
     statement_timeout: settings.STATEMENT_TIMEOUT_MS,
+    // These three end the waits that a silent network failure leaves: the server's for a result or a
+    // notification, and the database's for a commit while it holds locks.
+    query_timeout: settings.STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     pipeline: true,
     types,

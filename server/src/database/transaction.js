@@ -26,16 +26,21 @@ class Transaction {
     this.#begun.catch(() => {});
   }
 
-  async queryRows({text, values}) {
+  async #runStatement({text, values}) {
     try {
       const [, result] = await Promise.all([
         this.#begun,
         this.#client.query({name: getStatementName(text), text, values}),
       ]);
-      return result.rows;
+      return result;
     } catch (error) {
       throw translateQueryError(error);
     }
+  }
+
+  async queryRows(statement) {
+    const {rows} = await this.#runStatement(statement);
+    return rows;
   }
 
   /** Returns the first row, or undefined. */
@@ -46,6 +51,14 @@ class Transaction {
 
   async execute(statement) {
     await this.queryRows(statement);
+  }
+
+  /** PostgreSQL answers COMMIT with ROLLBACK, and no error, after a statement has failed. */
+  async commit() {
+    const {command} = await this.#runStatement({text: 'commit'});
+    if (command !== 'COMMIT') {
+      throw new Error('the transaction rolled back because the error of a statement was ignored');
+    }
   }
 
   /** Registers an effect outside the database that must happen only if the transaction commits. */
@@ -66,7 +79,7 @@ export async function runTransaction(pool, work) {
   let result;
   try {
     result = await work(transaction);
-    await transaction.execute({text: 'commit'});
+    await transaction.commit();
     client.release();
   } catch (error) {
     // Passing the rollback's own error to release() discards the broken connection.

@@ -39,7 +39,8 @@ async function sendResult(route, response, result) {
 
 /** Turns a route declaration into an Express handler. */
 export function createRouteHandler(route, dependencies) {
-  const {accessTokens, clock, liveUpdates, pool, rateLimiter, settings} = dependencies;
+  const {accessTokens, clock, concurrencyLimiter, liveUpdates, pool, rateLimiter, settings} =
+    dependencies;
   const readUpload = route.upload && createUploadReader(route.upload, settings.DOCUMENT_DIRECTORY);
 
   async function handlePublicRequest(request, response) {
@@ -54,11 +55,21 @@ export function createRouteHandler(route, dependencies) {
     const tenantId = parseTenantId(request.get('X-Tenant-Id'));
     await rateLimiter.consumeForUser(session.userId);
 
+    // One tenant, or one user outside any tenant, never holds the whole pool.
+    const concurrencyKey = route.isTenantRoute ? `tenant:${tenantId}` : `user:${session.userId}`;
+    let isCountedForTenant = false;
+
     function runAuthorizedTransaction(work) {
-      return runTransaction(pool, async transaction => {
-        await authorizeRequest(transaction, route, {session, tenantId, now});
-        return work(transaction);
-      });
+      return concurrencyLimiter.runWithPermit(concurrencyKey, () =>
+        runTransaction(pool, async transaction => {
+          await authorizeRequest(transaction, route, {session, tenantId, now});
+          if (route.isTenantRoute && !isCountedForTenant) {
+            isCountedForTenant = true;
+            await rateLimiter.consumeForTenant(tenantId);
+          }
+          return work(transaction);
+        }),
+      );
     }
 
     if (route.upload) {

@@ -2,10 +2,14 @@ import {STATUS_CODES} from 'node:http';
 import {ApiError} from '../errors.js';
 
 const REQUEST_ERROR_CODES = {413: 'request_too_large', 415: 'unsupported_media_type'};
+const DISK_FULL_ERROR_CODES = ['ENOSPC', 'EDQUOT'];
 
 function toApiError(error) {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (DISK_FULL_ERROR_CODES.includes(error.code)) {
+    return new ApiError(507, 'storage_full', 'the server has no disk space for the file');
   }
   // Express and its body parser report an unreadable request with a 4xx status.
   if (error.status >= 400 && error.status < 500) {

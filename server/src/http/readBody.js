@@ -34,7 +34,11 @@ function translateUploadError(error, maxBytes) {
 export function createUploadReader({maxBytes}, documentDirectory) {
   const readMultipartBody = promisify(
     multer({
-      dest: path.join(documentDirectory, 'incoming'),
+      // Flushed, so that a record never commits before its file is on the disk.
+      storage: multer.diskStorage({
+        destination: path.join(documentDirectory, 'incoming'),
+        flush: true,
+      }),
       defParamCharset: 'utf8',
       limits: {
         fileSize: maxBytes,

@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import {createAdapter} from '@socket.io/postgres-adapter';
 import {Server} from 'socket.io';
 import {beginMemberRequest} from '../database/beginRequest.js';
@@ -6,8 +7,10 @@ import {ApiError} from '../errors.js';
 import {parseTenantId} from '../http/parseRequest.js';
 import {hasPermission} from '../permissions.js';
 import {COLLECTION_MODULES} from './collections.js';
+import {createAdapterPool} from './createAdapterPool.js';
 
 const COALESCING_DELAY_MS = 50;
+const MAX_CLIENT_MESSAGE_BYTES = 10_000;
 
 function getCollectionRoom(tenantId, collection) {
   return `collection:${tenantId}:${collection}`;
@@ -28,29 +31,44 @@ function listRooms(session, member) {
 }
 
 /** Tells connected members which collections changed. Events carry no record data. */
-export function createLiveUpdates({accessTokens, clock, logger, pool, rateLimiter}) {
-  const io = new Server({transports: ['websocket'], serveClient: false});
+export function createLiveUpdates({accessTokens, clock, logger, pool, rateLimiter, settings}) {
+  const io = new Server({
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
+  });
   const pendingCollectionsByTenantId = new Map();
 
+  // While this instance was not listening it missed changes and disconnections. A device whose
+  // transport closes connects again, is authorised again and refetches.
+  const adapterPool = createAdapterPool(settings, logger, () =>
+    io.sockets.sockets.forEach(socket => socket.conn.close()),
+  );
   io.adapter(
-    createAdapter(pool, {
+    createAdapter(adapterPool, {
       errorHandler: error => logger.warn({reason: error.message}, 'live update adapter failed'),
     }),
   );
 
-  async function authorizeSocket({handshake}) {
-    const now = clock.getTime();
-    const session = await accessTokens.verifyToken(handshake.auth.accessToken, now);
-    await rateLimiter.consumeForUser(session.userId);
+  async function readPermittedRooms({session, tenantId}) {
     const member = await runTransaction(pool, transaction =>
-      beginMemberRequest(transaction, session, parseTenantId(handshake.auth.tenantId), now),
+      beginMemberRequest(transaction, session, tenantId, clock.getTime()),
     );
     return listRooms(session, member);
   }
 
+  async function authorizeSocket(socket) {
+    const {accessToken, tenantId} = socket.handshake.auth;
+    const session = await accessTokens.verifyToken(accessToken, clock.getTime());
+    await rateLimiter.consumeForUser(session.userId);
+    socket.data = {session, tenantId: parseTenantId(tenantId)};
+    socket.data.rooms = await readPermittedRooms(socket.data);
+    socket.join(socket.data.rooms);
+  }
+
   io.use(async (socket, next) => {
     try {
-      socket.join(await authorizeSocket(socket));
+      await authorizeSocket(socket);
       next();
     } catch (error) {
       const {status, code} =
@@ -59,8 +77,17 @@ export function createLiveUpdates({accessTokens, clock, logger, pool, rateLimite
     }
   });
 
+  // disconnectRoom cannot reach a socket before it is connected, so a change of access that
+  // committed during its authorisation shows only in a second read.
+  io.on('connection', async socket => {
+    const rooms = await readPermittedRooms(socket.data).catch(() => []);
+    if (!isDeepStrictEqual(rooms, socket.data.rooms)) {
+      socket.disconnect();
+    }
+  });
+
   function emitPendingChanges(tenantId) {
-    for (const collection of pendingCollectionsByTenantId.get(tenantId)) {
+    for (const collection of pendingCollectionsByTenantId.get(tenantId) ?? []) {
       io.to(getCollectionRoom(tenantId, collection)).emit('change', {collections: [collection]});
     }
     pendingCollectionsByTenantId.delete(tenantId);
@@ -79,10 +106,24 @@ export function createLiveUpdates({accessTokens, clock, logger, pool, rateLimite
     io.in(room).disconnectSockets();
   }
 
+  async function attachToServer(httpServer) {
+    io.attach(httpServer);
+    await adapterPool.waitForListenAttempt();
+  }
+
+  async function close() {
+    [...pendingCollectionsByTenantId.keys()].forEach(emitPendingChanges);
+    await adapterPool.waitForListenAttempt();
+    await io.close();
+    await adapterPool.end();
+  }
+
   return {
-    attachToServer: httpServer => io.attach(httpServer),
-    /** Also closes the attached HTTP server. */
-    close: () => io.close(),
+    attachToServer,
+    close,
+    /** Sends `payload` to the other instances' subscribers of `event`, and to no device. */
+    publishToInstances: (event, payload) => io.serverSideEmit(event, payload),
+    subscribeToInstances: (event, listener) => io.on(event, listener),
     publishChanges,
     disconnectSession: sessionId => disconnectRoom(`session:${sessionId}`),
     disconnectUser: userId => disconnectRoom(`user:${userId}`),

@@ -26,7 +26,7 @@ export async function startTestServer(environment = {}, overrides = {}) {
 
   async function stopServer() {
     await server.stopServer();
-    await rm(temporaryDirectory, {recursive: true});
+    await rm(temporaryDirectory, {recursive: true, force: true});
   }
 
   return {...server, settings, stopServer};
