@@ -11,6 +11,8 @@ const positiveInteger = z.coerce.number().int().positive();
 
 export const databaseSettingsSchema = z.object({
   DATABASE_URL: z.url({protocol: /^postgres(ql)?$/}),
+  DATABASE_POOL_SIZE: positiveInteger.default(10),
+  STATEMENT_TIMEOUT_MS: positiveInteger.default(15_000),
 });
 
 export const serverSettingsSchema = databaseSettingsSchema.extend({
@@ -25,8 +27,6 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
   DOCUMENT_DIRECTORY: z.string(),
   RATE_LIMIT_PER_MINUTE: positiveInteger.default(600),
   LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']).default('info'),
-  DATABASE_POOL_SIZE: positiveInteger.default(10),
-  STATEMENT_TIMEOUT_MS: positiveInteger.default(15_000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
 });
 

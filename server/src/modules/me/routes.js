@@ -1,5 +1,6 @@
 import {InvalidFieldError} from '../../errors.js';
 import {defineRoute} from '../../http/defineRoute.js';
+import {accountRoutes} from './accountRoutes.js';
 import {getProfile, updateUser} from './queries.js';
 import {profileSchema, profileUpdateSchema} from './schemas.js';
 
@@ -48,4 +49,4 @@ const updateOwnProfile = defineRoute({
   },
 });
 
-export const routes = [getOwnProfile, updateOwnProfile];
+export const routes = [getOwnProfile, updateOwnProfile, ...accountRoutes];

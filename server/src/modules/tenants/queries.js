@@ -21,6 +21,7 @@ export const tenantColumns = sql`
   to_char(tenants.late_threshold, 'HH24:MI') as "lateThreshold",
   app.get_local_date(tenants.time_zone) as today,
   app.get_plan_status(tenants.plan_expires_on, app.get_local_date(tenants.time_zone)) as "planStatus",
+  app.count_plan_days_left(tenants.plan_expires_on, app.get_local_date(tenants.time_zone)) as "planDaysLeft",
   app.count_used_seats(tenants.id) as "seatsUsed"`;
 
 /** Adds the currency and time zone data to a row of `tenantColumns`. */
@@ -38,10 +39,20 @@ export async function getTenant(transaction, tenantId) {
   );
 }
 
-export async function updateTenant(transaction, values) {
+export async function updateTenant(transaction, {currency, ...settings}) {
+  const isNewCurrency = currency && currency !== transaction.member.tenant.currency;
+  const values = {
+    ...settings,
+    ...(isNewCurrency && {currency, currencyDecimals: getCurrency(currency).decimals}),
+  };
   const row = await transaction.queryRow(sql`
     update tenants set ${buildAssignments(values)}
     where id = ${transaction.member.tenantId}
     returning ${tenantColumns}`);
   return presentTenant(row);
+}
+
+/** Foreign keys and triggers delete every other row of the tenant. */
+export function deleteTenant(transaction) {
+  return transaction.execute(sql`delete from tenants where id = ${transaction.member.tenantId}`);
 }

@@ -1,14 +1,18 @@
 import {defineRoute} from '../../http/defineRoute.js';
+import {assertCanCreateClient} from '../clients/clientRules.js';
+import {listOwnMemberships} from '../me/queries.js';
 import {CURRENCY_CODES, getCurrency} from './currencies.js';
+import {assertNameMatches, deleteDocumentFiles} from './deletion.js';
 import {insertTenant} from './insertTenant.js';
-import {getTenant, updateTenant} from './queries.js';
+import {deleteTenant, getTenant, updateTenant} from './queries.js';
 import {
   localeOptionsSchema,
   tenantCreateSchema,
+  tenantDeleteSchema,
   tenantSchema,
   tenantUpdateSchema,
 } from './schemas.js';
-import {assertKnownTimeZone, listTimeZones} from './timeZones.js';
+import {listTimeZones, resolveTimeZone} from './timeZones.js';
 
 const getLocaleOptions = defineRoute({
   operationId: 'getLocaleOptions',
@@ -27,17 +31,22 @@ const getLocaleOptions = defineRoute({
 
 const createTenant = defineRoute({
   operationId: 'createTenant',
-  summary: 'Create a tenant with the caller as its Tenant Admin',
+  summary: 'Create a tenant, or a client of the active tenant, with the caller as its Tenant Admin',
   method: 'post',
   path: '/tenants',
   access: 'user',
   body: tenantCreateSchema,
   response: tenantSchema,
   status: 201,
-  async handler({transaction, session, body}) {
-    await assertKnownTimeZone(transaction, body.timeZone);
-    const tenantId = await insertTenant(transaction, session.userId, body);
-    return getTenant(transaction, tenantId);
+  async handler({transaction, session, tenantId, body}) {
+    if (body.parentTenantId) {
+      const memberships = await listOwnMemberships(transaction, session.userId);
+      const activeMembership = memberships.find(membership => membership.tenantId === tenantId);
+      assertCanCreateClient(activeMembership, body.parentTenantId);
+    }
+    const timeZone = await resolveTimeZone(transaction, body.timeZone);
+    const createdTenantId = await insertTenant(transaction, session.userId, {...body, timeZone});
+    return getTenant(transaction, createdTenantId);
   },
 });
 
@@ -61,11 +70,26 @@ const updateActiveTenant = defineRoute({
   response: tenantSchema,
   changes: ['tenant'],
   async handler({transaction, body}) {
-    if (body.timeZone) {
-      await assertKnownTimeZone(transaction, body.timeZone);
-    }
-    return updateTenant(transaction, body);
+    const timeZone = body.timeZone && (await resolveTimeZone(transaction, body.timeZone));
+    return updateTenant(transaction, {...body, timeZone});
   },
 });
 
-export const routes = [getLocaleOptions, createTenant, getActiveTenant, updateActiveTenant];
+const deleteActiveTenant = defineRoute({
+  operationId: 'deleteTenant',
+  summary: 'Delete the active tenant with all of its records and files',
+  method: 'delete',
+  path: '/tenant',
+  access: 'tenant:delete',
+  body: tenantDeleteSchema,
+  changes: [],
+  allowsExpiredPlan: true,
+  async handler({transaction, member: {tenantId}, body, dependencies}) {
+    assertNameMatches(await getTenant(transaction, tenantId), body.name);
+    await deleteTenant(transaction);
+    transaction.afterCommit(() => dependencies.liveUpdates.disconnectTenant(tenantId));
+    transaction.afterCommit(() => deleteDocumentFiles(dependencies, tenantId));
+  },
+});
+
+export const routes = [getLocaleOptions, createTenant, getActiveTenant, updateActiveTenant, deleteActiveTenant];

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {createTextSchema, dateSchema, idSchema, instantSchema} from '../../http/schemas.js';
+import {createTextSchema, dateSchema, emailSchema, idSchema, instantSchema} from '../../http/schemas.js';
 import {CURRENCY_CODES} from './currencies.js';
 
 const tenantNameSchema = createTextSchema(100).min(1);
@@ -34,6 +34,9 @@ export const tenantSchema = z
     plan: planSchema,
     planStatus: z.enum(['active', 'grace', 'expired']),
     planExpiresOn: dateSchema.nullable(),
+    planDaysLeft: z.int().nullable().meta({
+      description: 'Days, today included, until planStatus changes. Null when free or expired.',
+    }),
     seatLimit: z.int(),
     seatsUsed: z.int(),
     createdAt: instantSchema,
@@ -46,18 +49,30 @@ export const tenantCreateSchema = z
     name: tenantNameSchema,
     currency: currencySchema,
     timeZone: timeZoneSchema,
+    parentTenantId: idSchema
+      .nullish()
+      .meta({description: 'Creates a client of this tenant, which X-Tenant-Id must name too'}),
+    adminEmail: emailSchema
+      .nullish()
+      .meta({description: 'Invites this address as a second Tenant Admin'}),
   })
   .meta({id: 'TenantCreate'});
 
 export const tenantUpdateSchema = z
   .strictObject({
     name: tenantNameSchema,
+    currency: currencySchema,
+    managesClients: z.boolean(),
     timeZone: timeZoneSchema,
     workWeek: workWeekSchema.transform(days => [...new Set(days)].sort()),
     lateThreshold: lateThresholdSchema,
   })
   .partial()
   .meta({id: 'TenantUpdate'});
+
+export const tenantDeleteSchema = z
+  .strictObject({name: tenantNameSchema.meta({description: "The tenant's name, as confirmation"})})
+  .meta({id: 'TenantDelete'});
 
 export const localeOptionsSchema = z
   .object({

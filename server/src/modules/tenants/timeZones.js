@@ -2,9 +2,9 @@ import {tzOffset} from '@date-fns/tz';
 import sql from 'sql-template-tag';
 import {InvalidFieldError} from '../../errors.js';
 
-// Region names only: PostgreSQL reads abbreviations such as CET as fixed offsets.
+// No abbreviations: PostgreSQL reads one such as CET as a fixed offset.
 const TIME_ZONE_PATTERN =
-  '^(UTC$|(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)/)';
+  '^(UTC$|Etc/GMT[+-][1-9]|(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)/)';
 const MINUTE_MS = 60 * 1000;
 const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
 
@@ -21,14 +21,37 @@ export async function listTimeZones(transaction) {
   return timeZones;
 }
 
-export async function assertKnownTimeZone(transaction, timeZone) {
-  if (!(await listTimeZones(transaction)).includes(timeZone)) {
+/** Returns the runtime's own name for `timeZone`, or undefined for a name that it does not know. */
+function getCanonicalName(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en', {timeZone}).resolvedOptions().timeZone;
+  } catch {
+    return undefined;
+  }
+}
+
+/**
+ * Returns the name to store for `timeZone`. Phones report aliases, such as US/Eastern or
+ * Asia/Calcutta, that a PostgreSQL installation may lack or read differently.
+ */
+export async function resolveTimeZone(transaction, timeZone) {
+  const names = await listTimeZones(transaction);
+  if (names.includes(timeZone)) {
+    return timeZone;
+  }
+  const canonicalName = getCanonicalName(timeZone);
+  const resolvedName =
+    canonicalName &&
+    (names.find(name => name === canonicalName) ??
+      names.find(name => getCanonicalName(name) === canonicalName));
+  if (!resolvedName) {
     throw new InvalidFieldError(
       'timeZone',
       'unknown_time_zone',
-      `timeZone "${timeZone}" is not an IANA region name`,
+      `timeZone "${timeZone}" is not an IANA time zone name`,
     );
   }
+  return resolvedName;
 }
 
 /** Bisects to the first minute after `startTime` that has the offset of `endTime`. */

@@ -1,0 +1,73 @@
+import {ConflictError, NotFoundError} from '../../errors.js';
+import {defineRoute} from '../../http/defineRoute.js';
+import {COLLECTION_MODULES} from '../../live/collections.js';
+import {MEMBERSHIP_COLLECTIONS} from '../members/queries.js';
+import {
+  anonymizeUser,
+  deactivateOwnMembership,
+  deleteUserSessions,
+  listSolelyAdministeredTenants,
+} from './accountQueries.js';
+
+async function assertIsNotLastAdmin(transaction, userId) {
+  const tenants = await listSolelyAdministeredTenants(transaction, userId);
+  if (tenants.length > 0) {
+    throw new ConflictError(
+      'last_admin',
+      `the caller is the last active admin of tenants ${tenants.map(tenant => tenant.id).join(', ')}`,
+      {tenants},
+    );
+  }
+}
+
+const leaveTenant = defineRoute({
+  operationId: 'leaveTenant',
+  summary: "Leave a tenant, which deactivates the caller's membership",
+  method: 'delete',
+  path: '/me/memberships/{tenantId}',
+  access: 'user',
+  // The database's trigger refuses the last admin.
+  async handler({transaction, session, params: {tenantId}, dependencies: {liveUpdates}}) {
+    const membership = await deactivateOwnMembership(transaction, session.userId, tenantId);
+    if (!membership) {
+      throw new NotFoundError(`the caller has no active membership in tenantId ${tenantId}`);
+    }
+    transaction.afterCommit(() => {
+      liveUpdates.disconnectMembership(tenantId, membership.id);
+      liveUpdates.publishChanges(tenantId, MEMBERSHIP_COLLECTIONS);
+    });
+  },
+});
+
+const endAllSessions = defineRoute({
+  operationId: 'endAllSessions',
+  summary: 'Sign out everywhere, on this device too',
+  method: 'delete',
+  path: '/me/sessions',
+  access: 'user',
+  async handler({transaction, session, dependencies: {liveUpdates}}) {
+    await deleteUserSessions(transaction, session.userId);
+    transaction.afterCommit(() => liveUpdates.disconnectUser(session.userId));
+  },
+});
+
+const deleteOwnAccount = defineRoute({
+  operationId: 'deleteOwnAccount',
+  summary: "Delete the caller's account. A last admin gets 409 with `tenants: [{id, name}]`.",
+  method: 'delete',
+  path: '/me',
+  access: 'user',
+  async handler({transaction, session, dependencies: {liveUpdates}}) {
+    await assertIsNotLastAdmin(transaction, session.userId);
+    const tenantIds = await anonymizeUser(transaction, session.userId);
+    transaction.afterCommit(() => {
+      liveUpdates.disconnectUser(session.userId);
+      // A record of any collection may have held the user's id.
+      for (const tenantId of tenantIds) {
+        liveUpdates.publishChanges(tenantId, Object.keys(COLLECTION_MODULES));
+      }
+    });
+  },
+});
+
+export const accountRoutes = [leaveTenant, endAllSessions, deleteOwnAccount];
