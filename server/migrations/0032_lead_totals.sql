@@ -67,3 +67,16 @@ create trigger update_totals_after_update after update on leads
 referencing old table as old_leads new table as new_leads execute function app.update_lead_totals();
 create trigger update_totals_after_delete after delete on leads
 referencing old table as old_leads execute function app.update_lead_totals();
+
+-- When a user's id is replaced, their leads follow by cascade and the rows of the old id sum to zero.
+-- Deferred, so that the old id is deleted after the triggers above have run.
+create function app.delete_replaced_lead_totals() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  delete from lead_totals where tenant_id = old.tenant_id and old.user_id in (owner_id, created_by);
+  return null;
+end
+$$;
+create constraint trigger delete_replaced_lead_totals after update of user_id on memberships
+initially deferred for each row when (old.user_id <> new.user_id)
+execute function app.delete_replaced_lead_totals();
