@@ -17,6 +17,7 @@ create table ledger_entries (
     app.build_search_text(memo || ' ' || category || ' ' || account || ' ' || amount::text)
   ) stored,
   primary key (tenant_id, id),
+  foreign key (tenant_id, payroll_run_id) references payroll_runs,
   foreign key (tenant_id, created_by) references memberships (tenant_id, user_id) on update cascade
 );
 create unique index payroll_already_recorded on ledger_entries (tenant_id, payroll_run_id)

@@ -1,12 +1,52 @@
 import sql, {join, raw} from 'sql-template-tag';
+import {buildAccessCondition} from '../../database/scope.js';
+import {hasPermission} from '../../permissions.js';
+import {accountTable} from '../accounts/queries.js';
+import {assetTable} from '../assets/queries.js';
+import {employeeTable} from '../employees/queries.js';
+import {leadTable} from '../leads/queries.js';
+import {ledgerTable} from '../ledger/queries.js';
+import {projectTable} from '../projects/queries.js';
+import {taskTable} from '../tasks/queries.js';
+import {ticketTable} from '../tickets/queries.js';
 
-const SETUP_TABLE_NAMES = ['tasks', 'tickets'];
+/** `condition` leaves out the rows that every new tenant has. */
+const SETUP_TABLES = [
+  {name: 'roles', module: 'roles', condition: sql`not system`},
+  {name: 'memberships', module: 'members', condition: sql`user_id is distinct from app.get_user_id()`},
+  employeeTable,
+  leadTable,
+  accountTable,
+  projectTable,
+  taskTable,
+  ticketTable,
+  assetTable,
+  ledgerTable,
+];
 
+export const SETUP_MODULES = SETUP_TABLES.map(table => table.module);
+
+/** Returns the module of each setup table in which the member can see a record. */
 export async function listPopulatedTables(transaction) {
-  const checks = SETUP_TABLE_NAMES.map(
-    name =>
-      sql`select ${name} as name where exists (select from ${raw(name)} where tenant_id = ${transaction.member.tenantId})`,
+  const {member} = transaction;
+  const tables = SETUP_TABLES.filter(table => hasPermission(member, `${table.module}:view`));
+  const checks = tables.map(
+    table => sql`exists (
+      select from ${raw(table.name)}
+      where ${buildAccessCondition(member, table)} and ${table.condition ?? sql`true`})`,
   );
-  const rows = await transaction.queryRows(join(checks, ' union all '));
-  return rows.map(row => row.name);
+  if (checks.length === 0) {
+    return [];
+  }
+  const {results} = await transaction.queryRow(sql`select array[${join(checks)}] as results`);
+  return tables.filter((table, index) => results[index]).map(table => table.module);
+}
+
+export function summarizeEmployees(transaction) {
+  return transaction.queryRow(sql`
+    select count(*) as "totalCount",
+      count(*) filter (where status = 'active') as "activeCount",
+      count(*) filter (where status = 'onLeave') as "onLeaveCount"
+    from employees
+    where ${buildAccessCondition(transaction.member, employeeTable)}`);
 }

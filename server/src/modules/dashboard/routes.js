@@ -1,12 +1,17 @@
 import {defineRoute} from '../../http/defineRoute.js';
 import {hasPermission} from '../../permissions.js';
+import {summarizeLeads} from '../leads/queries.js';
+import {summarizeLedger} from '../ledger/totals.js';
 import {summarizeTasks} from '../tasks/queries.js';
 import {summarizeTickets} from '../tickets/queries.js';
-import {listPopulatedTables} from './queries.js';
+import {listPopulatedTables, summarizeEmployees} from './queries.js';
 import {dashboardSchema} from './schemas.js';
 
 /** Each section is named after the module whose view permission it needs. */
 const SECTION_LOADERS = {
+  employees: summarizeEmployees,
+  leads: summarizeLeads,
+  ledger: summarizeLedger,
   tasks: summarizeTasks,
   tickets: summarizeTickets,
 };

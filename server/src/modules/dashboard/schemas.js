@@ -1,14 +1,24 @@
 import {z} from 'zod';
 import {dateSchema} from '../../http/schemas.js';
+import {leadSummarySchema} from '../leads/schemas.js';
+import {monthTotalSchema} from '../ledger/schemas.js';
+import {SETUP_MODULES} from './queries.js';
+
+const sectionsSchema = z.object({
+  employees: z.object({totalCount: z.int(), activeCount: z.int(), onLeaveCount: z.int()}),
+  leads: leadSummarySchema,
+  ledger: z.object({months: z.array(monthTotalSchema)}),
+  tasks: z.object({openCount: z.int(), ownOpenCount: z.int(), overdueCount: z.int()}),
+  tickets: z.object({openCount: z.int()}),
+});
 
 export const dashboardSchema = z
   .object({
     today: dateSchema,
-    tasks: z.object({openCount: z.int(), ownOpenCount: z.int(), overdueCount: z.int()}).optional(),
-    tickets: z.object({openCount: z.int()}).optional(),
-    populatedTables: z.array(z.string()).meta({
+    ...sectionsSchema.partial().shape,
+    populatedTables: z.array(z.enum(SETUP_MODULES)).meta({
       description:
-        'The tables in which the caller can see a record. Setup prompts follow from the rest.',
+        'The modules in which the caller can see a record, apart from the Tenant Admin role and their own membership. Setup prompts follow from the rest.',
     }),
   })
-  .meta({id: 'Dashboard'});
+  .meta({id: 'Dashboard', description: "A section is present only with its module's view permission."});

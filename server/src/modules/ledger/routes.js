@@ -2,12 +2,15 @@ import {listRecords} from '../../database/listRecords.js';
 import {deleteRecord, getRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
+import {assertFullScope} from '../../permissions.js';
 import {buildLedgerConditions, ENTRIES_BY_DATE, ledgerTable, listSuggestions} from './queries.js';
+import {createPayrollExpense} from './payrollExpense.js';
 import {
   ledgerEntryCreateSchema,
   ledgerEntrySchema,
   ledgerEntryUpdateSchema,
   ledgerListQuerySchema,
+  payrollExpenseCreateSchema,
   suggestionsSchema,
 } from './schemas.js';
 import {totalRoutes} from './totalRoutes.js';
@@ -87,6 +90,22 @@ const deleteEntry = defineRoute({
   handler: ({transaction, params}) => deleteRecord(transaction, ledgerTable, params.id),
 });
 
+const recordPayrollExpense = defineRoute({
+  operationId: 'recordPayrollExpense',
+  summary: 'Record a finalised payroll run as one expense; also needs payroll:view with scope all',
+  method: 'post',
+  path: '/payroll/{id}/record-expense',
+  access: 'ledger:create',
+  body: payrollExpenseCreateSchema,
+  response: ledgerEntrySchema,
+  status: 201,
+  changes: ['ledger'],
+  handler({transaction, member, params, body}) {
+    assertFullScope(member, 'payroll:view');
+    return createPayrollExpense(transaction, params.id, body);
+  },
+});
+
 export const routes = [
   listEntries,
   getSuggestions,
@@ -95,4 +114,5 @@ export const routes = [
   createEntry,
   updateEntry,
   deleteEntry,
+  recordPayrollExpense,
 ];

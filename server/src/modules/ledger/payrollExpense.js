@@ -1,0 +1,38 @@
+import {format, parseISO} from 'date-fns';
+import {getRecord, selectFields} from '../../database/records.js';
+import {ConflictError} from '../../errors.js';
+import {createLedgerEntry} from './writeEntry.js';
+
+const payrollTotalTable = {
+  name: 'payroll_runs',
+  module: 'payroll',
+  columns: selectFields('payroll_runs', ['id', 'periodStart', 'periodEnd', 'status', 'totalNet']),
+};
+
+function assertRunIsRecordable(run) {
+  if (run.status !== 'finalised') {
+    throw new ConflictError('payroll_not_finalised', `payroll run ${run.id} has status "${run.status}"`);
+  }
+  if (Number(run.totalNet) === 0) {
+    throw new ConflictError('payroll_total_zero', `payroll run ${run.id} has totalNet 0`);
+  }
+}
+
+function formatDate(date) {
+  return format(parseISO(date), 'd MMM yyyy');
+}
+
+/** The unique index payroll_already_recorded refuses a second entry for the run. */
+export async function createPayrollExpense(transaction, runId, values) {
+  const run = await getRecord(transaction, payrollTotalTable, runId);
+  assertRunIsRecordable(run);
+  return createLedgerEntry(transaction, {
+    category: 'Payroll',
+    date: run.periodEnd,
+    memo: `Payroll, ${formatDate(run.periodStart)} to ${formatDate(run.periodEnd)}`,
+    ...values,
+    kind: 'expense',
+    amount: run.totalNet,
+    payrollRunId: run.id,
+  });
+}
