@@ -1,0 +1,123 @@
+import sql from 'sql-template-tag';
+import {buildFilterConditions} from '../../database/listRecords.js';
+import {selectFields} from '../../database/records.js';
+import {buildEmployeeScopeCondition} from '../../database/scope.js';
+import {getScope} from '../../permissions.js';
+import {countRosterDays} from './dayQueries.js';
+
+const isLate = sql`(
+  select earliest.is_past_threshold from attendance_records as earliest
+  where (earliest.tenant_id, earliest.employee_id, earliest.date)
+    = (attendance_records.tenant_id, attendance_records.employee_id, attendance_records.date)
+  order by earliest.check_in
+  limit 1)`;
+
+const today = sql`(select app.get_local_date(time_zone) from tenants where id = app.get_tenant_id())`;
+
+const recordStatus = sql`
+  case
+    when attendance_records.check_out is null and attendance_records.date < ${today} then 'incomplete'
+    when ${isLate} then 'late'
+    else 'present'
+  end`;
+
+/** A write's RETURNING cannot derive `isLate` and `status` from its own row: read the record again. */
+export const attendanceTable = {
+  name: 'attendance_records',
+  module: 'attendance',
+  columns: sql`
+    ${selectFields('attendance_records', [
+      'id',
+      'tenantId',
+      'employeeId',
+      'date',
+      'checkIn',
+      'checkInLat',
+      'checkInLng',
+      'checkInReceivedAt',
+      'isRecordedOffline',
+      'checkOut',
+      'checkOutLat',
+      'checkOutLng',
+      'checkOutReceivedAt',
+      'isCheckOutRecordedOffline',
+      'correctionReason',
+      'correctedBy',
+      'correctedAt',
+      'originalCheckIn',
+      'originalCheckOut',
+      'createdAt',
+      'updatedAt',
+    ])},
+    (select full_name from employee_directory where employee_directory.id = attendance_records.employee_id) as "employeeName",
+    attendance_records.check_in_lat is not null as "hasLocation",
+    ${isLate} as "isLate",
+    ${recordStatus} as status`,
+  buildScopeCondition: member =>
+    buildEmployeeScopeCondition(member, 'attendance', 'attendance_records.employee_id'),
+};
+
+export const LATEST_CHECK_IN_FIRST = {
+  columns: ['date', 'check_in', 'id'],
+  direction: 'desc',
+  getCursorValues: record => [record.date, record.checkIn, record.id],
+};
+
+export function buildAttendanceConditions({
+  from = '-infinity',
+  to = 'infinity',
+  status,
+  search,
+  ...filters
+}) {
+  return [
+    ...buildFilterConditions(attendanceTable, filters),
+    sql`attendance_records.date between ${from} and ${to}`,
+    status && sql`${recordStatus} = ${status}`,
+    search &&
+      sql`attendance_records.employee_id in (
+        select id from attendance_employees
+        where search_text like all ((select app.build_search_patterns(${search}))::text[]))`,
+  ].filter(Boolean);
+}
+
+/** Earliest first. */
+export function listEmployeeRecords(transaction, employeeIds, from, to) {
+  return transaction.queryRows(sql`
+    select ${attendanceTable.columns}
+    from unnest(${employeeIds}::uuid[]) as requested (employee_id),
+      lateral (
+        select * from attendance_records
+        where tenant_id = ${transaction.member.tenantId} and employee_id = requested.employee_id
+          and date between ${from} and ${to}
+        order by date, check_in
+      ) as attendance_records
+    order by attendance_records.check_in, attendance_records.id`);
+}
+
+/** Returns `{employeeName}`, or undefined when the employee is outside the member's attendance scope. */
+export function findAttendanceEmployee(transaction, employeeId) {
+  return transaction.queryRow(sql`
+    select full_name as "employeeName" from attendance_employees where id = ${employeeId}`);
+}
+
+/** Returns the tenant's `date` of `instant`, that date's first late instant, and `isEmployed` on it. */
+export function getLocalDay(transaction, employeeId, instant) {
+  return transaction.queryRow(sql`
+    select date, app.get_late_instant(tenants, date) as "lateInstant",
+      (select employment_dates @> date from attendance_employees where id = ${employeeId}) as "isEmployed"
+    from tenants, cast(${instant}::timestamptz at time zone tenants.time_zone as date) as date
+    where tenants.id = ${transaction.member.tenantId}`);
+}
+
+/** The caller's open or else latest record today, and today's counts for a scope wider than "own". */
+export async function summarizeAttendance(transaction) {
+  const {member} = transaction;
+  const date = member.tenant.today;
+  const [ownRecords, rosterCounts] = await Promise.all([
+    listEmployeeRecords(transaction, [member.employeeId], date, date),
+    getScope(member, 'attendance') === 'own' ? null : countRosterDays(transaction, date),
+  ]);
+  const ownRecord = ownRecords.find(record => !record.checkOut) ?? ownRecords.at(-1) ?? null;
+  return {ownRecord, rosterCounts};
+}
