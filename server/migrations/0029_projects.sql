@@ -36,12 +36,16 @@ create index on project_members (tenant_id, user_id, project_id);
 -- The projects that have a member within the caller's scope. A definer function, because the
 -- policies of projects and project_members would otherwise refer to each other.
 create function app.list_scoped_project_ids() returns uuid[]
-language sql stable security definer set search_path = public, pg_temp
-return array(
-  select project_id from project_members
-  where tenant_id = (select app.get_permitted_tenant_id('projects:view'))
-    and user_id = any ((select app.get_scoped_user_ids('projects'))::text[])
-);
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+declare
+  permitted_tenant_id uuid := app.get_permitted_tenant_id('projects:view');
+  scoped_user_ids text[] := app.get_scoped_user_ids('projects');
+begin
+  return array(
+    select project_id from project_members where tenant_id = permitted_tenant_id and user_id = any (scoped_user_ids)
+  );
+end
+$$;
 
 call app.protect_table('projects');
 call app.audit_table('projects');
