@@ -2,7 +2,7 @@ import {createAsset, createAssignedAsset} from './assetFactories.js';
 import {createAccount, createLead, createProject} from './customerFactories.js';
 import {uploadDocument} from './documentFactories.js';
 import {createEmployee} from './employeeFactories.js';
-import {createMember, createRole, createTask, createTicket, generateEmail} from './factories.js';
+import {createMember, createRole, createTask, createTicket, generateEmail, readBody} from './factories.js';
 
 const createEmployeeId = async admin => (await createEmployee(admin)).id;
 
@@ -15,6 +15,10 @@ export const REFERENCE_FACTORIES = {
   managerId: createEmployeeId,
   memberIds: admin => [admin.userId],
   ownerId: admin => admin.userId,
+  async parentTenantId(admin) {
+    await readBody(admin.patch('/tenant', {managesClients: true}));
+    return admin.tenantId;
+  },
   projectId: async admin => (await createProject(admin)).id,
   roleId: async admin => (await createRole(admin)).id,
 };
@@ -53,6 +57,7 @@ export const REQUEST_SENDERS = {
   createLead: buildCreateSender('/leads', {name: 'Elena Rossi'}),
   createProject: buildCreateSender('/projects', {name: 'Refit'}),
   createTask: buildCreateSender('/tasks', {title: 'Order paper'}),
+  createTenant: buildCreateSender('/tenants', {name: 'Birch Dental', currency: 'GBP', timeZone: 'UTC'}),
   createTicket: buildCreateSender('/tickets', {subject: 'Printer jams'}),
   async returnAsset(admin, fields, ownFields) {
     const asset = await createAssignedAsset(admin, ownFields.employeeId);
