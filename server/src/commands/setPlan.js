@@ -1,3 +1,4 @@
+import {createServer} from 'node:http';
 import {parseArgs} from 'node:util';
 import {z} from 'zod';
 import {runTransaction} from '../database/transaction.js';
@@ -62,6 +63,8 @@ function printResult({tenant, confirmedOrder, pendingOrder}) {
 /** Reaches the devices of the running instances through the database. */
 async function publishPlanChange(dependencies, tenantId) {
   const liveUpdates = createLiveUpdates(dependencies);
+  // Socket.IO closes only once it is attached. This server never listens.
+  await liveUpdates.attachToServer(createServer());
   liveUpdates.publishChanges(tenantId, ['tenant', 'subscription']);
   await liveUpdates.close();
 }
