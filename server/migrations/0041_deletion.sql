@@ -21,6 +21,10 @@ create constraint trigger delete_tenant_bookkeeping_at_commit after delete on te
 deferrable initially deferred
 for each row execute function app.delete_tenant_bookkeeping();
 
+-- A reactivated anonymous member would take a seat, and could count as the tenant's last admin.
+alter table memberships
+  add constraint account_deleted check (status = 'deactivated' or invited_email not like '%@deleted.invalid');
+
 -- Finds the audit records of an address's invites, also in tenants that it never joined.
 create index on audit_records ((new_values ->> 'invited_email')) where table_name = 'memberships';
 
