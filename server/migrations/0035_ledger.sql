@@ -27,6 +27,9 @@ create index on ledger_entries (tenant_id, date, created_at, id) include (kind, 
 create index on ledger_entries (tenant_id, account_key, date, created_at, id) include (kind, amount);
 create index on ledger_entries (tenant_id, category_key, date, created_at, id) include (kind, amount);
 create index on ledger_entries (tenant_id, kind, date, created_at, id);
+-- These two repeat few keys, so they stay small, and the suggestions count their entries.
+create index on ledger_entries (tenant_id, account_key);
+create index on ledger_entries (tenant_id, kind, category_key);
 create index on ledger_entries (tenant_id, created_by);
 create index on ledger_entries using gin (tenant_id, search_text gin_trgm_ops);
 

@@ -5,22 +5,32 @@ import {buildAccessCondition} from './scope.js';
 
 const MAX_SUGGESTION_COUNT = 200;
 
+/** A sub-select, so that a prepared statement computes the key once and not for each row. */
+function selectLabelKey(label) {
+  return sql`(select app.build_label_key(${label}))`;
+}
+
 /** Builds a condition for each defined filter. The keys of `filters` become column names. */
 export function buildLabelConditions(table, filters) {
   return Object.entries(filters)
     .filter(([, label]) => label !== undefined)
     .map(
-      ([column, label]) =>
-        sql`${raw(`${table.name}.${column}_key`)} = app.build_label_key(${label})`,
+      ([column, label]) => sql`${raw(`${table.name}.${column}_key`)} = ${selectLabelKey(label)}`,
     );
 }
 
-/** The sub-select of a stored spelling of the label whose key is the SQL expression `key`. */
+/**
+ * The sub-select of a stored spelling of the label whose key is the SQL expression `key`.
+ * It seeks in key order: given an equality, the planner expects an early match and scans the table.
+ */
 export function selectLabelSpelling(member, table, column, key, excludedId) {
+  const keyColumn = raw(`${column}_key`);
   return sql`(
-    select ${raw(column)} from ${raw(table.name)}
-    where ${buildAccessCondition(member, table)} and ${raw(column)}_key = ${key}
+    select case when ${keyColumn} = ${key} then ${raw(column)} end
+    from ${raw(table.name)}
+    where ${buildAccessCondition(member, table)} and ${keyColumn} >= ${key}
       ${excludedId ? sql`and id <> ${excludedId}` : empty}
+    order by ${keyColumn}
     limit 1)`;
 }
 
@@ -32,7 +42,7 @@ export async function resolveLabel(transaction, table, column, label, recordId) 
   if (!label) {
     return label;
   }
-  const key = sql`app.build_label_key(${label})`;
+  const key = selectLabelKey(label);
   const {spelling} = await transaction.queryRow(sql`
     select ${selectLabelSpelling(transaction.member, table, column, key, recordId)} as spelling`);
   return spelling ?? label;

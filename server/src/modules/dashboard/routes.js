@@ -1,5 +1,6 @@
 import {defineRoute} from '../../http/defineRoute.js';
 import {hasPermission} from '../../permissions.js';
+import {summarizeAttendance} from '../attendance/queries.js';
 import {summarizeLeads} from '../leads/queries.js';
 import {summarizeLedger} from '../ledger/totals.js';
 import {summarizeTasks} from '../tasks/queries.js';
@@ -9,6 +10,7 @@ import {dashboardSchema} from './schemas.js';
 
 /** Each section is named after the module whose view permission it needs. */
 const SECTION_LOADERS = {
+  attendance: summarizeAttendance,
   employees: summarizeEmployees,
   leads: summarizeLeads,
   ledger: summarizeLedger,

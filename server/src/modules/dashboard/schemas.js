@@ -1,10 +1,12 @@
 import {z} from 'zod';
 import {dateSchema} from '../../http/schemas.js';
+import {attendanceSummarySchema} from '../attendance/schemas.js';
 import {leadSummarySchema} from '../leads/schemas.js';
 import {monthTotalSchema} from '../ledger/schemas.js';
 import {SETUP_MODULES} from './queries.js';
 
 const sectionsSchema = z.object({
+  attendance: attendanceSummarySchema,
   employees: z.object({totalCount: z.int(), activeCount: z.int(), onLeaveCount: z.int()}),
   leads: leadSummarySchema,
   ledger: z.object({months: z.array(monthTotalSchema)}),
@@ -21,4 +23,7 @@ export const dashboardSchema = z
         'The modules in which the caller can see a record, apart from the Tenant Admin role and their own membership. Setup prompts follow from the rest.',
     }),
   })
-  .meta({id: 'Dashboard', description: "A section is present only with its module's view permission."});
+  .meta({
+    id: 'Dashboard',
+    description: "A section is present only with its module's view permission.",
+  });

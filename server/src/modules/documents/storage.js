@@ -35,12 +35,10 @@ export function getFilePath(settings, document) {
 
 /**
  * Until the commit the upload stays in the incoming directory, which the route handler cleans, so a
- * rollback leaves no file. The steps that can fail come first; the rename is within one file system.
+ * rollback leaves no file. The directory is created first, while a failure can still roll back.
  */
 export async function moveFileAfterCommit(transaction, uploadPath, filePath) {
   await mkdir(path.dirname(filePath), {recursive: true});
-  const upload = await open(uploadPath, 'r+');
-  await upload.sync().finally(() => upload.close());
   transaction.afterCommit(() => rename(uploadPath, filePath));
 }
 
