@@ -128,6 +128,19 @@ create policy payroll_recalculate on payslips to firmstead_app
 create policy payroll_recalculate on payroll_omissions to firmstead_app
   using (tenant_id = (select app.get_permitted_tenant_id('payroll:edit')) and (select app.has_full_scope('payroll')));
 
+-- A corrected name or title changes no figure, so finalising takes it up without a recalculation.
+-- A definer, because the approver may lack payroll:edit.
+create procedure app.refresh_payslip_names(draft_run_id uuid)
+language sql security definer set search_path = public, pg_temp as $$
+  update payslips
+  set (employee_name, employee_title, employee_department, updated_at) = (full_name, title, department, app.get_current_time())
+  from employees
+  where payslips.tenant_id = (select app.get_permitted_tenant_id('payroll:approve'))
+    and payslips.run_id = draft_run_id
+    and (employees.tenant_id, employees.id) = (payslips.tenant_id, payslips.employee_id)
+    and (employee_name, employee_title, employee_department) <> (full_name, title, department);
+$$;
+
 -- A finalised run changes in two ways only: it is deleted with its tenant, and a renamed user id
 -- cascades into finalised_by.
 create function app.refuse_finalised_run_change() returns trigger

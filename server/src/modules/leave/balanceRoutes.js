@@ -19,6 +19,7 @@ import {
   getLeaveEmployee,
   selectEmployeeName,
 } from './leaveEmployees.js';
+import {createInsufficientBalanceError} from './leaveRules.js';
 
 const requestOfEntry = sql`
   from leave_requests
@@ -120,7 +121,10 @@ const adjustLeaveBalance = defineRoute({
   changes: ['leave', 'employees'],
   async handler({transaction, body}) {
     await acquireLeaveLock(transaction);
-    await getLeaveEmployee(transaction, body.employeeId);
+    const {balance} = await getLeaveEmployee(transaction, body.employeeId);
+    if (body.type === 'annual' && balance.annual + body.days < 0) {
+      throw createInsufficientBalanceError(-body.days, balance.annual);
+    }
     return insertRecord(transaction, balanceEntryTable, {...body, kind: 'adjustment'});
   },
 });

@@ -42,6 +42,11 @@ export function selectEmployeeName(tableName) {
   ) as "employeeName"`);
 }
 
+/** Filters rows that other conditions have narrowed, so it needs no trigram index. */
+export function buildNameSearchCondition(searchText, search) {
+  return sql`${searchText} like all ((select app.build_search_patterns(${search}))::text[])`;
+}
+
 /** Matches the rows of a table with an `employee_id` whose employee matches `search`. */
 export function buildEmployeeSearchConditions(tableName, search) {
   if (!search) {
@@ -50,7 +55,7 @@ export function buildEmployeeSearchConditions(tableName, search) {
   return [
     sql`${raw(tableName)}.employee_id in (
       select id from leave_employees
-      where app.build_search_text(full_name) like all ((select app.build_search_patterns(${search}))::text[]))`,
+      where ${buildNameSearchCondition(sql`app.build_search_text(full_name)`, search)})`,
   ];
 }
 

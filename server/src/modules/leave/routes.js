@@ -1,3 +1,205 @@
+import {deleteRecord, getRecord, updateRecord} from '../../database/records.js';
+import {defineRoute} from '../../http/defineRoute.js';
+import {createPageSchema} from '../../http/schemas.js';
 import {balanceRoutes} from './balanceRoutes.js';
+import {acquireLeaveLock} from './leaveEmployees.js';
+import {
+  findApprovalRefusal,
+  findCancellationRefusal,
+  findDeletionRefusal,
+  findEditRefusal,
+  findRejectionRefusal,
+} from './leaveRules.js';
+import {leaveYearRoutes} from './leaveYearRoutes.js';
+import {
+  getLeaveRequest,
+  leaveTable,
+  listLeaveRequests,
+  listOthersAway,
+  summarizeLeave,
+} from './queries.js';
+import {createLeaveRequest, updateLeaveRequest} from './saveLeaveRequest.js';
+import {
+  leaveCommentSchema,
+  leaveCreateSchema,
+  leaveListQuerySchema,
+  leaveRequestSchema,
+  leaveSummarySchema,
+  leaveUpdateSchema,
+  othersAwaySchema,
+} from './schemas.js';
 
-export const routes = balanceRoutes;
+/** Takes the leave lock and returns the request, or throws the error that `findRefusal` returns. */
+async function lockRequestForAction(transaction, id, findRefusal) {
+  await acquireLeaveLock(transaction);
+  const request = await getRecord(transaction, leaveTable, id);
+  const refusal = findRefusal(transaction.member, request);
+  if (refusal) {
+    throw refusal;
+  }
+  return request;
+}
+
+/** Reads the request again, because a trigger changes the balance after the update has returned. */
+async function changeStatus(transaction, id, values) {
+  await updateRecord(transaction, leaveTable, id, values);
+  return getLeaveRequest(transaction, id);
+}
+
+function recordDecision({transaction, member, params, body, now}, status) {
+  return changeStatus(transaction, params.id, {
+    ...body,
+    status,
+    approverId: member.userId,
+    decidedAt: now,
+  });
+}
+
+const listLeave = defineRoute({
+  operationId: 'listLeaveRequests',
+  summary:
+    'List leave requests by start date: earliest first when filtered to pending ones, else latest first',
+  method: 'get',
+  path: '/leave',
+  access: 'leave:view',
+  query: leaveListQuerySchema,
+  response: createPageSchema(leaveRequestSchema),
+  handler: ({transaction, query}) => listLeaveRequests(transaction, query),
+});
+
+const getLeaveSummary = defineRoute({
+  operationId: 'getLeaveSummary',
+  summary: "Count the pending requests in the caller's scope",
+  method: 'get',
+  path: '/leave/summary',
+  access: 'leave:view',
+  response: leaveSummarySchema,
+  handler: ({transaction}) => summarizeLeave(transaction),
+});
+
+const getLeave = defineRoute({
+  operationId: 'getLeaveRequest',
+  summary: 'Get a leave request',
+  method: 'get',
+  path: '/leave/{id}',
+  access: 'leave:view',
+  response: leaveRequestSchema,
+  handler: ({transaction, params}) => getLeaveRequest(transaction, params.id),
+});
+
+const getOthersAway = defineRoute({
+  operationId: 'listOthersAway',
+  summary: "List up to 20 other requests in the caller's scope that share a day with this one",
+  method: 'get',
+  path: '/leave/{id}/others-away',
+  access: 'leave:view',
+  response: othersAwaySchema,
+  handler: async ({transaction, params}) =>
+    listOthersAway(transaction, await getRecord(transaction, leaveTable, params.id)),
+});
+
+const createLeave = defineRoute({
+  operationId: 'createLeaveRequest',
+  summary: 'Request leave',
+  method: 'post',
+  path: '/leave',
+  access: 'leave:create',
+  body: leaveCreateSchema,
+  response: leaveRequestSchema,
+  status: 201,
+  changes: ['leave'],
+  handler: ({transaction, body}) => createLeaveRequest(transaction, body),
+});
+
+const updateLeave = defineRoute({
+  operationId: 'updateLeaveRequest',
+  summary: 'Change a pending request',
+  method: 'patch',
+  path: '/leave/{id}',
+  access: 'leave:edit',
+  body: leaveUpdateSchema,
+  response: leaveRequestSchema,
+  changes: ['leave'],
+  async handler({transaction, params, body}) {
+    const request = await lockRequestForAction(transaction, params.id, findEditRefusal);
+    return updateLeaveRequest(transaction, request, body);
+  },
+});
+
+const deleteLeave = defineRoute({
+  operationId: 'deleteLeaveRequest',
+  summary: 'Delete a request that was never approved',
+  method: 'delete',
+  path: '/leave/{id}',
+  access: 'leave:delete',
+  changes: ['leave'],
+  async handler({transaction, params}) {
+    await lockRequestForAction(transaction, params.id, findDeletionRefusal);
+    await deleteRecord(transaction, leaveTable, params.id);
+  },
+});
+
+const approveLeave = defineRoute({
+  operationId: 'approveLeaveRequest',
+  summary: 'Approve a pending request and deduct its days',
+  method: 'post',
+  path: '/leave/{id}/approve',
+  access: 'leave:approve',
+  body: leaveCommentSchema,
+  response: leaveRequestSchema,
+  changes: ['leave', 'employees', 'attendance', 'payroll'],
+  async handler(context) {
+    await lockRequestForAction(context.transaction, context.params.id, findApprovalRefusal);
+    return recordDecision(context, 'approved');
+  },
+});
+
+const rejectLeave = defineRoute({
+  operationId: 'rejectLeaveRequest',
+  summary: 'Reject a pending request',
+  method: 'post',
+  path: '/leave/{id}/reject',
+  access: 'leave:approve',
+  body: leaveCommentSchema,
+  response: leaveRequestSchema,
+  changes: ['leave', 'payroll'],
+  async handler(context) {
+    await lockRequestForAction(context.transaction, context.params.id, findRejectionRefusal);
+    return recordDecision(context, 'rejected');
+  },
+});
+
+const cancelLeave = defineRoute({
+  operationId: 'cancelLeaveRequest',
+  summary:
+    'Cancel a request and refund deducted days. Needs "leave:approve", or "leave:create" for one\'s own',
+  method: 'post',
+  path: '/leave/{id}/cancel',
+  access: 'leave:view',
+  body: leaveCommentSchema,
+  response: leaveRequestSchema,
+  changes: ['leave', 'employees', 'attendance', 'payroll'],
+  async handler({transaction, member, params, body}) {
+    await lockRequestForAction(transaction, params.id, findCancellationRefusal);
+    return changeStatus(transaction, params.id, {
+      status: 'cancelled',
+      cancelledBy: member.userId,
+      cancellationComment: body.comment,
+    });
+  },
+});
+
+export const routes = [
+  ...balanceRoutes,
+  ...leaveYearRoutes,
+  listLeave,
+  getLeaveSummary,
+  getLeave,
+  getOthersAway,
+  createLeave,
+  updateLeave,
+  deleteLeave,
+  approveLeave,
+  rejectLeave,
+  cancelLeave,
+];

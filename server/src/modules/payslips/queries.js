@@ -1,0 +1,75 @@
+import sql from 'sql-template-tag';
+import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
+import {selectFields} from '../../database/records.js';
+import {buildEmployeeScopeCondition} from '../../database/scope.js';
+import {buildNameSearchCondition} from '../leave/leaveEmployees.js';
+
+const isFinalised = sql`payslips.run_id in (select run_id from finalised_payroll_periods)`;
+
+/** Row-level security hides drafts from scope "own". */
+export const payslipTable = {
+  name: 'payslips',
+  module: 'payroll',
+  columns: sql`
+    ${selectFields('payslips', [
+      'id',
+      'tenantId',
+      'runId',
+      'periodStart',
+      'periodEnd',
+      'employeeId',
+      'employeeName',
+      'employeeTitle',
+      'employeeDepartment',
+      'hireDate',
+      'terminationDate',
+      'workingDays',
+      'notEmployedDays',
+      'isPartPaid',
+      'base',
+      'notEmployedAmount',
+      'unpaidLeaveAmount',
+      'allowances',
+      'deductions',
+      'uncollectedDeductions',
+      'net',
+      'isAllowancesEdited',
+      'isDeductionsEdited',
+      'createdAt',
+      'updatedAt',
+    ])},
+    payslips.unpaid_leave_days::float8 as "unpaidLeaveDays",
+    (payslips.working_days - payslips.not_employed_days - payslips.unpaid_leave_days)::float8 as "paidDays",
+    case when ${isFinalised} then 'finalised' else 'draft' end as status`,
+  buildScopeCondition: member =>
+    buildEmployeeScopeCondition(member, 'payroll', 'payslips.employee_id'),
+};
+
+const PAYSLIPS_BY_NAME = {
+  columns: ['employee_name', 'id'],
+  direction: 'asc',
+  getCursorValues: payslip => [payslip.employeeName, payslip.id],
+};
+
+const LATEST_PERIOD_FIRST = {
+  columns: ['period_start', 'id'],
+  direction: 'desc',
+  getCursorValues: payslip => [payslip.periodStart, payslip.id],
+};
+
+export function listPayslips(transaction, {limit, cursor, search, status, ...filters}) {
+  const conditions = [
+    ...buildFilterConditions(payslipTable, filters),
+    status && sql`(${isFinalised}) = ${status === 'finalised'}`,
+    search && buildNameSearchCondition(sql`payslips.search_text`, search),
+  ].filter(Boolean);
+  const order = filters.runId ? PAYSLIPS_BY_NAME : LATEST_PERIOD_FIRST;
+  return listRecords(transaction, payslipTable, {limit, cursor, order, conditions});
+}
+
+export function getRecurringAmounts(transaction, employeeId) {
+  return transaction.queryRow(sql`
+    select coalesce(recurring_allowance, 0) as allowances, coalesce(recurring_deduction, 0) as deductions
+    from payroll_employees
+    where id = ${employeeId}`);
+}
