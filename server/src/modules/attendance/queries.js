@@ -14,9 +14,11 @@ const isLate = sql`(
 
 const today = sql`(select app.get_local_date(time_zone) from tenants where id = app.get_tenant_id())`;
 
+const isIncomplete = sql`attendance_records.check_out is null and attendance_records.date < ${today}`;
+
 const recordStatus = sql`
   case
-    when attendance_records.check_out is null and attendance_records.date < ${today} then 'incomplete'
+    when ${isIncomplete} then 'incomplete'
     when ${isLate} then 'late'
     else 'present'
   end`;
@@ -63,6 +65,11 @@ export const LATEST_CHECK_IN_FIRST = {
   getCursorValues: record => [record.date, record.checkIn, record.id],
 };
 
+// Incomplete records are rare, and their own condition can use the index of open records.
+function buildStatusCondition(status) {
+  return status === 'incomplete' ? isIncomplete : sql`${recordStatus} = ${status}`;
+}
+
 export function buildAttendanceConditions({
   from = '-infinity',
   to = 'infinity',
@@ -73,7 +80,7 @@ export function buildAttendanceConditions({
   return [
     ...buildFilterConditions(attendanceTable, filters),
     sql`attendance_records.date between ${from} and ${to}`,
-    status && sql`${recordStatus} = ${status}`,
+    status && buildStatusCondition(status),
     search &&
       sql`attendance_records.employee_id in (
         select id from attendance_employees
