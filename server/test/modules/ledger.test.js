@@ -70,7 +70,7 @@ describe('listing entries', () => {
     [{kind: 'income'}, ['Café fit-out']],
     [{account: ' CASH '}, ['Paper']],
     [{category: 'supplies'}, ['Toner', 'Paper']],
-    [{dateFrom: '2026-05-01', dateTo: '2026-05-31'}, ['Office', 'Paper']],
+    [{from: '2026-05-01', to: '2026-05-31'}, ['Office', 'Paper']],
     [{search: 'cafe'}, ['Café fit-out']],
     [{search: '20.50'}, ['Paper']],
   ])('filters by %j', async (query, expectedMemos) => {
@@ -129,12 +129,12 @@ describe('totals', () => {
   test('totals the filtered entries by month', async () => {
     const admin = await createTenantWithEntries();
 
-    const totals = await readBody(admin.get('/ledger/monthly-totals', {dateTo: '2026-06-30'}));
+    const totals = await readBody(admin.get('/ledger/monthly-totals', {to: '2026-06-30'}));
 
     expect(totals).toMatchObject({
       items: [
         {month: '2026-04', income: '1000.00', expense: '0.00'},
-        {month: '2026-05', dateFrom: '2026-05-01', dateTo: '2026-05-31', net: '-320.50'},
+        {month: '2026-05', from: '2026-05-01', to: '2026-05-31', net: '-320.50'},
       ],
       net: '679.50',
     });

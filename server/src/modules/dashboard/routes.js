@@ -2,6 +2,7 @@ import {defineRoute} from '../../http/defineRoute.js';
 import {hasPermission} from '../../permissions.js';
 import {summarizeAttendance} from '../attendance/queries.js';
 import {summarizeLeads} from '../leads/queries.js';
+import {summarizeLeave} from '../leave/queries.js';
 import {summarizeLedger} from '../ledger/totals.js';
 import {summarizeTasks} from '../tasks/queries.js';
 import {summarizeTickets} from '../tickets/queries.js';
@@ -13,6 +14,7 @@ const SECTION_LOADERS = {
   attendance: summarizeAttendance,
   employees: summarizeEmployees,
   leads: summarizeLeads,
+  leave: summarizeLeave,
   ledger: summarizeLedger,
   tasks: summarizeTasks,
   tickets: summarizeTickets,

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {dateSchema} from '../../http/schemas.js';
 import {attendanceSummarySchema} from '../attendance/schemas.js';
 import {leadSummarySchema} from '../leads/schemas.js';
+import {leaveSummarySchema} from '../leave/schemas.js';
 import {monthTotalSchema} from '../ledger/schemas.js';
 import {SETUP_MODULES} from './queries.js';
 
@@ -9,6 +10,7 @@ const sectionsSchema = z.object({
   attendance: attendanceSummarySchema,
   employees: z.object({totalCount: z.int(), activeCount: z.int(), onLeaveCount: z.int()}),
   leads: leadSummarySchema,
+  leave: leaveSummarySchema,
   ledger: z.object({months: z.array(monthTotalSchema)}),
   tasks: z.object({openCount: z.int(), ownOpenCount: z.int(), overdueCount: z.int()}),
   tickets: z.object({openCount: z.int()}),

@@ -1,17 +1,15 @@
 import {format, parseISO} from 'date-fns';
-import {getRecord, selectFields} from '../../database/records.js';
+import {getRecord} from '../../database/records.js';
 import {ConflictError} from '../../errors.js';
+import {runTable} from '../payroll/queries.js';
 import {createLedgerEntry} from './writeEntry.js';
-
-const payrollTotalTable = {
-  name: 'payroll_runs',
-  module: 'payroll',
-  columns: selectFields('payroll_runs', ['id', 'periodStart', 'periodEnd', 'status', 'totalNet']),
-};
 
 function assertRunIsRecordable(run) {
   if (run.status !== 'finalised') {
-    throw new ConflictError('payroll_not_finalised', `payroll run ${run.id} has status "${run.status}"`);
+    throw new ConflictError(
+      'payroll_not_finalised',
+      `payroll run ${run.id} has status "${run.status}"`,
+    );
   }
   if (Number(run.totalNet) === 0) {
     throw new ConflictError('payroll_total_zero', `payroll run ${run.id} has totalNet 0`);
@@ -24,7 +22,7 @@ function formatDate(date) {
 
 /** The unique index payroll_already_recorded refuses a second entry for the run. */
 export async function createPayrollExpense(transaction, runId, values) {
-  const run = await getRecord(transaction, payrollTotalTable, runId);
+  const run = await getRecord(transaction, runTable, runId);
   assertRunIsRecordable(run);
   return createLedgerEntry(transaction, {
     category: 'Payroll',

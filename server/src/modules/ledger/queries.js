@@ -28,12 +28,12 @@ export const ENTRIES_BY_DATE = {
   getCursorValues: entry => [entry.date, entry.createdAt, entry.id],
 };
 
-export function buildLedgerConditions({account, category, dateFrom, dateTo, ...filters}) {
+export function buildLedgerConditions({account, category, from, to, ...filters}) {
   return [
     ...buildFilterConditions(ledgerTable, filters),
     ...buildLabelConditions(ledgerTable, {account, category}),
-    dateFrom && sql`ledger_entries.date >= ${dateFrom}`,
-    dateTo && sql`ledger_entries.date <= ${dateTo}`,
+    from && sql`ledger_entries.date >= ${from}`,
+    to && sql`ledger_entries.date <= ${to}`,
   ].filter(Boolean);
 }
 

@@ -49,8 +49,8 @@ export const ledgerListQuerySchema = createListQuerySchema({
   kind: kindSchema,
   account: labelSchema,
   category: labelSchema,
-  dateFrom: dateSchema,
-  dateTo: dateSchema,
+  from: dateSchema,
+  to: dateSchema,
   payrollRunId: idSchema,
 });
 
@@ -76,8 +76,8 @@ const totalFields = {income: totalSchema, expense: totalSchema, net: totalSchema
 export const monthTotalSchema = z
   .object({
     month: z.string().regex(/^\d{4}-\d{2}$/),
-    dateFrom: dateSchema,
-    dateTo: dateSchema,
+    from: dateSchema,
+    to: dateSchema,
     ...totalFields,
   })
   .meta({id: 'LedgerMonthTotal'});

@@ -35,7 +35,7 @@ function presentTotals({income, expense}, tenant) {
 
 /** `month` has the form "YYYY-MM". */
 function getMonthRange(month) {
-  return {dateFrom: `${month}-01`, dateTo: format(endOfMonth(parseISO(month)), 'yyyy-MM-dd')};
+  return {from: `${month}-01`, to: format(endOfMonth(parseISO(month)), 'yyyy-MM-dd')};
 }
 
 function presentMonthTotal(row, tenant) {
@@ -100,8 +100,8 @@ export async function summarizeLedger(transaction) {
     format(subMonths(parseISO(tenant.today), monthsAgo), 'yyyy-MM'),
   ).reverse();
   const {items} = await getMonthlyTotals(transaction, {
-    dateFrom: getMonthRange(months[0]).dateFrom,
-    dateTo: getMonthRange(months.at(-1)).dateTo,
+    from: getMonthRange(months[0]).from,
+    to: getMonthRange(months.at(-1)).to,
   });
   return {
     months: months.map(
