@@ -2,7 +2,14 @@ import {createAsset, createAssignedAsset} from './assetFactories.js';
 import {createAccount, createLead, createProject} from './customerFactories.js';
 import {uploadDocument} from './documentFactories.js';
 import {createEmployee} from './employeeFactories.js';
-import {createMember, createRole, createTask, createTicket, generateEmail, readBody} from './factories.js';
+import {
+  createMember,
+  createRole,
+  createTask,
+  createTicket,
+  generateEmail,
+  readBody,
+} from './factories.js';
 
 const createEmployeeId = async admin => (await createEmployee(admin)).id;
 
@@ -41,6 +48,11 @@ function buildActionSender(path, action, createRecord) {
  * `fields` and is otherwise valid. `ownFields` holds the same fields with the tenant's own ids.
  */
 export const REQUEST_SENDERS = {
+  addMissingAttendanceRecord: buildCreateSender('/attendance/corrections', {
+    checkIn: '2026-02-02T09:00:00Z',
+    checkOut: '2026-02-02T17:00:00Z',
+    reason: 'Forgot to check in',
+  }),
   adjustLeaveBalance: buildCreateSender('/leave/adjustments', {
     type: 'annual',
     days: 1,
@@ -55,9 +67,18 @@ export const REQUEST_SENDERS = {
   }),
   createInvite: (admin, fields) => admin.post('/invites', {email: generateEmail(), ...fields}),
   createLead: buildCreateSender('/leads', {name: 'Elena Rossi'}),
+  createLeaveRequest: buildCreateSender('/leave', {
+    type: 'unpaid',
+    start: '2026-02-02',
+    end: '2026-02-03',
+  }),
   createProject: buildCreateSender('/projects', {name: 'Refit'}),
   createTask: buildCreateSender('/tasks', {title: 'Order paper'}),
-  createTenant: buildCreateSender('/tenants', {name: 'Birch Dental', currency: 'GBP', timeZone: 'UTC'}),
+  createTenant: buildCreateSender('/tenants', {
+    name: 'Birch Dental',
+    currency: 'GBP',
+    timeZone: 'UTC',
+  }),
   createTicket: buildCreateSender('/tickets', {subject: 'Printer jams'}),
   async returnAsset(admin, fields, ownFields) {
     const asset = await createAssignedAsset(admin, ownFields.employeeId);
