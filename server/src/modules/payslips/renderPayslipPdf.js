@@ -6,6 +6,7 @@ import {getFontPath, isCoveredByDejaVu} from './fonts.js';
 const MARGIN = 56;
 const CONTENT_WIDTH = 483;
 const LABEL_WIDTH = 300;
+const MAX_ROW_HEIGHT = 36;
 const COLORS = {text: '#111827', muted: '#4B5563', rule: '#D1D5DB', draft: '#B45309'};
 
 function formatDate(date) {
@@ -39,6 +40,9 @@ function writeText(
 }
 
 function writeRow(pdf, label, value, style) {
+  if (pdf.y + MAX_ROW_HEIGHT > pdf.page.height - MARGIN) {
+    pdf.addPage();
+  }
   const y = pdf.y + 8;
   writeText(pdf, value, {...style, y, align: 'right'});
   writeText(pdf, label, {...style, y, width: LABEL_WIDTH});
