@@ -93,9 +93,14 @@ return case
   else 'expired'
 end;
 
+-- The restricted role gets 0 for any tenant but the active one.
 create function app.count_used_seats(seat_tenant_id uuid) returns integer
 language sql security definer set search_path = public, pg_temp
-return (select count(*) from memberships where tenant_id = seat_tenant_id and status <> 'deactivated');
+return (
+  select count(*) from memberships
+  where tenant_id = seat_tenant_id and status <> 'deactivated'
+    and (current_setting('role') <> 'firmstead_app' or seat_tenant_id = app.get_tenant_id())
+);
 
 -- Locking the tenant's row serialises these checks, so concurrent changes see each other.
 create function app.check_membership_invariants() returns trigger

@@ -7,7 +7,7 @@ export function encodeCursor(values) {
   return Buffer.from(JSON.stringify(values)).toString('base64url');
 }
 
-export function createInvalidCursorError() {
+function createInvalidCursorError() {
   return new InvalidFieldError(
     'cursor',
     'invalid_cursor',
@@ -22,4 +22,9 @@ export function decodeCursor(cursor, valueCount) {
   } catch {
     throw createInvalidCursorError();
   }
+}
+
+/** A cursor's values are the only ones in a query that no schema has typed, so a type error names it. */
+export function translateCursorError(error) {
+  return error.code === 'invalid_value' ? createInvalidCursorError() : error;
 }

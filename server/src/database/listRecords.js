@@ -1,6 +1,6 @@
 import sql, {join, raw} from 'sql-template-tag';
 import {toColumnName} from './columnNames.js';
-import {createInvalidCursorError, decodeCursor, encodeCursor} from './cursor.js';
+import {decodeCursor, encodeCursor} from './cursor.js';
 import {buildAccessCondition} from './scope.js';
 
 /**
@@ -57,18 +57,11 @@ export async function listRecords(
     allConditions.push(buildCursorCondition(orderColumns, order.direction, cursor));
   }
 
-  const rows = await transaction
-    .queryRows(
-      sql`
+  const rows = await transaction.queryRows(sql`
     select ${table.columns} from ${raw(table.name)}
     where (${join(allConditions, ') and (')})
     order by ${raw(orderColumns.map(column => `${column} ${order.direction}`).join(', '))}
-    limit ${limit + 1}`,
-    )
-    .catch(error => {
-      // The cursor's values are the only ones that no schema has typed.
-      throw cursor && error.code === 'invalid_value' ? createInvalidCursorError() : error;
-    });
+    limit ${limit + 1}`);
 
   const items = rows.slice(0, limit);
   const nextCursor = rows.length > limit ? encodeCursor(order.getCursorValues(items.at(-1))) : null;

@@ -1,6 +1,7 @@
 import {rm} from 'node:fs/promises';
 import {pipeline} from 'node:stream/promises';
 import {beginMemberRequest, beginUserRequest} from '../database/beginRequest.js';
+import {translateCursorError} from '../database/cursor.js';
 import {runTransaction} from '../database/transaction.js';
 import {assertPermission, assertPlanAllowsWrites} from '../permissions.js';
 import {runIdempotently} from './idempotency.js';
@@ -108,6 +109,8 @@ export function createRouteHandler(route, dependencies) {
     let result;
     try {
       result = await handleRequest(request, response);
+    } catch (error) {
+      throw request.query.cursor ? translateCursorError(error) : error;
     } finally {
       if (request.file) {
         await rm(request.file.path, {force: true});

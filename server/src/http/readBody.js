@@ -1,5 +1,6 @@
 import {createHash} from 'node:crypto';
 import {createReadStream} from 'node:fs';
+import {rm} from 'node:fs/promises';
 import path from 'node:path';
 import {pipeline} from 'node:stream/promises';
 import {promisify} from 'node:util';
@@ -32,11 +33,13 @@ function translateUploadError(error, maxBytes) {
  * is inside `documentDirectory` so that a handler can move the file with an atomic rename.
  */
 export function createUploadReader({maxBytes}, documentDirectory) {
+  const incomingDirectory = path.join(documentDirectory, 'incoming');
   const readMultipartBody = promisify(
     multer({
-      // Flushed, so that a record never commits before its file is on the disk.
       storage: multer.diskStorage({
-        destination: path.join(documentDirectory, 'incoming'),
+        destination: incomingDirectory,
+        filename: (request, file, callback) => callback(null, request.id),
+        // A record must not commit before its file is on the disk.
         flush: true,
       }),
       defParamCharset: 'utf8',
@@ -50,7 +53,9 @@ export function createUploadReader({maxBytes}, documentDirectory) {
   );
 
   return async function readUpload(request, response) {
-    await readMultipartBody(request, response).catch(error => {
+    await readMultipartBody(request, response).catch(async error => {
+      // multer leaves the file behind when a write fails after the last byte has arrived.
+      await rm(path.join(incomingDirectory, request.id), {force: true});
       throw translateUploadError(error, maxBytes);
     });
     if (!request.file) {
