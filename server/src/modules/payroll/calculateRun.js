@@ -1,35 +1,17 @@
 import Big from 'big.js';
-import sql from 'sql-template-tag';
 import {formatAmount} from '../../money.js';
 import {getWorkingDates} from '../leave/workingDates.js';
 import {calculatePayslip} from '../payslips/calculatePayslip.js';
+import {listPayrollInputs} from './payrollInputs.js';
 
-// Whoever joins or left within this many days of the period is listed as left out.
-const NEARBY_DAY_COUNT = 31;
-
-/** One statement, so that employees, salaries and leave come from one snapshot. */
-function listPayrollInputs(transaction, {periodStart, periodEnd}) {
-  return transaction.queryRows(sql`
-    select id as "employeeId", full_name as "employeeName", title as "employeeTitle",
-      department as "employeeDepartment", hire_date as "hireDate", termination_date as "terminationDate",
-      base_salary as base, recurring_allowance as allowances, recurring_deduction as deductions,
-      (
-        select coalesce(sum(case when is_half_day then 0.5 else 1 end), 0)::float8
-        from payroll_unpaid_leave, unnest(counted_dates) as counted_date
-        where employee_id = payroll_employees.id and status = 'approved'
-          and end_date >= ${periodStart} and start_date <= ${periodEnd}
-          and counted_date between greatest(${periodStart}, hire_date) and least(${periodEnd}, termination_date)
-      ) as "unpaidLeaveDays"
-    from payroll_employees
-    where hire_date <= ${periodEnd}::date + ${NEARBY_DAY_COUNT}::integer
-      and (termination_date is null or termination_date >= ${periodStart}::date - ${NEARBY_DAY_COUNT}::integer)
-    order by full_name, id`);
+function isEmployedOn({hireDate, terminationDate}, date) {
+  return date >= hireDate && (terminationDate === null || date <= terminationDate);
 }
 
-function countEmployedDays({hireDate, terminationDate}, workingDates) {
-  return workingDates.filter(
-    date => date >= hireDate && (terminationDate === null || date <= terminationDate),
-  ).length;
+function countUnpaidLeaveDays(input) {
+  return input.unpaidDates
+    .filter(({date}) => isEmployedOn(input, date))
+    .reduce((total, {days}) => total + days, 0);
 }
 
 function findOmissionReason(input, employedDays, {periodStart, periodEnd}) {
@@ -56,7 +38,7 @@ function buildPayslip(input, {employedDays, workingDates, previousPayslip, tenan
     workingDays: workingDates.length,
     notEmployedDays: workingDates.length - employedDays,
     // A request keeps its counted dates when holidays are added, so they can outnumber the working days.
-    unpaidLeaveDays: Math.min(input.unpaidLeaveDays, employedDays),
+    unpaidLeaveDays: Math.min(countUnpaidLeaveDays(input), employedDays),
     allowances: isAllowancesEdited ? previousPayslip.allowances : input.allowances,
     deductions: isDeductionsEdited ? previousPayslip.deductions : input.deductions,
     isAllowancesEdited,
@@ -80,7 +62,7 @@ export async function calculateRun(transaction, period, previousPayslips = new M
   const omissions = [];
   for (const input of await listPayrollInputs(transaction, period)) {
     const {employeeId, employeeName} = input;
-    const employedDays = countEmployedDays(input, workingDates);
+    const employedDays = workingDates.filter(date => isEmployedOn(input, date)).length;
     const reason = findOmissionReason(input, employedDays, period);
     if (reason) {
       omissions.push({employeeId, employeeName, reason});

@@ -69,7 +69,7 @@ export function listPayslips(transaction, {limit, cursor, search, status, ...fil
 
 export function getRecurringAmounts(transaction, employeeId) {
   return transaction.queryRow(sql`
-    select coalesce(recurring_allowance, 0) as allowances, coalesce(recurring_deduction, 0) as deductions
-    from payroll_employees
+    select recurring_allowance as allowances, recurring_deduction as deductions
+    from employee_pay
     where id = ${employeeId}`);
 }
