@@ -11,6 +11,8 @@ import {createAdapterPool} from './createAdapterPool.js';
 
 const COALESCING_DELAY_MS = 50;
 const MAX_CLIENT_MESSAGE_BYTES = 10_000;
+// The adapter's default, 8000, is one byte more than PostgreSQL accepts.
+const MAX_NOTIFY_BYTES = 7999;
 
 function getCollectionRoom(tenantId, collection) {
   return `collection:${tenantId}:${collection}`;
@@ -31,7 +33,9 @@ function listRooms(session, member) {
 }
 
 /** Tells connected members which collections changed. Events carry no record data. */
-export function createLiveUpdates({accessTokens, clock, logger, pool, rateLimiter, settings}) {
+export function createLiveUpdates(dependencies) {
+  const {accessTokens, clock, concurrencyLimiter, logger, pool, rateLimiter, settings} =
+    dependencies;
   const io = new Server({
     transports: ['websocket'],
     serveClient: false,
@@ -46,13 +50,16 @@ export function createLiveUpdates({accessTokens, clock, logger, pool, rateLimite
   );
   io.adapter(
     createAdapter(adapterPool, {
+      payloadThreshold: MAX_NOTIFY_BYTES,
       errorHandler: error => logger.warn({reason: error.message}, 'live update adapter failed'),
     }),
   );
 
   async function readPermittedRooms({session, tenantId}) {
-    const member = await runTransaction(pool, transaction =>
-      beginMemberRequest(transaction, session, tenantId, clock.getTime()),
+    const member = await concurrencyLimiter.runWithPermit(`tenant:${tenantId}`, () =>
+      runTransaction(pool, transaction =>
+        beginMemberRequest(transaction, session, tenantId, clock.getTime()),
+      ),
     );
     return listRooms(session, member);
   }

@@ -1,5 +1,7 @@
+import {randomUUID} from 'node:crypto';
 import fc from 'fast-check';
 import {afterAll, beforeEach, describe, expect, test} from 'vitest';
+import {shiftDate} from '../../dev/demo/dates.js';
 import {readBody} from '../../dev/scriptedServer.js';
 import {DEV_CLIENT_ID, startIdentityProvider} from '../../dev/startIdentityProvider.js';
 import {startDemoServer} from '../support/demoServer.js';
@@ -37,13 +39,18 @@ const server = await startTestServer(
 afterAll(() => Promise.all([server.stopServer(), provider.stopProvider()]));
 
 const admin = server.createClient({userId, sessionId}, tenantId);
+const {today} = await readBody(admin.get('/tenant'));
 const context = {
-  today: (await readBody(admin.get('/tenant'))).today,
+  today,
   knownValues: {
     employeeId,
     roleId: (await readBody(admin.get('/roles'))).items[0].id,
     currency: 'GBP',
     timeZone: 'UTC',
+    start: shiftDate(today, 100),
+    end: shiftDate(today, 104),
+    periodStart: shiftDate(today, 100),
+    periodEnd: shiftDate(today, 129),
   },
 };
 
@@ -84,7 +91,7 @@ function sendRequest({method, formSchema}, path, input, file) {
   if (method === 'get') {
     return admin.get(`${path}?${new URLSearchParams(toTextFields(input))}`);
   }
-  const headers = {'Idempotency-Key': crypto.randomUUID()};
+  const headers = {'Idempotency-Key': randomUUID()};
   if (formSchema && file) {
     const fields = toTextFields(input);
     delete fields.file;

@@ -5,8 +5,14 @@ import {runTransaction} from '../../src/database/transaction.js';
 import {PERMISSION_MODULES} from '../../src/permissions.js';
 import {startDemoServer} from '../support/demoServer.js';
 
-// Names and settings that every member may read.
-const MEMBER_RELATIONS = ['employee_directory', 'holidays', 'member_directory', 'tenants'];
+// Names, settings and the dates that leave rules need, which every member may read.
+const MEMBER_RELATIONS = [
+  'employee_directory',
+  'finalised_payroll_periods',
+  'holidays',
+  'member_directory',
+  'tenants',
+];
 
 const server = await startDemoServer();
 const {pool} = server.dependencies;

@@ -9,7 +9,7 @@ const EXTREME_INSTANTS = [
   '2199-12-31T23:59:59.999999999-23:59',
 ];
 const EXTREME_AMOUNTS = ['0', '-1', '0.0001', '999999999999.99', '1e400', 'NaN', '9'.repeat(400)];
-const EXTREME_NUMBERS = [0, -1, 0.5, 1e-320, 32768, 2 ** 31, 2 ** 53, -1e308, 1e308];
+const EXTREME_NUMBERS = [0, 1, -1, 0.5, 1e-320, 32768, 2 ** 31, 2 ** 53, -1e308, 1e308];
 const EXTREME_TEXTS = [
   '',
   ' ',
