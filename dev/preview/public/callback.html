@@ -1,0 +1,5 @@
+<!doctype html>
+<title>Signing in</title>
+<script>
+  window.opener.postMessage({authorizationResponse: location.search}, location.origin);
+</script>

@@ -1,0 +1,57 @@
+import AxeBuilder from '@axe-core/playwright';
+import {expect} from '@playwright/test';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const VARIANTS = [
+  {width: 320, height: 640, colorScheme: 'dark'},
+  {width: 320, height: 640, colorScheme: 'light'},
+  {width: 390, height: 844, colorScheme: 'dark'},
+  {width: 390, height: 844, colorScheme: 'light'},
+];
+
+/** Resolves once the page's markup has stayed the same for several frames. */
+function waitForStableLayout(page) {
+  return page.evaluate(async () => {
+    await document.fonts.ready;
+    let stableFrameCount = 0;
+    let previousMarkup;
+    for (let frameIndex = 0; frameIndex < 60 && stableFrameCount < 5; frameIndex += 1) {
+      await new Promise(requestAnimationFrame);
+      stableFrameCount = document.body.innerHTML === previousMarkup ? stableFrameCount + 1 : 0;
+      previousMarkup = document.body.innerHTML;
+    }
+  });
+}
+
+async function listAccessibilityViolations(page) {
+  const {violations} = await new AxeBuilder({page})
+    .setLegacyMode()
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    // A phone scrolls by touch, so a scroll view needs no keyboard focus.
+    .disableRules('scrollable-region-focusable')
+    .analyze();
+  return violations.flatMap(({id, nodes}) =>
+    nodes.map(node => `${id}: ${node.html.slice(0, 160)} ${node.failureSummary}`),
+  );
+}
+
+/** Saves screenshots/<name>.<width>-<scheme>.png for both widths and colour schemes, and checks accessibility. */
+export async function captureScreen(page, name, {isLoading = false} = {}) {
+  if (!isLoading) {
+    await expect(page.getByRole('progressbar', {name: 'Loading', exact: true})).toHaveCount(0);
+  }
+  for (const {width, height, colorScheme} of VARIANTS) {
+    await page.setViewportSize({width, height});
+    await page.emulateMedia({colorScheme});
+    await waitForStableLayout(page);
+    await page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/${name}.${width}-${colorScheme}.png`,
+      caret: 'hide',
+    });
+    if (width === 390) {
+      expect
+        .soft(await listAccessibilityViolations(page), `${name} in ${colorScheme} mode`)
+        .toEqual([]);
+    }
+  }
+}

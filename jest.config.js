@@ -1,0 +1,20 @@
+const PACKAGES_TO_TRANSFORM = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify',
+  'uuid',
+];
+
+function defineProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+    testMatch: ['**/*.test.js'],
+    transformIgnorePatterns: [`node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')})/)`],
+  };
+}
+
+module.exports = {projects: [defineProject('ios'), defineProject('android')], testTimeout: 60_000};

@@ -1,0 +1,19 @@
+import {SegmentedTabs} from '../SegmentedTabs';
+import {FieldFrame} from './FieldFrame';
+import {useField} from './useField';
+
+/** One of two to four short `options`, all visible at once. */
+export function SegmentField({form, name, label, hint, options}) {
+  const {value, onChange, errorMessage} = useField({form, name});
+  return (
+    <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
+      <SegmentedTabs
+        isRadioGroup
+        label={label}
+        options={options}
+        value={value ?? null}
+        onChange={onChange}
+      />
+    </FieldFrame>
+  );
+}

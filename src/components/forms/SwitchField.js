@@ -1,0 +1,18 @@
+import {RowGroup} from '../RowGroup';
+import {SwitchRow} from '../SwitchRow';
+import {useField} from './useField';
+
+export function SwitchField({form, name, label, hint, isDisabled}) {
+  const {value, onChange, errorMessage} = useField({form, name});
+  return (
+    <RowGroup footnote={errorMessage}>
+      <SwitchRow
+        title={label}
+        subtitle={hint}
+        isOn={Boolean(value)}
+        onChange={onChange}
+        isDisabled={isDisabled}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,54 @@
+import {KeyboardAvoidingView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useKeyboardVisibility} from '../../hooks/useKeyboardVisibility';
+import {createStylesHook, SPACING} from '../../theme';
+import {PageHeader} from './PageHeader';
+import {PlanBanner} from './PlanBanner';
+import {SyncBanner} from './SyncBanner';
+
+/**
+ * The frame of every screen: header, banners, a fixed `toolbar`, the body and a fixed `footer`.
+ * `header` replaces the standard header of `title` and `actions`.
+ */
+export function Page({title, actions, header, toolbar, footer, isTab = false, children}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardVisibility();
+  const bottomInset = isTab || isKeyboardVisible ? 0 : insets.bottom;
+
+  // Android draws edge to edge, so its window does not resize for the keyboard either.
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[styles.top, {paddingTop: insets.top}]}>
+        {header ?? <PageHeader title={title} actions={actions} canGoBack={!isTab} />}
+        <SyncBanner />
+        <PlanBanner />
+        {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      </View>
+      <View style={[styles.body, !footer && {paddingBottom: bottomInset}]}>{children}</View>
+      {footer && (
+        <View style={[styles.footer, {paddingBottom: bottomInset + SPACING.medium}]}>{footer}</View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStylesHook(palette => ({
+  page: {flex: 1, backgroundColor: palette.page},
+  top: {backgroundColor: palette.card, borderBottomWidth: 1, borderBottomColor: palette.hairline},
+  toolbar: {
+    gap: SPACING.tiny,
+    paddingHorizontal: SPACING.large,
+    paddingTop: SPACING.tiny,
+    paddingBottom: SPACING.small,
+  },
+  body: {flex: 1},
+  footer: {
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.large,
+    paddingTop: SPACING.medium,
+    backgroundColor: palette.card,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+  },
+}));

@@ -1,0 +1,20 @@
+import {ScrollView, StyleSheet} from 'react-native';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import {SPACING} from '../../theme';
+
+/** The scrolling body of a Page, with even spacing between its children. */
+export function ScrollBody({onRefresh, ...props}) {
+  const refreshControl = usePullToRefresh(onRefresh);
+  return (
+    <ScrollView
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: SPACING.large, padding: SPACING.large, paddingBottom: SPACING.section},
+});

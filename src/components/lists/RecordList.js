@@ -1,0 +1,118 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo} from 'react';
+import {View} from 'react-native';
+import {ActivityIndicator} from 'react-native-paper';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import {createStylesHook, RADII, SPACING} from '../../theme';
+import {InlineNote} from '../InlineNote';
+import {MessageState} from '../MessageState';
+import {QueryFallback} from '../QueryFallback';
+import {RowSeparator} from '../RowSeparator';
+import {SectionTitle} from '../SectionTitle';
+
+const NO_MATCHES = {icon: 'magnify', title: 'No matches', message: 'Try other words or filters.'};
+const getRecordId = record => record.id;
+
+/** Neighbouring records with the same section title form one group. */
+function buildCells(records = [], getSectionTitle) {
+  const titles = records.map(record => getSectionTitle?.(record));
+  return records.map((record, index) => ({
+    record,
+    title: titles[index],
+    isFirst: index === 0 || titles[index - 1] !== titles[index],
+    isLast: index === records.length - 1 || titles[index + 1] !== titles[index],
+  }));
+}
+
+function GroupCell({cell: {title, isFirst, isLast}, children}) {
+  const styles = useStyles();
+  return (
+    <View style={isLast && styles.groupEnd}>
+      {isFirst && Boolean(title) && <SectionTitle title={title} />}
+      <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
+        {!isFirst && <RowSeparator />}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/**
+ * A virtualised list of grouped rows that pages, refreshes on pull and shows every state of `list`,
+ * the result of `useListQuery` or any query state whose `data` is an array.
+ * `emptyState` has the props of MessageState; with `isFiltered` an empty list says "No matches".
+ * `header` scrolls with the rows.
+ */
+export function RecordList({
+  list,
+  renderRow,
+  getSectionTitle,
+  getKey = getRecordId,
+  header,
+  emptyState,
+  isFiltered = false,
+}) {
+  const styles = useStyles();
+  const refreshControl = usePullToRefresh(list.refetch);
+  const cells = useMemo(() => buildCells(list.data, getSectionTitle), [list.data, getSectionTitle]);
+  const showsCacheNote = list.isFromCache && list.status === 'ready';
+
+  return (
+    <FlashList
+      data={cells}
+      keyExtractor={cell => getKey(cell.record)}
+      renderItem={({item: cell}) => <GroupCell cell={cell}>{renderRow(cell.record)}</GroupCell>}
+      ListHeaderComponent={
+        header || showsCacheNote ? (
+          <View style={styles.header}>
+            {header}
+            {showsCacheNote && (
+              <InlineNote icon="cellphone" message="Showing what is saved on this phone." />
+            )}
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={
+        list.status === 'ready' ? (
+          <MessageState {...(isFiltered ? NO_MATCHES : emptyState)} />
+        ) : (
+          <QueryFallback query={list} />
+        )
+      }
+      ListFooterComponent={
+        list.isLoadingNextPage ? <ActivityIndicator aria-label="Loading more" /> : null
+      }
+      onEndReached={list.loadNextPage}
+      onEndReachedThreshold={1.5}
+      // By default a row that is added at the top stays scrolled out of view.
+      maintainVisibleContentPosition={{disabled: true}}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const useStyles = createStylesHook(palette => ({
+  content: {padding: SPACING.large},
+  header: {gap: SPACING.large, paddingBottom: SPACING.large},
+  groupEnd: {paddingBottom: SPACING.large},
+  cell: {
+    backgroundColor: palette.card,
+    borderColor: palette.hairline,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    overflow: 'hidden',
+  },
+  firstCell: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADII.surface,
+    borderTopRightRadius: RADII.surface,
+  },
+  lastCell: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADII.surface,
+    borderBottomRightRadius: RADII.surface,
+  },
+}));

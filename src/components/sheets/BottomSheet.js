@@ -1,0 +1,143 @@
+import {useEffect, useState} from 'react';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useKeyboardVisibility} from '../../hooks/useKeyboardVisibility';
+import {createStylesHook, RADII, SPACING} from '../../theme';
+import {AppText} from '../AppText';
+import {IconAction} from '../IconAction';
+import {ToastHost} from '../ToastHost';
+
+const ENTRANCE_DURATION_MS = 200;
+const ENTRANCE_DISTANCE = 120;
+
+function useEntranceProgress() {
+  const [progress] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    const easing = Easing.out(Easing.cubic);
+    const animation = Animated.timing(progress, {
+      toValue: 1,
+      duration: ENTRANCE_DURATION_MS,
+      easing,
+      useNativeDriver: true,
+    });
+    animation.start();
+    return animation.stop;
+  }, [progress]);
+  return progress;
+}
+
+/**
+ * Open while mounted. A sheet that opens over another must be rendered inside it, because iOS
+ * presents one modal at a time from each parent.
+ * `header` replaces `title` and `subtitle`. With `hasOwnList` the sheet is tall and its children scroll themselves.
+ */
+export function BottomSheet({
+  title,
+  subtitle,
+  header,
+  footer,
+  onClose,
+  hasOwnList = false,
+  children,
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardVisibility();
+  const progress = useEntranceProgress();
+  const translateY = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [ENTRANCE_DISTANCE, 0],
+  });
+  const paddingBottom = (isKeyboardVisible ? 0 : insets.bottom) + SPACING.medium;
+
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}>
+      <Animated.View style={[styles.scrim, {opacity: progress}]} />
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Pressable
+          accessible={false}
+          focusable={false}
+          onPress={onClose}
+          style={[styles.dismissArea, {minHeight: insets.top + SPACING.section}]}
+        />
+        <Animated.View
+          style={[
+            styles.sheet,
+            hasOwnList && styles.tallSheet,
+            {paddingBottom, transform: [{translateY}]},
+          ]}>
+          <View style={styles.header}>
+            <View style={styles.heading}>
+              {header ?? (
+                <AppText role="heading" variant="title">
+                  {title}
+                </AppText>
+              )}
+              {Boolean(subtitle) && (
+                <AppText variant="detail" tone="secondary">
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
+            <IconAction icon="close" label="Close" tone="secondary" onPress={onClose} />
+          </View>
+          {hasOwnList ? (
+            children
+          ) : (
+            <ScrollView
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+              bounces={false}>
+              {children}
+            </ScrollView>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(palette => ({
+  scrim: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: palette.scrim,
+  },
+  container: {flex: 1},
+  dismissArea: {flex: 1},
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: palette.card,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  tallSheet: {height: '85%'},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.large,
+    paddingRight: SPACING.small,
+    paddingTop: SPACING.medium,
+  },
+  heading: {flex: 1},
+  content: {gap: SPACING.large, paddingHorizontal: SPACING.large, paddingVertical: SPACING.small},
+  footer: {gap: SPACING.small, paddingHorizontal: SPACING.large, paddingTop: SPACING.small},
+}));

@@ -1,0 +1,19 @@
+import {Glyph} from '../Glyph';
+import {ListRow} from '../ListRow';
+
+/** @typedef {{value: unknown, label: string, description?: string, leading?: import('react').ReactNode}} Option */
+
+export function OptionRow({option, isSelected, onSelect}) {
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isSelected}
+      title={option.label}
+      subtitle={option.description}
+      leading={option.leading}
+      trailing={isSelected && <Glyph name="check" tone="accent" />}
+      hasChevron={false}
+      onPress={() => onSelect(option)}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+export const PRIORITIES = {
+  low: {label: 'Low', tone: 'neutral'},
+  med: {label: 'Medium', tone: 'warning'},
+  high: {label: 'High', tone: 'danger'},
+};

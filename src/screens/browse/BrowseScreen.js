@@ -1,0 +1,39 @@
+import {ListRow, MessageState, Page, RowGroup, ScrollBody, TenantHeader} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {listPermittedModules} from '../../navigation/modules';
+import {useDashboardQuery} from '../../services/api/dashboard';
+
+export function BrowseScreen({navigation}) {
+  const modules = listPermittedModules(useTenant().hasPermission);
+  const {data: dashboard, refetch} = useDashboardQuery();
+  const sections = [...new Set(modules.map(module => module.section))];
+
+  return (
+    <Page isTab header={<TenantHeader />}>
+      <ScrollBody onRefresh={refetch}>
+        {sections.map(section => (
+          <RowGroup key={section} title={section}>
+            {modules
+              .filter(module => module.section === section)
+              .map(({name, title, icon, route}) => (
+                <ListRow
+                  key={name}
+                  title={title}
+                  icon={icon}
+                  trailing={dashboard?.[name]?.openCount || undefined}
+                  onPress={() => navigation.navigate(route)}
+                />
+              ))}
+          </RowGroup>
+        ))}
+        {modules.length === 0 && (
+          <MessageState
+            icon="lock-outline"
+            title="Nothing to browse yet"
+            message="Your role doesn't include any module. Ask an admin of this organisation for access."
+          />
+        )}
+      </ScrollBody>
+    </Page>
+  );
+}

@@ -1,0 +1,22 @@
+import {useNavigation} from '@react-navigation/native';
+import {FigureStrip} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+
+/** `dashboard` is undefined until it loads, and the figures then show dashes. */
+export function WorkFigures({dashboard}) {
+  const navigation = useNavigation();
+  const {hasPermission} = useTenant();
+  const figures = [
+    hasPermission('tasks:view') && {
+      label: 'Open tasks',
+      value: dashboard?.tasks?.openCount,
+      onPress: () => navigation.navigate('Tasks', {view: 'all'}),
+    },
+    hasPermission('tickets:view') && {
+      label: 'Open tickets',
+      value: dashboard?.tickets?.openCount,
+      onPress: () => navigation.navigate('Tickets'),
+    },
+  ].filter(Boolean);
+  return figures.length > 0 ? <FigureStrip figures={figures} /> : null;
+}

@@ -1,0 +1,8 @@
+import {CreateOrganisationScreen} from './CreateOrganisationScreen';
+import {TenantPickerScreen} from './TenantPickerScreen';
+
+/** These screens work with and without an active tenant. */
+export const ONBOARDING_SCREENS = [
+  {name: 'TenantPicker', component: TenantPickerScreen},
+  {name: 'CreateOrganisation', component: CreateOrganisationScreen},
+];

@@ -1,0 +1,99 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import {
+  AppText,
+  CheckControl,
+  ListRow,
+  PENDING_LABEL,
+  StatusIndicator,
+  SyncMarker,
+  ToneBadge,
+} from '../../components';
+import {PRIORITIES} from '../../config/priorities';
+import {useTenant} from '../../context/TenantContext';
+import {useMemberNameLookup} from '../../services/api/directory';
+import {useTaskWrites} from '../../services/api/tasks';
+import {formatRelativeDate} from '../../utils/dates';
+import {notifyError, notifySuccess} from '../../utils/notifications';
+import {joinDetails} from '../../utils/text';
+import {isTaskOverdue, TASK_STATUSES} from './taskStatuses';
+
+function TaskMarker({task}) {
+  if (task.isPending) {
+    return <SyncMarker />;
+  }
+  if (task.status === 'doing') {
+    return <StatusIndicator {...TASK_STATUSES.doing} />;
+  }
+  return task.status === 'todo' && task.priority === 'high' ? (
+    <ToneBadge {...PRIORITIES.high} />
+  ) : null;
+}
+
+function TaskDetails({task}) {
+  const {today, userId} = useTenant();
+  const assigneeName = useMemberNameLookup()(task.assigneeId);
+  const details = joinDetails(
+    task.projectName,
+    task.assigneeId !== userId && assigneeName,
+    task.isPending && PENDING_LABEL,
+  );
+  if (!details && !task.dueDate) {
+    return null;
+  }
+  return (
+    <AppText variant="detail" tone="secondary" numberOfLines={2}>
+      {details}
+      {details && task.dueDate ? ' · ' : ''}
+      {Boolean(task.dueDate) && (
+        <AppText variant="detail" tone={isTaskOverdue(task, today) ? 'danger' : 'secondary'}>
+          {formatRelativeDate(task.dueDate, today)}
+        </AppText>
+      )}
+    </AppText>
+  );
+}
+
+function TaskRowContent({task}) {
+  const navigation = useNavigation();
+  const {hasPermission, isReadOnly} = useTenant();
+  const {updateTask} = useTaskWrites();
+  const isDone = task.status === 'done';
+
+  function setStatus(status) {
+    return updateTask(task, {status}).catch(notifyError);
+  }
+
+  async function toggleDone(isChecked) {
+    const outcome = await setStatus(isChecked ? 'done' : 'todo');
+    if (isChecked && outcome?.result) {
+      notifySuccess('Task done', {label: 'Undo', onPress: () => setStatus(task.status)});
+    }
+  }
+
+  return (
+    <ListRow
+      title={task.title}
+      titleTone={isDone ? 'muted' : 'primary'}
+      titleStyle={isDone && styles.doneTitle}
+      subtitle={<TaskDetails task={task} />}
+      control={
+        <CheckControl
+          shape="round"
+          label={`Done: ${task.title}`}
+          isChecked={isDone}
+          isDisabled={isReadOnly || !hasPermission('tasks:edit')}
+          onChange={toggleDone}
+        />
+      }
+      trailing={<TaskMarker task={task} />}
+      hasChevron={false}
+      onPress={() => navigation.navigate('TaskDetail', {id: task.id})}
+    />
+  );
+}
+
+export const TaskRow = memo(TaskRowContent);
+
+const styles = StyleSheet.create({doneTitle: {textDecorationLine: 'line-through'}});

@@ -1,0 +1,102 @@
+import {useState} from 'react';
+import {
+  ChoiceField,
+  FilterAction,
+  hasActiveFilter,
+  MemberField,
+  Page,
+  RecordList,
+  SearchInput,
+  SegmentedTabs,
+  SegmentField,
+  WriteButton,
+} from '../../components';
+import {PRIORITIES} from '../../config/priorities';
+import {useTenant} from '../../context/TenantContext';
+import {useTicketsQuery} from '../../services/api/tickets';
+import {ANY_OPTION, listOptions} from '../../utils/options';
+import {TicketRow} from './TicketRow';
+import {TICKET_STATUSES} from './ticketStatuses';
+
+const VIEWS = {
+  open: {label: 'Open', emptyTitle: 'No open tickets'},
+  own: {label: 'Mine', emptyTitle: 'No open tickets assigned to you'},
+  all: {label: 'All', emptyTitle: 'No tickets yet'},
+};
+
+export function TicketListScreen({navigation}) {
+  const {hasPermission, userId} = useTenant();
+  const [view, setView] = useState('open');
+  const [search, setSearch] = useState('');
+  const [filters, setFilters] = useState({});
+  const list = useTicketsQuery({
+    ...filters,
+    ...(view === 'own' && {assigneeId: userId}),
+    isOpen: view === 'all' ? undefined : true,
+    search,
+  });
+  const canCreate = hasPermission('tickets:create');
+
+  function applyFilters(newFilters) {
+    setFilters(newFilters);
+    if (newFilters.status || newFilters.assigneeId) {
+      setView('all');
+    }
+  }
+
+  const renderFilterFields = form => (
+    <>
+      <ChoiceField
+        form={form}
+        name="status"
+        label="Status"
+        noneLabel="Any"
+        options={listOptions(TICKET_STATUSES)}
+      />
+      <SegmentField
+        form={form}
+        name="priority"
+        label="Priority"
+        options={[ANY_OPTION, ...listOptions(PRIORITIES)]}
+      />
+      <MemberField form={form} name="assigneeId" label="Assignee" noneLabel="Anyone" />
+    </>
+  );
+
+  return (
+    <Page
+      title="Tickets"
+      actions={
+        <FilterAction filters={filters} onChange={applyFilters} renderFields={renderFilterFields} />
+      }
+      toolbar={
+        <>
+          <SearchInput label="Search tickets" onSearch={setSearch} />
+          <SegmentedTabs options={listOptions(VIEWS)} value={view} onChange={setView} />
+        </>
+      }
+      footer={
+        canCreate && (
+          <WriteButton
+            label="New ticket"
+            icon="plus"
+            onPress={() => navigation.navigate('TicketForm')}
+          />
+        )
+      }>
+      <RecordList
+        key={view}
+        list={list}
+        renderRow={ticket => <TicketRow ticket={ticket} />}
+        isFiltered={hasActiveFilter({...filters, search})}
+        emptyState={{
+          icon: 'lifebuoy',
+          title: VIEWS[view].emptyTitle,
+          message: canCreate
+            ? 'Log a request or a problem to follow it until it is resolved.'
+            : undefined,
+        }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,18 @@
+const TRANSIENT_STATUSES = [401, 408, 429];
+
+/** A failed request. `status` is undefined when no response arrived. */
+export class RequestError extends Error {
+  /** @param {Partial<import('./schema').components['schemas']['Problem']>} problem */
+  constructor(problem, retryAfterMs = 0) {
+    super(problem.detail ?? problem.code);
+    this.problem = problem;
+    this.status = problem.status;
+    this.code = problem.code;
+    this.retryAfterMs = retryAfterMs;
+  }
+}
+
+/** Whether the server answered that the request itself is unacceptable, so that repeating it cannot help. */
+export function isRefusal(error) {
+  return error.status >= 400 && error.status < 500 && !TRANSIENT_STATUSES.includes(error.status);
+}

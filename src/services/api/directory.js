@@ -1,0 +1,34 @@
+import {useMemo} from 'react';
+import {compareBy} from '../../utils/text';
+import {defineCollection} from './hooks/defineCollection';
+import {useListQuery} from './hooks/useListQuery';
+import {useResourceQuery} from './hooks/useResourceQuery';
+
+/** @typedef {import('./schema').components['schemas']['DirectoryMember']} DirectoryMember */
+/** @typedef {import('./schema').components['schemas']['DirectoryEmployee']} DirectoryEmployee */
+
+const EMPLOYEE_NAMES = defineCollection({
+  name: 'directory',
+  path: '/directory/employees',
+  getSearchText: employee => employee.fullName,
+  getComparator: () => compareBy(employee => employee.fullName.toLowerCase()),
+});
+
+/** @returns {{data?: {items: DirectoryMember[]}}} */
+export function useMemberDirectoryQuery() {
+  return useResourceQuery({path: '/directory/members', dependsOn: ['directory']});
+}
+
+/** Returns a function from a user id to that member's name, which is undefined while unknown. */
+export function useMemberNameLookup() {
+  const members = useMemberDirectoryQuery().data?.items;
+  return useMemo(() => {
+    const namesById = new Map(members?.map(member => [member.userId, member.displayName]));
+    return userId => namesById.get(userId);
+  }, [members]);
+}
+
+/** @returns {{data?: DirectoryEmployee[]}} */
+export function useEmployeeNamesQuery(filters) {
+  return useListQuery(EMPLOYEE_NAMES, filters);
+}

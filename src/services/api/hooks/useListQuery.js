@@ -1,0 +1,77 @@
+import {hashKey, useInfiniteQuery, useQueryClient} from '@tanstack/react-query';
+import {useMemo} from 'react';
+import {useTenant} from '../../../context/TenantContext';
+import {applyEffectsToList} from '../../offline/applyEffects';
+import {collectCachedRecords} from '../../offline/cachedRecords';
+import {buildCacheOptions, buildQueryState, isRefused} from './queryState';
+import {useTenantApi} from './useTenantApi';
+import {useWriteEffects} from './useWriteEffects';
+
+/** Drops unset filters, and keeps the object's identity while its contents stay the same. */
+function useActiveFilters(filters) {
+  const activeEntries = Object.entries(filters).filter(
+    ([, value]) => ![undefined, null, ''].includes(value),
+  );
+  const filtersHash = hashKey([Object.fromEntries(activeEntries)]);
+  return useMemo(() => JSON.parse(filtersHash)[0], [filtersHash]);
+}
+
+/**
+ * Reads a paged list with the user's queued writes laid over it. While the server has not answered
+ * these filters, the rows come from everything cached of the collection, and `isFromCache` is true offline.
+ * @param {ReturnType<import('./defineCollection').defineCollection>} collection
+ * @returns {import('./queryState').QueryState & {data?: object[], isFromCache: boolean, loadNextPage: Function}}
+ */
+export function useListQuery(collection, requestedFilters = {}, {isEnabled = true} = {}) {
+  const tenantContext = useTenant();
+  const queryClient = useQueryClient();
+  const {sendRequest} = useTenantApi();
+  const filters = useActiveFilters(requestedFilters);
+
+  const query = useInfiniteQuery({
+    queryKey: [collection.name, 'list', filters],
+    queryFn: async ({pageParam}) => ({
+      requestedAt: Date.now(),
+      ...(await sendRequest({path: collection.path, query: {...filters, cursor: pageParam}})),
+    }),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+    enabled: isEnabled,
+    ...buildCacheOptions({
+      ...collection,
+      isPersisted: collection.isPersisted !== false && !filters.search,
+    }),
+  });
+  const pages = query.data?.pages;
+  const effects = useWriteEffects(collection.name, pages?.[0].requestedAt);
+
+  const rows = useMemo(() => {
+    const belongsInList = record => collection.matchesFilters(record, filters, tenantContext);
+    const compareRecords = collection.getComparator(filters);
+    let cachedRecordsById;
+    const getCachedRecords = () =>
+      (cachedRecordsById ??= collectCachedRecords(queryClient, collection.name));
+
+    // A row that moved between two page requests is in both pages.
+    const baseRows = pages
+      ? [...new Map(pages.flatMap(page => page.items).map(row => [row.id, row])).values()]
+      : [...getCachedRecords().values()].filter(belongsInList).sort(compareRecords);
+    return applyEffectsToList(baseRows, effects, {
+      belongsInList,
+      compareRecords,
+      findCachedRecord: id => getCachedRecords().get(id),
+    });
+  }, [collection, effects, filters, pages, queryClient, tenantContext]);
+
+  const hasRowsToShow = pages || rows.length > 0 || (query.isPaused && filters.search);
+  return {
+    ...buildQueryState(query, hasRowsToShow && isEnabled && !isRefused(query) ? rows : undefined),
+    collection,
+    filters,
+    firstPage: pages?.[0],
+    isFromCache: !pages && (query.isPaused || query.isError),
+    hasNextPage: query.hasNextPage,
+    isLoadingNextPage: query.isFetchingNextPage,
+    loadNextPage: () => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage(),
+  };
+}

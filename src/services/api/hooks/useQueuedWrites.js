@@ -1,0 +1,86 @@
+import {useMemo} from 'react';
+import {v4 as generateUuid} from 'uuid';
+import {useTenant} from '../../../context/TenantContext';
+import {useUserSession} from '../../../context/UserSessionContext';
+
+/**
+ * The writes of `collection` that go through the queue, and so work offline. Each resolves with
+ * `{recordId, isQueued, result}` and rejects when the server refuses it promptly.
+ * `label` names the write among the unsent changes. `predictedValues` are what the server will
+ * add to the body, shown until it answers.
+ */
+export function useQueuedWrites(collection) {
+  const {tenant, userId} = useTenant();
+  const {writeQueue} = useUserSession();
+
+  return useMemo(() => {
+    async function submitWrite(label, request, effect, otherEffects = []) {
+      const effects = [{collection: collection.name, ...effect}, ...otherEffects];
+      const outcome = await writeQueue.submitWrite({tenantId: tenant.id, label, request, effects});
+      return {...outcome, recordId: effect.recordId};
+    }
+
+    const getRecordPath = id => `${collection.path}/${id}`;
+
+    return {
+      createRecord({label, body, file, predictedValues}) {
+        const id = generateUuid();
+        const createdAt = new Date().toISOString();
+        const values = {
+          createdAt,
+          updatedAt: createdAt,
+          createdBy: userId,
+          ...body,
+          ...predictedValues,
+          id,
+        };
+        const request = {method: 'post', path: collection.path, body: {id, ...body}, file};
+        return submitWrite(label, request, {type: 'create', recordId: id, values});
+      },
+
+      /** `body` holds only the changed fields, so that another device's edits of other fields survive. */
+      async updateRecord({label, id, body, predictedValues}) {
+        if (Object.keys(body).length === 0) {
+          return {isQueued: false, recordId: id};
+        }
+        const request = {method: 'patch', path: getRecordPath(id), body};
+        return submitWrite(label, request, {
+          type: 'update',
+          recordId: id,
+          values: {...body, ...predictedValues},
+        });
+      },
+
+      deleteRecord({label, id}) {
+        return submitWrite(
+          label,
+          {method: 'delete', path: getRecordPath(id)},
+          {type: 'delete', recordId: id},
+        );
+      },
+
+      /** Posts to `/{collection}/{id}/{action}`. `otherEffects` are its effects on other records. */
+      runRecordAction({label, id, action, body = {}, predictedValues = {}, otherEffects}) {
+        const request = {method: 'post', path: `${getRecordPath(id)}/${action}`, body};
+        return submitWrite(
+          label,
+          request,
+          {type: 'update', recordId: id, values: predictedValues},
+          otherEffects,
+        );
+      },
+
+      /** Posts to `/{collection}/{id}/{subpath}`, and shows the new item in the record's array `field`. */
+      appendItem({label, id, field, subpath = field, body, predictedValues}) {
+        const item = {id: generateUuid(), ...body};
+        const request = {method: 'post', path: `${getRecordPath(id)}/${subpath}`, body: item};
+        return submitWrite(label, request, {
+          type: 'append',
+          recordId: id,
+          field,
+          values: {...item, ...predictedValues},
+        });
+      },
+    };
+  }, [collection, tenant.id, userId, writeQueue]);
+}

@@ -1,0 +1,50 @@
+import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {useMemo} from 'react';
+import {applyEffect} from '../../offline/applyEffects';
+import {collectCachedRecords} from '../../offline/cachedRecords';
+import {RequestError} from '../RequestError';
+import {buildCacheOptions, buildQueryState, isRefused} from './queryState';
+import {useTenantApi} from './useTenantApi';
+import {useWriteEffects} from './useWriteEffects';
+
+const DELETED_ERROR = new RequestError({status: 404, code: 'not_found'});
+
+/**
+ * Reads one record with the user's queued writes laid over it. Until the server answers, the record
+ * is its cached list row, so fields that only the full record has can be absent.
+ * @param {ReturnType<import('./defineCollection').defineCollection>} collection
+ * @param {string | undefined} id Nothing is requested without one.
+ * @returns {import('./queryState').QueryState}
+ */
+export function useRecordQuery(collection, id) {
+  const queryClient = useQueryClient();
+  const {sendRequest} = useTenantApi();
+  const isBeingCreated = useWriteEffects(collection.name).some(
+    effect => effect.recordId === id && effect.type === 'create',
+  );
+
+  const query = useQuery({
+    queryKey: [collection.name, 'record', id],
+    queryFn: async () => ({
+      requestedAt: Date.now(),
+      record: await sendRequest({path: `${collection.path}/${id}`}),
+    }),
+    enabled: Boolean(id) && !isBeingCreated,
+    ...buildCacheOptions(collection),
+  });
+  const effects = useWriteEffects(collection.name, query.data?.requestedAt);
+  const fetchedRecord = query.isFetchedAfterMount ? query.data?.record : undefined;
+
+  const record = useMemo(() => {
+    const baseRecord =
+      fetchedRecord ?? (id && collectCachedRecords(queryClient, collection.name).get(id));
+    return effects
+      .filter(effect => effect.recordId === id)
+      .reduce(applyEffect, baseRecord || undefined);
+  }, [collection, effects, fetchedRecord, id, queryClient]);
+
+  if (effects.some(effect => effect.recordId === id && effect.type === 'delete')) {
+    return {status: 'failed', error: DELETED_ERROR, refetch: query.refetch};
+  }
+  return buildQueryState(query, isRefused(query) && !isBeingCreated ? undefined : record);
+}

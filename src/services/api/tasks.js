@@ -1,0 +1,57 @@
+import {useMemo} from 'react';
+import {compareBy, compareDescendingBy} from '../../utils/text';
+import {defineCollection} from './hooks/defineCollection';
+import {useListQuery} from './hooks/useListQuery';
+import {useQueuedWrites} from './hooks/useQueuedWrites';
+import {useRecordQuery} from './hooks/useRecordQuery';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+const LAST_DATE = '9999-12-31';
+
+export const TASKS = defineCollection({
+  name: 'tasks',
+  getSearchText: task => task.title,
+  filterMatchers: {
+    // A task ticked offline stays in the open list, struck through, until it has synced.
+    isOpen: (task, isOpen) =>
+      isOpen ? task.status !== 'done' || Boolean(task.isPending) : task.status === 'done',
+  },
+  getComparator: ({sort}) =>
+    sort === 'dueDate'
+      ? compareBy(task => `${task.dueDate ?? LAST_DATE} ${task.id}`)
+      : compareDescendingBy(task => task.createdAt),
+});
+
+/**
+ * @param {import('./schema').operations['listTasks']['parameters']['query']} filters
+ * @returns {{data?: Schemas['Task'][]}}
+ */
+export function useTasksQuery(filters, options) {
+  return useListQuery(TASKS, filters, options);
+}
+
+/** @returns {{data?: Schemas['Task']}} */
+export function useTaskQuery(id) {
+  return useRecordQuery(TASKS, id);
+}
+
+export function useTaskWrites() {
+  const writes = useQueuedWrites(TASKS);
+  return useMemo(
+    () => ({
+      /** @param {Schemas['TaskCreate']} body */
+      createTask: body =>
+        writes.createRecord({
+          label: `New task: ${body.title}`,
+          body,
+          predictedValues: {status: 'todo'},
+        }),
+      /** @param {Schemas['TaskUpdate']} body */
+      updateTask: (task, body) =>
+        writes.updateRecord({label: `Change to task: ${task.title}`, id: task.id, body}),
+      deleteTask: task => writes.deleteRecord({label: `Delete task: ${task.title}`, id: task.id}),
+    }),
+    [writes],
+  );
+}

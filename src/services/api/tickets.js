@@ -1,0 +1,63 @@
+import {useMemo} from 'react';
+import {useTenant} from '../../context/TenantContext';
+import {compareDescendingBy} from '../../utils/text';
+import {defineCollection} from './hooks/defineCollection';
+import {useListQuery} from './hooks/useListQuery';
+import {useQueuedWrites} from './hooks/useQueuedWrites';
+import {useRecordQuery} from './hooks/useRecordQuery';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+export const TICKETS = defineCollection({
+  name: 'tickets',
+  getSearchText: ticket => `#${ticket.number ?? ''} ${ticket.subject}`,
+  filterMatchers: {
+    isOpen: (ticket, isOpen) => ['open', 'inProgress'].includes(ticket.status) === isOpen,
+  },
+  // A ticket has no number until the server has it.
+  getComparator: () => compareDescendingBy(ticket => ticket.number ?? Date.parse(ticket.createdAt)),
+});
+
+/**
+ * @param {import('./schema').operations['listTickets']['parameters']['query']} filters
+ * @returns {{data?: Schemas['TicketListItem'][]}}
+ */
+export function useTicketsQuery(filters, options) {
+  return useListQuery(TICKETS, filters, options);
+}
+
+/** @returns {{data?: Schemas['Ticket']}} */
+export function useTicketQuery(id) {
+  return useRecordQuery(TICKETS, id);
+}
+
+export function useTicketWrites() {
+  const {userId} = useTenant();
+  const writes = useQueuedWrites(TICKETS);
+  return useMemo(
+    () => ({
+      /** @param {Schemas['TicketCreate']} body */
+      createTicket: body =>
+        writes.createRecord({
+          label: `New ticket: ${body.subject}`,
+          body,
+          predictedValues: {status: 'open', comments: [], commentCount: 0},
+        }),
+      /** @param {Schemas['TicketUpdate']} body */
+      updateTicket: (ticket, body) =>
+        writes.updateRecord({label: `Change to ticket: ${ticket.subject}`, id: ticket.id, body}),
+      deleteTicket: ticket =>
+        writes.deleteRecord({label: `Delete ticket: ${ticket.subject}`, id: ticket.id}),
+      /** @param {Schemas['TicketCommentCreate']} body */
+      addComment: (ticket, body) =>
+        writes.appendItem({
+          label: `Comment on ticket: ${ticket.subject}`,
+          id: ticket.id,
+          field: 'comments',
+          body,
+          predictedValues: {authorId: userId, at: new Date().toISOString()},
+        }),
+    }),
+    [userId, writes],
+  );
+}

@@ -1,0 +1,70 @@
+/**
+ * What a write does to one record, as the app shows it before the server's copy arrives.
+ * @typedef {object} Effect
+ * @property {'create' | 'update' | 'append' | 'delete'} type
+ * @property {string} collection
+ * @property {string} recordId
+ * @property {object} [values] The record for "create", the changed fields for "update", the item for "append".
+ * @property {string} [field] The array that "append" adds to, such as a ticket's comments.
+ * @property {boolean} [isPending] Set on the record or item, so that it shows as waiting to sync.
+ * @property {number} [confirmedAt] When the server accepted the write, by the phone's clock.
+ */
+
+function appendItem(record, {field, values, isPending}) {
+  const otherItems = (record[field] ?? []).filter(item => item.id !== values.id);
+  return {...record, [field]: [...otherItems, {...values, isPending}]};
+}
+
+/** Merges object values one level deep, as the API does for a field such as `customFields`. */
+function mergeValues(record, values) {
+  const isPlainObject = value => value?.constructor === Object;
+  const mergedEntries = Object.entries(values).map(([field, value]) => [
+    field,
+    isPlainObject(value) && isPlainObject(record[field]) ? {...record[field], ...value} : value,
+  ]);
+  return {...record, ...Object.fromEntries(mergedEntries)};
+}
+
+/** Returns the record after `effect`, or undefined when there is none. */
+export function applyEffect(record, effect) {
+  if (effect.type === 'delete' || (!record && effect.type !== 'create')) {
+    return undefined;
+  }
+  if (effect.type === 'append') {
+    return appendItem(record, effect);
+  }
+  return {...mergeValues(record ?? {}, effect.values), isPending: effect.isPending};
+}
+
+/**
+ * Lays `effects` over the rows of a list. A changed record joins or leaves the list as `belongsInList`
+ * says, and the other rows keep their identity and order.
+ * `findCachedRecord` supplies a record that an update may move into the list.
+ */
+export function applyEffectsToList(
+  rows,
+  effects,
+  {belongsInList, compareRecords, findCachedRecord},
+) {
+  if (effects.length === 0) {
+    return rows;
+  }
+  const rowsById = new Map(rows.map(row => [row.id, row]));
+  const changedRecordsById = new Map();
+  for (const effect of effects) {
+    const {recordId, type} = effect;
+    const record = changedRecordsById.has(recordId)
+      ? changedRecordsById.get(recordId)
+      : (rowsById.get(recordId) ?? (type === 'update' ? findCachedRecord(recordId) : undefined));
+    changedRecordsById.set(recordId, applyEffect(record, effect));
+  }
+
+  const resultRows = rows.filter(row => !changedRecordsById.has(row.id));
+  for (const record of changedRecordsById.values()) {
+    if (record && belongsInList(record)) {
+      const index = resultRows.findIndex(row => compareRecords(record, row) < 0);
+      resultRows.splice(index === -1 ? resultRows.length : index, 0, record);
+    }
+  }
+  return resultRows;
+}

@@ -1,0 +1,76 @@
+import {describeError} from '../api/describeError';
+import {createUserApi} from '../api/createUserApi';
+import {createQueueStorage} from '../offline/createQueueStorage';
+import {createReadCache} from '../offline/createReadCache';
+import {createWriteQueue} from '../offline/createWriteQueue';
+import {createProfileStore} from './createProfileStore';
+
+/** Everything that belongs to one signed-in user: API access, profile, read cache and write queue. */
+export function createUserSession({
+  userId,
+  authSession,
+  connectivity,
+  httpClient,
+  storage,
+  fileStorage,
+  onProblem,
+}) {
+  const api = createUserApi({userId, authSession, httpClient, fileStorage});
+  const readCache = createReadCache({
+    storage,
+    userId,
+    onAccessDenied: () => profile.refreshProfile(),
+  });
+  const profile = createProfileStore({api, readCache});
+
+  const writeQueue = createWriteQueue({
+    queueStorage: createQueueStorage({storage, userId, fileStorage}),
+    connectivity,
+    sendEntry: ({id, tenantId, request}, onUploadProgress) =>
+      api.sendRequest({
+        ...request,
+        tenantId,
+        idempotencyKey: id,
+        onUploadProgress: request.file && onUploadProgress,
+      }),
+    onEntrySent: (entry, result) => readCache.confirmWrite(entry, result),
+    onEntryRefused(entry, error, {wasAwaited}) {
+      readCache.invalidateCollections(
+        entry.tenantId,
+        entry.effects.map(effect => effect.collection),
+      );
+      if (error.status === 403) {
+        profile.refreshProfile();
+      }
+      if (!wasAwaited) {
+        onProblem(`Not sent: ${entry.label}. ${describeError(error)}`);
+      }
+    },
+  });
+
+  /** Rejects when the queue cannot be read, because a new write must not overtake a stored one. */
+  async function startSession() {
+    await Promise.all([
+      profile.restoreProfile(),
+      writeQueue.startQueue(),
+      readCache.openQueryClient(null),
+    ]);
+    profile.refreshProfile();
+  }
+
+  /** The queue stays stored for the same user, also after a forced sign-out. */
+  async function stopSession({shouldClearCache}) {
+    writeQueue.stopQueue();
+    if (shouldClearCache) {
+      await Promise.allSettled([readCache.closeAndClear(), fileStorage.deleteDownloads()]);
+    }
+  }
+
+  /** The user's own choice, made after a warning about waiting writes, so it deletes those too. */
+  async function signOut() {
+    await writeQueue.discardEntries(writeQueue.store.getState().entries.map(entry => entry.id));
+    await authSession.signOut();
+  }
+
+  return {userId, api, profile, readCache, writeQueue, startSession, stopSession, signOut};
+}

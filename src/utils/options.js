@@ -1,0 +1,6 @@
+/** Turns a map from value to `{label}` into the options of a field or a sheet. */
+export function listOptions(definitionsByValue, values = Object.keys(definitionsByValue)) {
+  return values.map(value => ({value, label: definitionsByValue[value].label}));
+}
+
+export const ANY_OPTION = {value: null, label: 'Any'};
