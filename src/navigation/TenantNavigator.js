@@ -1,18 +1,6 @@
-import {ONBOARDING_SCREENS} from '../screens/organisations';
-import {SYNC_SCREENS} from '../screens/sync';
-import {TASK_SCREENS} from '../screens/tasks';
-import {TICKET_SCREENS} from '../screens/tickets';
 import {useMemberDirectoryQuery} from '../services/api/directory';
-import {MainTabs} from './MainTabs';
 import {RootStack} from './RootStack';
-
-const SCREENS = [
-  {name: 'MainTabs', component: MainTabs},
-  ...ONBOARDING_SCREENS,
-  ...SYNC_SCREENS,
-  ...TASK_SCREENS,
-  ...TICKET_SCREENS,
-];
+import {TENANT_SCREENS} from './tenantScreens';
 
 /** Keeps what forms need in the cache, so that they work offline on first use. */
 function ReferenceDataLoader() {
@@ -24,7 +12,7 @@ export function TenantNavigator() {
   return (
     <>
       <ReferenceDataLoader />
-      <RootStack screens={SCREENS} />
+      <RootStack screens={TENANT_SCREENS} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import {listPermittedModules} from '../../navigation/modules';
 import {useDashboardQuery} from '../../services/api/dashboard';
 
 export function BrowseScreen({navigation}) {
-  const modules = listPermittedModules(useTenant().hasPermission);
+  const modules = listPermittedModules(useTenant());
   const {data: dashboard, refetch} = useDashboardQuery();
   const sections = [...new Set(modules.map(module => module.section))];
 
