@@ -1,1 +1,3 @@
-export const DOCUMENT_SCREENS = [];
+import {FileViewerScreen} from './FileViewerScreen';
+
+export const DOCUMENT_SCREENS = [{name: 'FileViewer', component: FileViewerScreen}];
