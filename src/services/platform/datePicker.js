@@ -43,16 +43,14 @@ function isMonthChangeOnly(previousDate, date) {
 }
 
 function InlineDatePicker({onChange, onClose, isDark, accentColor, ...props}) {
-  const {mode, value} = props;
+  const {mode} = props;
   const options = getPickerOptions(props);
 
-  // iOS always shows a selection and reports no tap on it, so an empty field takes that selection.
-  const fillEmptyValue = useEffectEvent(() => {
-    if (!value) {
-      onChange(formatValue(mode, options.value));
-    }
+  // iOS reports no tap on the selected day, so an empty field could not otherwise take that day.
+  const reportInitialValue = useEffectEvent(() => {
+    onChange(formatValue(mode, options.value));
   });
-  useEffect(() => fillEmptyValue(), []);
+  useEffect(() => reportInitialValue(), []);
 
   function handleValueChange(event, date) {
     onChange(formatValue(mode, date));
