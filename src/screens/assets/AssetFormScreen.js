@@ -1,0 +1,88 @@
+import {FallbackPage, FormPage, SegmentField, TextInputField} from '../../components';
+import {SuggestionField} from '../../components/forms/SuggestionField';
+import {useApiForm} from '../../hooks/useApiForm';
+import {useAssetCategories, useAssetQuery, useAssetWrites} from '../../services/api/assets';
+import {listOptions} from '../../utils/options';
+import {ASSET_CONDITIONS} from './assetConditions';
+
+function AssetForm({asset, onSaved}) {
+  const {createAsset, updateAsset} = useAssetWrites();
+  const categories = useAssetCategories();
+  const isHeld = Boolean(asset?.assignedEmployeeId);
+  const form = useApiForm({
+    schemaName: 'AssetCreate',
+    defaultValues: {
+      name: asset?.name ?? '',
+      tag: asset?.tag ?? '',
+      category: asset?.category ?? '',
+      serialNumber: asset?.serialNumber ?? '',
+      condition: asset?.condition ?? 'good',
+      notes: asset?.notes ?? '',
+    },
+    saveValues: (values, changedValues) =>
+      asset ? updateAsset(asset, changedValues) : createAsset(values),
+    errorFields: {asset_tag_taken: 'tag', asset_assigned: 'condition'},
+    successMessage: asset ? 'Asset saved' : 'Asset added',
+    onSaved,
+  });
+
+  return (
+    <FormPage
+      form={form}
+      title={asset ? 'Edit asset' : 'New asset'}
+      submit={{label: asset ? 'Save asset' : 'Add asset'}}>
+      <TextInputField
+        form={form}
+        name="name"
+        label="Name"
+        placeholder="What is it?"
+        autoFocus={!asset}
+      />
+      <TextInputField
+        form={form}
+        name="tag"
+        label="Tag"
+        kind="code"
+        placeholder="The code on its label"
+      />
+      <SuggestionField
+        form={form}
+        name="category"
+        label="Category"
+        placeholder="Optional"
+        suggestions={categories}
+      />
+      <TextInputField
+        form={form}
+        name="serialNumber"
+        label="Serial number"
+        kind="code"
+        placeholder="Optional"
+      />
+      <SegmentField
+        form={form}
+        name="condition"
+        label="Condition"
+        hint={isHeld ? 'It can be retired once it is returned.' : undefined}
+        options={listOptions(ASSET_CONDITIONS, isHeld ? ['good', 'repair'] : undefined)}
+      />
+      <TextInputField
+        form={form}
+        name="notes"
+        label="Notes"
+        kind="paragraph"
+        placeholder="Optional"
+      />
+    </FormPage>
+  );
+}
+
+/** Edits the asset of `route.params.id`, or creates one without it. */
+export function AssetFormScreen({navigation, route}) {
+  const id = route.params?.id;
+  const query = useAssetQuery(id);
+  if (id && !query.data) {
+    return <FallbackPage title="Edit asset" query={query} />;
+  }
+  return <AssetForm asset={query.data} onSaved={() => navigation.goBack()} />;
+}

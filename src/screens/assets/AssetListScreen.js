@@ -1,0 +1,88 @@
+import {useState} from 'react';
+import {
+  ChoiceField,
+  FilterAction,
+  hasActiveFilter,
+  Page,
+  RecordList,
+  SearchInput,
+  SegmentedTabs,
+  SegmentField,
+  WriteButton,
+} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useAssetCategories, useAssetsQuery} from '../../services/api/assets';
+import {listLabelOptions} from '../../utils/labels';
+import {ANY_OPTION, listOptions} from '../../utils/options';
+import {ASSET_CONDITIONS} from './assetConditions';
+import {AssetRow} from './AssetRow';
+
+const VIEWS = {
+  all: {label: 'All', emptyTitle: 'No assets yet'},
+  assigned: {label: 'Assigned', isAssigned: true, emptyTitle: 'No assigned assets'},
+  unassigned: {label: 'Unassigned', isAssigned: false, emptyTitle: 'No unassigned assets'},
+};
+
+export function AssetListScreen({navigation}) {
+  const canCreate = useTenant().hasPermission('assets:create');
+  const [view, setView] = useState('all');
+  const [search, setSearch] = useState('');
+  const [filters, setFilters] = useState({});
+  const list = useAssetsQuery({...filters, isAssigned: VIEWS[view].isAssigned, search});
+  const categories = useAssetCategories();
+
+  const renderFilterFields = form => (
+    <>
+      <SegmentField
+        form={form}
+        name="condition"
+        label="Condition"
+        options={[ANY_OPTION, ...listOptions(ASSET_CONDITIONS)]}
+      />
+      <ChoiceField
+        form={form}
+        name="category"
+        label="Category"
+        noneLabel="Any"
+        options={listLabelOptions(categories)}
+      />
+    </>
+  );
+
+  return (
+    <Page
+      title="Assets"
+      actions={
+        <FilterAction filters={filters} onChange={setFilters} renderFields={renderFilterFields} />
+      }
+      toolbar={
+        <>
+          <SearchInput label="Search assets" onSearch={setSearch} />
+          <SegmentedTabs options={listOptions(VIEWS)} value={view} onChange={setView} />
+        </>
+      }
+      footer={
+        canCreate && (
+          <WriteButton
+            label="New asset"
+            icon="plus"
+            onPress={() => navigation.navigate('AssetForm')}
+          />
+        )
+      }>
+      <RecordList
+        key={view}
+        list={list}
+        renderRow={asset => <AssetRow asset={asset} />}
+        isFiltered={hasActiveFilter({...filters, search})}
+        emptyState={{
+          icon: 'laptop',
+          title: VIEWS[view].emptyTitle,
+          message: canCreate
+            ? 'Add laptops, phones and other equipment to know who has what.'
+            : undefined,
+        }}
+      />
+    </Page>
+  );
+}
