@@ -13,6 +13,8 @@ function defineProject(platform) {
     haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
     testMatch: ['**/*.test.js'],
+    setupFiles: ['<rootDir>/test/setUpLibraries.js'],
+    transform: {'\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
     transformIgnorePatterns: [`node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')})/)`],
   };
 }
