@@ -12,7 +12,8 @@ function attachRecords(days, allRecords) {
     const records = allRecords.filter(
       record => record.date === day.date && record.employeeId === day.employeeId,
     );
-    return {...day, records, workedMinutes: calculateWorkedMinutes(records)};
+    const id = `${day.employeeId}:${day.date}`;
+    return {id, ...day, records, workedMinutes: calculateWorkedMinutes(records)};
   });
 }
 

@@ -98,6 +98,7 @@ export const attendanceListQuerySchema = createListQuerySchema({
 
 const attendanceDaySchema = z
   .object({
+    id: z.string().meta({description: 'The employeeId and the date, joined by a colon.'}),
     employeeId: idSchema,
     employeeName: z.string(),
     date: dateSchema,

@@ -1,0 +1,5 @@
+import {HistoryPage} from './HistoryPage';
+
+export function AttendanceHistoryScreen({route: {params}}) {
+  return <HistoryPage employeeId={params.employeeId} employeeName={params.employeeName} />;
+}

@@ -1,0 +1,102 @@
+import {addMonths} from 'date-fns/addMonths';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
+import {useState} from 'react';
+import {FigureStrip, ListRow, Page, RecordList} from '../../components';
+import {DateTile} from '../../components/DateTile';
+import {PeriodStepper} from '../../components/PeriodStepper';
+import {useTenant} from '../../context/TenantContext';
+import {useAttendanceHistoryQuery} from '../../services/api/attendance';
+import {formatDate, shiftDate} from '../../utils/dates';
+import {joinDetails} from '../../utils/text';
+import {
+  DAY_STATUSES,
+  describeDayMarkers,
+  describeDayTimes,
+  formatDuration,
+  listStatusFigures,
+} from './attendanceText';
+import {DaySheet} from './DaySheet';
+import {DayStatus} from './DayStatus';
+
+function getMonthStart(date, monthOffset) {
+  return format(addMonths(parseISO(date), monthOffset), 'yyyy-MM-01');
+}
+
+function countStatuses(days) {
+  return Object.fromEntries(
+    Object.keys(DAY_STATUSES).map(status => [
+      status,
+      days.filter(day => day.status === status).length,
+    ]),
+  );
+}
+
+/** An employee's days, a month at a time. `tabs` go above the stepper, and `children` above the figures. */
+export function HistoryPage({employeeId, employeeName, tabs, children}) {
+  const {tenant, today} = useTenant();
+  const [monthOffset, setMonthOffset] = useState(0);
+  const [openDayId, setOpenDayId] = useState(null);
+  const from = getMonthStart(today, monthOffset);
+  const to = shiftDate(getMonthStart(from, 1), -1);
+  const history = useAttendanceHistoryQuery({employeeId, from, to});
+
+  const days = history.data?.filter(day => day.status !== 'dayOff' || day.holidayName);
+  const openDay = history.data?.find(day => day.id === openDayId);
+  const workedMinutes = days?.reduce((total, day) => total + day.workedMinutes, 0);
+  const figures = listStatusFigures(days && countStatuses(days), [
+    'present',
+    'late',
+    'absent',
+    'onLeave',
+  ]);
+
+  const renderRow = day => (
+    <ListRow
+      leading={<DateTile date={day.date} captionPattern="EEE" />}
+      title={describeDayTimes(day, tenant)}
+      subtitle={joinDetails(
+        day.workedMinutes > 0 && formatDuration(day.workedMinutes),
+        day.status === 'incomplete' && 'No check-out',
+        describeDayMarkers(day),
+      )}
+      trailing={<DayStatus day={day} />}
+      hasChevron={false}
+      onPress={() => setOpenDayId(day.id)}
+    />
+  );
+
+  return (
+    <Page
+      title="Attendance"
+      toolbar={
+        <>
+          {tabs}
+          <PeriodStepper
+            unit="month"
+            title={formatDate(from, 'MMMM yyyy')}
+            subtitle={joinDetails(
+              employeeName,
+              workedMinutes > 0 && `${formatDuration(workedMinutes)} worked`,
+            )}
+            hasNext={monthOffset < 0}
+            onStep={step => setMonthOffset(monthOffset + step)}
+          />
+        </>
+      }>
+      <RecordList
+        key={from}
+        list={{...history, data: days}}
+        renderRow={renderRow}
+        header={
+          <>
+            {monthOffset === 0 && children}
+            <FigureStrip figures={figures} />
+          </>
+        }
+        emptyState={{icon: 'calendar-blank-outline', title: 'No working days in this month'}}
+      />
+      {openDay && <DaySheet day={openDay} onClose={() => setOpenDayId(null)} />}
+    </Page>
+  );
+}

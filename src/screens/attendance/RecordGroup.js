@@ -1,0 +1,69 @@
+import {ActionRow, ListRow, RowGroup} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useMemberNameLookup} from '../../services/api/directory';
+import {formatDate, getTenantDate, getTenantTime} from '../../utils/dates';
+import {joinDetails} from '../../utils/text';
+import {formatCoordinates} from './attendanceText';
+
+/** The times, positions and correction of one record, and the actions that the role permits. */
+export function RecordGroup({record, title, onCorrect, onDelete}) {
+  const {hasPermission, tenant} = useTenant();
+  const correctorName = useMemberNameLookup()(record.correctedBy);
+
+  function formatTime(instant) {
+    const date = getTenantDate(tenant, instant);
+    const time = getTenantTime(tenant, instant);
+    return date === record.date ? time : `${formatDate(date, 'd MMM')}, ${time}`;
+  }
+
+  const renderOfflineRow = (tapTime, receivedAt) => (
+    <ListRow
+      icon="cloud-off-outline"
+      title="Recorded offline"
+      subtitle={`Tapped ${formatTime(tapTime)} · received ${formatTime(receivedAt)}`}
+    />
+  );
+
+  const originalTimes =
+    record.originalCheckIn &&
+    `Was ${formatTime(record.originalCheckIn)} – ${record.originalCheckOut ? formatTime(record.originalCheckOut) : 'no check-out'}`;
+  const correctionNote =
+    record.correctionReason &&
+    joinDetails(
+      `Corrected${correctorName ? ` by ${correctorName}` : ''}: ${record.correctionReason}`,
+      originalTimes,
+    );
+
+  return (
+    <RowGroup title={title} footnote={correctionNote}>
+      <ListRow
+        icon="login"
+        title="Check-in"
+        subtitle={formatCoordinates(record.checkInLat, record.checkInLng)}
+        trailing={formatTime(record.checkIn)}
+      />
+      {record.isRecordedOffline &&
+        renderOfflineRow(record.originalCheckIn ?? record.checkIn, record.checkInReceivedAt)}
+      <ListRow
+        icon="logout"
+        title="Check-out"
+        subtitle={record.checkOut && formatCoordinates(record.checkOutLat, record.checkOutLng)}
+        trailing={record.checkOut ? formatTime(record.checkOut) : 'None'}
+      />
+      {record.isCheckOutRecordedOffline &&
+        Boolean(record.originalCheckOut ?? record.checkOut) &&
+        renderOfflineRow(record.originalCheckOut ?? record.checkOut, record.checkOutReceivedAt)}
+      {hasPermission('attendance:approve') && (
+        <ActionRow label="Correct times" icon="pencil-outline" onPress={onCorrect} />
+      )}
+      {hasPermission('attendance:delete') && (
+        <ActionRow
+          label="Delete record"
+          icon="trash-can-outline"
+          isDestructive
+          onPress={onDelete}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,98 @@
+import {StyleSheet, View} from 'react-native';
+import {
+  ActionButton,
+  AppText,
+  Glyph,
+  InlineNote,
+  PENDING_LABEL,
+  SkeletonRows,
+  Surface,
+} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useCurrentMinute} from '../../hooks/useCurrentMinute';
+import {useWriteBlockReason} from '../../hooks/useWriteBlockReason';
+import {useOwnRecordsTodayQuery} from '../../services/api/attendance';
+import {countWorkedMinutes} from '../../services/api/attendanceDays';
+import {SPACING} from '../../theme';
+import {getTenantTime} from '../../utils/dates';
+import {joinDetails} from '../../utils/text';
+import {formatDuration} from './attendanceText';
+import {UnlinkedCard} from './UnlinkedCard';
+import {useCheckInAction} from './useCheckInAction';
+
+function describeToday({records, openRecord, tenant, now}) {
+  if (records.length === 0) {
+    return {
+      icon: 'clock-outline',
+      title: 'Not checked in',
+      detail: `It's ${getTenantTime(tenant, now)}`,
+    };
+  }
+  const record = openRecord ?? records[records.length - 1];
+  const {isLate} = records[0];
+  const duration = formatDuration(countWorkedMinutes(records, now));
+  const detail = joinDetails(
+    isLate && 'Late',
+    openRecord ? `${duration} so far` : `${duration} today`,
+    !record.hasLocation && 'No location',
+    records.some(({isPending}) => isPending) && PENDING_LABEL,
+  );
+  if (!openRecord) {
+    const title = `Checked out at ${getTenantTime(tenant, record.checkOut)}`;
+    return {icon: 'clock-out', title, detail};
+  }
+  const title = `Checked in at ${getTenantTime(tenant, record.checkIn)}`;
+  return {icon: 'clock-check-outline', tone: isLate ? 'warning' : 'success', title, detail};
+}
+
+function CheckInCard() {
+  const {tenant} = useTenant();
+  const now = useCurrentMinute();
+  const blockReason = useWriteBlockReason();
+  const {status, records} = useOwnRecordsTodayQuery();
+  const openRecord = records.find(record => !record.checkOut);
+  const {recordTap, isRecording, isLocating, locationNote} = useCheckInAction(openRecord);
+
+  if (status === 'loading') {
+    return <SkeletonRows rowCount={1} />;
+  }
+  const {icon, tone, title, detail} = describeToday({records, openRecord, tenant, now});
+
+  return (
+    <Surface style={styles.card}>
+      <View style={styles.row}>
+        <Glyph name={icon} size={26} tone={tone} />
+        <View aria-live="polite" style={styles.text}>
+          <AppText variant="emphasis">{title}</AppText>
+          <AppText variant="detail" tone="secondary">
+            {isLocating ? 'Finding your location…' : (blockReason ?? detail)}
+          </AppText>
+        </View>
+        <ActionButton
+          label={openRecord ? 'Check out' : 'Check in'}
+          variant={records.length === 0 ? 'primary' : 'secondary'}
+          isCompact
+          isDisabled={Boolean(blockReason)}
+          isLoading={isRecording}
+          onPress={recordTap}
+        />
+      </View>
+      {Boolean(locationNote) && <InlineNote {...locationNote} />}
+    </Surface>
+  );
+}
+
+/** Checks the member in and out with one tap. Renders nothing without "attendance:create". */
+export function TodayCard() {
+  const {employeeId, hasPermission} = useTenant();
+  if (!hasPermission('attendance:create')) {
+    return null;
+  }
+  return employeeId ? <CheckInCard /> : <UnlinkedCard purpose="check in" />;
+}
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.medium, padding: SPACING.medium},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.medium},
+  text: {flex: 1},
+});
