@@ -1,0 +1,40 @@
+import {ListRow, RecordList} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useBalancesQuery} from '../../services/api/ledger';
+import {formatAmount} from '../../utils/amounts';
+import {AmountCard} from './AmountCard';
+import {AmountText} from './AmountText';
+
+const getBalanceTone = balance => (balance.startsWith('-') ? 'danger' : 'primary');
+
+export function BalanceList({onOpenEntries, emptyState}) {
+  const {tenant} = useTenant();
+  const query = useBalancesQuery();
+  const {items: balances, total} = query.data ?? {};
+  return (
+    <RecordList
+      list={{...query, data: balances}}
+      header={
+        balances?.length > 0 && (
+          <AmountCard
+            label="Total balance"
+            amountText={formatAmount(total, tenant)}
+            tone={getBalanceTone(total)}
+          />
+        )
+      }
+      getKey={({account}) => account}
+      getSectionTitle={() => 'Balance per account'}
+      renderRow={({account, balance}) => (
+        <ListRow
+          title={account}
+          trailing={
+            <AmountText tone={getBalanceTone(balance)}>{formatAmount(balance, tenant)}</AmountText>
+          }
+          onPress={() => onOpenEntries({account})}
+        />
+      )}
+      emptyState={emptyState}
+    />
+  );
+}

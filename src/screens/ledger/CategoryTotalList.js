@@ -1,0 +1,66 @@
+import {View} from 'react-native';
+import {AppText, hasActiveFilter, RecordList, Touchable} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useCategoryTotalsQuery} from '../../services/api/ledger';
+import {createStylesHook, SPACING} from '../../theme';
+import {formatAmount} from '../../utils/amounts';
+import {AmountText} from './AmountText';
+import {ENTRY_KINDS} from './entryKinds';
+
+const getKindTitle = ({kind}) => ENTRY_KINDS[kind].pluralLabel;
+
+/** Groups the totals by kind. `share` is a category's part of its kind, and only sizes a bar. */
+function listRows(totals) {
+  return Object.keys(ENTRY_KINDS).flatMap(kind => {
+    const kindTotals = totals.filter(item => item.kind === kind);
+    const kindSum = kindTotals.reduce((sum, item) => sum + Number(item.total), 0);
+    return kindTotals.map(item => ({...item, share: Number(item.total) / kindSum}));
+  });
+}
+
+function CategoryRow({row: {kind, category, total, share}, onPress}) {
+  const styles = useStyles();
+  const {tenant} = useTenant();
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <View style={styles.text}>
+        <AppText variant="emphasis" numberOfLines={2} style={styles.name}>
+          {category}
+        </AppText>
+        <AmountText>{formatAmount(total, tenant)}</AmountText>
+      </View>
+      <View style={styles.track}>
+        <View style={[styles.bar, styles[kind], {width: `${share * 100}%`}]} />
+      </View>
+    </Touchable>
+  );
+}
+
+export function CategoryTotalList({filters, onOpenEntries, emptyState}) {
+  const query = useCategoryTotalsQuery(filters);
+  return (
+    <RecordList
+      list={{...query, data: query.data && listRows(query.data.items)}}
+      getKey={({kind, category}) => `${kind} ${category}`}
+      getSectionTitle={getKindTitle}
+      renderRow={row => (
+        <CategoryRow
+          row={row}
+          onPress={() => onOpenEntries({...filters, kind: row.kind, category: row.category})}
+        />
+      )}
+      isFiltered={hasActiveFilter(filters)}
+      emptyState={emptyState}
+    />
+  );
+}
+
+const useStyles = createStylesHook(palette => ({
+  row: {gap: SPACING.small, paddingHorizontal: SPACING.large, paddingVertical: SPACING.medium},
+  text: {flexDirection: 'row', gap: SPACING.medium},
+  name: {flex: 1},
+  track: {borderRadius: 3, backgroundColor: palette.track},
+  bar: {minWidth: 6, height: 6, borderRadius: 3},
+  income: {backgroundColor: palette.tones.accent.marker},
+  expense: {backgroundColor: palette.tones.neutral.marker},
+}));

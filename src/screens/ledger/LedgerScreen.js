@@ -1,0 +1,85 @@
+import {useState} from 'react';
+import {InlineNote, Page, SearchInput, SegmentedTabs} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useBalancesQuery} from '../../services/api/ledger';
+import {listOptions} from '../../utils/options';
+import {BalanceList} from './BalanceList';
+import {CategoryTotalList} from './CategoryTotalList';
+import {describeFilters} from './describeFilters';
+import {EntryList} from './EntryList';
+import {LedgerFilterAction} from './LedgerFilterAction';
+import {MonthTotalList} from './MonthTotalList';
+import {NewEntryButtons} from './NewEntryButtons';
+import {PendingTotalsNote} from './PendingTotalsNote';
+
+const VIEWS = {
+  entries: {label: 'Entries', List: EntryList},
+  balances: {label: 'Balances', List: BalanceList},
+  months: {label: 'Monthly', List: MonthTotalList},
+  categories: {label: 'Category', List: CategoryTotalList},
+};
+
+/** The search text holds amounts with a decimal point. */
+function replaceDecimalComma(search) {
+  return search.replace(/^(\d+),(\d{1,2})$/, '$1.$2');
+}
+
+/** `route.params` are the first filters: `kind`, `account`, `category`, `from` and `to`. */
+export function LedgerScreen({navigation, route}) {
+  const canCreate = useTenant().hasPermission('ledger:create');
+  const [view, setView] = useState('entries');
+  const [search, setSearch] = useState('');
+  const [filters, setFilters] = useState(route.params ?? {});
+  const {List} = VIEWS[view];
+  // A balance covers every entry of its account, so filters do not apply to it.
+  const isFilterable = view !== 'balances';
+  const filterText = isFilterable && describeFilters(filters);
+  // Caches the balances, so that their view opens offline.
+  useBalancesQuery();
+
+  function changeView(newView) {
+    if (newView !== view) {
+      setView(newView);
+      setSearch('');
+    }
+  }
+
+  return (
+    <Page
+      title="Accounting"
+      actions={isFilterable && <LedgerFilterAction filters={filters} onChange={setFilters} />}
+      toolbar={
+        <>
+          <SegmentedTabs options={listOptions(VIEWS)} value={view} onChange={changeView} />
+          {view === 'entries' && <SearchInput label="Search entries" onSearch={setSearch} />}
+          {Boolean(filterText) && (
+            <InlineNote
+              tone="accent"
+              icon="filter-variant"
+              message={filterText}
+              action={{
+                label: 'Clear',
+                accessibilityLabel: 'Clear filters',
+                onPress: () => setFilters({}),
+              }}
+            />
+          )}
+          <PendingTotalsNote />
+        </>
+      }
+      footer={canCreate && <NewEntryButtons />}>
+      <List
+        filters={{...filters, search: replaceDecimalComma(search)}}
+        onSelectKind={kind => setFilters({...filters, kind})}
+        onOpenEntries={entryFilters => navigation.push('Ledger', entryFilters)}
+        emptyState={{
+          icon: 'book-open-outline',
+          title: 'No entries yet',
+          message: canCreate
+            ? 'Record income and expenses to see what each account holds.'
+            : undefined,
+        }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,18 @@
+import {useNavigation} from '@react-navigation/native';
+import {ActionButton, ButtonRow, WriteButton} from '../../components';
+import {useWriteBlockReason} from '../../hooks/useWriteBlockReason';
+
+export function NewEntryButtons() {
+  const navigation = useNavigation();
+  const openForm = kind => navigation.navigate('LedgerEntryForm', {kind});
+
+  if (useWriteBlockReason()) {
+    return <WriteButton label="New entry" icon="plus" />;
+  }
+  return (
+    <ButtonRow>
+      <ActionButton label="New income" variant="secondary" onPress={() => openForm('income')} />
+      <ActionButton label="New expense" onPress={() => openForm('expense')} />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,15 @@
+import {InlineNote} from '../../components';
+import {usePendingLedgerWriteCount} from '../../services/api/ledger';
+import {formatCount} from '../../utils/text';
+
+export function PendingTotalsNote() {
+  const pendingCount = usePendingLedgerWriteCount();
+  return (
+    pendingCount > 0 && (
+      <InlineNote
+        icon="cloud-upload-outline"
+        message={`Totals will include ${formatCount(pendingCount, 'change')} once synced.`}
+      />
+    )
+  );
+}
