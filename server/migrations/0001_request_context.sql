@@ -102,13 +102,18 @@ language sql stable parallel safe
 return to_char(instant at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
 -- Forces row-level security. It binds the owner too, so the owner gets a policy of its own.
+-- That policy names pg_database_owner and no user, so a backup restores under any owner.
 -- Write no restrictive policy: the owner is a member of firmstead_app and would be bound by it.
 create procedure app.protect_table(table_name regclass)
 language plpgsql as $$
 begin
   execute format('alter table %s enable row level security, force row level security', table_name);
-  execute format('create policy owner_access on %s to current_user using (true)', table_name);
+  execute format('create policy owner_access on %s to pg_database_owner using (true)', table_name);
   execute format('grant select, insert, update, delete on %s to firmstead_app', table_name);
+  -- pg_dump reads as pg_database_owner, to which the policies of firmstead_app do not apply.
+  -- Default privileges would name the owner in the backup.
+  grant select on all tables in schema public to pg_database_owner;
+  grant select on all sequences in schema public to pg_database_owner;
 end
 $$;
 

@@ -1,4 +1,4 @@
-import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons';
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/static';
 import {getToneColor, usePalette} from '../theme';
 
 /** A decorative Material Design icon. The control that holds it carries the label. */

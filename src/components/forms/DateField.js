@@ -7,6 +7,13 @@ import {FieldFrame} from './FieldFrame';
 import {PickerBox} from './PickerBox';
 import {useField} from './useField';
 
+function clampDate(date, minimumDate = date, maximumDate = date) {
+  if (date < minimumDate) {
+    return minimumDate;
+  }
+  return date > maximumDate ? maximumDate : date;
+}
+
 /** Holds "YYYY-MM-DD", or "HH:mm" with `mode="time"`. `isClearable` lets the value return to null. */
 export function DateField({
   form,
@@ -44,7 +51,12 @@ export function DateField({
       {isOpen && (
         <DatePicker
           mode={mode}
-          value={value ?? (isDate ? (minimumDate ?? today) : getTenantTime(tenant, new Date()))}
+          value={
+            value ??
+            (isDate
+              ? clampDate(today, minimumDate, maximumDate)
+              : getTenantTime(tenant, new Date()))
+          }
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onChange={onChange}

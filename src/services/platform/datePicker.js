@@ -1,5 +1,8 @@
 import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
-import {addMonths, differenceInCalendarMonths, format, isSameDay} from 'date-fns';
+import {addMonths} from 'date-fns/addMonths';
+import {differenceInCalendarMonths} from 'date-fns/differenceInCalendarMonths';
+import {format} from 'date-fns/format';
+import {isSameDay} from 'date-fns/isSameDay';
 import {useEffect, useEffectEvent} from 'react';
 import {Platform} from 'react-native';
 

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import {selectFields} from '../../database/records.js';
 
 /** What changes when a member joins, leaves or changes role. */
-export const MEMBERSHIP_COLLECTIONS = ['members', 'roles', 'directory', 'tenant'];
+export const MEMBERSHIP_COLLECTIONS = ['members', 'roles', 'employees', 'directory', 'tenant'];
 
 const displayName = sql`(select display_name from users where users.id = memberships.user_id)`;
 const email = sql`coalesce((select email from users where users.id = memberships.user_id), memberships.invited_email)`;
