@@ -20,10 +20,12 @@ const SERVER_UNAVAILABLE = "Firmstead isn't available right now. Please try agai
 export const GENERAL_MESSAGES = {
   database_unavailable: SERVER_UNAVAILABLE,
   duplicate_id: 'This has already been saved.',
+  file_missing: 'Its file is no longer on this phone. Add the file again.',
   invalid_format: "This doesn't look right. Check it and try again.",
   invalid_reference: 'This choice is no longer available. Choose another.',
   invalid_type: 'This is required.',
   invalid_value: "This value isn't allowed.",
+  keychain_failed: "Your sign-in couldn't be updated on this phone. Please try again.",
   network_error: "Can't reach Firmstead. Check your connection and try again.",
   not_a_member: 'You are no longer a member of this organisation.',
   not_found: "This was deleted, or you don't have access to it.",
