@@ -16,6 +16,7 @@ class Transaction {
   /** The active member, once `beginMemberRequest` has found one. */
   member = null;
   commitCallbacks = [];
+  rollbackCallbacks = [];
   #client;
   #begun;
 
@@ -65,6 +66,11 @@ class Transaction {
   afterCommit(callback) {
     this.commitCallbacks.push(callback);
   }
+
+  /** Registers the undoing of an effect outside the database. It runs only on a certain rollback. */
+  afterRollback(callback) {
+    this.rollbackCallbacks.push(callback);
+  }
 }
 
 /**
@@ -77,13 +83,20 @@ export async function runTransaction(pool, work) {
   });
   const transaction = new Transaction(client);
   let result;
+  let isCommitSent = false;
   try {
     result = await work(transaction);
+    isCommitSent = true;
     await transaction.commit();
     client.release();
   } catch (error) {
     // Passing the rollback's own error to release() discards the broken connection.
     await client.query('rollback').then(() => client.release(), client.release);
+    // A COMMIT whose answer was lost may have taken effect.
+    const mayHaveCommitted = isCommitSent && error.code === 'database_unavailable';
+    if (!mayHaveCommitted) {
+      await Promise.allSettled(transaction.rollbackCallbacks.map(callback => callback()));
+    }
     throw error;
   }
   await Promise.all(transaction.commitCallbacks.map(callback => callback()));

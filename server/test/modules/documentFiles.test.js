@@ -1,13 +1,15 @@
 import {randomUUID} from 'node:crypto';
-import {readdir} from 'node:fs/promises';
+import {readdir, writeFile} from 'node:fs/promises';
 import {request as createRequest} from 'node:http';
 import path from 'node:path';
-import {describe, expect, test} from 'vitest';
+import {describe, expect, inject, onTestFinished, test} from 'vitest';
 import {runTransaction} from '../../src/database/transaction.js';
-import {moveFileAfterCommit} from '../../src/modules/documents/storage.js';
+import {storeFile} from '../../src/modules/documents/storage.js';
+import {startDatabaseProxy} from '../support/databaseProxy.js';
 import {createDocument, PDF_CONTENT, uploadDocument} from '../support/documentFactories.js';
 import {createEmployee} from '../support/employeeFactories.js';
 import {createTenant, listFieldValues} from '../support/factories.js';
+import {startInstance} from '../support/instances.js';
 import {server} from '../support/server.js';
 
 const MAX_BYTES = 20 * 1024 ** 2;
@@ -27,6 +29,18 @@ async function createTenantWithEmployee() {
 async function countFiles(directoryName) {
   const paths = await readdir(server.settings.DOCUMENT_DIRECTORY, {recursive: true});
   return paths.filter(filePath => path.dirname(filePath) === directoryName).length;
+}
+
+/** Stores a file in a new directory, then calls `work(transaction, directoryName)` before the commit. */
+function runAfterStoringFile(work, pool = server.dependencies.pool) {
+  const directoryName = randomUUID();
+  const directory = path.join(server.settings.DOCUMENT_DIRECTORY, directoryName);
+  const result = runTransaction(pool, async transaction => {
+    await writeFile(`${directory}.upload`, PDF_CONTENT);
+    await storeFile(transaction, `${directory}.upload`, path.join(directory, 'file'));
+    return work(transaction, directoryName);
+  });
+  return {directoryName, result};
 }
 
 async function countStoredItems(admin) {
@@ -171,19 +185,39 @@ describe('storage', () => {
     expect(await countStoredItems(admin)).toEqual(NOTHING_STORED);
   });
 
-  test('stores no file when the transaction rolls back', async () => {
-    const {admin, employeeId} = await createTenantWithEmployee();
-    const {storagePath} = await createDocument(admin, {employeeId});
-    const directory = server.settings.DOCUMENT_DIRECTORY;
+  test('stores the file before the commit', async () => {
+    const {result} = runAfterStoringFile((_, directoryName) => countFiles(directoryName));
 
-    const failingTransaction = runTransaction(server.dependencies.pool, async transaction => {
-      const filePath = path.join(directory, 'rolled-back', 'file');
-      await moveFileAfterCommit(transaction, path.join(directory, storagePath), filePath);
-      throw new Error('the commit failed');
+    expect(await result).toBe(1);
+  });
+
+  test('stores no file when the transaction rolls back', async () => {
+    const {directoryName, result} = runAfterStoringFile(() => {
+      throw new Error('a later step failed');
     });
 
-    await expect(failingTransaction).rejects.toThrow('the commit failed');
-    expect(await countFiles('rolled-back')).toBe(0);
+    await expect(result).rejects.toThrow('a later step failed');
+    expect(await countFiles(directoryName)).toBe(0);
+  });
+
+  test('stores no file when the commit is answered with a rollback', async () => {
+    const {directoryName, result} = runAfterStoringFile(transaction =>
+      transaction.execute({text: 'select 1 / 0'}).catch(() => {}),
+    );
+
+    await expect(result).rejects.toThrow('the transaction rolled back');
+    expect(await countFiles(directoryName)).toBe(0);
+  });
+
+  test('keeps the file when the answer to the commit is lost', async () => {
+    const proxy = await startDatabaseProxy(inject('databaseUrl'));
+    onTestFinished(() => proxy.stopProxy());
+    const {pool} = (await startInstance({DATABASE_URL: proxy.url})).dependencies;
+
+    const {directoryName, result} = runAfterStoringFile(() => proxy.startOutage(), pool);
+
+    await expect(result).rejects.toMatchObject({code: 'database_unavailable'});
+    expect(await countFiles(directoryName)).toBe(1);
   });
 
   test('stores nothing when the connection drops during an upload', async () => {

@@ -20,8 +20,8 @@ import {
   DOCUMENT_CONTENT_TYPES,
   getFilePath,
   MAX_DOCUMENT_BYTES,
-  moveFileAfterCommit,
   openFileStream,
+  storeFile,
 } from './storage.js';
 
 function parseFileName(fileName) {
@@ -103,7 +103,7 @@ const createDocument = defineRoute({
       category: await resolveLabel(transaction, documentTable, 'category', body.category),
       expiresOn: body.expiresOn || null,
     });
-    await moveFileAfterCommit(transaction, file.path, getFilePath(settings, document));
+    await storeFile(transaction, file.path, getFilePath(settings, document));
     return document;
   },
 });

@@ -33,13 +33,11 @@ export function getFilePath(settings, document) {
   return path.join(settings.DOCUMENT_DIRECTORY, document.storagePath);
 }
 
-/**
- * Until the commit the upload stays in the incoming directory, which the route handler cleans, so a
- * rollback leaves no file. The directory is created first, while a failure can still roll back.
- */
-export async function moveFileAfterCommit(transaction, uploadPath, filePath) {
+/** The file is in place before the commit, so a crash can leave an unused file but no row without one. */
+export async function storeFile(transaction, uploadPath, filePath) {
   await mkdir(path.dirname(filePath), {recursive: true});
-  transaction.afterCommit(() => rename(uploadPath, filePath));
+  await rename(uploadPath, filePath);
+  transaction.afterRollback(() => rm(filePath, {force: true}));
 }
 
 export function deleteFileAfterCommit(transaction, filePath) {
