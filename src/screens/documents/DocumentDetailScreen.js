@@ -1,0 +1,106 @@
+import {StyleSheet, View} from 'react-native';
+import {
+  AppText,
+  EditAction,
+  FallbackPage,
+  MemberName,
+  OverflowMenu,
+  Page,
+  PendingNote,
+  RowGroup,
+  ScrollBody,
+  StatusIndicator,
+  ValueRow,
+  WriteButton,
+} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useDeleteAction} from '../../hooks/useDeleteAction';
+import {useDocumentQuery, useDocumentWrites, useUploadFraction} from '../../services/api/documents';
+import {SPACING} from '../../theme';
+import {formatDate, getTenantDate} from '../../utils/dates';
+import {describeExpiry} from './describeExpiry';
+import {describeFile} from './documentFiles';
+import {FileTypeIcon} from './FileTypeIcon';
+import {getViewerParams} from './getViewerParams';
+import {UploadProgress} from './UploadProgress';
+
+export function DocumentDetailScreen({navigation, route}) {
+  const {id} = route.params;
+  const {hasPermission, tenant, today} = useTenant();
+  const query = useDocumentQuery(id);
+  const uploadFraction = useUploadFraction(id);
+  const {deleteDocument} = useDocumentWrites();
+  const document = query.data;
+  const deleteAction = useDeleteAction({
+    noun: 'document',
+    message: "The file will be deleted for everyone. This can't be undone.",
+    deleteRecord: () => deleteDocument(document),
+  });
+
+  if (!document) {
+    return <FallbackPage title="Document" query={query} />;
+  }
+
+  const expiry = describeExpiry(document, today);
+  const viewerParams = getViewerParams(document);
+  const openEmployee = () => navigation.navigate('EmployeeDetail', {id: document.employeeId});
+
+  return (
+    <Page
+      title="Document"
+      actions={
+        <>
+          {hasPermission('documents:edit') && (
+            <EditAction onPress={() => navigation.navigate('DocumentForm', {id})} />
+          )}
+          <OverflowMenu actions={[hasPermission('documents:delete') && deleteAction]} />
+        </>
+      }
+      footer={
+        <WriteButton
+          label="Open file"
+          isOnlineOnly
+          allowsExpiredPlan
+          disabledReason={viewerParams ? undefined : 'You can open it once it has uploaded.'}
+          onPress={() => navigation.navigate('FileViewer', viewerParams)}
+        />
+      }>
+      <ScrollBody onRefresh={query.refetch}>
+        <View style={styles.header}>
+          <FileTypeIcon mimeType={document.contentType} size={64} />
+          <AppText role="heading" variant="subheading" style={styles.name}>
+            {document.fileName}
+          </AppText>
+          <AppText variant="detail" tone="secondary">
+            {describeFile(document.contentType, document.sizeBytes)}
+          </AppText>
+          {expiry && <StatusIndicator {...expiry} />}
+        </View>
+        {uploadFraction === null && <PendingNote record={document} />}
+        <UploadProgress fraction={uploadFraction} />
+        <RowGroup>
+          <ValueRow
+            label="Employee"
+            value={document.employeeName}
+            placeholder="You"
+            onPress={hasPermission('employees:view') ? openEmployee : undefined}
+          />
+          <ValueRow label="Category" value={document.category} />
+          <ValueRow
+            label="Expiry date"
+            value={document.expiresOn && formatDate(document.expiresOn)}
+          />
+          <ValueRow label="Added" value={formatDate(getTenantDate(tenant, document.createdAt))} />
+          <ValueRow label="Added by">
+            <MemberName userId={document.uploadedBy} />
+          </ValueRow>
+        </RowGroup>
+      </ScrollBody>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {alignItems: 'center', gap: 2},
+  name: {marginTop: SPACING.tiny, maxWidth: '100%', textAlign: 'center'},
+});

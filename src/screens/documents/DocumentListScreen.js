@@ -1,0 +1,101 @@
+import {useState} from 'react';
+import {
+  ChoiceField,
+  FilterAction,
+  hasActiveFilter,
+  Page,
+  RecordList,
+  SearchInput,
+  SegmentedTabs,
+  WriteButton,
+} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {
+  EXPIRY_WARNING_DAY_COUNT,
+  getExpiryStatus,
+  useDocumentsQuery,
+  useDocumentSuggestionsQuery,
+} from '../../services/api/documents';
+import {listLabelOptions} from '../../utils/labels';
+import {listOptions} from '../../utils/options';
+import {DocumentRow} from './DocumentRow';
+
+const VIEWS = {
+  all: {label: 'All', filters: {sort: 'newest'}},
+  flagged: {label: 'Needs renewing', filters: {sort: 'expiresOn', isFlagged: true}},
+};
+
+const EXPIRY_SECTIONS = {expired: 'Expired', expiring: `Next ${EXPIRY_WARNING_DAY_COUNT} days`};
+
+const NOTHING_TO_RENEW = {
+  icon: 'check-circle-outline',
+  title: 'Nothing to renew',
+  message: `No document has expired, or expires in the next ${EXPIRY_WARNING_DAY_COUNT} days.`,
+};
+
+/** `route.params` may hold the `employeeId` and `employeeName` whose documents it lists. */
+export function DocumentListScreen({navigation, route}) {
+  const {employeeId, employeeName} = route.params ?? {};
+  const {employeeId: ownEmployeeId, getScope, hasPermission, today} = useTenant();
+  const [view, setView] = useState('all');
+  const [search, setSearch] = useState('');
+  const [filters, setFilters] = useState({});
+  const list = useDocumentsQuery({...filters, ...VIEWS[view].filters, search, employeeId});
+  const categories = useDocumentSuggestionsQuery().data?.categories ?? [];
+  const hasFullScope = getScope('documents') === 'all';
+  const canCreate = hasPermission('documents:create') && (hasFullScope || Boolean(ownEmployeeId));
+
+  const renderFilterFields = form => (
+    <ChoiceField
+      form={form}
+      name="category"
+      label="Category"
+      noneLabel="Any"
+      options={listLabelOptions(categories)}
+    />
+  );
+
+  const noDocuments = {
+    icon: 'file-document-outline',
+    title: 'No documents yet',
+    message: canCreate ? 'Add contracts, ID and certificates to keep them to hand.' : undefined,
+  };
+
+  return (
+    <Page
+      title={employeeName ?? 'Documents'}
+      actions={
+        <FilterAction filters={filters} onChange={setFilters} renderFields={renderFilterFields} />
+      }
+      toolbar={
+        <>
+          <SearchInput label="Search documents" onSearch={setSearch} />
+          <SegmentedTabs options={listOptions(VIEWS)} value={view} onChange={setView} />
+        </>
+      }
+      footer={
+        canCreate && (
+          <WriteButton
+            label="Add document"
+            icon="plus"
+            onPress={() => navigation.navigate('DocumentForm', {employeeId, employeeName})}
+          />
+        )
+      }>
+      <RecordList
+        key={view}
+        list={list}
+        renderRow={document => (
+          <DocumentRow document={document} showsEmployee={hasFullScope && !employeeId} />
+        )}
+        getSectionTitle={
+          view === 'flagged'
+            ? document => EXPIRY_SECTIONS[getExpiryStatus(document, today)]
+            : undefined
+        }
+        isFiltered={hasActiveFilter({...filters, search})}
+        emptyState={view === 'flagged' ? NOTHING_TO_RENEW : noDocuments}
+      />
+    </Page>
+  );
+}

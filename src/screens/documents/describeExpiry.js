@@ -1,0 +1,17 @@
+import {getExpiryStatus} from '../../services/api/documents';
+import {countDaysBetween, formatDate} from '../../utils/dates';
+import {formatCount} from '../../utils/text';
+
+/** Returns the `{label, tone}` of an expired or expiring document, and null for any other. */
+export function describeExpiry(document, today) {
+  const status = getExpiryStatus(document, today);
+  if (status === 'valid') {
+    return null;
+  }
+  if (status === 'expired') {
+    return {label: `Expired ${formatDate(document.expiresOn)}`, tone: 'danger'};
+  }
+  const dayCount = countDaysBetween(today, document.expiresOn);
+  const label = dayCount === 0 ? 'Expires today' : `Expires in ${formatCount(dayCount, 'day')}`;
+  return {label, tone: 'warning'};
+}

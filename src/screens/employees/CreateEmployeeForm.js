@@ -1,0 +1,96 @@
+import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
+import {AppText, FormPage} from '../../components';
+import {useIsOnline} from '../../context/ServicesContext';
+import {useTenant} from '../../context/TenantContext';
+import {useProfile} from '../../context/UserSessionContext';
+import {useApiForm} from '../../hooks/useApiForm';
+import {useEmployeeWrites} from '../../services/api/employees';
+import {SPACING} from '../../theme';
+import {hasFullAccess} from './employeeAccess';
+import {OpeningBalanceFields, parseOpeningBalance} from './OpeningBalanceFields';
+import {EMPTY_PAY, parsePay, PAY_FIELD_NAMES, PayFields} from './PayFields';
+import {
+  getProfileValues,
+  PROFILE_ERROR_FIELDS,
+  ProfileFields,
+  toProfileBody,
+} from './ProfileFields';
+
+const OFFLINE_PAY_REASON = 'You need to be online to save pay. Clear it to add them now.';
+
+function FormHeading({title}) {
+  return (
+    <AppText role="heading" variant="title" style={styles.heading}>
+      {title}
+    </AppText>
+  );
+}
+
+/** With `isSelf` it creates the record to which the user is then linked. */
+export function CreateEmployeeForm({isSelf, onSaved}) {
+  const tenantContext = useTenant();
+  const {employeeId, getScope, tenant} = tenantContext;
+  const {user} = useProfile();
+  const isOnline = useIsOnline();
+  const {createEmployee, createEmployeeOnline} = useEmployeeWrites();
+  // Scope "team" can add direct reports only.
+  const managerId = getScope('employees') === 'team' ? employeeId : null;
+  const [managerName, setManagerName] = useState(managerId && user.displayName);
+
+  function saveEmployee(values) {
+    const body = {
+      ...toProfileBody(getProfileValues(values)),
+      leaveBalance: parseOpeningBalance(values),
+    };
+    if (PAY_FIELD_NAMES.some(name => values[name])) {
+      return createEmployeeOnline({...body, ...parsePay(values, tenant)});
+    }
+    return isSelf ? createEmployeeOnline(body) : createEmployee(body, {managerName});
+  }
+
+  const form = useApiForm({
+    schemaName: 'EmployeeCreate',
+    defaultValues: {
+      ...getProfileValues(isSelf ? {fullName: user.displayName, email: user.email} : {managerId}),
+      ...EMPTY_PAY,
+      annualDays: '',
+      sickDays: '',
+    },
+    saveValues: saveEmployee,
+    errorFields: PROFILE_ERROR_FIELDS,
+    successMessage: isSelf ? 'You are now an employee' : 'Employee added',
+    onSaved,
+  });
+  const hasPay = useWatch({control: form.control, name: PAY_FIELD_NAMES}).some(text => text.trim());
+
+  return (
+    <FormPage
+      form={form}
+      title={isSelf ? 'Add me' : 'New employee'}
+      submit={{
+        label: isSelf ? 'Add me as an employee' : 'Add employee',
+        isOnlineOnly: isSelf,
+        disabledReason: hasPay && !isOnline ? OFFLINE_PAY_REASON : undefined,
+      }}>
+      <ProfileFields
+        form={form}
+        emailLockReason={isSelf ? 'This address links the record to you.' : undefined}
+        onManagerNameChange={setManagerName}
+      />
+      <FormHeading title="Opening leave balance" />
+      <OpeningBalanceFields form={form} />
+      {hasFullAccess(tenantContext, 'payroll:edit') && (
+        <>
+          <FormHeading title="Pay" />
+          <PayFields form={form} />
+        </>
+      )}
+    </FormPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {marginTop: SPACING.small, marginBottom: -SPACING.tiny},
+});

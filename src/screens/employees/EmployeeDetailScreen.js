@@ -1,0 +1,73 @@
+import {
+  EditAction,
+  FallbackPage,
+  IdentityHeader,
+  OverflowMenu,
+  Page,
+  PendingNote,
+  ScrollBody,
+  StatusIndicator,
+} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useDeleteAction} from '../../hooks/useDeleteAction';
+import {useEmployeeQuery, useEmployeeWrites} from '../../services/api/employees';
+import {HeldAssets} from '../assets/HeldAssets';
+import {AttendanceSection} from './AttendanceSection';
+import {DocumentsSection} from './DocumentsSection';
+import {hasAccessToEmployee} from './employeeAccess';
+import {describeEmployeeStatus} from './employeeStatuses';
+import {EmploymentActions} from './EmploymentActions';
+import {LeaveSection} from './LeaveSection';
+import {PaySection} from './PaySection';
+import {EmploymentSection, ProfileSection} from './ProfileSections';
+
+export function EmployeeDetailScreen({navigation, route}) {
+  const {id} = route.params;
+  const tenantContext = useTenant();
+  const {hasPermission, today} = tenantContext;
+  const query = useEmployeeQuery(id);
+  const {deleteEmployee} = useEmployeeWrites();
+  const employee = query.data;
+  const deleteAction = useDeleteAction({
+    noun: 'employee',
+    message:
+      'Use this for a record added by mistake. If they are leaving, terminate their employment instead to keep their history.',
+    deleteRecord: () => deleteEmployee(employee),
+  });
+
+  if (!employee) {
+    return <FallbackPage title="Employee" query={query} />;
+  }
+
+  const hasAccess = permission => hasAccessToEmployee(tenantContext, permission, employee);
+  // A queued create has no `tenantId`, and the server has no history for it yet.
+  const isOnServer = Boolean(employee.tenantId);
+
+  return (
+    <Page
+      title="Employee"
+      actions={
+        <>
+          {hasPermission('employees:edit') && (
+            <EditAction onPress={() => navigation.navigate('EmployeeForm', {id})} />
+          )}
+          <OverflowMenu actions={[hasPermission('employees:delete') && deleteAction]} />
+        </>
+      }>
+      <ScrollBody onRefresh={query.refetch}>
+        <IdentityHeader name={employee.fullName} subtitle={employee.title}>
+          <StatusIndicator {...describeEmployeeStatus(employee, today)} />
+        </IdentityHeader>
+        <PendingNote record={employee} />
+        <ProfileSection employee={employee} />
+        <EmploymentSection employee={employee} />
+        {hasAccess('documents:view') && <DocumentsSection employee={employee} />}
+        <LeaveSection employee={employee} />
+        {isOnServer && hasAccess('attendance:view') && <AttendanceSection employee={employee} />}
+        <PaySection employee={employee} />
+        {isOnServer && <HeldAssets employeeId={id} />}
+        <EmploymentActions employee={employee} />
+      </ScrollBody>
+    </Page>
+  );
+}

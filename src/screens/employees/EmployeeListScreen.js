@@ -1,0 +1,103 @@
+import {useState} from 'react';
+import {
+  ActionRow,
+  ChoiceField,
+  FilterAction,
+  hasActiveFilter,
+  Page,
+  RecordList,
+  RowGroup,
+  SearchInput,
+  SegmentedTabs,
+  WriteButton,
+} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useDepartmentsQuery, useEmployeesQuery} from '../../services/api/employees';
+import {listOptions} from '../../utils/options';
+import {EmployeeRow} from './EmployeeRow';
+import {EMPLOYEE_STATUSES} from './employeeStatuses';
+
+const STATUS_OPTIONS = [
+  {value: null, label: 'All'},
+  ...listOptions(EMPLOYEE_STATUSES, ['active', 'onLeave']),
+  {value: 'terminated', label: 'Former'},
+];
+
+export function EmployeeListScreen({navigation}) {
+  const {employeeId, getScope, hasPermission} = useTenant();
+  const [status, setStatus] = useState(null);
+  const [search, setSearch] = useState('');
+  const [filters, setFilters] = useState({});
+  const list = useEmployeesQuery({...filters, status, search});
+  const departments = useDepartmentsQuery().data?.items ?? [];
+  const isFiltered = hasActiveFilter({...filters, status, search});
+  const scope = getScope('employees');
+  const canAddSelf = hasPermission('employees:create') && !employeeId;
+  const canAddOthers =
+    hasPermission('employees:create') &&
+    (scope === 'all' || (scope === 'team' && Boolean(employeeId)));
+
+  const renderFilterFields = form => (
+    <ChoiceField
+      form={form}
+      name="department"
+      label="Department"
+      noneLabel="Any"
+      options={departments.map(({name, employeeCount}) => ({
+        value: name,
+        label: `${name} (${employeeCount})`,
+      }))}
+    />
+  );
+
+  return (
+    <Page
+      title="Employees"
+      actions={
+        <FilterAction filters={filters} onChange={setFilters} renderFields={renderFilterFields} />
+      }
+      toolbar={
+        <>
+          <SearchInput label="Search employees" onSearch={setSearch} />
+          <SegmentedTabs options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+        </>
+      }
+      footer={
+        canAddOthers && (
+          <WriteButton
+            label="New employee"
+            icon="plus"
+            onPress={() => navigation.navigate('EmployeeForm')}
+          />
+        )
+      }>
+      <RecordList
+        key={status}
+        list={list}
+        header={
+          canAddSelf &&
+          !isFiltered && (
+            <RowGroup>
+              <ActionRow
+                label="Add me as an employee"
+                icon="account-plus-outline"
+                isOnlineOnly
+                onPress={() => navigation.navigate('EmployeeForm', {isSelf: true})}
+              />
+            </RowGroup>
+          )
+        }
+        renderRow={employee => <EmployeeRow employee={employee} />}
+        getSectionTitle={filters.department ? () => filters.department : undefined}
+        isFiltered={isFiltered}
+        emptyState={{
+          icon: 'account-group-outline',
+          title: 'No employees yet',
+          message: canAddOthers
+            ? 'Add your people to track their attendance, leave and pay.'
+            : undefined,
+        }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,29 @@
+import {describeError} from '../../services/api/describeError';
+import {formatDate} from '../../utils/dates';
+
+export const EMPLOYEE_STATUSES = {
+  active: {label: 'Active', tone: 'success'},
+  onLeave: {label: 'On leave', tone: 'info'},
+  terminated: {label: 'Terminated', tone: 'neutral'},
+};
+
+/** Returns `{label, tone}`. The dates come first, because attendance and payroll follow them. */
+export function describeEmployeeStatus({status, hireDate, terminationDate}, today) {
+  if (terminationDate && terminationDate >= today) {
+    return {label: `Leaves ${formatDate(terminationDate, 'd MMM')}`, tone: 'warning'};
+  }
+  if (status === 'terminated') {
+    return EMPLOYEE_STATUSES.terminated;
+  }
+  if (terminationDate) {
+    return {label: `Left ${formatDate(terminationDate, 'd MMM')}`, tone: 'neutral'};
+  }
+  if (hireDate > today) {
+    return {label: `Starts ${formatDate(hireDate, 'd MMM')}`, tone: 'info'};
+  }
+  return EMPLOYEE_STATUSES[status];
+}
+
+export function findLastDayProblem(terminationDate, hireDate) {
+  return terminationDate < hireDate ? describeError({code: 'termination_before_hire'}) : undefined;
+}
