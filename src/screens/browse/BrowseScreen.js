@@ -1,7 +1,24 @@
-import {ListRow, MessageState, Page, RowGroup, ScrollBody, TenantHeader} from '../../components';
+import {
+  ListRow,
+  MessageState,
+  Page,
+  RowGroup,
+  ScrollBody,
+  TenantHeader,
+  ToneBadge,
+} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {listPermittedModules} from '../../navigation/modules';
 import {useDashboardQuery} from '../../services/api/dashboard';
+import {groupDigits} from '../../utils/amounts';
+import {getModuleSummary} from './getModuleSummary';
+
+function renderSummary({count, badge}) {
+  if (badge) {
+    return <ToneBadge {...badge} />;
+  }
+  return count > 0 ? groupDigits(count) : undefined;
+}
 
 export function BrowseScreen({navigation}) {
   const modules = listPermittedModules(useTenant());
@@ -20,7 +37,7 @@ export function BrowseScreen({navigation}) {
                   key={name}
                   title={title}
                   icon={icon}
-                  trailing={dashboard?.[name]?.openCount || undefined}
+                  trailing={renderSummary(getModuleSummary(name, dashboard))}
                   onPress={() => navigation.navigate(route)}
                 />
               ))}

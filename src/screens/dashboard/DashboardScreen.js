@@ -1,29 +1,46 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {Page, QueryFallback, ScrollBody, TenantHeader} from '../../components';
-import {useTenant} from '../../context/TenantContext';
-import {useDashboardQuery} from '../../services/api/dashboard';
+import {MessageState, Page, QueryFallback, ScrollBody, TenantHeader} from '../../components';
+import {useDashboardQuery, useNextTasks} from '../../services/api/dashboard';
+import {TodayCard} from '../attendance/TodayCard';
+import {PendingTotalsNote} from '../ledger/PendingTotalsNote';
 import {Greeting} from './Greeting';
+import {LeadFunnel} from './LeadFunnel';
+import {MoneyChart} from './MoneyChart';
 import {NextTasks} from './NextTasks';
 import {SetupPrompts} from './SetupPrompts';
+import {useSetupSteps} from './useSetupSteps';
 import {WorkFigures} from './WorkFigures';
 
-export function DashboardScreen() {
+export function DashboardScreen({navigation}) {
   const queryClient = useQueryClient();
-  const {hasPermission} = useTenant();
   const query = useDashboardQuery();
   const dashboard = query.data;
+  const nextTasks = useNextTasks(query);
+  const {steps, hideSteps} = useSetupSteps(dashboard);
+  const hasLeads = dashboard?.populatedTables.includes('leads');
+  const hasEntries = dashboard?.populatedTables.includes('ledger');
+  const hasNoSections = steps?.length === 0 && !hasLeads && !hasEntries && nextTasks.length === 0;
 
   return (
     <Page isTab header={<TenantHeader />}>
       <ScrollBody onRefresh={() => queryClient.refetchQueries({type: 'active'})}>
         <Greeting />
+        <TodayCard />
         <WorkFigures dashboard={dashboard} />
-        {dashboard ? (
-          <SetupPrompts populatedTables={dashboard.populatedTables} />
-        ) : (
-          <QueryFallback query={query} />
+        {!dashboard && <QueryFallback query={query} />}
+        {steps && <SetupPrompts steps={steps} onHide={hideSteps} />}
+        {hasLeads && <LeadFunnel items={dashboard.leads.items} />}
+        {hasEntries && <MoneyChart months={dashboard.ledger.months} />}
+        <PendingTotalsNote />
+        <NextTasks tasks={nextTasks} />
+        {hasNoSections && (
+          <MessageState
+            icon="view-grid-outline"
+            title="Find your work in Browse"
+            message="It lists everything that your role can open."
+            action={{label: 'Go to Browse', onPress: () => navigation.navigate('Browse')}}
+          />
         )}
-        {hasPermission('tasks:view') && <NextTasks />}
       </ScrollBody>
     </Page>
   );

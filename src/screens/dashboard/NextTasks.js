@@ -1,22 +1,28 @@
 import {useNavigation} from '@react-navigation/native';
-import {RowGroup} from '../../components';
+import {ListRow, RowGroup, StatusIndicator} from '../../components';
 import {useTenant} from '../../context/TenantContext';
-import {useTasksQuery} from '../../services/api/tasks';
-import {TaskRow} from '../tasks/TaskRow';
+import {formatRelativeDate} from '../../utils/dates';
+import {joinDetails} from '../../utils/text';
+import {isTaskOverdue} from '../tasks/taskStatuses';
 
-const SHOWN_TASK_COUNT = 3;
-
-/** Uses the same query as "My tasks", which is then available offline too. */
-export function NextTasks() {
+export function NextTasks({tasks}) {
   const navigation = useNavigation();
-  const {userId} = useTenant();
-  const {data: tasks = []} = useTasksQuery({assigneeId: userId, isOpen: true, sort: 'dueDate'});
+  const {today} = useTenant();
   return (
     <RowGroup
       title="Your next tasks"
       action={{label: 'View tasks', onPress: () => navigation.navigate('Tasks')}}>
-      {tasks.slice(0, SHOWN_TASK_COUNT).map(task => (
-        <TaskRow key={task.id} task={task} />
+      {tasks.map(task => (
+        <ListRow
+          key={task.id}
+          title={task.title}
+          subtitle={joinDetails(
+            task.projectName,
+            task.dueDate && formatRelativeDate(task.dueDate, today),
+          )}
+          trailing={isTaskOverdue(task, today) && <StatusIndicator label="Overdue" tone="danger" />}
+          onPress={() => navigation.navigate('TaskDetail', {id: task.id})}
+        />
       ))}
     </RowGroup>
   );

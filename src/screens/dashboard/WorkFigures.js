@@ -17,6 +17,12 @@ export function WorkFigures({dashboard}) {
       value: dashboard?.tickets?.openCount,
       onPress: () => navigation.navigate('Tickets'),
     },
+    hasPermission('leave:view') && {
+      label: 'Pending leave',
+      value: dashboard?.leave?.pendingCount,
+      tone: 'warning',
+      onPress: () => navigation.navigate('Leave', {view: 'pending'}),
+    },
   ].filter(Boolean);
   return figures.length > 0 ? <FigureStrip figures={figures} /> : null;
 }

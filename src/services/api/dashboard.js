@@ -1,7 +1,20 @@
+import {applyEffect} from '../offline/applyEffects';
 import {ANY_COLLECTION} from '../offline/createReadCache';
 import {useResourceQuery} from './hooks/useResourceQuery';
+import {useWriteEffects} from './hooks/useWriteEffects';
+import {TASKS} from './tasks';
 
-/** @returns {{data?: import('./schema').components['schemas']['Dashboard']}} */
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @returns {{data?: Schemas['Dashboard']}} */
 export function useDashboardQuery() {
   return useResourceQuery({path: '/dashboard', dependsOn: [ANY_COLLECTION]});
+}
+
+/** @returns {Schemas['Task'][]} The next tasks of a dashboard query that the user's later writes leave open. */
+export function useNextTasks({data, requestedAt}) {
+  const effects = useWriteEffects(TASKS.name, requestedAt);
+  return (data?.tasks?.nextTasks ?? [])
+    .map(task => effects.filter(effect => effect.recordId === task.id).reduce(applyEffect, task))
+    .filter(task => task && task.status !== 'done');
 }

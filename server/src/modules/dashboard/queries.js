@@ -1,4 +1,5 @@
 import sql, {join, raw} from 'sql-template-tag';
+import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
 import {buildAccessCondition} from '../../database/scope.js';
 import {hasPermission} from '../../permissions.js';
 import {accountTable} from '../accounts/queries.js';
@@ -7,13 +8,19 @@ import {employeeTable} from '../employees/queries.js';
 import {leadTable} from '../leads/queries.js';
 import {ledgerTable} from '../ledger/queries.js';
 import {projectTable} from '../projects/queries.js';
-import {taskTable} from '../tasks/queries.js';
+import {summarizeTasks, TASK_ORDERS, taskTable} from '../tasks/queries.js';
 import {ticketTable} from '../tickets/queries.js';
+
+const NEXT_TASK_COUNT = 3;
 
 /** `condition` leaves out the rows that every new tenant has. */
 const SETUP_TABLES = [
   {name: 'roles', module: 'roles', condition: sql`not system`},
-  {name: 'memberships', module: 'members', condition: sql`user_id is distinct from app.get_user_id()`},
+  {
+    name: 'memberships',
+    module: 'members',
+    condition: sql`user_id is distinct from app.get_user_id()`,
+  },
   employeeTable,
   leadTable,
   accountTable,
@@ -49,4 +56,18 @@ export function summarizeEmployees(transaction) {
       count(*) filter (where status = 'onLeave') as "onLeaveCount"
     from employees
     where ${buildAccessCondition(transaction.member, employeeTable)}`);
+}
+
+/** The task counts, with the member's open tasks that are due first. */
+export async function loadTaskSection(transaction) {
+  const filters = {assigneeId: transaction.member.userId, isOpen: true};
+  const [counts, {items}] = await Promise.all([
+    summarizeTasks(transaction),
+    listRecords(transaction, taskTable, {
+      limit: NEXT_TASK_COUNT,
+      order: TASK_ORDERS.dueDate,
+      conditions: buildFilterConditions(taskTable, filters),
+    }),
+  ]);
+  return {...counts, nextTasks: items};
 }

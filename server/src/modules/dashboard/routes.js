@@ -4,9 +4,8 @@ import {summarizeAttendance} from '../attendance/queries.js';
 import {summarizeLeads} from '../leads/queries.js';
 import {summarizeLeave} from '../leave/queries.js';
 import {summarizeLedger} from '../ledger/totals.js';
-import {summarizeTasks} from '../tasks/queries.js';
 import {summarizeTickets} from '../tickets/queries.js';
-import {listPopulatedTables, summarizeEmployees} from './queries.js';
+import {listPopulatedTables, loadTaskSection, summarizeEmployees} from './queries.js';
 import {dashboardSchema} from './schemas.js';
 
 /** Each section is named after the module whose view permission it needs. */
@@ -16,7 +15,7 @@ const SECTION_LOADERS = {
   leads: summarizeLeads,
   leave: summarizeLeave,
   ledger: summarizeLedger,
-  tasks: summarizeTasks,
+  tasks: loadTaskSection,
   tickets: summarizeTickets,
 };
 

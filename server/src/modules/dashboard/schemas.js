@@ -4,6 +4,7 @@ import {attendanceSummarySchema} from '../attendance/schemas.js';
 import {leadSummarySchema} from '../leads/schemas.js';
 import {leaveSummarySchema} from '../leave/schemas.js';
 import {monthTotalSchema} from '../ledger/schemas.js';
+import {taskSchema} from '../tasks/schemas.js';
 import {SETUP_MODULES} from './queries.js';
 
 const sectionsSchema = z.object({
@@ -12,7 +13,12 @@ const sectionsSchema = z.object({
   leads: leadSummarySchema,
   leave: leaveSummarySchema,
   ledger: z.object({months: z.array(monthTotalSchema)}),
-  tasks: z.object({openCount: z.int(), ownOpenCount: z.int(), overdueCount: z.int()}),
+  tasks: z.object({
+    openCount: z.int(),
+    ownOpenCount: z.int(),
+    overdueCount: z.int(),
+    nextTasks: z.array(taskSchema),
+  }),
   tickets: z.object({openCount: z.int()}),
 });
 

@@ -1,0 +1,27 @@
+import {groupDigits} from '../../utils/amounts';
+
+const OPEN_LEAD_STATUSES = ['new', 'contacted', 'qualified'];
+
+function buildBadge(count, text, tone) {
+  return count > 0 ? {badge: {label: `${groupDigits(count)} ${text}`, tone}} : {};
+}
+
+const SUMMARY_BUILDERS = {
+  employees: ({activeCount, onLeaveCount}) => ({count: activeCount + onLeaveCount}),
+  attendance: ({rosterCounts}) => buildBadge(rosterCounts?.late, 'late', 'warning'),
+  leave: ({awaitingDecisionCount}) => buildBadge(awaitingDecisionCount, 'to approve', 'accent'),
+  leads: ({items}) => ({
+    count: items
+      .filter(item => OPEN_LEAD_STATUSES.includes(item.status))
+      .reduce((sum, item) => sum + item.count, 0),
+  }),
+  tickets: ({openCount}) => ({count: openCount}),
+  // The task list opens on the member's own tasks.
+  tasks: ({ownOpenCount}) => ({count: ownOpenCount}),
+};
+
+/** Returns `{count}`, `{badge}` or neither for a module's row, from its section of the Dashboard. */
+export function getModuleSummary(moduleName, dashboard) {
+  const section = dashboard?.[moduleName];
+  return (section && SUMMARY_BUILDERS[moduleName]?.(section)) ?? {};
+}

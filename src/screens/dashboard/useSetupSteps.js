@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {useEffect, useState} from 'react';
+import {useTenant} from '../../context/TenantContext';
+import {notifyError} from '../../utils/notifications';
+import {listSetupSteps} from './setupSteps';
+
+/** Returns `{steps, hideSteps}`. `steps` is undefined while loading. Hiding is stored on the phone. */
+export function useSetupSteps(dashboard) {
+  const tenantContext = useTenant();
+  const storageKey = `hiddenSetup/${tenantContext.tenant.id}/${tenantContext.userId}`;
+  const [isHidden, setIsHidden] = useState(null);
+
+  useEffect(() => {
+    AsyncStorage.getItem(storageKey).then(value => setIsHidden(value !== null), notifyError);
+  }, [storageKey]);
+
+  function hideSteps() {
+    setIsHidden(true);
+    AsyncStorage.setItem(storageKey, 'true').catch(notifyError);
+  }
+
+  if (!dashboard || isHidden === null) {
+    return {hideSteps};
+  }
+  return {
+    steps: isHidden ? [] : listSetupSteps(tenantContext, dashboard.populatedTables),
+    hideSteps,
+  };
+}
