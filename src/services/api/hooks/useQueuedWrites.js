@@ -7,7 +7,7 @@ import {useUserSession} from '../../../context/UserSessionContext';
  * The writes of `collection` that go through the queue, and so work offline. Each resolves with
  * `{recordId, isQueued, result}` and rejects when the server refuses it promptly.
  * `label` names the write among the unsent changes. `predictedValues` are what the server will
- * add to the body, shown until it answers.
+ * add to the body, shown until it answers. `otherEffects` are the write's effects on other records.
  */
 export function useQueuedWrites(collection) {
   const {tenant, userId} = useTenant();
@@ -39,27 +39,33 @@ export function useQueuedWrites(collection) {
       },
 
       /** `body` holds only the changed fields, so that another device's edits of other fields survive. */
-      async updateRecord({label, id, body, predictedValues}) {
+      async updateRecord({label, id, body, predictedValues, otherEffects}) {
         if (Object.keys(body).length === 0) {
           return {isQueued: false, recordId: id};
         }
         const request = {method: 'patch', path: getRecordPath(id), body};
-        return submitWrite(label, request, {
-          type: 'update',
-          recordId: id,
-          values: {...body, ...predictedValues},
-        });
+        return submitWrite(
+          label,
+          request,
+          {
+            type: 'update',
+            recordId: id,
+            values: {...body, ...predictedValues},
+          },
+          otherEffects,
+        );
       },
 
-      deleteRecord({label, id}) {
+      deleteRecord({label, id, otherEffects}) {
         return submitWrite(
           label,
           {method: 'delete', path: getRecordPath(id)},
           {type: 'delete', recordId: id},
+          otherEffects,
         );
       },
 
-      /** Posts to `/{collection}/{id}/{action}`. `otherEffects` are its effects on other records. */
+      /** Posts to `/{collection}/{id}/{action}`. */
       runRecordAction({label, id, action, body = {}, predictedValues = {}, otherEffects}) {
         const request = {method: 'post', path: `${getRecordPath(id)}/${action}`, body};
         return submitWrite(
