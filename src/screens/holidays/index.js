@@ -1,1 +1,3 @@
-export const HOLIDAY_SCREENS = [];
+import {HolidaysScreen} from './HolidaysScreen';
+
+export const HOLIDAY_SCREENS = [{name: 'Holidays', component: HolidaysScreen}];

@@ -13,6 +13,7 @@ const balanceTypeSchema = z.enum(BALANCE_TYPES);
 
 export const employeeBalanceSchema = z
   .object({
+    id: idSchema.meta({description: 'The same as employeeId.'}),
     employeeId: idSchema,
     employeeName: z.string(),
     hireDate: dateSchema,

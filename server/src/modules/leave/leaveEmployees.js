@@ -8,6 +8,7 @@ export const employeeBalanceTable = {
   name: 'leave_employees',
   module: 'leave',
   columns: sql`
+    leave_employees.id,
     leave_employees.id as "employeeId",
     leave_employees.full_name as "employeeName",
     leave_employees.hire_date as "hireDate",

@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {
+  ActionRow,
+  ConfirmSheet,
+  DateField,
+  FormSheet,
+  RowGroup,
+  TextInputField,
+} from '../../components';
+import {useApiForm} from '../../hooks/useApiForm';
+import {useHolidayWrites} from '../../services/api/holidays';
+import {notifyWriteOutcome} from '../../utils/notifications';
+
+/** Edits `holiday`, or adds one without it. `onSaved` receives the holiday's date. */
+export function HolidaySheet({holiday, onSaved, onClose}) {
+  const {createHoliday, updateHoliday, deleteHoliday} = useHolidayWrites();
+  const [isRemoving, setIsRemoving] = useState(false);
+  const form = useApiForm({
+    schemaName: 'HolidayCreate',
+    defaultValues: {name: holiday?.name ?? '', date: holiday?.date ?? null},
+    saveValues: (values, changedValues) =>
+      holiday ? updateHoliday(holiday, changedValues) : createHoliday(values),
+    errorFields: {holiday_exists: 'date'},
+    successMessage: holiday ? 'Holiday saved' : 'Holiday added',
+    onSaved: () => onSaved(form.getValues('date')),
+  });
+
+  async function removeHoliday() {
+    notifyWriteOutcome(await deleteHoliday(holiday), 'Holiday removed');
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={holiday ? 'Edit holiday' : 'New holiday'}
+      submit={{label: 'Save holiday'}}
+      onClose={onClose}>
+      <TextInputField form={form} name="name" label="Name" placeholder="Such as: New Year's Day" />
+      <DateField
+        form={form}
+        name="date"
+        label="Date"
+        hint="Leave that is already requested keeps its days."
+      />
+      {holiday && (
+        <RowGroup>
+          <ActionRow
+            label="Remove holiday"
+            icon="trash-can-outline"
+            isDestructive
+            onPress={() => setIsRemoving(true)}
+          />
+        </RowGroup>
+      )}
+      {isRemoving && (
+        <ConfirmSheet
+          title={`Remove ${holiday.name}?`}
+          message="It becomes an ordinary day for attendance, payroll and new leave requests."
+          confirmLabel="Remove"
+          onConfirm={removeHoliday}
+          onClose={() => setIsRemoving(false)}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,76 @@
+import {useState} from 'react';
+import {ListRow, Page, RecordList, SyncMarker, WriteButton} from '../../components';
+import {DateTile} from '../../components/DateTile';
+import {PeriodStepper} from '../../components/PeriodStepper';
+import {useTenant} from '../../context/TenantContext';
+import {useHolidaysQuery} from '../../services/api/holidays';
+import {formatDate} from '../../utils/dates';
+import {formatCount, joinDetails} from '../../utils/text';
+import {isInWorkWeek} from '../../utils/workingDates';
+import {HolidaySheet} from './HolidaySheet';
+
+const getYear = date => Number(date.slice(0, 4));
+
+export function HolidaysScreen() {
+  const {hasPermission, tenant, today} = useTenant();
+  const [year, setYear] = useState(getYear(today));
+  const [editing, setEditing] = useState(null);
+  const list = useHolidaysQuery();
+  const holidays = list.data?.filter(holiday => getYear(holiday.date) === year);
+  const canEdit = hasPermission('tenant:edit');
+
+  function showSavedHoliday(date) {
+    setEditing(null);
+    setYear(getYear(date));
+  }
+
+  const renderRow = holiday => (
+    <ListRow
+      leading={<DateTile date={holiday.date} />}
+      title={holiday.name}
+      subtitle={joinDetails(
+        formatDate(holiday.date, 'EEEE'),
+        !isInWorkWeek(holiday.date, tenant.workWeek) && 'Outside the work week',
+      )}
+      trailing={holiday.isPending && <SyncMarker />}
+      onPress={canEdit ? () => setEditing({holiday}) : undefined}
+    />
+  );
+
+  return (
+    <Page
+      title="Holidays"
+      toolbar={
+        <PeriodStepper
+          unit="year"
+          title={String(year)}
+          subtitle={holidays && formatCount(holidays.length, 'holiday')}
+          onStep={step => setYear(year + step)}
+        />
+      }
+      footer={
+        canEdit && <WriteButton label="Add holiday" icon="plus" onPress={() => setEditing({})} />
+      }>
+      <RecordList
+        key={year}
+        list={{...list, data: holidays}}
+        renderRow={renderRow}
+        getSectionTitle={holiday => (holiday.date < today ? 'Past' : 'Upcoming')}
+        emptyState={{
+          icon: 'calendar-star',
+          title: `No holidays in ${year}`,
+          message: canEdit
+            ? "Add the days you're closed. They don't count as leave or absence."
+            : undefined,
+        }}
+      />
+      {editing && (
+        <HolidaySheet
+          holiday={editing.holiday}
+          onSaved={showSavedHoliday}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </Page>
+  );
+}

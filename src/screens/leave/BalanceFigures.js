@@ -1,0 +1,21 @@
+import {FigureStrip} from '../../components';
+import {formatNumber} from './leaveText';
+
+/** `employeeBalance` is undefined until it has loaded. */
+export function BalanceFigures({employeeBalance}) {
+  const {balance, pendingDays} = employeeBalance ?? {};
+  const createFigure = (label, days) => ({
+    label,
+    value: days === undefined ? undefined : formatNumber(days),
+    tone: days < 0 ? 'danger' : undefined,
+  });
+  return (
+    <FigureStrip
+      figures={[
+        createFigure('Annual left', balance?.annual),
+        createFigure('Sick left', balance?.sick),
+        createFigure('Days pending', pendingDays && pendingDays.annual + pendingDays.sick),
+      ]}
+    />
+  );
+}

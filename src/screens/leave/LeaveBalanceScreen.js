@@ -1,0 +1,101 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText, ListRow, Page, RecordList, SyncMarker, WriteButton} from '../../components';
+import {DateTile} from '../../components/DateTile';
+import {useTenant} from '../../context/TenantContext';
+import {useBalanceEntriesQuery, useLeaveBalanceQuery} from '../../services/api/leaveBalances';
+import {getTenantDate} from '../../utils/dates';
+import {joinDetails} from '../../utils/text';
+import {AdjustmentSheet} from './AdjustmentSheet';
+import {BalanceFigures} from './BalanceFigures';
+import {formatDateRange, formatNumber, LEAVE_TYPES} from './leaveText';
+
+const ENTRY_TITLES = {
+  opening: 'Opening balance',
+  adjustment: 'Adjustment',
+  approval: 'Leave approved',
+  refund: 'Leave cancelled',
+  expiry: 'Not carried over',
+  allowance: 'Yearly allowance',
+};
+
+function EntryRow({entry, onOpenRequest}) {
+  const {tenant, today} = useTenant();
+  const {days, requestId, requestStart: start, requestEnd: end} = entry;
+  return (
+    <ListRow
+      leading={<DateTile date={getTenantDate(tenant, entry.createdAt)} />}
+      title={ENTRY_TITLES[entry.kind]}
+      subtitle={
+        <AppText variant="detail" tone="secondary">
+          {joinDetails(
+            LEAVE_TYPES[entry.type].label,
+            start && formatDateRange({start, end}, today),
+            entry.leaveYear,
+            entry.reason,
+          )}
+        </AppText>
+      }
+      trailing={
+        <View style={styles.amounts}>
+          <AppText variant="emphasis" tone={days > 0 ? 'success' : 'primary'}>
+            {`${days > 0 ? '+' : ''}${formatNumber(days)}`}
+          </AppText>
+          {entry.isPending && <SyncMarker />}
+          {entry.balanceAfter !== undefined && (
+            <AppText variant="caption" tone="secondary">
+              {formatNumber(entry.balanceAfter)} left
+            </AppText>
+          )}
+        </View>
+      }
+      hasChevron={false}
+      onPress={requestId ? () => onOpenRequest(requestId) : undefined}
+    />
+  );
+}
+
+/** The balance of `route.params.employeeId` and the entries that it is the sum of. */
+export function LeaveBalanceScreen({navigation, route}) {
+  const {employeeId} = route.params;
+  const {hasPermission, tenant} = useTenant();
+  const [isAdjusting, setIsAdjusting] = useState(false);
+  const balanceQuery = useLeaveBalanceQuery(employeeId);
+  const list = useBalanceEntriesQuery({employeeId});
+  const employeeBalance = balanceQuery.data;
+  const canAdjust = hasPermission('leave:approve') && Boolean(employeeBalance);
+
+  return (
+    <Page
+      title="Leave balance"
+      footer={
+        canAdjust && <WriteButton label="Adjust balance" onPress={() => setIsAdjusting(true)} />
+      }>
+      <RecordList
+        list={{...list, refetch: () => Promise.all([list.refetch(), balanceQuery.refetch()])}}
+        header={
+          <>
+            <AppText role="heading" variant="subheading">
+              {employeeBalance?.employeeName ?? route.params.employeeName ?? 'My balance'}
+            </AppText>
+            <BalanceFigures employeeBalance={employeeBalance} />
+          </>
+        }
+        getSectionTitle={entry => getTenantDate(tenant, entry.createdAt).slice(0, 4)}
+        renderRow={entry => (
+          <EntryRow entry={entry} onOpenRequest={id => navigation.push('LeaveDetail', {id})} />
+        )}
+        emptyState={{
+          icon: 'scale-balance',
+          title: 'No history yet',
+          message: canAdjust ? 'Adjust the balance to give days of leave.' : undefined,
+        }}
+      />
+      {isAdjusting && employeeBalance && (
+        <AdjustmentSheet employeeBalance={employeeBalance} onClose={() => setIsAdjusting(false)} />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({amounts: {alignItems: 'flex-end'}});

@@ -1,0 +1,35 @@
+import {useState} from 'react';
+import {InitialsAvatar, ListRow, Page, RecordList, SearchInput} from '../../components';
+import {useLeaveBalancesQuery} from '../../services/api/leaveBalances';
+import {joinDetails} from '../../utils/text';
+import {formatDays, formatNumber} from './leaveText';
+
+export function LeaveBalancesScreen({navigation}) {
+  const [search, setSearch] = useState('');
+  const list = useLeaveBalancesQuery({search});
+
+  const renderRow = ({employeeId, employeeName, balance, pendingDays}) => (
+    <ListRow
+      leading={<InitialsAvatar name={employeeName} />}
+      title={employeeName}
+      subtitle={joinDetails(
+        `${formatNumber(balance.sick)} sick`,
+        pendingDays.annual > 0 && `${pendingDays.annual} annual pending`,
+      )}
+      trailing={formatDays(balance.annual)}
+      onPress={() => navigation.navigate('LeaveBalance', {employeeId, employeeName})}
+    />
+  );
+
+  return (
+    <Page title="Balances" toolbar={<SearchInput label="Search people" onSearch={setSearch} />}>
+      <RecordList
+        list={list}
+        renderRow={renderRow}
+        getSectionTitle={() => 'Annual leave left'}
+        isFiltered={Boolean(search)}
+        emptyState={{icon: 'account-group-outline', title: 'No employees yet'}}
+      />
+    </Page>
+  );
+}

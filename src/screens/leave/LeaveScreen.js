@@ -1,0 +1,160 @@
+import {useState} from 'react';
+import {
+  ChoiceField,
+  FilterAction,
+  hasActiveFilter,
+  Page,
+  ScrollBody,
+  SearchInput,
+  SegmentedTabs,
+  SegmentField,
+  WriteButton,
+} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useLeaveRequestsQuery, useLeaveSummaryQuery} from '../../services/api/leave';
+import {formatDate} from '../../utils/dates';
+import {ANY_OPTION, listOptions} from '../../utils/options';
+import {joinDetails} from '../../utils/text';
+import {UnlinkedCard} from '../attendance/UnlinkedCard';
+import {LeaveMenu} from './LeaveMenu';
+import {LEAVE_STATUSES, LEAVE_TYPES} from './leaveText';
+import {OwnLeaveList} from './OwnLeaveList';
+import {RequestList} from './RequestList';
+
+const getMonthTitle = request => formatDate(request.start, 'MMMM yyyy');
+
+const renderFilterFields = form => (
+  <>
+    <SegmentField
+      form={form}
+      name="type"
+      label="Type"
+      options={[ANY_OPTION, ...listOptions(LEAVE_TYPES)]}
+    />
+    <ChoiceField
+      form={form}
+      name="status"
+      label="Status"
+      noneLabel="Any"
+      options={listOptions(LEAVE_STATUSES)}
+    />
+  </>
+);
+
+function RequestButton({navigation}) {
+  return (
+    <WriteButton
+      label="Request leave"
+      icon="plus"
+      onPress={() => navigation.navigate('LeaveForm')}
+    />
+  );
+}
+
+function AllRequestsPage({tabs, footer}) {
+  const [search, setSearch] = useState('');
+  const [filters, setFilters] = useState({});
+  const list = useLeaveRequestsQuery({...filters, search});
+  return (
+    <Page
+      title="Leave"
+      actions={
+        <>
+          <FilterAction filters={filters} onChange={setFilters} renderFields={renderFilterFields} />
+          <LeaveMenu />
+        </>
+      }
+      toolbar={
+        <>
+          {tabs}
+          <SearchInput label="Search people" onSearch={setSearch} />
+        </>
+      }
+      footer={footer}>
+      <RequestList
+        list={list}
+        getSectionTitle={getMonthTitle}
+        isFiltered={hasActiveFilter({...filters, search})}
+        emptyState={{icon: 'beach', title: 'No leave requests yet'}}
+      />
+    </Page>
+  );
+}
+
+/** Every pending request in the member's scope, which is what the Dashboard counts. */
+function PendingLeavePage() {
+  const list = useLeaveRequestsQuery({status: 'pending'});
+  return (
+    <Page title="Pending leave">
+      <RequestList
+        isQueue
+        list={list}
+        emptyState={{icon: 'check-all', title: 'No pending requests'}}
+      />
+    </Page>
+  );
+}
+
+function LeaveTabs({navigation, initialView}) {
+  const {employeeId, getScope, hasPermission} = useTenant();
+  const canApprove = hasPermission('leave:approve');
+  const hasTeam = getScope('leave') !== 'own';
+  const queue = useLeaveRequestsQuery({awaitsMyDecision: true}, {isEnabled: canApprove});
+  const summary = useLeaveSummaryQuery({isEnabled: queue.hasNextPage}).data;
+  const queueLength = queue.hasNextPage ? summary?.awaitingDecisionCount : queue.data?.length;
+
+  const options = [
+    {value: 'own', label: 'My leave'},
+    canApprove && {value: 'approvals', label: joinDetails('Approvals', queueLength)},
+    hasTeam && {value: 'all', label: getScope('leave') === 'all' ? 'Everyone' : 'Team'},
+  ].filter(Boolean);
+  const [chosenView, setChosenView] = useState(
+    initialView ?? (employeeId ? 'own' : options[1]?.value),
+  );
+  const view = options.some(option => option.value === chosenView) ? chosenView : 'own';
+  const tabs = options.length > 1 && (
+    <SegmentedTabs options={options} value={view} onChange={setChosenView} />
+  );
+  const footer = hasPermission('leave:create') && <RequestButton navigation={navigation} />;
+
+  if (view === 'all') {
+    return <AllRequestsPage tabs={tabs} footer={footer} />;
+  }
+  if (view === 'approvals') {
+    return (
+      <Page title="Leave" actions={<LeaveMenu />} toolbar={tabs}>
+        <RequestList
+          isQueue
+          list={queue}
+          getSectionTitle={() => 'Waiting for you'}
+          emptyState={{
+            icon: 'check-all',
+            title: 'Nothing to approve',
+            message: 'New requests will appear here.',
+          }}
+        />
+      </Page>
+    );
+  }
+  return (
+    <Page title="Leave" actions={<LeaveMenu />} toolbar={tabs} footer={employeeId && footer}>
+      {employeeId ? (
+        <OwnLeaveList />
+      ) : (
+        <ScrollBody>
+          <UnlinkedCard purpose="request leave" />
+        </ScrollBody>
+      )}
+    </Page>
+  );
+}
+
+/** `route.params.view` is "own", "approvals", "all" or "pending". */
+export function LeaveScreen({navigation, route}) {
+  const view = route.params?.view;
+  return view === 'pending' ? (
+    <PendingLeavePage />
+  ) : (
+    <LeaveTabs key={view} navigation={navigation} initialView={view} />
+  );
+}

@@ -1,0 +1,60 @@
+import {InlineNote, ValueRow, RowGroup} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useOthersAwayQuery} from '../../services/api/leave';
+import {useLeaveBalanceQuery} from '../../services/api/leaveBalances';
+import {formatCount} from '../../utils/text';
+import {formatBalanceChange, formatDateRange} from './leaveText';
+
+const MAX_NAMED_COLLEAGUE_COUNT = 3;
+
+export function RequestFacts({request}) {
+  const {today} = useTenant();
+  const isDeductible = request.status === 'pending' && request.type !== 'unpaid';
+  // The employee's balance includes decisions that are waiting to sync, and the request's does not.
+  const employeeBalance = useLeaveBalanceQuery(isDeductible ? request.employeeId : undefined).data;
+  const balance = employeeBalance?.balance[request.type] ?? request.balance;
+  return (
+    <RowGroup>
+      <ValueRow label="Dates" value={formatDateRange(request, today, {hasWeekdays: true})} />
+      <ValueRow label="Working days" value={request.isHalfDay ? 'Half day' : request.days} />
+      {isDeductible && typeof balance === 'number' && (
+        <ValueRow
+          label="Balance after"
+          value={formatBalanceChange(balance, balance - request.days)}
+          tone={request.days > balance ? 'danger' : 'primary'}
+        />
+      )}
+      {Boolean(request.reason) && <ValueRow label="Reason" value={request.reason} />}
+    </RowGroup>
+  );
+}
+
+export function OthersAwayNote({request}) {
+  const {getScope, today} = useTenant();
+  const {data, status} = useOthersAwayQuery(request);
+  if (request.isPending) {
+    return null;
+  }
+  if (!data) {
+    const message =
+      status === 'loading'
+        ? 'Checking who else is away…'
+        : "Can't check who else is away right now.";
+    return <InlineNote tone="neutral" icon="account-clock-outline" message={message} />;
+  }
+  if (data.totalCount === 0) {
+    const group = getScope('leave') === 'all' ? '' : ' in your team';
+    return <InlineNote tone="success" message={`Nobody else${group} is away then.`} />;
+  }
+
+  const namedColleagues = data.items.slice(0, MAX_NAMED_COLLEAGUE_COUNT);
+  const lines = namedColleagues.map(other => {
+    const verb = other.status === 'approved' ? 'is also away on' : 'has also asked for';
+    return `${other.employeeName} ${verb} ${formatDateRange(other, today)}.`;
+  });
+  const remainingCount = data.totalCount - namedColleagues.length;
+  if (remainingCount > 0) {
+    lines.push(`And ${formatCount(remainingCount, 'other request')}.`);
+  }
+  return <InlineNote icon="account-clock-outline" message={lines.join('\n')} />;
+}
