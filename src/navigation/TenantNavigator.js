@@ -1,10 +1,12 @@
 import {useMemberDirectoryQuery} from '../services/api/directory';
+import {useLeaveReferenceData} from '../services/api/leaveBalances';
 import {RootStack} from './RootStack';
 import {TENANT_SCREENS} from './tenantScreens';
 
 /** Keeps what forms need in the cache, so that they work offline on first use. */
 function ReferenceDataLoader() {
   useMemberDirectoryQuery();
+  useLeaveReferenceData();
   return null;
 }
 
