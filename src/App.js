@@ -3,6 +3,8 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Glyph, ToastHost} from './components';
+import {LockCover} from './components/lock/LockCover';
+import {AppLockProvider} from './context/AppLockContext';
 import {ServicesProvider} from './context/ServicesContext';
 import {SessionGate} from './navigation/SessionGate';
 import {DARK_THEME, LIGHT_THEME} from './theme/themes';
@@ -20,9 +22,13 @@ export default function App({config, platformAdapters}) {
         <PaperProvider theme={isDark ? DARK_THEME : LIGHT_THEME} settings={PAPER_SETTINGS}>
           <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
           <ServicesProvider config={config} platformAdapters={platformAdapters}>
-            <SessionGate />
+            <AppLockProvider>
+              <LockCover>
+                <SessionGate />
+                <ToastHost />
+              </LockCover>
+            </AppLockProvider>
           </ServicesProvider>
-          <ToastHost />
         </PaperProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

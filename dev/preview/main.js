@@ -6,6 +6,7 @@ import {datePicker} from './adapters/datePicker';
 import {filePicker, fileSharing, fileStorage, fileViewer} from './adapters/files';
 import {location} from './adapters/location';
 import {secureStorage} from './adapters/secureStorage';
+import {createSubscriptionStore} from './adapters/subscriptionStore';
 
 // End-to-end tests name their own server in the address.
 const apiUrl =
@@ -14,6 +15,7 @@ const apiUrl =
 const platformAdapters = {
   biometrics,
   browserSignIn,
+  createSubscriptionStore,
   datePicker,
   filePicker,
   fileSharing,

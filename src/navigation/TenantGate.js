@@ -1,27 +1,35 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {useIsOnline} from '../context/ServicesContext';
-import {TenantProvider} from '../context/TenantContext';
-import {useUserSession} from '../context/UserSessionContext';
+import {TenantProvider, useTenant} from '../context/TenantContext';
+import {useProfile, useUserSession} from '../context/UserSessionContext';
 import {useStore} from '../hooks/useStore';
 import {LaunchScreen} from '../screens/auth/LaunchScreen';
 import {describeError} from '../services/api/describeError';
+import {useTenantOverviewQuery} from '../services/api/tenants';
 import {OnboardingNavigator} from './OnboardingNavigator';
 import {TenantNavigator} from './TenantNavigator';
+import {useProfileRefresh} from './useProfileRefresh';
+
+/** Caches the Tenant Picker's counts for use offline, and reloads the plan's status when the tenant's date changes. */
+function PlanStatusLoader() {
+  const {refreshProfile} = useUserSession().profile;
+  const {tenant, today} = useTenant();
+  useTenantOverviewQuery({isEnabled: useProfile().memberships.length > 1});
+  useEffect(() => {
+    if (today !== tenant.today) {
+      refreshProfile();
+    }
+  }, [refreshProfile, tenant.today, today]);
+  return null;
+}
 
 /** Shows the active tenant, or the screens for creating or choosing one. */
 export function TenantGate() {
   const {profile: profileStore, readCache} = useUserSession();
   const {profile, activeTenantId, error} = useStore(profileStore.store);
-  const isOnline = useIsOnline();
   const membership = profile?.memberships.find(({tenantId}) => tenantId === activeTenantId);
 
-  // Inside a tenant, the live connection refreshes the profile on reconnection.
-  useEffect(() => {
-    if (isOnline && !activeTenantId) {
-      profileStore.refreshProfile();
-    }
-  }, [activeTenantId, isOnline, profileStore]);
+  useProfileRefresh({hasActiveTenant: Boolean(activeTenantId)});
 
   if (!profile) {
     return (
@@ -41,6 +49,7 @@ export function TenantGate() {
   // The key discards every screen and its state on a switch, so nothing of the last tenant can show.
   return (
     <TenantProvider key={membership.tenantId} membership={membership} fallback={<LaunchScreen />}>
+      <PlanStatusLoader />
       <TenantNavigator />
     </TenantProvider>
   );

@@ -9,10 +9,12 @@ import {
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useIsContentHidden} from '../../context/AppLockContext';
 import {useKeyboardVisibility} from '../../hooks/useKeyboardVisibility';
 import {createStylesHook, RADII, SPACING} from '../../theme';
 import {AppText} from '../AppText';
 import {IconAction} from '../IconAction';
+import {LockCover} from '../lock/LockCover';
 import {ToastHost} from '../ToastHost';
 
 const ENTRANCE_DURATION_MS = 200;
@@ -51,6 +53,7 @@ export function BottomSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardVisibility();
+  const isHidden = useIsContentHidden();
   const progress = useEntranceProgress();
   const translateY = progress.interpolate({
     inputRange: [0, 1],
@@ -60,54 +63,56 @@ export function BottomSheet({
 
   return (
     <Modal
-      aria-label={title}
+      aria-label={isHidden ? 'Locked' : title}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}>
-      <Animated.View style={[styles.scrim, {opacity: progress}]} />
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <Pressable
-          accessible={false}
-          focusable={false}
-          onPress={onClose}
-          style={[styles.dismissArea, {minHeight: insets.top + SPACING.section}]}
-        />
-        <Animated.View
-          style={[
-            styles.sheet,
-            hasOwnList && styles.tallSheet,
-            {paddingBottom, transform: [{translateY}]},
-          ]}>
-          <View style={styles.header}>
-            <View style={styles.heading}>
-              {header ?? (
-                <AppText role="heading" variant="title">
-                  {title}
-                </AppText>
-              )}
-              {Boolean(subtitle) && (
-                <AppText variant="detail" tone="secondary">
-                  {subtitle}
-                </AppText>
-              )}
+      onRequestClose={() => !isHidden && onClose()}>
+      <LockCover>
+        <Animated.View style={[styles.scrim, {opacity: progress}]} />
+        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+          <Pressable
+            accessible={false}
+            focusable={false}
+            onPress={onClose}
+            style={[styles.dismissArea, {minHeight: insets.top + SPACING.section}]}
+          />
+          <Animated.View
+            style={[
+              styles.sheet,
+              hasOwnList && styles.tallSheet,
+              {paddingBottom, transform: [{translateY}]},
+            ]}>
+            <View style={styles.header}>
+              <View style={styles.heading}>
+                {header ?? (
+                  <AppText role="heading" variant="title">
+                    {title}
+                  </AppText>
+                )}
+                {Boolean(subtitle) && (
+                  <AppText variant="detail" tone="secondary">
+                    {subtitle}
+                  </AppText>
+                )}
+              </View>
+              <IconAction icon="close" label="Close" tone="secondary" onPress={onClose} />
             </View>
-            <IconAction icon="close" label="Close" tone="secondary" onPress={onClose} />
-          </View>
-          {hasOwnList ? (
-            children
-          ) : (
-            <ScrollView
-              contentContainerStyle={styles.content}
-              keyboardShouldPersistTaps="handled"
-              bounces={false}>
-              {children}
-            </ScrollView>
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </Animated.View>
-      </KeyboardAvoidingView>
-      <ToastHost />
+            {hasOwnList ? (
+              children
+            ) : (
+              <ScrollView
+                contentContainerStyle={styles.content}
+                keyboardShouldPersistTaps="handled"
+                bounces={false}>
+                {children}
+              </ScrollView>
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </KeyboardAvoidingView>
+        <ToastHost />
+      </LockCover>
     </Modal>
   );
 }

@@ -1,23 +1,30 @@
 import {ConfirmSheet} from '../../components';
 import {useUserSession} from '../../context/UserSessionContext';
 import {useStore} from '../../hooks/useStore';
+import {useAccountWrites} from '../../services/api/account';
 import {formatCount} from '../../utils/text';
 
-export function SignOutSheet({onClose}) {
+/** `isEverywhere` ends the user's sessions on every device. */
+export function SignOutSheet({isEverywhere = false, onClose}) {
+  const {signOutEverywhere} = useAccountWrites();
   const {signOut, writeQueue} = useUserSession();
   const entryCount = useStore(writeQueue.store, state => state.entries.length);
   const hasEntries = entryCount > 0;
+  const question = isEverywhere ? 'Sign out everywhere' : 'Sign out';
+  const consequence = isEverywhere
+    ? 'You will be signed out on this phone and on every other device. Your records stay with your organisation.'
+    : 'What Firmstead saved on this phone will be removed. Your records stay with your organisation.';
   return (
     <ConfirmSheet
-      title={hasEntries ? 'Sign out and lose changes?' : 'Sign out?'}
+      title={hasEntries ? `${question} and lose changes?` : `${question}?`}
       message={
         hasEntries
           ? `${formatCount(entryCount, 'change has', 'changes have')} not been sent yet and will be lost. Stay signed in to send or review them first.`
-          : 'What Firmstead saved on this phone will be removed. Your records stay with your organisation.'
+          : consequence
       }
       confirmLabel="Sign out"
       isDestructive={hasEntries}
-      onConfirm={signOut}
+      onConfirm={isEverywhere ? signOutEverywhere : signOut}
       onClose={onClose}
     />
   );

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {OverflowMenu} from '../../components';
 import {useOptionalTenant} from '../../context/TenantContext';
@@ -5,6 +6,7 @@ import {SignOutSheet} from '../auth/SignOutSheet';
 
 /** Stands in for Settings while the user has no active tenant. */
 export function AccountMenu() {
+  const navigation = useNavigation();
   const [isSigningOut, setIsSigningOut] = useState(false);
   if (useOptionalTenant()) {
     return null;
@@ -14,6 +16,13 @@ export function AccountMenu() {
       <OverflowMenu
         actions={[
           {label: 'Sign out', icon: 'logout', isWrite: false, onPress: () => setIsSigningOut(true)},
+          {
+            label: 'Delete account',
+            icon: 'account-remove-outline',
+            isDestructive: true,
+            isWrite: false,
+            onPress: () => navigation.navigate('DeleteAccount'),
+          },
         ]}
       />
       {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}

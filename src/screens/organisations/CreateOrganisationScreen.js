@@ -40,7 +40,8 @@ export function CreateOrganisationScreen() {
       <TimeZoneField form={form} hint="Dates and late check-ins follow this time zone." />
       {memberships.length === 0 && (
         <AppText variant="detail" tone="secondary">
-          Joining colleagues instead? Ask their admin to invite {user.email}, then sign in again.
+          Joining colleagues instead? Ask their admin to invite {user.email}. The invite will appear
+          here.
         </AppText>
       )}
     </FormPage>

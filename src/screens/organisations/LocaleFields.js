@@ -5,7 +5,7 @@ import {matchesSearch} from '../../utils/text';
 
 const COMMON_CURRENCY_CODES = ['GBP', 'EUR', 'USD'];
 
-function formatTimeZone(timeZone) {
+export function formatTimeZone(timeZone) {
   return timeZone.replace(/_/g, ' ');
 }
 

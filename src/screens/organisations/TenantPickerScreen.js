@@ -1,71 +1,119 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {
-  Glyph,
-  InitialsAvatar,
-  ListRow,
+  FigureStrip,
   Page,
+  RecordList,
   RowGroup,
   ScrollBody,
-  ToneBadge,
+  SearchInput,
+  WriteButton,
 } from '../../components';
-import {PLANS} from '../../config/plans';
 import {useOptionalTenant} from '../../context/TenantContext';
 import {useProfile, useUserSession} from '../../context/UserSessionContext';
-import {joinDetails} from '../../utils/text';
+import {useTenantOverviewQuery} from '../../services/api/tenants';
+import {matchesSearch} from '../../utils/text';
 import {AccountMenu} from './AccountMenu';
 import {InviteCard} from './InviteCard';
+import {groupTenants, listProviderTenants, sumOpenTickets} from './tenantGroups';
+import {TenantRow} from './TenantRow';
+
+const MAX_CLIENT_COUNT_WITHOUT_SEARCH = 8;
+const NO_CLIENTS = {
+  icon: 'briefcase-outline',
+  title: 'No clients yet',
+  message: 'Each client gets its own organisation, with separate records, members and plan.',
+};
+const getClientSectionTitle = () => 'Clients';
+
+function ClientFigures({clients}) {
+  const renewalCount = clients.filter(client => client.planStatus !== 'active').length;
+  return (
+    <FigureStrip
+      figures={[
+        {label: 'Clients', value: clients.length},
+        {label: 'Open tickets', value: sumOpenTickets(clients)},
+        {label: 'Need renewal', value: renewalCount, tone: 'warning'},
+      ]}
+    />
+  );
+}
 
 export function TenantPickerScreen({navigation}) {
   const {user, memberships, invites} = useProfile();
   const {refreshProfile, selectTenant} = useUserSession().profile;
   const activeTenantId = useOptionalTenant()?.tenant.id;
-  const markedTenantId = activeTenantId ?? user.lastTenantId;
+  const overviewQuery = useTenantOverviewQuery();
+  const [search, setSearch] = useState('');
 
   useEffect(() => {
     refreshProfile();
   }, [refreshProfile]);
 
+  const {ownTenants, clients} = groupTenants(memberships, overviewQuery.data?.items);
+  const canCreateClient = listProviderTenants(memberships).length > 0;
+  const reloadTenants = () => Promise.all([refreshProfile(), overviewQuery.refetch()]);
+  const openCreateOrganisation = () => navigation.navigate('CreateOrganisation');
+
+  function renderTenant(tenant, {isClient = false} = {}) {
+    const isMarked = tenant.id === (activeTenantId ?? user.lastTenantId);
+    return (
+      <TenantRow
+        key={tenant.id}
+        tenant={tenant}
+        isClient={isClient}
+        markerLabel={isMarked && (activeTenantId ? 'Current' : 'Last used')}
+        onPress={() =>
+          tenant.id === activeTenantId ? navigation.goBack() : selectTenant(tenant.id)
+        }
+      />
+    );
+  }
+
+  const ownSection = (
+    <>
+      {invites.map(invite => (
+        <InviteCard key={invite.id} invite={invite} />
+      ))}
+      <RowGroup
+        title={ownTenants.length > 1 ? 'Your organisations' : 'Your organisation'}
+        action={
+          canCreateClient ? {label: 'Create another', onPress: openCreateOrganisation} : undefined
+        }>
+        {ownTenants.map(tenant => renderTenant(tenant))}
+      </RowGroup>
+      {clients.length > 0 && <ClientFigures clients={clients} />}
+    </>
+  );
+  const primaryAction = canCreateClient
+    ? {label: 'New client tenant', onPress: () => navigation.navigate('CreateClient')}
+    : {label: 'Create an organisation', variant: 'secondary', onPress: openCreateOrganisation};
+
   return (
-    <Page title="Organisations" actions={<AccountMenu />}>
-      <ScrollBody onRefresh={refreshProfile}>
-        {invites.map(invite => (
-          <InviteCard key={invite.id} invite={invite} />
-        ))}
-        <RowGroup title="Your organisations">
-          {memberships.map(({tenant, role}) => {
-            const isMarked = tenant.id === markedTenantId;
-            return (
-              <ListRow
-                key={tenant.id}
-                title={tenant.name}
-                subtitle={joinDetails(
-                  role.name,
-                  isMarked && (activeTenantId ? 'Current' : 'Last used'),
-                )}
-                leading={<InitialsAvatar name={tenant.name} size={40} isSquare />}
-                trailing={
-                  <>
-                    <ToneBadge {...PLANS[tenant.plan]} />
-                    {isMarked && <Glyph name="check" size={20} tone="accent" />}
-                  </>
-                }
-                hasChevron={!isMarked}
-                onPress={() =>
-                  tenant.id === activeTenantId ? navigation.goBack() : selectTenant(tenant.id)
-                }
-              />
-            );
-          })}
-        </RowGroup>
-        <RowGroup>
-          <ListRow
-            title="Create an organisation"
-            titleTone="accent"
-            icon="plus"
-            onPress={() => navigation.navigate('CreateOrganisation')}
-          />
-        </RowGroup>
-      </ScrollBody>
+    <Page
+      title="Organisations"
+      actions={<AccountMenu />}
+      toolbar={
+        clients.length > MAX_CLIENT_COUNT_WITHOUT_SEARCH && (
+          <SearchInput label="Search clients" onSearch={setSearch} />
+        )
+      }
+      footer={<WriteButton icon="plus" isOnlineOnly allowsExpiredPlan {...primaryAction} />}>
+      {canCreateClient || clients.length > 0 ? (
+        <RecordList
+          list={{
+            status: 'ready',
+            data: clients.filter(client => matchesSearch(client.name, search)),
+            refetch: reloadTenants,
+          }}
+          header={!search && ownSection}
+          isFiltered={Boolean(search)}
+          emptyState={NO_CLIENTS}
+          getSectionTitle={getClientSectionTitle}
+          renderRow={client => renderTenant(client, {isClient: true})}
+        />
+      ) : (
+        <ScrollBody onRefresh={reloadTenants}>{ownSection}</ScrollBody>
+      )}
     </Page>
   );
 }

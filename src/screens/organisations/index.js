@@ -1,3 +1,5 @@
+import {DeleteAccountScreen} from '../settings/DeleteAccountScreen';
+import {CreateClientScreen} from './CreateClientScreen';
 import {CreateOrganisationScreen} from './CreateOrganisationScreen';
 import {TenantPickerScreen} from './TenantPickerScreen';
 
@@ -5,4 +7,6 @@ import {TenantPickerScreen} from './TenantPickerScreen';
 export const ONBOARDING_SCREENS = [
   {name: 'TenantPicker', component: TenantPickerScreen},
   {name: 'CreateOrganisation', component: CreateOrganisationScreen},
+  {name: 'CreateClient', component: CreateClientScreen},
+  {name: 'DeleteAccount', component: DeleteAccountScreen},
 ];

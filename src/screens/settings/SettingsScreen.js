@@ -1,13 +1,16 @@
 import {useState} from 'react';
-import {InitialsAvatar, ListRow, Page, RowGroup, ScrollBody} from '../../components';
+import {InitialsAvatar, ListRow, Page, RowGroup, ScrollBody, ToneBadge} from '../../components';
+import {PLANS} from '../../config/plans';
 import {useTenant} from '../../context/TenantContext';
-import {useProfile, useUserSession} from '../../context/UserSessionContext';
+import {useUserSession} from '../../context/UserSessionContext';
 import {useStore} from '../../hooks/useStore';
+import {useOwnUser} from '../../services/api/account';
 import {SignOutSheet} from '../auth/SignOutSheet';
+import {BiometricLockRow} from './BiometricLockRow';
 
 export function SettingsScreen({navigation}) {
-  const {user} = useProfile();
-  const {tenant, role} = useTenant();
+  const user = useOwnUser();
+  const {tenant, role, hasPermission} = useTenant();
   const entryCount = useStore(useUserSession().writeQueue.store, state => state.entries.length);
   const [isSigningOut, setIsSigningOut] = useState(false);
 
@@ -19,6 +22,7 @@ export function SettingsScreen({navigation}) {
             title={user.displayName}
             subtitle={user.email}
             leading={<InitialsAvatar name={user.displayName} size={48} />}
+            onPress={() => navigation.navigate('Account')}
           />
         </RowGroup>
         <RowGroup title="Organisation">
@@ -28,8 +32,24 @@ export function SettingsScreen({navigation}) {
             icon="swap-horizontal"
             onPress={() => navigation.navigate('TenantPicker')}
           />
+          {hasPermission('tenant:view') && (
+            <ListRow
+              title="Organisation settings"
+              icon="office-building-cog-outline"
+              onPress={() => navigation.navigate('OrganisationSettings')}
+            />
+          )}
+          {hasPermission('subscription:view') && (
+            <ListRow
+              title="Subscription"
+              icon="credit-card-outline"
+              trailing={<ToneBadge {...PLANS[tenant.plan]} />}
+              onPress={() => navigation.navigate('Subscription')}
+            />
+          )}
         </RowGroup>
         <RowGroup title="This phone">
+          <BiometricLockRow />
           <ListRow
             title="Unsent changes"
             icon="cloud-upload-outline"

@@ -1,1 +1,5 @@
-export const SUBSCRIPTION_SCREENS = [];
+import {SubscriptionScreen} from './SubscriptionScreen';
+
+export const SUBSCRIPTION_SCREENS = [
+  {name: 'Subscription', component: SubscriptionScreen, permission: 'subscription:view'},
+];

@@ -1,5 +1,8 @@
+import {useTenant} from '../../context/TenantContext';
+import {useUserSession} from '../../context/UserSessionContext';
 import {useOnlineWrite} from './hooks/useOnlineWrite';
 import {useResourceQuery} from './hooks/useResourceQuery';
+import {useProfileUpdate, useWaitingUpdates} from './profileWrites';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -8,7 +11,30 @@ export function useLocaleOptionsQuery() {
   return useResourceQuery({path: '/locale-options', isUserLevel: true});
 }
 
+/** @returns {{data?: Schemas['TenantOverviewList']}} */
+export function useTenantOverviewQuery({isEnabled} = {}) {
+  return useResourceQuery({path: '/me/overview', isUserLevel: true, isEnabled});
+}
+
+/** @returns {{data?: Schemas['CurrencyLock']}} */
+export function useCurrencyLockQuery() {
+  return useResourceQuery({path: '/tenant/currency-lock'});
+}
+
+/** @returns {Schemas['Tenant'] & {isPending: boolean}} The active tenant with its queued updates. */
+export function useTenantSettings() {
+  const {tenant} = useTenant();
+  return useWaitingUpdates(tenant, {path: '/tenant', tenantId: tenant.id});
+}
+
+/** @returns {(body: Schemas['TenantUpdate']) => Promise<{isQueued: boolean}>} */
+export function useTenantUpdate() {
+  const updateProfile = useProfileUpdate();
+  return body => updateProfile({label: 'Change organisation settings', path: '/tenant', body});
+}
+
 export function useTenantWrites() {
+  const {api, profile} = useUserSession();
   const sendWrite = useOnlineWrite();
   const options = {changes: ['tenant']};
   return {
@@ -16,7 +42,17 @@ export function useTenantWrites() {
      * @param {Schemas['TenantCreate']} body
      * @returns {Promise<Schemas['Tenant']>}
      */
-    createTenant: body => sendWrite({method: 'post', path: '/tenants', body}, options),
+    createTenant: body =>
+      sendWrite({method: 'post', path: '/tenants', tenantId: body.parentTenantId, body}, options),
+    /** @param {Schemas['TenantDelete']} body */
+    deleteTenant: (tenantId, body) =>
+      api
+        .sendRequest({method: 'delete', path: '/tenant', tenantId, body})
+        .then(profile.refreshProfile),
+    leaveTenant: tenantId =>
+      api
+        .sendRequest({method: 'delete', path: `/me/memberships/${tenantId}`})
+        .then(profile.refreshProfile),
     /** @returns {Promise<Schemas['OwnMembership']>} */
     acceptInvite: invite =>
       sendWrite({method: 'post', path: `/invites/${invite.id}/accept`}, options),

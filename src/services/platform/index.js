@@ -7,11 +7,13 @@ import {fileStorage} from './fileStorage';
 import {fileViewer} from './fileViewer';
 import {location} from './location';
 import {secureStorage} from './secureStorage';
+import {createSubscriptionStore} from './subscriptionStore';
 
 /** The adapters over the native libraries. Only entry points import this module. */
 export const nativeAdapters = {
   biometrics,
   browserSignIn,
+  createSubscriptionStore,
   datePicker,
   filePicker,
   fileSharing,

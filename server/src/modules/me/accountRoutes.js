@@ -8,6 +8,7 @@ import {
   deleteUserSessions,
   listSolelyAdministeredTenants,
 } from './accountQueries.js';
+import {solelyAdministeredTenantsSchema} from './schemas.js';
 
 async function assertIsNotLastAdmin(transaction, userId) {
   const tenants = await listSolelyAdministeredTenants(transaction, userId);
@@ -51,6 +52,19 @@ const endAllSessions = defineRoute({
   },
 });
 
+const listOwnSolelyAdministeredTenants = defineRoute({
+  operationId: 'listSolelyAdministeredTenants',
+  summary:
+    'List the tenants that the caller must hand over or delete before deleting their account',
+  method: 'get',
+  path: '/me/solely-administered-tenants',
+  access: 'user',
+  response: solelyAdministeredTenantsSchema,
+  async handler({transaction, session}) {
+    return {items: await listSolelyAdministeredTenants(transaction, session.userId)};
+  },
+});
+
 const deleteOwnAccount = defineRoute({
   operationId: 'deleteOwnAccount',
   summary: "Delete the caller's account. A last admin gets 409 with `tenants: [{id, name}]`.",
@@ -70,4 +84,9 @@ const deleteOwnAccount = defineRoute({
   },
 });
 
-export const accountRoutes = [leaveTenant, endAllSessions, deleteOwnAccount];
+export const accountRoutes = [
+  leaveTenant,
+  endAllSessions,
+  listOwnSolelyAdministeredTenants,
+  deleteOwnAccount,
+];

@@ -35,3 +35,7 @@ export const profileUpdateSchema = z
   .strictObject({displayName: createTextSchema(100).min(1), lastTenantId: idSchema})
   .partial()
   .meta({id: 'ProfileUpdate'});
+
+export const solelyAdministeredTenantsSchema = z
+  .object({items: z.array(z.object({id: idSchema, name: z.string()}))})
+  .meta({id: 'SolelyAdministeredTenants'});

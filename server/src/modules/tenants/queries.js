@@ -52,6 +52,10 @@ export async function updateTenant(transaction, {currency, ...settings}) {
   return presentTenant(row);
 }
 
+export function getCurrencyLock(transaction) {
+  return transaction.queryRow(sql`select app.is_currency_locked() as "isLocked"`);
+}
+
 /** Foreign keys and triggers delete every other row of the tenant. */
 export function deleteTenant(transaction) {
   return transaction.execute(sql`delete from tenants where id = ${transaction.member.tenantId}`);

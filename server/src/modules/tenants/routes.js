@@ -4,8 +4,9 @@ import {listOwnMemberships} from '../me/queries.js';
 import {CURRENCY_CODES, getCurrency} from './currencies.js';
 import {assertNameMatches, deleteDocumentFiles} from './deletion.js';
 import {insertTenant} from './insertTenant.js';
-import {deleteTenant, getTenant, updateTenant} from './queries.js';
+import {deleteTenant, getCurrencyLock, getTenant, updateTenant} from './queries.js';
 import {
+  currencyLockSchema,
   localeOptionsSchema,
   tenantCreateSchema,
   tenantDeleteSchema,
@@ -60,6 +61,16 @@ const getActiveTenant = defineRoute({
   handler: ({transaction, member}) => getTenant(transaction, member.tenantId),
 });
 
+const getActiveCurrencyLock = defineRoute({
+  operationId: 'getCurrencyLock',
+  summary: 'Get whether the active tenant holds an amount, which fixes its currency',
+  method: 'get',
+  path: '/tenant/currency-lock',
+  access: 'tenant:view',
+  response: currencyLockSchema,
+  handler: ({transaction}) => getCurrencyLock(transaction),
+});
+
 const updateActiveTenant = defineRoute({
   operationId: 'updateTenant',
   summary: "Change the active tenant's settings",
@@ -92,4 +103,11 @@ const deleteActiveTenant = defineRoute({
   },
 });
 
-export const routes = [getLocaleOptions, createTenant, getActiveTenant, updateActiveTenant, deleteActiveTenant];
+export const routes = [
+  getLocaleOptions,
+  createTenant,
+  getActiveTenant,
+  getActiveCurrencyLock,
+  updateActiveTenant,
+  deleteActiveTenant,
+];

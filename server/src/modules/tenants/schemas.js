@@ -1,5 +1,11 @@
 import {z} from 'zod';
-import {createTextSchema, dateSchema, emailSchema, idSchema, instantSchema} from '../../http/schemas.js';
+import {
+  createTextSchema,
+  dateSchema,
+  emailSchema,
+  idSchema,
+  instantSchema,
+} from '../../http/schemas.js';
 import {CURRENCY_CODES} from './currencies.js';
 
 const tenantNameSchema = createTextSchema(100).min(1);
@@ -73,6 +79,8 @@ export const tenantUpdateSchema = z
 export const tenantDeleteSchema = z
   .strictObject({name: tenantNameSchema.meta({description: "The tenant's name, as confirmation"})})
   .meta({id: 'TenantDelete'});
+
+export const currencyLockSchema = z.object({isLocked: z.boolean()}).meta({id: 'CurrencyLock'});
 
 export const localeOptionsSchema = z
   .object({

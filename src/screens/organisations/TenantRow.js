@@ -1,0 +1,65 @@
+import {StyleSheet, View} from 'react-native';
+import {
+  AppText,
+  Glyph,
+  InitialsAvatar,
+  ListRow,
+  StatusIndicator,
+  ToneBadge,
+} from '../../components';
+import {PLANS} from '../../config/plans';
+import {SPACING} from '../../theme';
+import {formatCount, joinDetails} from '../../utils/text';
+import {describePlanStatus, describeSeats} from '../subscription/planStatus';
+
+function describeWaitingWork({openTicketCount, waitingApprovalCount}) {
+  const counts = joinDetails(
+    openTicketCount && formatCount(openTicketCount, 'open ticket'),
+    waitingApprovalCount && formatCount(waitingApprovalCount, 'approval'),
+  );
+  const isCounted = openTicketCount !== null || waitingApprovalCount !== null;
+  return counts || (isCounted ? 'Nothing waiting' : '');
+}
+
+/** `markerLabel` marks the current or last used tenant. */
+export function TenantRow({tenant, isClient = false, markerLabel, onPress}) {
+  const status = describePlanStatus(tenant);
+  const needsRenewal = tenant.planStatus !== 'active';
+  const lines = isClient
+    ? [!needsRenewal && tenant.planDaysLeft && status.label, describeWaitingWork(tenant)]
+    : [joinDetails(tenant.roleName, describeSeats(tenant))];
+
+  return (
+    <ListRow
+      title={tenant.name}
+      subtitle={
+        <>
+          {needsRenewal && <StatusIndicator {...status} />}
+          {lines.filter(Boolean).map(line => (
+            <AppText key={line} variant="detail" tone="secondary">
+              {line}
+            </AppText>
+          ))}
+        </>
+      }
+      leading={<InitialsAvatar name={tenant.name} size={40} isSquare />}
+      trailing={
+        <View style={styles.trailing}>
+          <ToneBadge {...PLANS[tenant.plan]} />
+          {Boolean(markerLabel) && (
+            <View accessible role="img" aria-label={markerLabel} style={styles.marker}>
+              <Glyph name="check" size={20} tone="accent" />
+            </View>
+          )}
+        </View>
+      }
+      hasChevron={!markerLabel}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: {flexDirection: 'row', alignItems: 'center', gap: SPACING.medium},
+  marker: {marginHorizontal: -SPACING.tiny},
+});

@@ -1,0 +1,88 @@
+import {useState} from 'react';
+import {
+  ActionRow,
+  ConfirmSheet,
+  IdentityHeader,
+  ListRow,
+  Page,
+  PendingNote,
+  RowGroup,
+  ScrollBody,
+  ValueRow,
+} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useOwnUser} from '../../services/api/account';
+import {useTenantWrites} from '../../services/api/tenants';
+import {notifySuccess} from '../../utils/notifications';
+import {SignOutSheet} from '../auth/SignOutSheet';
+import {DisplayNameSheet} from './DisplayNameSheet';
+
+const ONLINE_ACTION = {isOnlineOnly: true, allowsExpiredPlan: true};
+
+function LeaveOrganisationSheet({onClose}) {
+  const {tenant} = useTenant();
+  const {leaveTenant} = useTenantWrites();
+  return (
+    <ConfirmSheet
+      title="Leave this organisation?"
+      message={`You will lose access to ${tenant.name}, and its records stay with it. Only an admin can let you back in.`}
+      confirmLabel="Leave"
+      onConfirm={() => leaveTenant(tenant.id).then(() => notifySuccess(`You left ${tenant.name}`))}
+      onClose={onClose}
+    />
+  );
+}
+
+export function AccountScreen({navigation}) {
+  const user = useOwnUser();
+  const {tenant, role} = useTenant();
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
+
+  return (
+    <Page title="Account">
+      <ScrollBody>
+        <IdentityHeader name={user.displayName} subtitle={user.email} />
+        <PendingNote record={user} />
+        <RowGroup>
+          <ValueRow
+            label="Display name"
+            value={user.displayName}
+            onPress={() => setSheetName('name')}
+          />
+        </RowGroup>
+        <RowGroup title={tenant.name}>
+          <ValueRow label="Your role" value={role.name} />
+          <ActionRow
+            {...ONLINE_ACTION}
+            label="Leave organisation"
+            icon="exit-run"
+            onPress={() => setSheetName('leave')}
+          />
+        </RowGroup>
+        <RowGroup title="Your account">
+          <ListRow
+            title="Create another organisation"
+            icon="plus"
+            onPress={() => navigation.navigate('CreateOrganisation')}
+          />
+          <ActionRow
+            {...ONLINE_ACTION}
+            label="Sign out everywhere"
+            icon="devices"
+            onPress={() => setSheetName('signOut')}
+          />
+          <ListRow
+            title="Delete account"
+            titleTone="danger"
+            icon="account-remove-outline"
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </RowGroup>
+      </ScrollBody>
+      {sheetName === 'name' && <DisplayNameSheet onClose={closeSheet} />}
+      {sheetName === 'leave' && <LeaveOrganisationSheet onClose={closeSheet} />}
+      {sheetName === 'signOut' && <SignOutSheet isEverywhere onClose={closeSheet} />}
+    </Page>
+  );
+}

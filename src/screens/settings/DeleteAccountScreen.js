@@ -1,0 +1,108 @@
+import {useState} from 'react';
+import {
+  AppText,
+  ConfirmSheet,
+  FallbackPage,
+  InlineNote,
+  Page,
+  ScrollBody,
+  WriteButton,
+} from '../../components';
+import {useProfile, useUserSession} from '../../context/UserSessionContext';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useStore} from '../../hooks/useStore';
+import {useAccountWrites, useSolelyAdministeredTenantsQuery} from '../../services/api/account';
+import {useTenantWrites} from '../../services/api/tenants';
+import {notifyError, notifySuccess} from '../../utils/notifications';
+import {formatCount} from '../../utils/text';
+import {LastAdminGroup} from './LastAdminGroup';
+
+export function DeleteAccountScreen() {
+  const {user} = useProfile();
+  const entryCount = useStore(useUserSession().writeQueue.store, state => state.entries.length);
+  const query = useSolelyAdministeredTenantsQuery();
+  const {deleteTenant} = useTenantWrites();
+  const {deleteAccount} = useAccountWrites();
+  const [isMarkedById, setIsMarkedById] = useState({});
+  const [isConfirming, setIsConfirming] = useState(false);
+  const tenants = query.data?.items ?? [];
+  const markedTenants = tenants.filter(tenant => isMarkedById[tenant.id]);
+
+  // Deleting the active tenant unmounts this screen, so the result is shown as a toast.
+  const [deleteTenantsAndAccount] = useAsyncAction(
+    async () => {
+      for (const {id, name} of markedTenants) {
+        await deleteTenant(id, {name});
+      }
+      await deleteAccount();
+      notifySuccess('Your account has been deleted');
+    },
+    error => {
+      notifyError(error);
+      query.refetch();
+    },
+  );
+
+  if (query.status !== 'ready') {
+    return <FallbackPage title="Delete account" query={query} />;
+  }
+  const namesToDelete = [
+    `the account of ${user.email}`,
+    ...markedTenants.map(tenant => tenant.name),
+  ];
+
+  return (
+    <Page
+      title="Delete account"
+      footer={
+        <WriteButton
+          label="Delete my account"
+          variant="destructive"
+          isOnlineOnly
+          allowsExpiredPlan
+          disabledReason={
+            markedTenants.length < tenants.length
+              ? 'First hand over or delete each organisation above.'
+              : undefined
+          }
+          onPress={() => setIsConfirming(true)}
+        />
+      }>
+      <ScrollBody onRefresh={query.refetch}>
+        <AppText role="heading" variant="heading">
+          Before you go
+        </AppText>
+        <AppText tone="secondary">
+          Your name and sign-in address are removed, and you are signed out everywhere. Your
+          organisations keep their business records, including your employee record and payslips.
+        </AppText>
+        {entryCount > 0 && (
+          <InlineNote
+            tone="warning"
+            message={`${formatCount(entryCount, 'unsent change')} will be lost.`}
+          />
+        )}
+        {tenants.map(tenant => (
+          <LastAdminGroup
+            key={tenant.id}
+            tenant={tenant}
+            isMarkedForDeletion={Boolean(isMarkedById[tenant.id])}
+            onMarkForDeletion={isMarked =>
+              setIsMarkedById({...isMarkedById, [tenant.id]: isMarked})
+            }
+            onHandedOver={query.refetch}
+          />
+        ))}
+      </ScrollBody>
+      {isConfirming && (
+        <ConfirmSheet
+          title="Delete your account?"
+          message={`This deletes ${namesToDelete.join(' and ')}. It can't be undone.`}
+          confirmLabel="Delete"
+          onConfirm={deleteTenantsAndAccount}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,47 @@
+import {useState} from 'react';
+import {PLANS} from '../../config/plans';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {describeError} from '../../services/api/describeError';
+import {notifySuccess} from '../../utils/notifications';
+
+const SLOW_STORE_DELAY_MS = 3000;
+const SLOW_NOTE = {
+  icon: 'timer-sand',
+  message: 'This is taking longer than usual. It carries on if you leave this screen.',
+};
+const CANCELLED_NOTE = {message: "Purchase cancelled. Your plan hasn't changed."};
+
+function describeRestoredStatus({plan, planStatus, pendingOrder}) {
+  if (pendingOrder) {
+    return {message: "Your order hasn't been confirmed yet."};
+  }
+  return plan !== 'free' && planStatus === 'active'
+    ? {tone: 'success', message: `Your ${PLANS[plan].label} plan is active.`}
+    : {message: 'There is no active purchase to restore.'};
+}
+
+/** Runs purchases and restores. `note` has the props of the InlineNote that says how the last one went. */
+export function usePurchaseFlow({purchasePlan, restorePurchases}) {
+  const [note, setNote] = useState(null);
+  const showError = error => setNote({tone: 'danger', message: describeError(error)});
+
+  async function waitForStore(pendingResult) {
+    setNote(null);
+    const timer = setTimeout(() => setNote(SLOW_NOTE), SLOW_STORE_DELAY_MS);
+    return pendingResult.finally(() => clearTimeout(timer));
+  }
+
+  const [startPurchase, isPurchasing] = useAsyncAction(async plan => {
+    const outcome = await waitForStore(purchasePlan(plan));
+    setNote(outcome === 'cancelled' ? CANCELLED_NOTE : null);
+    if (outcome === 'ordered') {
+      notifySuccess('Order placed');
+    }
+  }, showError);
+
+  const [startRestore, isRestoring] = useAsyncAction(async () => {
+    setNote(describeRestoredStatus(await waitForStore(restorePurchases())));
+  }, showError);
+
+  return {note, startPurchase, isPurchasing, startRestore, isRestoring};
+}

@@ -1,0 +1,25 @@
+/**
+ * @typedef {import('../api/schema').components['schemas']['Subscription']} Subscription
+ *
+ * @typedef {object} SubscriptionStore One tenant's subscription. A store vendor can implement it too.
+ * @property {boolean} canPurchase When false, the app only calls `getStatus`.
+ * @property {() => Promise<Subscription>} getStatus
+ * @property {(plan: Subscription['plan']) => Promise<'ordered' | 'cancelled'>} purchase Rejects when it fails.
+ * @property {() => Promise<Subscription>} restore
+ */
+
+/**
+ * A purchase places an order, which stays pending until the operator confirms it.
+ * `sendRequest` is bound to the tenant.
+ * @returns {SubscriptionStore}
+ */
+export function createApiSubscriptionStore({sendRequest, canPurchase}) {
+  const getStatus = () => sendRequest({path: '/subscription'});
+
+  async function purchase(plan) {
+    await sendRequest({method: 'post', path: '/subscription/orders', body: {plan}});
+    return 'ordered';
+  }
+
+  return {canPurchase, getStatus, purchase, restore: getStatus};
+}
