@@ -4,7 +4,7 @@ import {ConflictError, InvalidFieldError} from '../../errors.js';
 import {parseAmount} from '../../money.js';
 import {ledgerTable} from './queries.js';
 
-function parsePositiveAmount(amount, tenant) {
+export function parsePositiveAmount(amount, tenant) {
   if (Number(amount) === 0) {
     throw new InvalidFieldError('amount', 'too_small', `amount "${amount}" is not greater than 0`);
   }
