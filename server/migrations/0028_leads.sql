@@ -1,3 +1,15 @@
+-- Lets an editor move a row that they can reach out of their own scope. It reaches no further rows.
+create procedure app.create_handover_policy(table_name regclass, module text)
+language plpgsql as $$
+begin
+  execute format(
+    'create policy %I on %s for update to firmstead_app using (false)
+       with check (tenant_id = (select app.get_permitted_tenant_id(%L)))',
+    module || '_handover', table_name, module || ':edit'
+  );
+end
+$$;
+
 -- The last 9 digits, so that a number matches with or without its country code or trunk prefix.
 -- Null for text with fewer than 5 digits.
 create function app.build_phone_key(phone text) returns text
@@ -49,6 +61,7 @@ call app.audit_table('leads');
 call app.create_module_policies('leads', 'leads',
   $$owner_id = any ((select app.get_scoped_user_ids('leads'))::text[])
     or created_by = any ((select app.get_scoped_user_ids('leads'))::text[])$$);
+call app.create_handover_policy('leads', 'leads');
 
 -- A converted lead keeps its account from being deleted. If the reverse held too, neither could ever be deleted.
 alter table accounts

@@ -31,3 +31,4 @@ call app.protect_table('tasks');
 call app.audit_table('tasks');
 call app.create_module_policies('tasks', 'tasks',
   $$array[assignee_id, created_by] && (select app.get_scoped_user_ids('tasks'))$$);
+call app.create_handover_policy('tasks', 'tasks');

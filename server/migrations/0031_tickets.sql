@@ -29,6 +29,7 @@ call app.protect_table('tickets');
 call app.audit_table('tickets');
 call app.create_module_policies('tickets', 'tickets',
   $$array[assignee_id, created_by] && (select app.get_scoped_user_ids('tickets'))$$);
+call app.create_handover_policy('tickets', 'tickets');
 
 -- A counter, not max(number) + 1, so that a deleted ticket's number is never reused.
 create table ticket_counters (

@@ -19,11 +19,11 @@ import {useTenant} from '../../context/TenantContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
 import {useTaskQuery, useTaskWrites} from '../../services/api/tasks';
-import {formatRelativeDate} from '../../utils/dates';
-import {isTaskOverdue, TASK_STATUSES} from './taskStatuses';
+import {DueValueRow} from './DueDetails';
+import {TASK_STATUSES} from './taskStatuses';
 
 export function TaskDetailScreen({navigation, route}) {
-  const {hasPermission, today} = useTenant();
+  const {hasPermission} = useTenant();
   const query = useTaskQuery(route.params.id);
   const {updateTask, deleteTask} = useTaskWrites();
   const task = query.data;
@@ -42,6 +42,8 @@ export function TaskDetailScreen({navigation, route}) {
 
   const canEdit = hasPermission('tasks:edit');
   const isDone = task.status === 'done';
+  const canOpenProject = hasPermission('projects:view') && Boolean(task.projectId);
+  const openProject = () => navigation.navigate('ProjectDetail', {id: task.projectId});
 
   return (
     <Page
@@ -75,10 +77,11 @@ export function TaskDetailScreen({navigation, route}) {
             <MemberName userId={task.assigneeId} />
           </ValueRow>
           <ValueRow
-            label="Due"
-            value={task.dueDate && formatRelativeDate(task.dueDate, today)}
-            tone={isTaskOverdue(task, today) ? 'danger' : 'primary'}
+            label="Project"
+            value={task.projectName}
+            onPress={canOpenProject ? openProject : undefined}
           />
+          <DueValueRow record={task} />
           <ValueRow label="Priority">
             <ToneBadge {...PRIORITIES[task.priority]} />
           </ValueRow>

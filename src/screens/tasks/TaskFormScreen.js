@@ -9,27 +9,37 @@ import {
 import {PRIORITIES} from '../../config/priorities';
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
+import {useProjectNameLookup} from '../../services/api/projects';
 import {useTaskQuery, useTaskWrites} from '../../services/api/tasks';
 import {listOptions} from '../../utils/options';
+import {ProjectField} from '../projects/ProjectField';
 import {TASK_STATUSES} from './taskStatuses';
+import {useHandover} from './useHandover';
 
-function TaskForm({task, onSaved}) {
+function TaskForm({task, projectId = null}) {
   const {userId} = useTenant();
   const {createTask, updateTask} = useTaskWrites();
+  const handover = useHandover('tasks', task);
+  const findProjectName = useProjectNameLookup();
+  const getNames = body =>
+    'projectId' in body && {projectName: findProjectName(body.projectId) ?? null};
   const form = useApiForm({
     schemaName: 'TaskCreate',
     defaultValues: {
       title: task?.title ?? '',
       description: task?.description ?? '',
+      projectId: task ? task.projectId : projectId,
       assigneeId: task ? task.assigneeId : userId,
       dueDate: task?.dueDate ?? null,
       priority: task?.priority ?? 'med',
       status: task?.status ?? 'todo',
     },
     saveValues: (values, changedValues) =>
-      task ? updateTask(task, changedValues) : createTask(values),
+      task
+        ? updateTask(task, changedValues, getNames(changedValues))
+        : createTask(values, getNames(values)),
     successMessage: task ? 'Task saved' : 'Task added',
-    onSaved,
+    onSaved: () => handover.closeForm(form.getValues('assigneeId')),
   });
 
   return (
@@ -44,7 +54,14 @@ function TaskForm({task, onSaved}) {
         placeholder="What needs doing?"
         autoFocus={!task}
       />
-      <MemberField form={form} name="assigneeId" label="Assignee" noneLabel="Unassigned" />
+      <ProjectField form={form} noneLabel="No project" initialText={task?.projectName} />
+      <MemberField
+        form={form}
+        name="assigneeId"
+        label="Assignee"
+        noneLabel="Unassigned"
+        hint={handover.warning}
+      />
       <DateField
         form={form}
         name="dueDate"
@@ -77,12 +94,12 @@ function TaskForm({task, onSaved}) {
   );
 }
 
-/** Edits the task of `route.params.id`, or creates one without it. */
-export function TaskFormScreen({navigation, route}) {
-  const id = route.params?.id;
+/** Edits the task of `route.params.id`, or creates one, in the project of `route.params.projectId`. */
+export function TaskFormScreen({route}) {
+  const {id, projectId} = route.params ?? {};
   const query = useTaskQuery(id);
   if (id && !query.data) {
     return <FallbackPage title="Edit task" query={query} />;
   }
-  return <TaskForm task={query.data} onSaved={() => navigation.goBack()} />;
+  return <TaskForm task={query.data} projectId={projectId} />;
 }

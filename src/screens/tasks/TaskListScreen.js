@@ -14,6 +14,7 @@ import {PRIORITIES} from '../../config/priorities';
 import {useTenant} from '../../context/TenantContext';
 import {useTasksQuery} from '../../services/api/tasks';
 import {ANY_OPTION, listOptions} from '../../utils/options';
+import {ProjectField} from '../projects/ProjectField';
 import {TaskRow} from './TaskRow';
 
 const VIEWS = {
@@ -56,6 +57,7 @@ export function TaskListScreen({navigation, route}) {
         label="Priority"
         options={[ANY_OPTION, ...listOptions(PRIORITIES)]}
       />
+      <ProjectField form={form} noneLabel="Any" />
       {view !== 'own' && (
         <MemberField form={form} name="assigneeId" label="Assignee" noneLabel="Anyone" />
       )}
@@ -79,7 +81,7 @@ export function TaskListScreen({navigation, route}) {
           <WriteButton
             label="New task"
             icon="plus"
-            onPress={() => navigation.navigate('TaskForm')}
+            onPress={() => navigation.navigate('TaskForm', {projectId: filters.projectId})}
           />
         )
       }>

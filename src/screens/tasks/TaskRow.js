@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {
-  AppText,
   CheckControl,
   ListRow,
   PENDING_LABEL,
@@ -14,10 +13,10 @@ import {PRIORITIES} from '../../config/priorities';
 import {useTenant} from '../../context/TenantContext';
 import {useMemberNameLookup} from '../../services/api/directory';
 import {useTaskWrites} from '../../services/api/tasks';
-import {formatRelativeDate} from '../../utils/dates';
 import {notifyError, notifySuccess} from '../../utils/notifications';
 import {joinDetails} from '../../utils/text';
-import {isTaskOverdue, TASK_STATUSES} from './taskStatuses';
+import {DueDetails} from './DueDetails';
+import {TASK_STATUSES} from './taskStatuses';
 
 function TaskMarker({task}) {
   if (task.isPending) {
@@ -31,44 +30,34 @@ function TaskMarker({task}) {
   ) : null;
 }
 
-function TaskDetails({task}) {
-  const {today, userId} = useTenant();
+function TaskDetails({task, showsProject}) {
+  const {userId} = useTenant();
   const assigneeName = useMemberNameLookup()(task.assigneeId);
   const details = joinDetails(
-    task.projectName,
+    showsProject && task.projectName,
     task.assigneeId !== userId && assigneeName,
     task.isPending && PENDING_LABEL,
   );
-  if (!details && !task.dueDate) {
-    return null;
-  }
-  return (
-    <AppText variant="detail" tone="secondary" numberOfLines={2}>
-      {details}
-      {details && task.dueDate ? ' · ' : ''}
-      {Boolean(task.dueDate) && (
-        <AppText variant="detail" tone={isTaskOverdue(task, today) ? 'danger' : 'secondary'}>
-          {formatRelativeDate(task.dueDate, today)}
-        </AppText>
-      )}
-    </AppText>
-  );
+  return <DueDetails record={task} details={details} />;
 }
 
-function TaskRowContent({task}) {
+function TaskRowContent({task, showsProject = true}) {
   const navigation = useNavigation();
   const {hasPermission, isReadOnly} = useTenant();
   const {updateTask} = useTaskWrites();
   const isDone = task.status === 'done';
 
-  function setStatus(status) {
-    return updateTask(task, {status}).catch(notifyError);
+  function setStatus(currentTask, status) {
+    return updateTask(currentTask, {status}).catch(notifyError);
   }
 
   async function toggleDone(isChecked) {
-    const outcome = await setStatus(isChecked ? 'done' : 'todo');
+    const outcome = await setStatus(task, isChecked ? 'done' : 'todo');
     if (isChecked && outcome?.result) {
-      notifySuccess('Task done', {label: 'Undo', onPress: () => setStatus(task.status)});
+      notifySuccess('Task done', {
+        label: 'Undo',
+        onPress: () => setStatus(outcome.result, task.status),
+      });
     }
   }
 
@@ -77,7 +66,7 @@ function TaskRowContent({task}) {
       title={task.title}
       titleTone={isDone ? 'muted' : 'primary'}
       titleStyle={isDone && styles.doneTitle}
-      subtitle={<TaskDetails task={task} />}
+      subtitle={<TaskDetails task={task} showsProject={showsProject} />}
       control={
         <CheckControl
           shape="round"

@@ -4,6 +4,7 @@ export const TASK_STATUSES = {
   done: {label: 'Done', tone: 'success'},
 };
 
+/** Also holds for a project, which has the same `status` "done" and `dueDate`. */
 export function isTaskOverdue(task, today) {
   return task.status !== 'done' && Boolean(task.dueDate) && task.dueDate < today;
 }

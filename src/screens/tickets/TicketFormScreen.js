@@ -1,23 +1,33 @@
 import {FallbackPage, FormPage, MemberField, SegmentField, TextInputField} from '../../components';
 import {PRIORITIES} from '../../config/priorities';
 import {useApiForm} from '../../hooks/useApiForm';
+import {useAccountNameLookup} from '../../services/api/accounts';
 import {useTicketQuery, useTicketWrites} from '../../services/api/tickets';
 import {listOptions} from '../../utils/options';
+import {CustomerField} from '../customers/CustomerField';
+import {useHandover} from '../tasks/useHandover';
 
-function TicketForm({ticket, onSaved}) {
+function TicketForm({ticket, accountId = null}) {
   const {createTicket, updateTicket} = useTicketWrites();
+  const handover = useHandover('tickets', ticket);
+  const findAccountName = useAccountNameLookup();
+  const getNames = body =>
+    'accountId' in body && {accountName: findAccountName(body.accountId) ?? null};
   const form = useApiForm({
     schemaName: 'TicketCreate',
     defaultValues: {
       subject: ticket?.subject ?? '',
       description: ticket?.description ?? '',
+      accountId: ticket ? ticket.accountId : accountId,
       assigneeId: ticket?.assigneeId ?? null,
       priority: ticket?.priority ?? 'med',
     },
     saveValues: (values, changedValues) =>
-      ticket ? updateTicket(ticket, changedValues) : createTicket(values),
+      ticket
+        ? updateTicket(ticket, changedValues, getNames(changedValues))
+        : createTicket(values, getNames(values)),
     successMessage: ticket ? 'Ticket saved' : 'Ticket added',
-    onSaved,
+    onSaved: () => handover.closeForm(form.getValues('assigneeId')),
   });
 
   return (
@@ -39,7 +49,14 @@ function TicketForm({ticket, onSaved}) {
         kind="paragraph"
         placeholder="Optional"
       />
-      <MemberField form={form} name="assigneeId" label="Assignee" noneLabel="Unassigned" />
+      <CustomerField form={form} noneLabel="No customer" initialText={ticket?.accountName} />
+      <MemberField
+        form={form}
+        name="assigneeId"
+        label="Assignee"
+        noneLabel="Unassigned"
+        hint={handover.warning}
+      />
       <SegmentField
         form={form}
         name="priority"
@@ -50,12 +67,12 @@ function TicketForm({ticket, onSaved}) {
   );
 }
 
-/** Edits the ticket of `route.params.id`, or creates one without it. */
-export function TicketFormScreen({navigation, route}) {
-  const id = route.params?.id;
+/** Edits the ticket of `route.params.id`, or creates one, for the customer of `route.params.accountId`. */
+export function TicketFormScreen({route}) {
+  const {id, accountId} = route.params ?? {};
   const query = useTicketQuery(id);
   if (id && !query.data) {
     return <FallbackPage title="Edit ticket" query={query} />;
   }
-  return <TicketForm ticket={query.data} onSaved={() => navigation.goBack()} />;
+  return <TicketForm ticket={query.data} accountId={accountId} />;
 }

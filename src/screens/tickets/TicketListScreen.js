@@ -15,6 +15,7 @@ import {PRIORITIES} from '../../config/priorities';
 import {useTenant} from '../../context/TenantContext';
 import {useTicketsQuery} from '../../services/api/tickets';
 import {ANY_OPTION, listOptions} from '../../utils/options';
+import {CustomerField} from '../customers/CustomerField';
 import {TicketRow} from './TicketRow';
 import {TICKET_STATUSES} from './ticketStatuses';
 
@@ -24,11 +25,13 @@ const VIEWS = {
   all: {label: 'All', emptyTitle: 'No tickets yet'},
 };
 
-export function TicketListScreen({navigation}) {
+/** With `route.params.accountId` it opens on all tickets of that customer. */
+export function TicketListScreen({navigation, route}) {
   const {hasPermission, userId} = useTenant();
-  const [view, setView] = useState('open');
+  const accountId = route.params?.accountId;
+  const [view, setView] = useState(accountId ? 'all' : 'open');
   const [search, setSearch] = useState('');
-  const [filters, setFilters] = useState({});
+  const [filters, setFilters] = useState({accountId});
   const list = useTicketsQuery({
     ...filters,
     ...(view === 'own' && {assigneeId: userId}),
@@ -59,6 +62,7 @@ export function TicketListScreen({navigation}) {
         label="Priority"
         options={[ANY_OPTION, ...listOptions(PRIORITIES)]}
       />
+      <CustomerField form={form} noneLabel="Any" />
       <MemberField form={form} name="assigneeId" label="Assignee" noneLabel="Anyone" />
     </>
   );
@@ -80,7 +84,7 @@ export function TicketListScreen({navigation}) {
           <WriteButton
             label="New ticket"
             icon="plus"
-            onPress={() => navigation.navigate('TicketForm')}
+            onPress={() => navigation.navigate('TicketForm', {accountId: filters.accountId})}
           />
         )
       }>

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {
   ChoiceSheet,
@@ -13,21 +14,38 @@ import {PRIORITIES} from '../../config/priorities';
 import {useTenant} from '../../context/TenantContext';
 import {useTicketWrites} from '../../services/api/tickets';
 import {formatInstant} from '../../utils/dates';
-import {notifyError} from '../../utils/notifications';
+import {notifyError, notifyWriteOutcome} from '../../utils/notifications';
 import {listOptions} from '../../utils/options';
+import {CustomerValueRow} from '../customers/CustomerValueRow';
+import {useHandover} from '../tasks/useHandover';
 import {TICKET_STATUSES} from './ticketStatuses';
 
 /** The ticket's status, assignee and priority, each changed in place when `isEditable`. */
 export function TicketProperties({ticket, isEditable}) {
+  const navigation = useNavigation();
+  const handover = useHandover('tickets', ticket);
+  const [newAssignee, setNewAssignee] = useState(null);
   const {tenant, today} = useTenant();
   const {updateTicket} = useTicketWrites();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const buildOpener = sheet => (isEditable ? () => setOpenSheet(sheet) : undefined);
 
-  function changeField(field, {value}) {
+  async function handOverTicket() {
+    const outcome = await updateTicket(ticket, {assigneeId: newAssignee.value});
+    notifyWriteOutcome(
+      outcome,
+      newAssignee.value ? `Ticket handed to ${newAssignee.label}` : 'Ticket unassigned',
+    );
+    navigation.goBack();
+  }
+
+  function changeField(field, option) {
+    const {value} = option;
     if (field === 'status' && value === 'closed') {
       setOpenSheet('closing');
+    } else if (field === 'assigneeId' && handover.leavesScope(value)) {
+      setNewAssignee(option);
     } else if (value !== ticket[field]) {
       updateTicket(ticket, {[field]: value}).catch(notifyError);
     }
@@ -52,6 +70,7 @@ export function TicketProperties({ticket, isEditable}) {
         <ValueRow label="Assignee" onPress={buildOpener('assignee')}>
           <MemberName userId={ticket.assigneeId} />
         </ValueRow>
+        <CustomerValueRow accountId={ticket.accountId} accountName={ticket.accountName} />
         <ValueRow label="Priority" onPress={buildOpener('priority')}>
           <ToneBadge {...PRIORITIES[ticket.priority]} />
         </ValueRow>
@@ -68,6 +87,20 @@ export function TicketProperties({ticket, isEditable}) {
           title="Priority"
           options={listOptions(PRIORITIES)}
           {...buildSheetProps('priority')}
+        />
+      )}
+      {newAssignee && (
+        <ConfirmSheet
+          title={
+            newAssignee.value
+              ? `Hand this ticket to ${newAssignee.label}?`
+              : 'Unassign this ticket?'
+          }
+          message="You see only your own tickets, so it will leave your list."
+          confirmLabel="Hand over"
+          isDestructive={false}
+          onConfirm={handOverTicket}
+          onClose={() => setNewAssignee(null)}
         />
       )}
       {openSheet === 'closing' && (

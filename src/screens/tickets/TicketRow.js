@@ -8,7 +8,7 @@ import {SPACING} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {TICKET_STATUSES} from './ticketStatuses';
 
-function TicketRowContent({ticket}) {
+function TicketRowContent({ticket, showsCustomer = true}) {
   const navigation = useNavigation();
   const assigneeName = useMemberNameLookup()(ticket.assigneeId);
   return (
@@ -16,7 +16,7 @@ function TicketRowContent({ticket}) {
       title={ticket.subject}
       subtitle={joinDetails(
         ticket.number && `#${ticket.number}`,
-        ticket.accountName,
+        showsCustomer && ticket.accountName,
         ticket.assigneeId ? assigneeName : 'Unassigned',
         ticket.isPending && PENDING_LABEL,
       )}

@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {compareBy, compareDescendingBy} from '../../utils/text';
 import {defineCollection} from './hooks/defineCollection';
+import {buildChangeEffect} from './hooks/recordChanges';
 import {useListQuery} from './hooks/useListQuery';
 import {useQueuedWrites} from './hooks/useQueuedWrites';
 import {useRecordQuery} from './hooks/useRecordQuery';
@@ -36,21 +37,33 @@ export function useTaskQuery(id) {
   return useRecordQuery(TASKS, id);
 }
 
+/** `names` holds the `projectName` to show until the server answers. */
 export function useTaskWrites() {
   const writes = useQueuedWrites(TASKS);
   return useMemo(
     () => ({
       /** @param {Schemas['TaskCreate']} body */
-      createTask: body =>
+      createTask: (body, names) =>
         writes.createRecord({
           label: `New task: ${body.title}`,
           body,
-          predictedValues: {status: 'todo'},
+          predictedValues: {status: 'todo', ...names},
         }),
       /** @param {Schemas['TaskUpdate']} body */
-      updateTask: (task, body) =>
-        writes.updateRecord({label: `Change to task: ${task.title}`, id: task.id, body}),
-      deleteTask: task => writes.deleteRecord({label: `Delete task: ${task.title}`, id: task.id}),
+      updateTask: (task, body, names) =>
+        writes.updateRecord({
+          label: `Change to task: ${task.title}`,
+          id: task.id,
+          body,
+          predictedValues: names,
+          otherEffects: [buildChangeEffect(TASKS, task, body)],
+        }),
+      deleteTask: task =>
+        writes.deleteRecord({
+          label: `Delete task: ${task.title}`,
+          id: task.id,
+          otherEffects: [buildChangeEffect(TASKS, task, null)],
+        }),
     }),
     [writes],
   );

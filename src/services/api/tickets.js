@@ -31,21 +31,27 @@ export function useTicketQuery(id) {
   return useRecordQuery(TICKETS, id);
 }
 
+/** `names` holds the `accountName` to show until the server answers. */
 export function useTicketWrites() {
   const {userId} = useTenant();
   const writes = useQueuedWrites(TICKETS);
   return useMemo(
     () => ({
       /** @param {Schemas['TicketCreate']} body */
-      createTicket: body =>
+      createTicket: (body, names) =>
         writes.createRecord({
           label: `New ticket: ${body.subject}`,
           body,
-          predictedValues: {status: 'open', comments: [], commentCount: 0},
+          predictedValues: {status: 'open', comments: [], commentCount: 0, ...names},
         }),
       /** @param {Schemas['TicketUpdate']} body */
-      updateTicket: (ticket, body) =>
-        writes.updateRecord({label: `Change to ticket: ${ticket.subject}`, id: ticket.id, body}),
+      updateTicket: (ticket, body, names) =>
+        writes.updateRecord({
+          label: `Change to ticket: ${ticket.subject}`,
+          id: ticket.id,
+          body,
+          predictedValues: names,
+        }),
       deleteTicket: ticket =>
         writes.deleteRecord({label: `Delete ticket: ${ticket.subject}`, id: ticket.id}),
       /** @param {Schemas['TicketCommentCreate']} body */

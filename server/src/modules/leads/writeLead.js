@@ -1,4 +1,5 @@
-import {insertRecord, lockRecord, updateRecord} from '../../database/records.js';
+import {insertRecord, lockRecord} from '../../database/records.js';
+import {updateAssignedRecord} from '../../database/updateAssignedRecord.js';
 import {parseAmount} from '../../money.js';
 import {assertActiveMembers} from '../directory/queries.js';
 import {assertLeadStatusCanChange} from './leadRules.js';
@@ -30,5 +31,6 @@ export async function updateLeadRecord(transaction, id, values) {
     assertLeadStatusCanChange(lead);
     await recordStatusChange(transaction, lead, values.status);
   }
-  return updateRecord(transaction, leadTable, id, await parseLeadValues(transaction, values));
+  const parsedValues = await parseLeadValues(transaction, values);
+  return updateAssignedRecord(transaction, leadTable, id, parsedValues, 'ownerId');
 }

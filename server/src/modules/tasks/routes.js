@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
-import {deleteRecord, getRecord, updateRecord} from '../../database/records.js';
+import {deleteRecord, getRecord} from '../../database/records.js';
+import {updateAssignedRecord} from '../../database/updateAssignedRecord.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
 import {assertActiveMembers} from '../directory/queries.js';
@@ -70,7 +71,7 @@ const updateTask = defineRoute({
   changes: ['tasks', 'projects'],
   async handler({transaction, params, body}) {
     await assertActiveMembers(transaction, 'assigneeId', [body.assigneeId]);
-    return updateRecord(transaction, taskTable, params.id, body);
+    return updateAssignedRecord(transaction, taskTable, params.id, body, 'assigneeId');
   },
 });
 

@@ -1,11 +1,6 @@
 import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
-import {
-  deleteRecord,
-  getRecord,
-  insertRecord,
-  lockRecord,
-  updateRecord,
-} from '../../database/records.js';
+import {deleteRecord, getRecord, insertRecord, lockRecord} from '../../database/records.js';
+import {updateAssignedRecord} from '../../database/updateAssignedRecord.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
 import {assertActiveMembers} from '../directory/queries.js';
@@ -79,7 +74,13 @@ const updateTicket = defineRoute({
     assertTicketIsNotClosed(ticket);
     assertStatusChangeIsAllowed(ticket, body.status ?? ticket.status);
     await assertActiveMembers(transaction, 'assigneeId', [body.assigneeId]);
-    return updateRecord(transaction, ticketWithCommentsTable, ticket.id, body);
+    return updateAssignedRecord(
+      transaction,
+      ticketWithCommentsTable,
+      ticket.id,
+      body,
+      'assigneeId',
+    );
   },
 });
 

@@ -1,0 +1,134 @@
+import {
+  expect,
+  fillField,
+  findButton,
+  findRow,
+  findText,
+  openModule,
+  openTab,
+  pickOption,
+  readBody,
+  tapButton,
+  test,
+} from './support/fixtures.mjs';
+import {dragCard} from './support/dragCard.mjs';
+
+const LEAD = {
+  name: 'Elena Rossi',
+  company: 'Marlow Foods',
+  email: 'elena@marlow.example',
+  value: '24000',
+};
+
+async function openLeads({backend, openApp}, status) {
+  const admin = await backend.createTenant();
+  const lead = await readBody(admin.post('/leads', {...LEAD, status}));
+  const page = await openApp(admin.email, {hasTouch: true});
+  await openModule(page, 'Leads');
+  await expect(findRow(page, LEAD.name)).toBeVisible();
+  return {admin, lead, page};
+}
+
+async function listItems(client, path) {
+  return (await readBody(client.get(path))).items;
+}
+
+test('9. Lead conversion', async ({backend, openApp}) => {
+  const {page} = await openLeads({backend, openApp}, 'qualified');
+  await findRow(page, LEAD.name).click();
+
+  await tapButton(page, 'Convert to customer');
+  await tapButton(page, 'Convert');
+
+  await expect(findText(page, 'Converted')).toBeVisible();
+  await expect(findButton(page, 'Convert to customer')).toBeHidden();
+  await openModule(page, 'Customers');
+  await expect(findRow(page, 'Marlow Foods')).toContainText('Elena Rossi');
+});
+
+test('a swipe made offline moves the card and its value to the next column', async ({
+  backend,
+  openApp,
+}) => {
+  const {page} = await openLeads({backend, openApp}, 'new');
+  await openTab(page, 'Board');
+  await expect(page.getByRole('tab', {name: 'New · 1 $24,000'})).toBeVisible();
+  await page.context().setOffline(true);
+
+  const releaseCard = await dragCard(page, LEAD.name);
+  await releaseCard();
+
+  await expect(page.getByRole('tab', {name: 'New · 0 $0'})).toBeVisible();
+  await openTab(page, 'Contacted · 1 $24,000');
+  await expect(findRow(page, LEAD.name)).toBeVisible();
+});
+
+test('swiping a qualified lead opens its conversion', async ({backend, openApp}) => {
+  const {page} = await openLeads({backend, openApp}, 'qualified');
+  await openTab(page, 'Board');
+  await openTab(page, 'Qualified');
+
+  const releaseCard = await dragCard(page, LEAD.name);
+  await releaseCard();
+
+  await expect(page.getByRole('textbox', {name: 'Customer name'})).toHaveValue('Marlow Foods');
+});
+
+test('an offline conversion is followed by a task in its new project', async ({
+  backend,
+  openApp,
+}) => {
+  const {admin, page} = await openLeads({backend, openApp}, 'qualified');
+  await page.context().setOffline(true);
+  await findRow(page, LEAD.name).click();
+  await tapButton(page, 'Convert to customer');
+  await page.getByRole('switch', {name: 'Start a project'}).click();
+  await fillField(page, 'Project name', 'Shop refit');
+  await tapButton(page, 'Convert');
+  await expect(findText(page, 'Converted')).toBeVisible();
+
+  await openModule(page, 'Tasks');
+  await tapButton(page, 'New task');
+  await fillField(page, 'Title', 'Book survey');
+  await pickOption(page, 'Project', 'Shop refit');
+  await tapButton(page, 'Add task');
+  await expect(findRow(page, 'Book survey')).toContainText('Shop refit');
+  await page.context().setOffline(false);
+
+  await expect
+    .poll(() => listItems(admin, '/projects'))
+    .toMatchObject([{name: 'Shop refit', accountName: 'Marlow Foods', taskCount: 1}]);
+});
+
+test('explains an offline conversion that the server refuses', async ({backend, openApp}) => {
+  const {admin, lead, page} = await openLeads({backend, openApp}, 'qualified');
+  await page.context().setOffline(true);
+  await findRow(page, LEAD.name).click();
+  await tapButton(page, 'Convert to customer');
+  await tapButton(page, 'Convert');
+  await expect(findText(page, 'Converted')).toBeVisible();
+  await readBody(admin.patch(`/leads/${lead.id}`, {status: 'lost'}));
+
+  await page.context().setOffline(false);
+
+  await expect(findText(page, /This lead has been marked as lost/)).toBeVisible();
+});
+
+test('a member with scope own hands a ticket over', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  const member = await backend.createMember(admin, {
+    permissions: {tickets: ['view', 'edit']},
+    scopes: {tickets: 'own'},
+  });
+  await readBody(admin.post('/tickets', {subject: 'Printer jams', assigneeId: member.userId}));
+  const page = await openApp(member.email);
+  await openModule(page, 'Tickets');
+  await findRow(page, 'Printer jams').click();
+
+  await tapButton(page, /^Assignee/);
+  await page.getByRole('radio', {name: 'Ann'}).click();
+  await tapButton(page, 'Hand over');
+
+  await expect(findText(page, 'Ticket handed to Ann')).toBeVisible();
+  await expect(findText(page, 'No open tickets')).toBeVisible();
+});

@@ -1,0 +1,111 @@
+import {captureScreen} from '../support/captureScreen.mjs';
+import {dragCard} from '../support/dragCard.mjs';
+import {
+  expect,
+  fillField,
+  findRow,
+  findText,
+  openModule,
+  openTab,
+  readBody,
+  tapButton,
+  test,
+  TEST_LOGINS,
+} from '../support/fixtures.mjs';
+
+test('leads', async ({openApp}) => {
+  const page = await openApp(TEST_LOGINS.manager.email, {hasTouch: true});
+  await openModule(page, 'Leads');
+  await captureScreen(page, 'leads-list');
+  await tapButton(page, 'Filter');
+  await captureScreen(page, 'leads-filter');
+  await tapButton(page, 'Close');
+  await openTab(page, 'Board');
+  await openTab(page, 'Qualified');
+  await captureScreen(page, 'leads-board');
+  await tapButton(page, 'Move Elena Rossi');
+  await captureScreen(page, 'leads-move');
+  await tapButton(page, 'Close');
+
+  const releaseCard = await dragCard(page, 'Tom Becker');
+  await expect(findText(page, 'Convert')).toBeVisible();
+  await page.screenshot({path: 'screenshots/leads-swipe.390-light.png'});
+  await releaseCard();
+  await page.getByRole('switch', {name: 'Start a project'}).click();
+  await captureScreen(page, 'leads-convert');
+});
+
+test('a lead and its forms', async ({openApp}) => {
+  const page = await openApp(TEST_LOGINS.admin.email);
+  await openModule(page, 'Leads');
+  await page.getByRole('searchbox').fill('Elena');
+  await findRow(page, 'Elena Rossi').click();
+  await captureScreen(page, 'leads-detail');
+  await tapButton(page, 'Note');
+  await captureScreen(page, 'leads-note');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'New lead');
+  await fillField(page, 'E-mail', 'elena@marlow.example');
+  await expect(findText(page, /Possible duplicate/)).toBeVisible();
+  await captureScreen(page, 'leads-form');
+});
+
+test('customers and projects', async ({openApp}) => {
+  const page = await openApp(TEST_LOGINS.manager.email);
+  await openModule(page, 'Customers');
+  await captureScreen(page, 'customers-list');
+  await findRow(page, 'Atlas Print').click();
+  await expect(findRow(page, 'Atlas showroom')).toBeVisible();
+  await captureScreen(page, 'customers-detail');
+  await tapButton(page, 'Edit');
+  await captureScreen(page, 'customers-form');
+
+  await openModule(page, 'Projects');
+  await captureScreen(page, 'projects-list');
+  await findRow(page, 'Marlow refit').click();
+  await captureScreen(page, 'projects-detail');
+  await tapButton(page, /^Members/);
+  await captureScreen(page, 'projects-members');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Edit');
+  await captureScreen(page, 'projects-form');
+  await tapButton(page, /^Customer: /);
+  await captureScreen(page, 'projects-customer-picker');
+});
+
+test('empty, long text, waiting and read-only', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  const page = await openApp(admin.email);
+  for (const title of ['Customers', 'Projects', 'Leads']) {
+    await openModule(page, title);
+    await captureScreen(page, `${title.toLowerCase()}-empty`);
+  }
+
+  const name = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff';
+  const company = 'International Procurement and Logistics Partnership';
+  const source = 'Northern Manufacturing and Logistics Exhibition';
+  await readBody(admin.post('/leads', {name, company, source, value: '123456789.50'}));
+  await readBody(admin.post('/accounts', {name: company}));
+  await expect(findRow(page, name)).toBeVisible();
+  await captureScreen(page, 'leads-list-long');
+  await openTab(page, 'Board');
+  await captureScreen(page, 'leads-board-long');
+  await findRow(page, name).click();
+  await tapButton(page, 'Convert to customer');
+  await expect(findText(page, /is already a customer/)).toBeVisible();
+  await captureScreen(page, 'leads-convert-existing');
+  await page.context().setOffline(true);
+  await tapButton(page, 'Link it');
+  await tapButton(page, 'Convert');
+  await expect(findText(page, 'Converted')).toBeVisible();
+  await captureScreen(page, 'leads-detail-waiting');
+  await tapButton(page, /^Customer/);
+  await captureScreen(page, 'customers-detail-offline');
+
+  await backend.setPlan(admin.tenantId, 'pro', '2020-01-01');
+  const readOnlyPage = await openApp(admin.email);
+  await openModule(readOnlyPage, 'Leads');
+  await openTab(readOnlyPage, 'Board');
+  await captureScreen(readOnlyPage, 'leads-read-only');
+});

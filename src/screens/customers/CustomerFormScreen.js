@@ -1,0 +1,68 @@
+import {FallbackPage, FormPage, TextInputField} from '../../components';
+import {useApiForm} from '../../hooks/useApiForm';
+import {useAccountQuery, useAccountWrites} from '../../services/api/accounts';
+
+function CustomerForm({account, onSaved}) {
+  const {createAccount, updateAccount} = useAccountWrites();
+  const toBody = values => (values.contactEmail === '' ? {...values, contactEmail: null} : values);
+  const form = useApiForm({
+    schemaName: 'AccountCreate',
+    defaultValues: {
+      name: account?.name ?? '',
+      contactName: account?.contactName ?? '',
+      contactEmail: account?.contactEmail ?? '',
+      contactPhone: account?.contactPhone ?? '',
+    },
+    saveValues: (values, changedValues) =>
+      account ? updateAccount(account, toBody(changedValues)) : createAccount(toBody(values)),
+    successMessage: account ? 'Customer saved' : 'Customer added',
+    onSaved,
+  });
+
+  return (
+    <FormPage
+      form={form}
+      title={account ? 'Edit customer' : 'New customer'}
+      submit={{label: account ? 'Save customer' : 'Add customer'}}>
+      <TextInputField
+        form={form}
+        name="name"
+        label="Name"
+        kind="name"
+        placeholder="Company or person"
+        autoFocus={!account}
+      />
+      <TextInputField
+        form={form}
+        name="contactName"
+        label="Contact"
+        kind="name"
+        placeholder="Optional"
+      />
+      <TextInputField
+        form={form}
+        name="contactEmail"
+        label="E-mail"
+        kind="email"
+        placeholder="Optional"
+      />
+      <TextInputField
+        form={form}
+        name="contactPhone"
+        label="Phone"
+        kind="phone"
+        placeholder="Optional"
+      />
+    </FormPage>
+  );
+}
+
+/** Edits the customer of `route.params.id`, or creates one without it. */
+export function CustomerFormScreen({navigation, route}) {
+  const id = route.params?.id;
+  const query = useAccountQuery(id);
+  if (id && !query.data) {
+    return <FallbackPage title="Edit customer" query={query} />;
+  }
+  return <CustomerForm account={query.data} onSaved={() => navigation.goBack()} />;
+}

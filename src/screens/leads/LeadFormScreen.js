@@ -1,0 +1,108 @@
+import {useEffect, useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {
+  AmountField,
+  DateField,
+  FallbackPage,
+  FormPage,
+  MemberField,
+  TextInputField,
+} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useApiForm} from '../../hooks/useApiForm';
+import {useLeadQuery, useLeadWrites} from '../../services/api/leads';
+import {parseTypedAmount} from '../../utils/amounts';
+import {useHandover} from '../tasks/useHandover';
+import {DuplicateHint} from './DuplicateHint';
+
+const DUPLICATE_CHECK_DELAY_MS = 400;
+
+function TypedDuplicateHint({form, excludeId}) {
+  const [email, phone] = useWatch({control: form.control, name: ['email', 'phone']});
+  const [contact, setContact] = useState({email, phone});
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setContact({email: email.trim(), phone: phone.trim()}),
+      DUPLICATE_CHECK_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [email, phone]);
+  return <DuplicateHint {...contact} excludeId={excludeId} />;
+}
+
+function buildBody(values, tenant) {
+  return {
+    ...values,
+    ...('email' in values && {email: values.email || null}),
+    ...('value' in values && {value: parseTypedAmount(values.value, tenant.currencyDecimals)}),
+  };
+}
+
+function LeadForm({lead}) {
+  const {tenant, userId} = useTenant();
+  const {createLead, updateLead} = useLeadWrites();
+  const handover = useHandover('leads', lead);
+  const form = useApiForm({
+    schemaName: 'LeadCreate',
+    defaultValues: {
+      name: lead?.name ?? '',
+      company: lead?.company ?? '',
+      email: lead?.email ?? '',
+      phone: lead?.phone ?? '',
+      value: lead?.value ?? '',
+      followUpDate: lead?.followUpDate ?? null,
+      ownerId: lead?.ownerId ?? userId,
+      source: lead?.source ?? '',
+    },
+    saveValues: (values, changedValues) =>
+      lead
+        ? updateLead(lead, buildBody(changedValues, tenant))
+        : createLead(buildBody(values, tenant)),
+    successMessage: lead ? 'Lead saved' : 'Lead added',
+    onSaved: () => handover.closeForm(form.getValues('ownerId')),
+  });
+
+  return (
+    <FormPage
+      form={form}
+      title={lead ? 'Edit lead' : 'New lead'}
+      submit={{label: lead ? 'Save lead' : 'Add lead'}}>
+      <TextInputField form={form} name="name" label="Name" kind="name" autoFocus={!lead} />
+      <TextInputField
+        form={form}
+        name="company"
+        label="Company"
+        kind="name"
+        placeholder="Optional"
+      />
+      <TextInputField form={form} name="email" label="E-mail" kind="email" placeholder="Optional" />
+      <TextInputField form={form} name="phone" label="Phone" kind="phone" placeholder="Optional" />
+      <TypedDuplicateHint form={form} excludeId={lead?.id} />
+      <AmountField form={form} name="value" label="Value" />
+      <DateField
+        form={form}
+        name="followUpDate"
+        label="Follow up"
+        placeholder="No follow-up"
+        isClearable
+      />
+      <MemberField form={form} name="ownerId" label="Owner" hint={handover.warning} />
+      <TextInputField
+        form={form}
+        name="source"
+        label="Source"
+        placeholder="Such as Referral or Website"
+      />
+    </FormPage>
+  );
+}
+
+/** Edits the lead of `route.params.id`, or creates one without it. */
+export function LeadFormScreen({route}) {
+  const id = route.params?.id;
+  const query = useLeadQuery(id);
+  if (id && !query.data) {
+    return <FallbackPage title="Edit lead" query={query} />;
+  }
+  return <LeadForm lead={query.data} />;
+}

@@ -1,0 +1,107 @@
+import {useState} from 'react';
+import {
+  ChoiceField,
+  FilterAction,
+  hasActiveFilter,
+  MemberField,
+  Page,
+  RecordList,
+  SearchInput,
+  SegmentedTabs,
+  SegmentField,
+  WriteButton,
+} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useLeadsQuery} from '../../services/api/leads';
+import {ANY_OPTION, listOptions} from '../../utils/options';
+import {LeadBoard} from './LeadBoard';
+import {LeadRow} from './LeadRow';
+import {LEAD_STATUSES} from './leadStatuses';
+
+const VIEWS = {list: {label: 'List'}, board: {label: 'Board'}};
+const FOLLOW_UP_OPTIONS = [ANY_OPTION, {value: true, label: 'Due'}];
+
+function LeadList({filters, canCreate}) {
+  return (
+    <RecordList
+      list={useLeadsQuery(filters)}
+      renderRow={lead => <LeadRow lead={lead} />}
+      isFiltered={hasActiveFilter(filters)}
+      emptyState={{
+        icon: 'filter-outline',
+        title: 'No leads yet',
+        message: canCreate ? 'Add a lead and follow it from first contact to customer.' : undefined,
+      }}
+    />
+  );
+}
+
+/** `route.params.view` chooses the first view, and `route.params.status` its filter or column. */
+export function LeadListScreen({navigation, route}) {
+  const {view: initialView = 'list', status: initialStatus} = route.params ?? {};
+  const [view, setView] = useState(initialView);
+  const [search, setSearch] = useState('');
+  const [filters, setFilters] = useState(initialView === 'list' ? {status: initialStatus} : {});
+  const [columnStatus, setColumnStatus] = useState(initialStatus ?? 'new');
+  const canCreate = useTenant().hasPermission('leads:create');
+  const isBoard = view === 'board';
+  const boardFilters = {ownerId: filters.ownerId, isFollowUpDue: filters.isFollowUpDue};
+
+  const renderFilterFields = form => (
+    <>
+      {!isBoard && (
+        <ChoiceField
+          form={form}
+          name="status"
+          label="Status"
+          noneLabel="Any"
+          options={listOptions(LEAD_STATUSES)}
+        />
+      )}
+      <MemberField form={form} name="ownerId" label="Owner" noneLabel="Anyone" />
+      <SegmentField
+        form={form}
+        name="isFollowUpDue"
+        label="Follow-up"
+        options={FOLLOW_UP_OPTIONS}
+      />
+    </>
+  );
+
+  return (
+    <Page
+      title="Leads"
+      actions={
+        <FilterAction
+          filters={isBoard ? boardFilters : filters}
+          onChange={setFilters}
+          renderFields={renderFilterFields}
+        />
+      }
+      toolbar={
+        <>
+          <SearchInput label="Search leads" onSearch={setSearch} />
+          <SegmentedTabs options={listOptions(VIEWS)} value={view} onChange={setView} />
+        </>
+      }
+      footer={
+        canCreate && (
+          <WriteButton
+            label="New lead"
+            icon="plus"
+            onPress={() => navigation.navigate('LeadForm')}
+          />
+        )
+      }>
+      {isBoard ? (
+        <LeadBoard
+          filters={{...boardFilters, search}}
+          status={columnStatus}
+          onSelectStatus={setColumnStatus}
+        />
+      ) : (
+        <LeadList filters={{...filters, search}} canCreate={canCreate} />
+      )}
+    </Page>
+  );
+}

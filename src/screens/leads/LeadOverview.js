@@ -1,0 +1,75 @@
+import {useState} from 'react';
+import {
+  ActionButton,
+  IdentityHeader,
+  MemberName,
+  PendingNote,
+  RowGroup,
+  StatusIndicator,
+  ToneBadge,
+  ValueRow,
+} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {isLeadOpen} from '../../services/api/leadRules';
+import {formatAmount} from '../../utils/amounts';
+import {ContactButtons} from '../customers/ContactButtons';
+import {CustomerValueRow} from '../customers/CustomerValueRow';
+import {DuplicateHint} from './DuplicateHint';
+import {LeadNoteSheet} from './LeadNoteSheet';
+import {getFollowUpBadge, LEAD_STATUSES} from './leadStatuses';
+import {MoveLeadSheet} from './MoveLeadSheet';
+import {useLeadMoves} from './useLeadMoves';
+
+/** Everything on a lead's screen above its activity. */
+export function LeadOverview({lead}) {
+  const {hasPermission, isReadOnly, tenant, today} = useTenant();
+  const moves = useLeadMoves(lead);
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+  const followUpBadge = getFollowUpBadge(lead, today);
+
+  return (
+    <>
+      <IdentityHeader name={lead.name} subtitle={lead.company} />
+      <PendingNote record={lead} />
+      <ContactButtons phone={lead.phone} email={lead.email}>
+        {hasPermission('leads:edit') && (
+          <ActionButton
+            label="Note"
+            icon="note-plus-outline"
+            variant="secondary"
+            isCompact
+            isDisabled={isReadOnly}
+            onPress={() => setOpenSheet('note')}
+          />
+        )}
+      </ContactButtons>
+      <DuplicateHint email={lead.email} phone={lead.phone} excludeId={lead.id} />
+      <RowGroup>
+        <ValueRow
+          label="Status"
+          onPress={moves.targetStatuses.length > 0 ? () => setOpenSheet('status') : undefined}>
+          <StatusIndicator {...LEAD_STATUSES[lead.status]} />
+        </ValueRow>
+        {lead.status === 'converted' && (
+          <CustomerValueRow
+            accountId={lead.convertedAccountId}
+            accountName={lead.convertedAccountName}
+          />
+        )}
+        <ValueRow label="Value" value={lead.value && formatAmount(lead.value, tenant)} />
+        {isLeadOpen(lead) && (
+          <ValueRow label="Follow up">{followUpBadge && <ToneBadge {...followUpBadge} />}</ValueRow>
+        )}
+        <ValueRow label="Owner">
+          <MemberName userId={lead.ownerId} />
+        </ValueRow>
+        {Boolean(lead.source) && <ValueRow label="Source" value={lead.source} />}
+        {Boolean(lead.email) && <ValueRow label="E-mail" value={lead.email} />}
+        {Boolean(lead.phone) && <ValueRow label="Phone" value={lead.phone} />}
+      </RowGroup>
+      {openSheet === 'note' && <LeadNoteSheet lead={lead} onClose={closeSheet} />}
+      {openSheet === 'status' && <MoveLeadSheet lead={lead} moves={moves} onClose={closeSheet} />}
+    </>
+  );
+}

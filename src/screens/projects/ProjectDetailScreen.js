@@ -1,0 +1,91 @@
+import {useState} from 'react';
+import {
+  EditAction,
+  FallbackPage,
+  OverflowMenu,
+  Page,
+  RecordList,
+  ScrollBody,
+  SegmentedTabs,
+  WriteButton,
+} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useDeleteAction} from '../../hooks/useDeleteAction';
+import {useProjectQuery, useProjectWrites} from '../../services/api/projects';
+import {useTasksQuery} from '../../services/api/tasks';
+import {listOptions} from '../../utils/options';
+import {TaskRow} from '../tasks/TaskRow';
+import {ProjectOverview} from './ProjectOverview';
+
+const TASK_VIEWS = {
+  open: {
+    label: 'Open tasks',
+    emptyTitle: 'No open tasks',
+    filters: {isOpen: true, sort: 'dueDate'},
+  },
+  done: {label: 'Done', emptyTitle: 'Nothing done yet', filters: {isOpen: false}},
+};
+
+function ProjectWithTasks({project, onRefresh}) {
+  const [view, setView] = useState('open');
+  const tasks = useTasksQuery({projectId: project.id, ...TASK_VIEWS[view].filters});
+  return (
+    <RecordList
+      list={{...tasks, refetch: () => Promise.all([onRefresh(), tasks.refetch()])}}
+      header={
+        <>
+          <ProjectOverview project={project} />
+          <SegmentedTabs options={listOptions(TASK_VIEWS)} value={view} onChange={setView} />
+        </>
+      }
+      renderRow={task => <TaskRow task={task} showsProject={false} />}
+      emptyState={{icon: 'checkbox-marked-circle-outline', title: TASK_VIEWS[view].emptyTitle}}
+    />
+  );
+}
+
+export function ProjectDetailScreen({navigation, route}) {
+  const {hasPermission} = useTenant();
+  const query = useProjectQuery(route.params.id);
+  const {deleteProject} = useProjectWrites();
+  const project = query.data;
+  const deleteAction = useDeleteAction({
+    noun: 'project',
+    message: "It will be deleted for everyone. A project with tasks can't be deleted.",
+    deleteRecord: () => deleteProject(project),
+  });
+
+  if (!project) {
+    return <FallbackPage title="Project" query={query} />;
+  }
+
+  return (
+    <Page
+      title="Project"
+      actions={
+        <>
+          {hasPermission('projects:edit') && (
+            <EditAction onPress={() => navigation.navigate('ProjectForm', {id: project.id})} />
+          )}
+          <OverflowMenu actions={[hasPermission('projects:delete') && deleteAction]} />
+        </>
+      }
+      footer={
+        hasPermission('tasks:create') && (
+          <WriteButton
+            label="New task"
+            icon="plus"
+            onPress={() => navigation.navigate('TaskForm', {projectId: project.id})}
+          />
+        )
+      }>
+      {hasPermission('tasks:view') ? (
+        <ProjectWithTasks project={project} onRefresh={query.refetch} />
+      ) : (
+        <ScrollBody onRefresh={query.refetch}>
+          <ProjectOverview project={project} />
+        </ScrollBody>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,77 @@
+import {DateField, FallbackPage, FormPage, SegmentField, TextInputField} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useApiForm} from '../../hooks/useApiForm';
+import {useAccountNameLookup} from '../../services/api/accounts';
+import {useProjectQuery, useProjectWrites} from '../../services/api/projects';
+import {listOptions} from '../../utils/options';
+import {CustomerField} from '../customers/CustomerField';
+import {ProjectMembersField} from './ProjectMembersField';
+import {PROJECT_STATUSES} from './projectStatuses';
+
+function ProjectForm({project, accountId = null, onSaved}) {
+  const {userId} = useTenant();
+  const {createProject, updateProject} = useProjectWrites();
+  const findAccountName = useAccountNameLookup();
+  const getNames = body =>
+    'accountId' in body && {accountName: findAccountName(body.accountId) ?? null};
+  const form = useApiForm({
+    schemaName: 'ProjectCreate',
+    defaultValues: {
+      name: project?.name ?? '',
+      accountId: project ? project.accountId : accountId,
+      status: project?.status ?? 'planned',
+      dueDate: project?.dueDate ?? null,
+      memberIds: project?.memberIds ?? [userId],
+      description: project?.description ?? '',
+    },
+    saveValues: (values, changedValues) =>
+      project
+        ? updateProject(project, changedValues, getNames(changedValues))
+        : createProject(values, getNames(values)),
+    successMessage: project ? 'Project saved' : 'Project added',
+    onSaved,
+  });
+
+  return (
+    <FormPage
+      form={form}
+      title={project ? 'Edit project' : 'New project'}
+      submit={{label: project ? 'Save project' : 'Add project'}}>
+      <TextInputField form={form} name="name" label="Name" autoFocus={!project} />
+      <CustomerField form={form} noneLabel="No customer" initialText={project?.accountName} />
+      <SegmentField
+        form={form}
+        name="status"
+        label="Status"
+        options={listOptions(PROJECT_STATUSES)}
+      />
+      <DateField
+        form={form}
+        name="dueDate"
+        label="Due date"
+        placeholder="No due date"
+        isClearable
+      />
+      <ProjectMembersField form={form} />
+      <TextInputField
+        form={form}
+        name="description"
+        label="Description"
+        kind="paragraph"
+        placeholder="Optional"
+      />
+    </FormPage>
+  );
+}
+
+/** Edits the project of `route.params.id`, or creates one, for the customer of `route.params.accountId`. */
+export function ProjectFormScreen({navigation, route}) {
+  const {id, accountId} = route.params ?? {};
+  const query = useProjectQuery(id);
+  if (id && !query.data) {
+    return <FallbackPage title="Edit project" query={query} />;
+  }
+  return (
+    <ProjectForm project={query.data} accountId={accountId} onSaved={() => navigation.goBack()} />
+  );
+}

@@ -1,0 +1,98 @@
+import {useState} from 'react';
+import {
+  ChoiceField,
+  FilterAction,
+  hasActiveFilter,
+  Page,
+  RecordList,
+  SearchInput,
+  SegmentedTabs,
+  WriteButton,
+} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useProjectsQuery} from '../../services/api/projects';
+import {listOptions} from '../../utils/options';
+import {CustomerField} from '../customers/CustomerField';
+import {ProjectRow} from './ProjectRow';
+import {PROJECT_STATUSES} from './projectStatuses';
+
+const VIEWS = {
+  open: {label: 'Open', emptyTitle: 'No open projects'},
+  own: {label: 'Mine', emptyTitle: "You aren't on any open project"},
+  all: {label: 'All', emptyTitle: 'No projects yet'},
+};
+
+function renderFilterFields(form) {
+  return (
+    <>
+      <ChoiceField
+        form={form}
+        name="status"
+        label="Status"
+        noneLabel="Any"
+        options={listOptions(PROJECT_STATUSES)}
+      />
+      <CustomerField form={form} noneLabel="Any" />
+    </>
+  );
+}
+
+/** With `route.params.accountId` it opens on all projects of that customer. */
+export function ProjectListScreen({navigation, route}) {
+  const {hasPermission, userId} = useTenant();
+  const accountId = route.params?.accountId;
+  const [view, setView] = useState(accountId ? 'all' : 'open');
+  const [search, setSearch] = useState('');
+  const [filters, setFilters] = useState({accountId});
+  const list = useProjectsQuery({
+    ...filters,
+    ...(view === 'own' && {memberId: userId}),
+    isOpen: view === 'all' ? undefined : true,
+    search,
+  });
+  const canCreate = hasPermission('projects:create');
+
+  function applyFilters(newFilters) {
+    setFilters(newFilters);
+    if (newFilters.status === 'done') {
+      setView('all');
+    }
+  }
+
+  return (
+    <Page
+      title="Projects"
+      actions={
+        <FilterAction filters={filters} onChange={applyFilters} renderFields={renderFilterFields} />
+      }
+      toolbar={
+        <>
+          <SearchInput label="Search projects" onSearch={setSearch} />
+          <SegmentedTabs options={listOptions(VIEWS)} value={view} onChange={setView} />
+        </>
+      }
+      footer={
+        canCreate && (
+          <WriteButton
+            label="New project"
+            icon="plus"
+            onPress={() => navigation.navigate('ProjectForm', {accountId: filters.accountId})}
+          />
+        )
+      }>
+      <RecordList
+        key={view}
+        list={list}
+        renderRow={project => <ProjectRow project={project} />}
+        isFiltered={hasActiveFilter({...filters, search})}
+        emptyState={{
+          icon: 'folder-outline',
+          title: VIEWS[view].emptyTitle,
+          message: canCreate
+            ? 'Add a project to gather its people, tasks and due date.'
+            : undefined,
+        }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,31 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {ListRow, PENDING_LABEL, StatusIndicator} from '../../components';
+import {joinDetails} from '../../utils/text';
+import {DueDetails} from '../tasks/DueDetails';
+import {ProgressLine} from './ProjectProgress';
+import {PROJECT_STATUSES} from './projectStatuses';
+
+function ProjectRowContent({project, showsCustomer = true}) {
+  const navigation = useNavigation();
+  const details = joinDetails(
+    showsCustomer && project.accountName,
+    project.isPending && PENDING_LABEL,
+  );
+  return (
+    <ListRow
+      title={project.name}
+      subtitle={
+        <>
+          <DueDetails record={project} details={details} />
+          <ProgressLine project={project} />
+        </>
+      }
+      trailing={<StatusIndicator {...PROJECT_STATUSES[project.status]} />}
+      hasChevron={false}
+      onPress={() => navigation.navigate('ProjectDetail', {id: project.id})}
+    />
+  );
+}
+
+export const ProjectRow = memo(ProjectRowContent);

@@ -1,0 +1,34 @@
+import {AppText, ValueRow} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {formatRelativeDate} from '../../utils/dates';
+import {isTaskOverdue} from './taskStatuses';
+
+/** The subtitle of a task's or a project's row: `details`, then the due date, in red when overdue. */
+export function DueDetails({record, details}) {
+  const {today} = useTenant();
+  if (!details && !record.dueDate) {
+    return null;
+  }
+  return (
+    <AppText variant="detail" tone="secondary" numberOfLines={2}>
+      {details}
+      {details && record.dueDate ? ' · ' : ''}
+      {Boolean(record.dueDate) && (
+        <AppText variant="detail" tone={isTaskOverdue(record, today) ? 'danger' : 'secondary'}>
+          {formatRelativeDate(record.dueDate, today)}
+        </AppText>
+      )}
+    </AppText>
+  );
+}
+
+export function DueValueRow({record}) {
+  const {today} = useTenant();
+  return (
+    <ValueRow
+      label="Due"
+      value={record.dueDate && formatRelativeDate(record.dueDate, today)}
+      tone={isTaskOverdue(record, today) ? 'danger' : 'primary'}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import {useMemo} from 'react';
+import {defineCollection} from './hooks/defineCollection';
+import {
+  compareByName,
+  defineNameDirectory,
+  useNameDirectoryQuery,
+  useNameLookup,
+} from './hooks/nameDirectories';
+import {useListQuery} from './hooks/useListQuery';
+import {useQueuedWrites} from './hooks/useQueuedWrites';
+import {useRecordQuery} from './hooks/useRecordQuery';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+export const ACCOUNTS = defineCollection({
+  name: 'accounts',
+  getSearchText: account => [account.name, account.contactName, account.contactEmail].join(' '),
+  getComparator: () => compareByName,
+});
+
+const ACCOUNT_NAMES = defineNameDirectory(ACCOUNTS);
+
+/**
+ * @param {import('./schema').operations['listAccounts']['parameters']['query']} filters
+ * @returns {{data?: Schemas['Account'][]}}
+ */
+export function useAccountsQuery(filters, options) {
+  return useListQuery(ACCOUNTS, filters, options);
+}
+
+/** @returns {{data?: Schemas['Account']}} */
+export function useAccountQuery(id) {
+  return useRecordQuery(ACCOUNTS, id);
+}
+
+/** @returns {{data?: Schemas['DirectoryAccount'][]}} */
+export function useAccountNamesQuery(filters) {
+  return useNameDirectoryQuery(ACCOUNT_NAMES, filters);
+}
+
+export function useAccountNameLookup() {
+  return useNameLookup(ACCOUNT_NAMES);
+}
+
+export function useAccountWrites() {
+  const writes = useQueuedWrites(ACCOUNTS);
+  return useMemo(
+    () => ({
+      /** @param {Schemas['AccountCreate']} body */
+      createAccount: body => writes.createRecord({label: `New customer: ${body.name}`, body}),
+      /** @param {Schemas['AccountUpdate']} body */
+      updateAccount: (account, body) =>
+        writes.updateRecord({label: `Change to customer: ${account.name}`, id: account.id, body}),
+      deleteAccount: account =>
+        writes.deleteRecord({label: `Delete customer: ${account.name}`, id: account.id}),
+    }),
+    [writes],
+  );
+}

@@ -1,0 +1,55 @@
+// A name directory lists the names of a collection's records, also to members who cannot open them.
+import {applyEffectsToList} from '../../offline/applyEffects';
+import {compareBy} from '../../../utils/text';
+import {defineCollection} from './defineCollection';
+import {useKnownRecords} from './useKnownRecords';
+import {useListQuery} from './useListQuery';
+import {useWriteEffects} from './useWriteEffects';
+
+export const compareByName = compareBy(record => record.name.toLowerCase());
+
+/** `filterMatchers` must accept both a directory row and a record of `source`. */
+export function defineNameDirectory(source, filterMatchers) {
+  return defineCollection({
+    name: `${source.name}Directory`,
+    path: `/directory${source.path}`,
+    dependsOn: ['directory', source.name],
+    getSearchText: record => record.name,
+    getComparator: () => compareByName,
+    filterMatchers,
+    source,
+  });
+}
+
+/** The directory's list with the queued writes to its source, so that it offers records created offline. */
+export function useNameDirectoryQuery(directory, filters) {
+  const list = useListQuery(directory, filters);
+  const effects = useWriteEffects(directory.source.name, list.firstPage?.requestedAt);
+  const listKnownRecords = useKnownRecords(directory.source);
+  const belongsInList = record => directory.matchesFilters(record, list.filters);
+
+  let rows = list.data;
+  if (list.isFromCache) {
+    const knownRows = [...(rows ?? []), ...listKnownRecords()];
+    const rowsById = new Map(knownRows.map(row => [row.id, row]));
+    if (rowsById.size > 0) {
+      rows = [...rowsById.values()].filter(belongsInList).sort(compareByName);
+    }
+  }
+  if (!rows) {
+    return list;
+  }
+  const data = applyEffectsToList(rows, effects, {
+    belongsInList,
+    compareRecords: compareByName,
+    findCachedRecord: () => undefined,
+  });
+  return {...list, status: 'ready', data};
+}
+
+/** Returns a function from an id to the name that the phone knows for it, if any. */
+export function useNameLookup(directory) {
+  const listKnownRecords = useKnownRecords(directory.source);
+  const listKnownNames = useKnownRecords(directory);
+  return id => [...listKnownRecords(), ...listKnownNames()].find(record => record.id === id)?.name;
+}
