@@ -1,1 +1,5 @@
-export const MEMBER_SCREENS = [];
+import {MemberListScreen} from './MemberListScreen';
+
+export const MEMBER_SCREENS = [
+  {name: 'Members', component: MemberListScreen, permission: 'members:view'},
+];

@@ -37,7 +37,9 @@ export const LATEST_RUN_FIRST = {
 export const omissionTable = {
   name: 'payroll_omissions',
   module: 'payroll',
-  columns: selectFields('payroll_omissions', ['employeeId', 'employeeName', 'reason']),
+  columns: sql`
+    payroll_omissions.employee_id as id,
+    ${selectFields('payroll_omissions', ['employeeId', 'employeeName', 'reason'])}`,
   buildScopeCondition,
 };
 

@@ -43,6 +43,7 @@ export const nextPeriodSchema = z
 
 export const omissionSchema = z
   .object({
+    id: idSchema.meta({description: 'Equals employeeId, which is unique within a run.'}),
     ...employeeFields,
     reason: z.enum(['noSalary', 'hiredAfterPeriod', 'leftBeforePeriod', 'noWorkingDays']),
   })
@@ -50,11 +51,9 @@ export const omissionSchema = z
 
 export const runChecksSchema = z
   .object({
-    outdatedCount: z
-      .int()
-      .meta({
-        description: 'Employees whose figures have changed since the draft. Finalising needs 0.',
-      }),
+    outdatedCount: z.int().meta({
+      description: 'Employees whose figures have changed since the draft. Finalising needs 0.',
+    }),
     outdatedEmployees: z.array(z.object(employeeFields)).meta({description: 'The first 20.'}),
     pendingUnpaidLeaveCount: z.int().meta({
       description:

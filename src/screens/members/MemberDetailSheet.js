@@ -1,0 +1,59 @@
+import {
+  ActionButton,
+  BottomSheet,
+  InlineNote,
+  RowGroup,
+  StatusIndicator,
+  ValueRow,
+} from '../../components';
+import {usePlatformAdapters} from '../../context/ServicesContext';
+import {useTenant} from '../../context/TenantContext';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {formatRelativeDate, getTenantDate} from '../../utils/dates';
+import {MemberActions} from './MemberActions';
+import {getMemberName, MEMBER_STATUSES} from './memberStatuses';
+import {SeatLimitNote} from './SeatLimitNote';
+
+function buildInviteText(invite, tenant) {
+  return `You're invited to join ${tenant.name} on Firmstead as ${invite.roleName}. Open the Firmstead app and sign in with ${invite.email}.`;
+}
+
+export function MemberDetailSheet({member, rolesQuery, onClose}) {
+  const {tenant, today} = useTenant();
+  const {fileSharing} = usePlatformAdapters();
+  const [shareInvite] = useAsyncAction(() =>
+    fileSharing.shareText(buildInviteText(member, tenant)),
+  );
+  const isInvite = member.status === 'invited';
+
+  return (
+    <BottomSheet
+      title={getMemberName(member)}
+      subtitle={!isInvite && member.email}
+      footer={
+        isInvite && (
+          <ActionButton label="Share invite" icon="share-variant-outline" onPress={shareInvite} />
+        )
+      }
+      onClose={onClose}>
+      {isInvite && (
+        <InlineNote
+          icon="email-outline"
+          message="Firmstead doesn't send an e-mail. Share the invite so that they know to sign in."
+        />
+      )}
+      {member.status === 'deactivated' && <SeatLimitNote onNavigate={onClose} />}
+      <RowGroup>
+        <ValueRow label="Role" value={member.roleName} />
+        <ValueRow label="Status">
+          <StatusIndicator {...MEMBER_STATUSES[member.status]} />
+        </ValueRow>
+        <ValueRow
+          label="Added"
+          value={formatRelativeDate(getTenantDate(tenant, member.createdAt), today)}
+        />
+      </RowGroup>
+      <MemberActions member={member} rolesQuery={rolesQuery} onChanged={onClose} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
+import {BottomSheet, ConfirmSheet, DateField, FormSheet, QueryFallback} from '../../components';
+import {useApiForm} from '../../hooks/useApiForm';
+import {usePayrollWrites} from '../../services/api/payroll';
+import {countDaysBetween} from '../../utils/dates';
+import {formatCount} from '../../utils/text';
+import {formatPeriod, isOneMonthLong} from './periods';
+
+const TITLE = 'New payroll run';
+
+function NewRunForm({proposal: {periodStart, periodEnd}, onCreated, onClose}) {
+  const {createRun} = usePayrollWrites();
+  const [isConfirmingLength, setIsConfirmingLength] = useState(false);
+  const form = useApiForm({
+    schemaName: 'PayrollRunCreate',
+    defaultValues: {periodStart, periodEnd},
+    saveValues: createRun,
+    successMessage: 'Draft created',
+    onSaved: onCreated,
+  });
+  const period = useWatch({control: form.control});
+  const dayCount = countDaysBetween(period.periodStart, period.periodEnd) + 1;
+  const isOrdered = dayCount > 0;
+  const needsConfirmation = isOrdered && !isOneMonthLong(period);
+  const submitForm = needsConfirmation ? () => setIsConfirmingLength(true) : form.submitForm;
+
+  return (
+    <FormSheet
+      form={{...form, submitForm}}
+      title={TITLE}
+      subtitle={isOrdered ? formatPeriod(period) : 'Choose the period to pay'}
+      submit={{label: 'Create draft', isOnlineOnly: true}}
+      onClose={onClose}>
+      <DateField form={form} name="periodStart" label="First day" />
+      <DateField
+        form={form}
+        name="periodEnd"
+        label="Last day"
+        hint="Nobody sees their payslip until you finalise the run."
+        minimumDate={period.periodStart}
+      />
+      {isConfirmingLength && (
+        <ConfirmSheet
+          title={`Pay a full salary for ${formatCount(dayCount, 'day')}?`}
+          message="This period isn't one month long. A run pays each employee's whole base salary, however short or long it is."
+          confirmLabel="Continue"
+          cancelLabel="Change dates"
+          isDestructive={false}
+          onConfirm={form.submitForm}
+          onClose={() => setIsConfirmingLength(false)}
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+export function NewRunSheet({nextPeriodQuery, onCreated, onClose}) {
+  if (!nextPeriodQuery.data) {
+    return (
+      <BottomSheet title={TITLE} onClose={onClose}>
+        <QueryFallback query={nextPeriodQuery} />
+      </BottomSheet>
+    );
+  }
+  return <NewRunForm proposal={nextPeriodQuery.data} onCreated={onCreated} onClose={onClose} />;
+}

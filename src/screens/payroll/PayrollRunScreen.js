@@ -1,0 +1,132 @@
+import {useState} from 'react';
+import {
+  FallbackPage,
+  OverflowMenu,
+  Page,
+  SearchInput,
+  SegmentedTabs,
+  WriteButton,
+} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {useDeleteAction} from '../../hooks/useDeleteAction';
+import {
+  usePayrollRunQuery,
+  usePayrollWrites,
+  useRunChecksQuery,
+  useRunExpenseQuery,
+} from '../../services/api/payroll';
+import {groupDigits} from '../../utils/amounts';
+import {notifySuccess} from '../../utils/notifications';
+import {joinDetails} from '../../utils/text';
+import {FinaliseSheet} from './FinaliseSheet';
+import {formatPeriod} from './periods';
+import {RecordExpenseSheet} from './RecordExpenseSheet';
+import {RunOmissionList, RunPayslipList} from './RunLists';
+import {RunSummary} from './RunSummary';
+
+function listViewOptions(run) {
+  const formatLabel = (label, count) => joinDetails(label, count > 0 && groupDigits(count));
+  return [
+    {value: 'all', label: formatLabel('All', run.payslipCount)},
+    {value: 'partPaid', label: formatLabel('Part-paid', run.partPaidCount)},
+    {value: 'leftOut', label: formatLabel('Left out', run.leftOutCount)},
+  ];
+}
+
+function DraftMenu({run, onRecalculate}) {
+  const {hasPermission} = useTenant();
+  const {deleteRun} = usePayrollWrites();
+  const deleteAction = useDeleteAction({
+    noun: 'draft',
+    message: 'Its payslips and any edits to them will be deleted. You can start the period again.',
+    deleteRecord: () => deleteRun(run),
+  });
+  return (
+    <OverflowMenu
+      actions={[
+        hasPermission('payroll:edit') && {
+          label: 'Recalculate',
+          icon: 'refresh',
+          isOnlineOnly: true,
+          onPress: onRecalculate,
+        },
+        hasPermission('payroll:delete') && {...deleteAction, isOnlineOnly: true},
+      ]}
+    />
+  );
+}
+
+function PayrollRun({run}) {
+  const {hasPermission} = useTenant();
+  const {recalculateRun} = usePayrollWrites();
+  const [view, setView] = useState('all');
+  const [search, setSearch] = useState('');
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  const isDraft = run.status === 'draft';
+  const checks = useRunChecksQuery(run).data;
+  const expenses = useRunExpenseQuery(run, {isEnabled: !isDraft && hasPermission('ledger:view')})
+    .data?.items;
+  const canFinalise = isDraft && hasPermission('payroll:approve');
+  const canRecordExpense =
+    expenses?.length === 0 && hasPermission('ledger:create') && Number(run.totalNet) > 0;
+
+  async function recalculate() {
+    await recalculateRun(run);
+    notifySuccess('Draft recalculated');
+  }
+
+  const listProps = {
+    run,
+    search,
+    header: !search && (
+      <RunSummary run={run} checks={checks} expense={expenses?.[0]} onRecalculate={recalculate} />
+    ),
+  };
+
+  return (
+    <Page
+      title={formatPeriod(run)}
+      actions={isDraft && <DraftMenu run={run} onRecalculate={recalculate} />}
+      toolbar={
+        <>
+          <SearchInput label="Search employees" onSearch={setSearch} />
+          <SegmentedTabs options={listViewOptions(run)} value={view} onChange={setView} />
+        </>
+      }
+      footer={
+        (canFinalise && (
+          <WriteButton label="Finalise" isOnlineOnly onPress={() => setOpenSheet('finalise')} />
+        )) ||
+        (canRecordExpense && (
+          <WriteButton
+            label="Record as an expense"
+            icon="book-open-outline"
+            variant="secondary"
+            isOnlineOnly
+            onPress={() => setOpenSheet('expense')}
+          />
+        ))
+      }>
+      {view === 'leftOut' ? (
+        <RunOmissionList {...listProps} />
+      ) : (
+        <RunPayslipList key={view} {...listProps} isPartPaid={view === 'partPaid' || undefined} />
+      )}
+      {openSheet === 'finalise' && (
+        <FinaliseSheet run={run} checks={checks} onRecalculate={recalculate} onClose={closeSheet} />
+      )}
+      {openSheet === 'expense' && <RecordExpenseSheet run={run} onClose={closeSheet} />}
+    </Page>
+  );
+}
+
+export function PayrollRunScreen({route}) {
+  const query = usePayrollRunQuery(route.params.id);
+  return query.data ? (
+    <PayrollRun run={query.data} />
+  ) : (
+    <FallbackPage title="Payroll run" query={query} />
+  );
+}

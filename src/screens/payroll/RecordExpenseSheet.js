@@ -1,0 +1,45 @@
+import {DateField, FormSheet} from '../../components';
+import {SuggestionField} from '../../components/forms/SuggestionField';
+import {useTenant} from '../../context/TenantContext';
+import {useApiForm} from '../../hooks/useApiForm';
+import {useLedgerSuggestions} from '../../services/api/ledger';
+import {usePayrollWrites} from '../../services/api/payroll';
+import {formatAmount} from '../../utils/amounts';
+import {joinDetails} from '../../utils/text';
+import {formatPeriod} from './periods';
+
+export function RecordExpenseSheet({run, onClose}) {
+  const {tenant} = useTenant();
+  const {recordRunExpense} = usePayrollWrites();
+  const {accounts} = useLedgerSuggestions();
+  const form = useApiForm({
+    schemaName: 'PayrollExpenseCreate',
+    defaultValues: {account: '', date: run.periodEnd},
+    saveValues: values => recordRunExpense(run, values),
+    successMessage: 'Expense recorded',
+    onSaved: onClose,
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title="Record as an expense"
+      subtitle={joinDetails(formatPeriod(run), formatAmount(run.totalNet, tenant))}
+      submit={{label: 'Record expense', isOnlineOnly: true}}
+      onClose={onClose}>
+      <SuggestionField
+        form={form}
+        name="account"
+        label="Account"
+        placeholder="Such as Bank or Cash"
+        suggestions={accounts}
+      />
+      <DateField
+        form={form}
+        name="date"
+        label="Date"
+        hint="Accounting gets one entry for the total, and nobody's own pay."
+      />
+    </FormSheet>
+  );
+}

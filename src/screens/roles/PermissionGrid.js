@@ -1,0 +1,114 @@
+import {Fragment, useState} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {AppText, RowSeparator, SectionTitle, Surface, useField} from '../../components';
+import {useTenant} from '../../context/TenantContext';
+import {MODULES} from '../../navigation/modules';
+import {createStylesHook, SPACING} from '../../theme';
+import {notifySuccess} from '../../utils/notifications';
+import {ACTION_LABELS, SCOPE_LABELS} from './grantLabels';
+import {grantAction, revokeAction, setScope} from './grants';
+import {ActionColumns, PermissionRow} from './PermissionRow';
+import {ScopeSheet} from './ScopeSheet';
+
+/** Below this width, a module's title does not fit beside five touch targets. */
+const MIN_INLINE_WIDTH = 360;
+
+/** Joins the server's actions and scopes with the app's titles, in the order of Browse. */
+function listGridModules(moduleOptions, tenant) {
+  return MODULES.filter(module => module.isAvailable?.(tenant) ?? true).map(module => ({
+    ...module,
+    ...moduleOptions.find(({name}) => name === module.name),
+  }));
+}
+
+function ColumnHeadings({isStacked}) {
+  const styles = useStyles();
+  const renderCell = action => (
+    <AppText variant="caption" tone="secondary" allowFontScaling={false} style={styles.heading}>
+      {ACTION_LABELS[action]}
+    </AppText>
+  );
+  return (
+    <View aria-hidden style={[styles.headings, !isStacked && styles.inlineHeadings]}>
+      <ActionColumns isStacked={isStacked} renderCell={renderCell} />
+    </View>
+  );
+}
+
+/** The form field `grants`, as one grid of modules and actions for each section. */
+export function PermissionGrid({form, moduleOptions, isDisabled}) {
+  const {role: editorRole, tenant} = useTenant();
+  const {width, fontScale} = useWindowDimensions();
+  const {value: grants, onChange} = useField({form, name: 'grants'});
+  const [scopeModule, setScopeModule] = useState(null);
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const modules = listGridModules(moduleOptions, tenant);
+  const sections = [...new Set(modules.map(module => module.section))];
+
+  function toggleAction(module, action, isGranted) {
+    const newGrants = isGranted
+      ? grantAction(grants, module, action, editorRole)
+      : revokeAction(grants, module, action);
+    const previousScope = grants.scopes[module.name] ?? module.defaultScope;
+    const scope = newGrants.scopes[module.name];
+    if (previousScope === 'own' && scope && scope !== 'own') {
+      notifySuccess(
+        `${module.title} is now set to “${SCOPE_LABELS[scope]}”, because ${ACTION_LABELS[action]} needs more than their own records.`,
+      );
+    }
+    onChange(newGrants);
+  }
+
+  function selectScope(scope) {
+    onChange(setScope(grants, scopeModule, scope));
+    setScopeModule(null);
+  }
+
+  return (
+    <>
+      {sections.map(section => (
+        <View key={section}>
+          <SectionTitle title={section} />
+          <Surface>
+            <ColumnHeadings isStacked={isStacked} />
+            {modules
+              .filter(module => module.section === section)
+              .map((module, index) => (
+                <Fragment key={module.name}>
+                  {index > 0 && <RowSeparator />}
+                  <PermissionRow
+                    module={module}
+                    grants={grants}
+                    isStacked={isStacked}
+                    isDisabled={isDisabled}
+                    onToggleAction={(action, isGranted) => toggleAction(module, action, isGranted)}
+                    onPressScope={() => setScopeModule(module)}
+                  />
+                </Fragment>
+              ))}
+          </Surface>
+        </View>
+      ))}
+      {scopeModule && (
+        <ScopeSheet
+          module={scopeModule}
+          grants={grants}
+          onSelect={selectScope}
+          onClose={() => setScopeModule(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook(palette => ({
+  headings: {
+    paddingVertical: SPACING.small,
+    backgroundColor: palette.tones.neutral.tint,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.hairline,
+  },
+  inlineHeadings: {alignItems: 'flex-end'},
+  // Wider than its column, so that "Approve" stays on one line in every system font.
+  heading: {width: 56, fontSize: 11, textAlign: 'center'},
+}));
