@@ -1,7 +1,9 @@
+import {useEffect} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {createStylesHook, RADII, SPACING} from '../theme';
+import {showActiveToast} from '../utils/notifications';
 import {AppText} from './AppText';
 import {Glyph} from './Glyph';
 import {TextAction} from './TextAction';
@@ -45,6 +47,8 @@ const TOAST_RENDERERS = Object.fromEntries(
 /** The host that mounted last is the one that shows toasts. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // A sheet has a host of its own, whose toast moves to the host below when the sheet closes.
+  useEffect(() => showActiveToast, []);
   return (
     <Toast
       config={TOAST_RENDERERS}

@@ -2,19 +2,32 @@ import {AccessibilityInfo, Keyboard} from 'react-native';
 import Toast from 'react-native-toast-message';
 import {describeError} from '../services/api/describeError';
 
-// A sheet has its own toast host. The delay lets a closing sheet unmount first, so that the toast
-// opens on the host that stays.
-const HOST_HANDOVER_DELAY_MS = 80;
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 5000;
 
+let activeToast = null;
+
+/** Shows the latest toast for the rest of its time, on whichever host is current. */
+export function showActiveToast() {
+  const visibilityTime = activeToast ? activeToast.expiryTime - Date.now() : 0;
+  if (visibilityTime > 0) {
+    Toast.show({
+      ...activeToast.options,
+      position: Keyboard.isVisible() ? 'top' : 'bottom',
+      visibilityTime,
+      onHide: () => (activeToast = null),
+    });
+  }
+}
+
 function openToast(type, message, action) {
   AccessibilityInfo.announceForAccessibility(message);
-  const visibilityTime = type === 'error' || action ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  setTimeout(() => {
-    const position = Keyboard.isVisible() ? 'top' : 'bottom';
-    Toast.show({type, text1: message, props: {action}, position, visibilityTime});
-  }, HOST_HANDOVER_DELAY_MS);
+  const durationMs = type === 'error' || action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  activeToast = {
+    options: {type, text1: message, props: {action}},
+    expiryTime: Date.now() + durationMs,
+  };
+  showActiveToast();
 }
 
 /** `action` is an optional `{label, onPress}`, such as Undo. */
