@@ -39,9 +39,7 @@ test('12. Asset assignment', async ({backend, openApp}) => {
   await assignTo(page, 'Xena Cole');
 
   await expect(findButton(page, 'Assign')).toBeDisabled();
-  await expect(
-    findText(page, 'Xena Cole has to return this asset before it can be assigned again.'),
-  ).toBeVisible();
+  await expect(findText(page, 'Xena Cole has to return it first.')).toBeVisible();
 
   await tapButton(page, 'Return');
   await tapButton(page, 'Record return');

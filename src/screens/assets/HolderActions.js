@@ -8,7 +8,7 @@ import {notifyError, notifyWriteOutcome} from '../../utils/notifications';
 
 function getAssignBlockReason(asset) {
   if (asset.assignedEmployeeId) {
-    return `${asset.assignedEmployeeName} has to return this asset before it can be assigned again.`;
+    return `${asset.assignedEmployeeName} has to return it first.`;
   }
   return asset.condition === 'retired' ? "A retired asset can't be assigned." : null;
 }

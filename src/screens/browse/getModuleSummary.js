@@ -7,7 +7,7 @@ function buildBadge(count, text, tone) {
 }
 
 const SUMMARY_BUILDERS = {
-  employees: ({activeCount, onLeaveCount}) => ({count: activeCount + onLeaveCount}),
+  employees: ({totalCount}) => ({count: totalCount}),
   attendance: ({rosterCounts}) => buildBadge(rosterCounts?.late, 'late', 'warning'),
   leave: ({awaitingDecisionCount}) => buildBadge(awaitingDecisionCount, 'to approve', 'accent'),
   leads: ({items}) => ({

@@ -37,7 +37,7 @@ export function DashboardScreen({navigation}) {
           <MessageState
             icon="view-grid-outline"
             title="Find your work in Browse"
-            message="It lists everything that your role can open."
+            message="It lists what your role can open."
             action={{label: 'Go to Browse', onPress: () => navigation.navigate('Browse')}}
           />
         )}

@@ -95,10 +95,10 @@ export function MoneyChart({months}) {
 
 const useStyles = createStylesHook(palette => ({
   card: {paddingHorizontal: SPACING.small, paddingBottom: SPACING.small},
-  legend: {flexDirection: 'row', alignItems: 'center'},
+  legend: {flexDirection: 'row', alignItems: 'flex-start'},
   totals: {flex: 1, flexDirection: 'row', flexWrap: 'wrap'},
   total: {justifyContent: 'center', minHeight: MIN_TARGET_SIZE, paddingHorizontal: SPACING.small},
-  monthName: {paddingRight: SPACING.small},
+  monthName: {lineHeight: MIN_TARGET_SIZE, paddingRight: SPACING.small},
   columns: {flexDirection: 'row'},
   plot: {
     top: 0,

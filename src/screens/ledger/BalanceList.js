@@ -1,9 +1,9 @@
-import {ListRow, RecordList} from '../../components';
+import {RecordList} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useBalancesQuery} from '../../services/api/ledger';
 import {formatAmount} from '../../utils/amounts';
 import {AmountCard} from './AmountCard';
-import {AmountText} from './AmountText';
+import {AmountRow} from './AmountRow';
 
 const getBalanceTone = balance => (balance.startsWith('-') ? 'danger' : 'primary');
 
@@ -26,11 +26,10 @@ export function BalanceList({onOpenEntries, emptyState}) {
       getKey={({account}) => account}
       getSectionTitle={() => 'Balance per account'}
       renderRow={({account, balance}) => (
-        <ListRow
+        <AmountRow
           title={account}
-          trailing={
-            <AmountText tone={getBalanceTone(balance)}>{formatAmount(balance, tenant)}</AmountText>
-          }
+          amountText={formatAmount(balance, tenant)}
+          tone={getBalanceTone(balance)}
           onPress={() => onOpenEntries({account})}
         />
       )}

@@ -1,10 +1,10 @@
 import {View} from 'react-native';
-import {AppText, hasActiveFilter, RecordList, Touchable} from '../../components';
+import {hasActiveFilter, RecordList} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useCategoryTotalsQuery} from '../../services/api/ledger';
 import {createStylesHook, SPACING} from '../../theme';
 import {formatAmount} from '../../utils/amounts';
-import {AmountText} from './AmountText';
+import {AmountRow} from './AmountRow';
 import {ENTRY_KINDS} from './entryKinds';
 
 const getKindTitle = ({kind}) => ENTRY_KINDS[kind].pluralLabel;
@@ -22,17 +22,11 @@ function CategoryRow({row: {kind, category, total, share}, onPress}) {
   const styles = useStyles();
   const {tenant} = useTenant();
   return (
-    <Touchable onPress={onPress} style={styles.row}>
-      <View style={styles.text}>
-        <AppText variant="emphasis" numberOfLines={2} style={styles.name}>
-          {category}
-        </AppText>
-        <AmountText>{formatAmount(total, tenant)}</AmountText>
-      </View>
+    <AmountRow title={category} amountText={formatAmount(total, tenant)} onPress={onPress}>
       <View style={styles.track}>
         <View style={[styles.bar, styles[kind], {width: `${share * 100}%`}]} />
       </View>
-    </Touchable>
+    </AmountRow>
   );
 }
 
@@ -56,10 +50,7 @@ export function CategoryTotalList({filters, onOpenEntries, emptyState}) {
 }
 
 const useStyles = createStylesHook(palette => ({
-  row: {gap: SPACING.small, paddingHorizontal: SPACING.large, paddingVertical: SPACING.medium},
-  text: {flexDirection: 'row', gap: SPACING.medium},
-  name: {flex: 1},
-  track: {borderRadius: 3, backgroundColor: palette.track},
+  track: {marginVertical: SPACING.tiny, borderRadius: 3, backgroundColor: palette.track},
   bar: {minWidth: 6, height: 6, borderRadius: 3},
   income: {backgroundColor: palette.tones.accent.marker},
   expense: {backgroundColor: palette.tones.neutral.marker},

@@ -1,30 +1,26 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {ListRow, PENDING_LABEL} from '../../components';
+import {PENDING_LABEL} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {formatDate} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
-import {AmountText} from './AmountText';
+import {AmountRow} from './AmountRow';
 import {ENTRY_KINDS, formatSignedAmount} from './entryKinds';
 
 function EntryRowContent({entry}) {
   const navigation = useNavigation();
   const {tenant} = useTenant();
   return (
-    <ListRow
+    <AmountRow
       title={entry.memo || entry.category}
-      subtitle={joinDetails(
+      details={joinDetails(
         entry.isPending && PENDING_LABEL,
         formatDate(entry.date, 'd MMM'),
         entry.memo && entry.category,
         entry.account,
       )}
-      trailing={
-        <AmountText tone={ENTRY_KINDS[entry.kind].tone}>
-          {formatSignedAmount(entry, tenant)}
-        </AmountText>
-      }
-      hasChevron={false}
+      amountText={formatSignedAmount(entry, tenant)}
+      tone={ENTRY_KINDS[entry.kind].tone}
       onPress={() => navigation.navigate('LedgerEntryDetail', {id: entry.id})}
     />
   );

@@ -1,10 +1,10 @@
-import {hasActiveFilter, ListRow, RecordList} from '../../components';
+import {hasActiveFilter, RecordList} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useMonthlyTotalsQuery} from '../../services/api/ledger';
 import {formatAmount} from '../../utils/amounts';
 import {formatDate} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
-import {AmountText} from './AmountText';
+import {AmountRow} from './AmountRow';
 
 const getYearTitle = ({month}) => month.slice(0, 4);
 
@@ -17,17 +17,14 @@ function MonthRow({month, onPress}) {
   const {tenant} = useTenant();
   const isProfit = Number(month.net) > 0;
   return (
-    <ListRow
+    <AmountRow
       title={formatDate(month.from, 'MMMM')}
-      subtitle={joinDetails(
+      details={joinDetails(
         `${formatAmount(month.income, tenant)}\u00A0in`,
         `${formatAmount(month.expense, tenant)}\u00A0out`,
       )}
-      trailing={
-        <AmountText tone={isProfit ? 'success' : 'primary'}>
-          {`${isProfit ? '+' : ''}${formatAmount(month.net, tenant)}`}
-        </AmountText>
-      }
+      amountText={`${isProfit ? '+' : ''}${formatAmount(month.net, tenant)}`}
+      tone={isProfit ? 'success' : 'primary'}
       onPress={onPress}
     />
   );

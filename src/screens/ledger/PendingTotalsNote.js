@@ -8,7 +8,7 @@ export function PendingTotalsNote() {
     pendingCount > 0 && (
       <InlineNote
         icon="cloud-upload-outline"
-        message={`Totals will include ${formatCount(pendingCount, 'change')} once synced.`}
+        message={`Totals leave out ${formatCount(pendingCount, 'unsent change')}.`}
       />
     )
   );
