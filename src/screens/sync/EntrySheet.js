@@ -44,6 +44,9 @@ export function EntrySheet({entry, tenantName, onClose}) {
             : describeEntry(entry)
         }
       />
+      {entry.newerValues && (
+        <InlineNote message="You have edited this since. Trying again keeps your newer edits." />
+      )}
       <TextBlock title="What you wrote" text={typedText} />
       {isDiscarding && (
         <ConfirmSheet

@@ -1,6 +1,6 @@
 const TRANSIENT_STATUSES = [401, 408, 429];
 
-/** A failed request. `status` is undefined when no response arrived. */
+/** A failed request. `status` is undefined when the API did not answer. */
 export class RequestError extends Error {
   /** @param {Partial<import('./schema').components['schemas']['Problem']>} problem */
   constructor(problem, retryAfterMs = 0) {
@@ -12,7 +12,10 @@ export class RequestError extends Error {
   }
 }
 
-/** Whether the server answered that the request itself is unacceptable, so that repeating it cannot help. */
+/** Whether the request itself is unacceptable, so that repeating it cannot help. */
 export function isRefusal(error) {
-  return error.status >= 400 && error.status < 500 && !TRANSIENT_STATUSES.includes(error.status);
+  const isClientError = error.status >= 400 && error.status < 500;
+  return (
+    (isClientError && !TRANSIENT_STATUSES.includes(error.status)) || error.code === 'file_missing'
+  );
 }

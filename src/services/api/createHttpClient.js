@@ -3,17 +3,30 @@ import {RequestError} from './RequestError';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-function toRequestError({response, code, message}) {
-  if (!response) {
-    const isTimeout = code === 'ECONNABORTED' || code === 'ETIMEDOUT';
-    return new RequestError({code: isTimeout ? 'timeout' : 'network_error', detail: message});
+function throwTransportError({code, message}) {
+  const isTimeout = code === 'ECONNABORTED' || code === 'ETIMEDOUT';
+  throw new RequestError({code: isTimeout ? 'timeout' : 'network_error', detail: message});
+}
+
+/**
+ * Returns the body of the API's successful response, or throws its problem. A response from a captive
+ * portal or a proxy gets no `status`, so that it counts as neither a delivery nor a refusal.
+ */
+function readResponseBody({status, headers, data}) {
+  // axios leaves a body that is not valid JSON as a string.
+  const mediaType = typeof data === 'object' ? headers['content-type']?.split(';')[0] : undefined;
+  if (status === 204 || (status < 300 && mediaType === 'application/json')) {
+    return data;
   }
-  // A proxy's error page is not problem details.
-  const problem = response.data?.code
-    ? response.data
-    : {code: 'unexpected_response', detail: message};
-  const retryAfterMs = (Number(response.headers['retry-after']) || 0) * 1000;
-  return new RequestError({...problem, status: response.status}, retryAfterMs);
+  const retryAfterMs = (Number(headers['retry-after']) || 0) * 1000;
+  if (mediaType === 'application/problem+json' && data?.code) {
+    throw new RequestError({...data, status}, retryAfterMs);
+  }
+  const detail = `the response with status ${status} is not from the API`;
+  // A proxy's size limit refuses every repeat of the request too.
+  throw status === 413
+    ? new RequestError({status, code: 'request_too_large', detail})
+    : new RequestError({code: 'unexpected_response', detail}, retryAfterMs);
 }
 
 /**
@@ -37,14 +50,9 @@ export function buildHeaders({accessToken, tenantId, idempotencyKey}) {
   };
 }
 
-/** `onNetworkError` is called when a request finds no server. */
+/** `onNetworkError` is called when a request does not reach the API. */
 export function createHttpClient({apiUrl, onNetworkError}) {
-  const client = axios.create({
-    baseURL: apiUrl,
-    responseType: 'json',
-    // A captive portal answers 200 with a web page, which must not count as a delivered write.
-    transitional: {silentJSONParsing: false},
-  });
+  const client = axios.create({baseURL: apiUrl, validateStatus: null});
 
   /** @param {ApiRequest} request */
   async function sendRequest(request) {
@@ -57,21 +65,22 @@ export function createHttpClient({apiUrl, onNetworkError}) {
       onUploadProgress,
     } = request;
     try {
-      const response = await client.request({
-        method,
-        url: path,
-        params: query,
-        data: body,
-        headers: {
-          ...buildHeaders(request),
-          ...(body instanceof FormData && {'Content-Type': 'multipart/form-data'}),
-        },
-        timeout: timeoutMs,
-        onUploadProgress: onUploadProgress && (event => onUploadProgress(event.progress ?? 0)),
-      });
-      return response.data;
-    } catch (axiosError) {
-      const error = toRequestError(axiosError);
+      const response = await client
+        .request({
+          method,
+          url: path,
+          params: query,
+          data: body,
+          headers: {
+            ...buildHeaders(request),
+            ...(body instanceof FormData && {'Content-Type': 'multipart/form-data'}),
+          },
+          timeout: timeoutMs,
+          onUploadProgress: onUploadProgress && (event => onUploadProgress(event.progress ?? 0)),
+        })
+        .catch(throwTransportError);
+      return readResponseBody(response);
+    } catch (error) {
       if (error.status === undefined) {
         onNetworkError();
       }

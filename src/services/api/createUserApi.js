@@ -9,6 +9,13 @@ function toDownloadError({status, message}) {
   return new RequestError({status, code, detail: message});
 }
 
+function throwFileError({code, message}) {
+  throw new RequestError({
+    code: code === 'ENOENT' ? 'file_missing' : 'storage_failed',
+    detail: message,
+  });
+}
+
 /** Sends requests as `userId`, and as nobody else. */
 export function createUserApi({userId, authSession, httpClient, fileStorage}) {
   function runWithAccessToken(sendWithToken) {
@@ -20,7 +27,7 @@ export function createUserApi({userId, authSession, httpClient, fileStorage}) {
     Object.entries(body)
       .filter(([, value]) => value !== null && value !== undefined)
       .forEach(([name, value]) => formData.append(name, String(value)));
-    const filePart = await fileStorage.createFormDataPart(file);
+    const filePart = await fileStorage.createFormDataPart(file).catch(throwFileError);
     formData.append('file', filePart);
     return {timeoutMs: UPLOAD_TIMEOUT_MS, ...request, body: formData};
   }

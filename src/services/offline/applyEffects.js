@@ -15,9 +15,10 @@ function appendItem(record, {field, values, isPending}) {
   return {...record, [field]: [...otherItems, {...values, isPending}]};
 }
 
+export const isPlainObject = value => value?.constructor === Object;
+
 /** Merges object values one level deep, as the API does for a field such as `customFields`. */
-function mergeValues(record, values) {
-  const isPlainObject = value => value?.constructor === Object;
+export function mergeValues(record, values) {
   const mergedEntries = Object.entries(values).map(([field, value]) => [
     field,
     isPlainObject(value) && isPlainObject(record[field]) ? {...record[field], ...value} : value,

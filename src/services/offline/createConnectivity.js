@@ -1,8 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import {focusManager, onlineManager} from '@tanstack/react-query';
-import axios from 'axios';
 import {AppState} from 'react-native';
 import {createStore} from '../../utils/createStore';
+import {createHttpClient} from '../api/createHttpClient';
 
 const PROBE_TIMEOUT_MS = 5000;
 const PROBE_INTERVAL_MS = 3000;
@@ -11,6 +11,7 @@ const PROBE_INTERVAL_MS = 3000;
 export function createConnectivity(apiUrl) {
   const store = createStore({isOnline: true});
   const healthUrl = `${apiUrl}/health`;
+  const probeClient = createHttpClient({apiUrl, onNetworkError: () => {}});
   let hasNetwork = true;
   let isMonitoring = false;
   let isProbing = false;
@@ -23,18 +24,18 @@ export function createConnectivity(apiUrl) {
     }
   }
 
-  /** Probes the API, and keeps probing until it answers with any status. */
+  /** Probes the API, and keeps probing until the API itself answers, with any status. */
   async function checkReachability() {
     if (isProbing || !hasNetwork || !isMonitoring) {
       return;
     }
     clearTimeout(probeTimer);
     isProbing = true;
-    const isReachable = await axios
-      .get(healthUrl, {timeout: PROBE_TIMEOUT_MS, validateStatus: null})
+    const isReachable = await probeClient
+      .sendRequest({path: '/health', timeoutMs: PROBE_TIMEOUT_MS})
       .then(
         () => true,
-        () => false,
+        error => error.status !== undefined,
       );
     isProbing = false;
     setOnline(isReachable && hasNetwork);

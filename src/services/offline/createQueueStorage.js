@@ -1,5 +1,5 @@
 import {serializeForStorage} from './serializeForStorage';
-import {readRowsWithPrefix} from './storageRows';
+import {readRowsWithPrefix, removeRows} from './storageRows';
 
 /** Stored with each entry. A release that changes the entry's format must migrate older entries. */
 export const QUEUE_FORMAT_VERSION = 1;
@@ -23,18 +23,28 @@ export function createQueueStorage({storage, userId, fileStorage}) {
     return storage.setMany(Object.fromEntries(rows));
   }
 
+  function deleteFiles(entries) {
+    const files = entries.map(entry => entry.request.file).filter(Boolean);
+    return Promise.allSettled(files.map(file => fileStorage.deleteFile(file)));
+  }
+
   /** Returns the entry as stored. A picked file is copied first, because its own address can expire. */
   async function insertEntry(entry) {
     const file = entry.request.file && (await fileStorage.copyToAppStorage(entry.request.file));
     const storedEntry = file ? {...entry, request: {...entry.request, file}} : entry;
-    await saveEntries([storedEntry]);
+    await saveEntries([storedEntry]).catch(async error => {
+      await deleteFiles([storedEntry]);
+      throw error;
+    });
     return storedEntry;
   }
 
   async function deleteEntries(entries) {
-    await storage.removeMany(entries.map(entry => prefix + entry.id));
-    const files = entries.map(entry => entry.request.file).filter(Boolean);
-    await Promise.allSettled(files.map(file => fileStorage.deleteFile(file)));
+    await removeRows(
+      storage,
+      entries.map(entry => prefix + entry.id),
+    );
+    await deleteFiles(entries);
   }
 
   return {loadEntries, insertEntry, saveEntries, deleteEntries};

@@ -1,13 +1,13 @@
 import {QueryCache, QueryClient} from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import {isRefusal} from '../api/RequestError';
-import {CONFIRMED_EFFECTS_KEY} from './cachedRecords';
+import {addConfirmedEffects} from './confirmedEffects';
 import {persistQueries, restoreQueries} from './queryPersistence';
-import {listKeysWithPrefix} from './storageRows';
+import {listKeysWithPrefix, removeRows} from './storageRows';
 
 /** Part of each row's key. The cache holds nothing that the server lacks, so a new version starts empty. */
 const CACHE_FORMAT_VERSION = 1;
-const MAX_CONFIRMED_EFFECT_COUNT = 100;
+const CACHE_PREFIX = 'cache/';
 const INVALIDATION_DELAY_MS = 100;
 const MAX_INVALIDATION_DELAY_MS = 1000;
 
@@ -15,8 +15,17 @@ const MAX_INVALIDATION_DELAY_MS = 1000;
 export const ANY_COLLECTION = '*';
 
 function createQueryClient(onAccessDenied) {
-  return new QueryClient({
-    queryCache: new QueryCache({onError: error => error.status === 403 && onAccessDenied()}),
+  function handleQueryError({status}, {queryKey: [collection, kind, recordId]}) {
+    if (status === 403) {
+      onAccessDenied();
+    } else if (status === 404 && kind === 'record') {
+      // Older cached lists still hold the record.
+      addConfirmedEffects(queryClient, [{type: 'delete', collection, recordId}]);
+    }
+  }
+
+  const queryClient = new QueryClient({
+    queryCache: new QueryCache({onError: handleQueryError}),
     defaultOptions: {
       queries: {
         gcTime: Infinity,
@@ -24,6 +33,7 @@ function createQueryClient(onAccessDenied) {
       },
     },
   });
+  return queryClient;
 }
 
 function dependsOnAny({queryKey, meta}, collections) {
@@ -54,22 +64,25 @@ function createInvalidator(queryClient) {
 }
 
 /** The server's answer replaces the values that the app predicted for the same record or item. */
-function confirmEffect(effect, result) {
+function applyResult(effect, result) {
   const isAnswered = result?.id === (effect.type === 'append' ? effect.values.id : effect.recordId);
-  return {...effect, values: isAnswered ? result : effect.values, confirmedAt: Date.now()};
+  return isAnswered && effect.type !== 'delete' ? {...effect, values: result} : effect;
 }
 
 /** One user's cached reads, with one query client for each tenant and one, under null, for the user's own. */
 export function createReadCache({storage, userId, onAccessDenied}) {
-  const userPrefix = `cache/${CACHE_FORMAT_VERSION}/${encodeURIComponent(userId)}/`;
+  const userPrefix = `${CACHE_PREFIX}${CACHE_FORMAT_VERSION}/${encodeURIComponent(userId)}/`;
   const profileKey = `${userPrefix}profile`;
   const tenantCachesById = new Map();
   let isClosed = false;
 
   const getTenantPrefix = tenantId => `${userPrefix}${tenantId ?? 'user'}/`;
 
-  function deleteRows(prefix) {
-    return listKeysWithPrefix(storage, prefix).then(keys => storage.removeMany(keys));
+  async function deleteRows(prefix, keptPrefixes = []) {
+    const keys = (await listKeysWithPrefix(storage, prefix)).filter(
+      key => !keptPrefixes.some(keptPrefix => key.startsWith(keptPrefix)),
+    );
+    await removeRows(storage, keys);
   }
 
   function getTenantCache(tenantId) {
@@ -77,8 +90,9 @@ export function createReadCache({storage, userId, onAccessDenied}) {
       const queryClient = createQueryClient(onAccessDenied);
       const prefix = getTenantPrefix(tenantId);
       const tenantCache = {queryClient, invalidateCollections: createInvalidator(queryClient)};
-      // An unreadable cache is an empty one.
+      // An unreadable cache is deleted, so that one bad row does not spoil every later start.
       tenantCache.restoration = restoreQueries(queryClient, storage, prefix)
+        .catch(() => deleteRows(prefix))
         .catch(() => {})
         .then(() => {
           tenantCache.stopPersisting = isClosed
@@ -99,19 +113,29 @@ export function createReadCache({storage, userId, onAccessDenied}) {
 
   async function confirmWrite({tenantId, effects}, result) {
     const queryClient = await openQueryClient(tenantId);
-    queryClient.setQueryData(CONFIRMED_EFFECTS_KEY, (confirmedEffects = []) =>
-      [...confirmedEffects, ...effects.map(effect => confirmEffect(effect, result))].slice(
-        -MAX_CONFIRMED_EFFECT_COUNT,
-      ),
+    addConfirmedEffects(
+      queryClient,
+      effects.map(effect => applyResult(effect, result)),
     );
     getTenantCache(tenantId).invalidateCollections(effects.map(effect => effect.collection));
   }
 
-  async function clearTenant(tenantId) {
-    const queryClient = await openQueryClient(tenantId);
-    await queryClient.cancelQueries();
-    await deleteRows(getTenantPrefix(tenantId)).catch(() => {});
-    queryClient.resetQueries();
+  /** Deletes what is cached of every tenant that is not in `keptTenantIds`. */
+  async function clearOtherTenants(keptTenantIds) {
+    const keptIds = [null, ...keptTenantIds];
+    const openIds = [...tenantCachesById.keys()].filter(tenantId => !keptIds.includes(tenantId));
+    const queryClients = await Promise.all(openIds.map(openQueryClient));
+    await Promise.all(queryClients.map(queryClient => queryClient.cancelQueries()));
+    try {
+      await deleteRows(userPrefix, [profileKey, ...keptIds.map(getTenantPrefix)]);
+    } finally {
+      queryClients.forEach(queryClient => queryClient.resetQueries());
+    }
+  }
+
+  /** Deletes what an interrupted sign-out or an older format version left behind. */
+  function clearOtherUsers() {
+    return deleteRows(CACHE_PREFIX, [userPrefix]).catch(() => {});
   }
 
   function closeAndClear() {
@@ -129,7 +153,8 @@ export function createReadCache({storage, userId, onAccessDenied}) {
     invalidateCollections: (tenantId, collections) =>
       getTenantCache(tenantId).invalidateCollections(collections),
     confirmWrite,
-    clearTenant,
+    clearOtherTenants,
+    clearOtherUsers,
     closeAndClear,
     loadProfileState: () =>
       storage

@@ -1,30 +1,21 @@
-import {v4 as generateUuid} from 'uuid';
 import {createStore} from '../../utils/createStore';
 import {isRefusal, RequestError} from '../api/RequestError';
-import {listDependentEntries} from './listDependentEntries';
+import {
+  buildEntry,
+  buildRetriedEntry,
+  buildUnsentEntries,
+  markOvertakenEntries,
+} from './queueEntries';
+import {assertCarriesNoPay} from './serializeForStorage';
 
 const RESULT_TIMEOUT_MS = 5000;
 const INITIAL_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
 const QUEUED_OUTCOME = {isQueued: true};
 
-/**
- * @typedef {object} Write
- * @property {string} tenantId
- * @property {string} label What the list of unsent changes calls it, such as "New task: Order paper".
- * @property {{method: string, path: string, body?: object, file?: object}} request
- * @property {import('./applyEffects').Effect[]} effects What lists and details show until it is sent.
- *
- * @typedef {object} QueueFields
- * @property {string} id Also the idempotency key, so that a repeat after a lost response is harmless.
- * @property {number} sequenceNumber
- * @property {string} createdAt
- * @property {'waiting' | 'unsent'} state An unsent entry stays until the user retries or discards it.
- * @property {object} [problem] The server's refusal.
- * @property {string} [blockedBy] The id of the unsent entry that this one depends on.
- *
- * @typedef {Write & QueueFields} QueueEntry
- */
+function throwStorageError(error) {
+  throw new RequestError({code: 'storage_failed', detail: error.message});
+}
 
 /** One user's writes: stored first, then sent one at a time in order. */
 export function createWriteQueue({
@@ -40,21 +31,19 @@ export function createWriteQueue({
   let lastInsertion = Promise.resolve();
   let lastSequenceNumber = 0;
   let unsubscribeFromConnectivity = null;
+  let isStopped = false;
   let isReplaying = false;
   let failureCount = 0;
   let backoffTimer = null;
 
   const getEntries = () => store.getState().entries;
   const listWaitingEntries = () => getEntries().filter(entry => entry.state === 'waiting');
-  const canSend = () =>
-    unsubscribeFromConnectivity !== null && connectivity.store.getState().isOnline;
+  const findEntry = entryId => getEntries().find(entry => entry.id === entryId);
+  const canSend = () => !isStopped && connectivity.store.getState().isOnline;
 
   function replaceEntries(changedEntries) {
     const changedEntriesById = new Map(changedEntries.map(entry => [entry.id, entry]));
-    const entries = getEntries().map(entry => changedEntriesById.get(entry.id) ?? entry);
-    store.setState({
-      entries: entries.sort((first, second) => first.sequenceNumber - second.sequenceNumber),
-    });
+    store.setState({entries: getEntries().map(entry => changedEntriesById.get(entry.id) ?? entry)});
   }
 
   // When the row cannot be deleted, the next start repeats the request and gets the stored response.
@@ -79,32 +68,29 @@ export function createWriteQueue({
 
   // When the new state cannot be stored, the next start sends the entries again and repeats this.
   function markUnsent(entry, problem) {
-    const laterEntries = listWaitingEntries().filter(
-      other => other.sequenceNumber > entry.sequenceNumber,
-    );
-    const unsentEntries = [
-      {...entry, state: 'unsent', problem},
-      ...listDependentEntries(entry, laterEntries).map(other => ({
-        ...other,
-        state: 'unsent',
-        blockedBy: entry.id,
-      })),
-    ];
+    const unsentEntries = buildUnsentEntries(entry, problem, listWaitingEntries());
     replaceEntries(unsentEntries);
     unsentEntries.forEach(({id}) => takeWaiter(id)?.resolve(QUEUED_OUTCOME));
     return queueStorage.saveEntries(unsentEntries).catch(() => {});
   }
 
   async function handleSuccess(entry, result) {
+    const overtakenEntries = markOvertakenEntries(getEntries(), entry);
+    if (overtakenEntries.length > 0) {
+      replaceEntries(overtakenEntries);
+      await queueStorage.saveEntries(overtakenEntries).catch(() => {});
+    }
     await onEntrySent(entry, result);
     const removal = removeFinishedEntry(entry);
     takeWaiter(entry.id)?.resolve({isQueued: false, result});
     await removal;
+    // The entry may have been set aside in flight. On a storage failure its dependents stay unsent.
+    await retryEntries([entry.id]).catch(() => {});
   }
 
   // A caller that still waits shows the refusal and keeps the user's input, so the entry can go.
   async function handleRefusal(entry, error) {
-    if (!getEntries().some(({id}) => id === entry.id)) {
+    if (!findEntry(entry.id)) {
       return;
     }
     const waiter = takeWaiter(entry.id);
@@ -130,7 +116,7 @@ export function createWriteQueue({
     );
     if (error && !isRefusal(error)) {
       store.setState({uploadProgress: null});
-      if (unsubscribeFromConnectivity) {
+      if (!isStopped && findEntry(entry.id)?.state === 'waiting') {
         backOff(error);
       }
       return;
@@ -174,22 +160,16 @@ export function createWriteQueue({
   /**
    * Stores `write`, then resolves with `{isQueued: false, result}` when the server accepts it promptly
    * and with `{isQueued: true}` when it has to wait. Rejects when it is refused promptly or cannot be stored.
-   * @param {Write} write
+   * @param {import('./queueEntries').Write} write
    */
   async function submitWrite(write) {
-    const queueFields = {
-      id: generateUuid(),
-      sequenceNumber: ++lastSequenceNumber,
-      createdAt: new Date().toISOString(),
-    };
+    assertCarriesNoPay(write.request);
     // Insertions are chained so that a fast one cannot overtake an earlier, slower one.
     const insertion = lastInsertion.then(() =>
-      queueStorage.insertEntry({...write, ...queueFields, state: 'waiting'}),
+      queueStorage.insertEntry(buildEntry(write, ++lastSequenceNumber)),
     );
     lastInsertion = insertion.catch(() => {});
-    const entry = await insertion.catch(error => {
-      throw new RequestError({code: 'storage_failed', detail: error.message});
-    });
+    const entry = await insertion.catch(throwStorageError);
 
     const outcome = canSend() && backoffTimer === null ? waitForResult(entry.id) : QUEUED_OUTCOME;
     store.setState({entries: [...getEntries(), entry], awaitedIds: [...waitersById.keys()]});
@@ -199,51 +179,55 @@ export function createWriteQueue({
 
   /** Moves a waiting entry that keeps failing to the unsent changes, so that the rest can be sent. */
   async function setEntryAside(entryId) {
-    const entry = listWaitingEntries().find(({id}) => id === entryId);
-    if (entry) {
+    const entry = findEntry(entryId);
+    if (entry?.state === 'waiting') {
       await markUnsent(entry, undefined);
+      failureCount = 0;
+      store.setState({lastError: null});
       replayNow();
     }
   }
 
-  /** Queues unsent entries again, in their order, with the entries that they blocked. */
+  /** Returns unsent entries, with the entries that they blocked, to their positions in the queue. */
   async function retryEntries(entryIds) {
-    const entries = getEntries()
-      .filter(
-        entry =>
-          entry.state === 'unsent' &&
-          (entryIds.includes(entry.id) || entryIds.includes(entry.blockedBy)),
-      )
-      .map(entry => ({
-        ...entry,
-        state: 'waiting',
-        problem: undefined,
-        blockedBy: undefined,
-        sequenceNumber: ++lastSequenceNumber,
-      }));
-    await queueStorage.saveEntries(entries);
-    replaceEntries(entries);
+    const unsentEntries = getEntries().filter(
+      ({id, state, blockedBy}) =>
+        state === 'unsent' && (entryIds.includes(id) || entryIds.includes(blockedBy)),
+    );
+    if (unsentEntries.length === 0) {
+      return;
+    }
+    const results = unsentEntries.map(entry => buildRetriedEntry(entry, listWaitingEntries()));
+    const retriedEntries = results.filter(Boolean);
+    const supersededEntries = unsentEntries.filter((entry, index) => !results[index]);
+    await discardEntries(supersededEntries.map(entry => entry.id));
+    await queueStorage.saveEntries(retriedEntries).catch(throwStorageError);
+    replaceEntries(retriedEntries);
     replayNow();
   }
 
   async function discardEntries(entryIds) {
-    await queueStorage.deleteEntries(getEntries().filter(entry => entryIds.includes(entry.id)));
+    const entries = getEntries().filter(entry => entryIds.includes(entry.id));
+    await queueStorage.deleteEntries(entries).catch(throwStorageError);
     store.setState({entries: getEntries().filter(entry => !entryIds.includes(entry.id))});
   }
 
   async function startQueue() {
     const entries = await queueStorage.loadEntries();
+    if (isStopped) {
+      return;
+    }
     lastSequenceNumber = entries[entries.length - 1]?.sequenceNumber ?? 0;
     store.setState({entries});
-    unsubscribeFromConnectivity ??= connectivity.store.subscribe(({isOnline}) =>
+    unsubscribeFromConnectivity = connectivity.store.subscribe(({isOnline}) =>
       isOnline ? replayNow() : releaseWaiters(),
     );
     replayEntries();
   }
 
   function stopQueue() {
+    isStopped = true;
     unsubscribeFromConnectivity?.();
-    unsubscribeFromConnectivity = null;
     clearTimeout(backoffTimer);
     releaseWaiters();
   }

@@ -14,10 +14,11 @@ export function listDependentEntries(entry, laterEntries) {
   }
 
   function isDependent({effects, request}) {
-    const requestText = JSON.stringify(request);
+    // Holds each string value and path segment.
+    const requestParts = JSON.stringify(request).split(/["/]/);
     return (
       effects.some(effect => changedIds.has(effect.recordId)) ||
-      createdIds.some(id => requestText.includes(id))
+      createdIds.some(id => requestParts.includes(id))
     );
   }
 

@@ -1,6 +1,6 @@
 import {hashKey} from '@tanstack/react-query';
 import {serializeForStorage} from './serializeForStorage';
-import {readRowsWithPrefix} from './storageRows';
+import {readRowsWithPrefix, removeRows} from './storageRows';
 
 const MAX_STORED_QUERY_COUNT = 300;
 const MAX_STORED_PAGE_COUNT = 10;
@@ -32,9 +32,7 @@ export async function restoreQueries(queryClient, storage, prefix) {
     queryClient.setQueryData(queryKey, data, {updatedAt: dataUpdatedAt});
   }
   const surplusKeys = rows.slice(MAX_STORED_QUERY_COUNT).map(row => prefix + hashKey(row.queryKey));
-  if (surplusKeys.length > 0) {
-    await storage.removeMany(surplusKeys);
-  }
+  await removeRows(storage, surplusKeys);
 }
 
 /**

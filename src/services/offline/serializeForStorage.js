@@ -6,3 +6,13 @@ export function serializeForStorage(value) {
     PAY_FIELDS.includes(key) ? undefined : fieldValue,
   );
 }
+
+/** Throws when storing `request` would drop a part of it. */
+export function assertCarriesNoPay({method, path, body = {}}) {
+  const payField = PAY_FIELDS.find(field => body[field] !== undefined);
+  if (payField) {
+    throw new Error(
+      `${method} ${path} carries ${payField}, so it must be sent online and not queued`,
+    );
+  }
+}

@@ -28,6 +28,7 @@ export function createProfileStore({api, readCache}) {
   const store = createStore({profile: null, activeTenantId: null, error: null});
   let currentRefresh = Promise.resolve();
   let nextRefresh = null;
+  let hasOutdatedRows = false;
 
   function saveState(profile, tenantId) {
     const state = {
@@ -36,22 +37,28 @@ export function createProfileStore({api, readCache}) {
       activeTenantId: resolveActiveTenantId(profile, tenantId),
     };
     store.setState({...state, error: null});
-    readCache.saveProfileState(state);
+    // While the older profile stays stored, the next start sees the change again and repeats the deletion.
+    if (!hasOutdatedRows) {
+      readCache.saveProfileState(state);
+    }
   }
 
   async function restoreProfile() {
     store.setState(await readCache.loadProfileState());
   }
 
-  /** What was cached under a lost membership or a changed role is deleted. */
-  function clearOutdatedCaches(profile) {
-    const outdatedMemberships = (store.getState().profile?.memberships ?? []).filter(
-      membership =>
-        describeAccess(membership) !== describeAccess(findMembership(profile, membership.tenantId)),
-    );
-    return Promise.all(
-      outdatedMemberships.map(membership => readCache.clearTenant(membership.tenantId)),
-    );
+  /** Keeps only what is known to have been cached under the access that `profile` gives. */
+  async function clearOutdatedCaches(profile) {
+    const unchangedTenantIds = (store.getState().profile?.memberships ?? [])
+      .filter(
+        membership =>
+          describeAccess(membership) ===
+          describeAccess(findMembership(profile, membership.tenantId)),
+      )
+      .map(membership => membership.tenantId);
+    await readCache.clearOtherTenants(unchangedTenantIds).catch(() => {
+      hasOutdatedRows = true;
+    });
   }
 
   async function fetchProfile() {

@@ -26,11 +26,11 @@ export function createUserSession({
   const writeQueue = createWriteQueue({
     queueStorage: createQueueStorage({storage, userId, fileStorage}),
     connectivity,
-    sendEntry: ({id, tenantId, request}, onUploadProgress) =>
+    sendEntry: ({idempotencyKey, tenantId, request}, onUploadProgress) =>
       api.sendRequest({
         ...request,
         tenantId,
-        idempotencyKey: id,
+        idempotencyKey,
         onUploadProgress: request.file && onUploadProgress,
       }),
     onEntrySent: (entry, result) => readCache.confirmWrite(entry, result),
@@ -54,6 +54,7 @@ export function createUserSession({
       profile.restoreProfile(),
       writeQueue.startQueue(),
       readCache.openQueryClient(null),
+      readCache.clearOtherUsers(),
     ]);
     profile.refreshProfile();
   }

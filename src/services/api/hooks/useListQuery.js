@@ -50,7 +50,11 @@ export function useListQuery(collection, requestedFilters = {}, {isEnabled = tru
     const compareRecords = collection.getComparator(filters);
     let cachedRecordsById;
     const getCachedRecords = () =>
-      (cachedRecordsById ??= collectCachedRecords(queryClient, collection.name));
+      (cachedRecordsById ??= collectCachedRecords(
+        queryClient,
+        collection.name,
+        (record, listFilters) => collection.matchesFilters(record, listFilters, tenantContext),
+      ));
 
     // A row that moved between two page requests is in both pages.
     const baseRows = pages

@@ -3,7 +3,7 @@ import {useCallback, useMemo, useSyncExternalStore} from 'react';
 import {useTenant} from '../../../context/TenantContext';
 import {useUserSession} from '../../../context/UserSessionContext';
 import {useStore} from '../../../hooks/useStore';
-import {CONFIRMED_EFFECTS_KEY} from '../../offline/cachedRecords';
+import {CONFIRMED_EFFECTS_KEY} from '../../offline/confirmedEffects';
 
 const NO_EFFECTS = [];
 
