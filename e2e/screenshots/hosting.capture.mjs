@@ -5,6 +5,7 @@ import {
   findButton,
   findRow,
   findText,
+  openTab,
   readBody,
   tapButton,
   test,
@@ -53,9 +54,6 @@ test('settings, account and lock', async ({openApp}) => {
   await findRow(page, 'Display name').click();
   await captureScreen(page, 'account-name');
   await tapButton(page, 'Close');
-  await tapButton(page, 'Sign out everywhere');
-  await captureScreen(page, 'account-sign-out-everywhere');
-  await tapButton(page, 'Close');
   await tapButton(page, 'Back');
 
   await enableLock(page);
@@ -87,4 +85,52 @@ test('a last admin with a long organisation name', async ({backend, openApp}) =>
   await fillField(page, 'Type its name to confirm', 'Feather');
   await findButton(page, 'Delete with my account').click();
   await captureWithText(page, 'delete-organisation', "This isn't");
+});
+
+test('a member with an invite, offline and after leaving', async ({backend, openApp}) => {
+  const member = await backend.createMember(await backend.createTenant(), {
+    roleName: 'Technician',
+    permissions: {subscription: ['view']},
+  });
+  const page = await openApp(member.email);
+  const otherAdmin = await backend.createTenant({name: 'Beech Law'});
+  const {items: roles} = await readBody(otherAdmin.get('/roles'));
+  await readBody(otherAdmin.post('/invites', {email: member.email, roleId: roles[0].id}));
+  await openSetting(page, 'Switch organisation');
+  await captureWithText(page, 'tenant-picker-invite', 'Invited you');
+  await tapButton(page, 'Decline');
+  await tapButton(page, 'Decline');
+  await expect(findButton(page, 'Join')).toBeHidden();
+
+  await page.context().setOffline(true);
+  await openSetting(page, 'Subscription');
+  await captureWithText(page, 'subscription-offline', 'Not available offline');
+  await page.context().setOffline(false);
+  await captureWithText(page, 'subscription-member', 'Ask an admin');
+
+  await openSetting(page, member.email);
+  await tapButton(page, 'Leave organisation');
+  await captureScreen(page, 'account-leave');
+  await tapButton(page, 'Leave');
+  await captureWithText(page, 'organisation-create', 'The invite will appear here');
+  await tapButton(page, 'More actions');
+  await tapButton(page, 'Delete account');
+  await captureWithText(page, 'delete-account-no-organisation', 'Before you go');
+  await tapButton(page, 'Delete my account');
+  await captureScreen(page, 'delete-account-confirm');
+  await tapButton(page, 'Delete');
+  await expect(findButton(page, 'Sign in')).toBeVisible();
+});
+
+test('no sensor, and signing out everywhere', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  const [page, secondDevice] = [await openApp(admin.email), await openApp(admin.email)];
+  await setStandIn(page, 'biometricAvailability', 'noSensor');
+  await openTab(page, 'Settings');
+  await captureWithText(page, 'settings-no-sensor', 'Not available on this phone');
+  await findRow(page, admin.email).click();
+  await tapButton(page, 'Sign out everywhere');
+  await captureScreen(page, 'account-sign-out-everywhere');
+  await tapButton(page, 'Sign out');
+  await captureWithText(secondDevice, 'sign-in-revoked', "You've been signed out");
 });

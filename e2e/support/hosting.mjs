@@ -32,8 +32,8 @@ export async function enableLock(page) {
 
 /** Runs the operator's command with an expiry `dayOffset` days from today in UTC. */
 export function runSetPlan(backend, tenantId, plan, dayOffset) {
-  const expiry = backend.clock.getTime();
-  const expiresOn = new Date(expiry.getTime() + dayOffset * 86_400_000).toISOString().slice(0, 10);
+  const now = backend.clock.getTime();
+  const expiresOn = new Date(now.getTime() + dayOffset * 86_400_000).toISOString().slice(0, 10);
   return promisify(execFile)(
     process.execPath,
     [

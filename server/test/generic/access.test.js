@@ -20,6 +20,7 @@ const USER_OPERATIONS = [
   'GET /locale-options',
   'GET /me',
   'GET /me/overview',
+  'GET /me/solely-administered-tenants',
   'PATCH /me',
   'POST /invites/{id}/accept',
   'POST /invites/{id}/decline',

@@ -21,13 +21,17 @@ function describeWaitingWork({openTicketCount, waitingApprovalCount}) {
   return counts || (isCounted ? 'Nothing waiting' : '');
 }
 
+function keepCountsWithNouns(text) {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}
+
 /** `markerLabel` marks the current or last used tenant. */
 export function TenantRow({tenant, isClient = false, markerLabel, onPress}) {
   const status = describePlanStatus(tenant);
   const needsRenewal = tenant.planStatus !== 'active';
   const lines = isClient
     ? [!needsRenewal && tenant.planDaysLeft && status.label, describeWaitingWork(tenant)]
-    : [joinDetails(tenant.roleName, describeSeats(tenant))];
+    : [tenant.canViewSubscription ? describeSeats(tenant) : tenant.roleName];
 
   return (
     <ListRow
@@ -37,7 +41,7 @@ export function TenantRow({tenant, isClient = false, markerLabel, onPress}) {
           {needsRenewal && <StatusIndicator {...status} />}
           {lines.filter(Boolean).map(line => (
             <AppText key={line} variant="detail" tone="secondary">
-              {line}
+              {keepCountsWithNouns(line)}
             </AppText>
           ))}
         </>

@@ -1,8 +1,11 @@
 import {hasRolePermission} from '../../utils/permissions';
 
+const STATUSES_BY_URGENCY = ['expired', 'grace', 'active'];
+
 /**
- * Splits the user's tenants, and adds the role's name and the counts of `overviews` to each.
+ * Splits the user's tenants, and adds what the role says and the counts of `overviews` to each.
  * A tenant is a client only for a member of its parent: to its own staff it is their organisation.
+ * Clients that need renewal come first.
  */
 export function groupTenants(memberships, overviews = []) {
   const overviewsById = new Map(overviews.map(overview => [overview.tenantId, overview]));
@@ -10,12 +13,17 @@ export function groupTenants(memberships, overviews = []) {
   const tenants = memberships.map(({tenant, role}) => ({
     ...tenant,
     roleName: role.name,
+    canViewSubscription: hasRolePermission(role, 'subscription:view'),
     openTicketCount: overviewsById.get(tenant.id)?.openTicketCount ?? null,
     waitingApprovalCount: overviewsById.get(tenant.id)?.waitingApprovalCount ?? null,
   }));
   return {
     ownTenants: tenants.filter(tenant => !tenantIds.has(tenant.parentTenantId)),
-    clients: tenants.filter(tenant => tenantIds.has(tenant.parentTenantId)),
+    clients: STATUSES_BY_URGENCY.flatMap(status =>
+      tenants.filter(
+        tenant => tenant.planStatus === status && tenantIds.has(tenant.parentTenantId),
+      ),
+    ),
   };
 }
 

@@ -37,7 +37,7 @@ export function BiometricLockRow() {
   return (
     <SwitchRow
       title="Biometric lock"
-      subtitle={UNAVAILABLE_SUBTITLES[availability] ?? 'Ask whenever Firmstead opens'}
+      subtitle={UNAVAILABLE_SUBTITLES[availability] ?? 'Ask each time you return'}
       icon="fingerprint"
       isOn={isEnabled}
       isDisabled={!isEnabled && availability !== 'available'}

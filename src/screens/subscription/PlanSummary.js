@@ -33,7 +33,7 @@ export function PlanSummary({subscription}) {
         </View>
         <SeatMeter {...subscription} />
         <AppText variant="detail" tone="secondary">
-          {describeSeats(subscription)} used by members and invites
+          {describeSeats(subscription)} used, invites included
         </AppText>
       </View>
       <RowSeparator />

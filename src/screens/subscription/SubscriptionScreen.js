@@ -73,7 +73,10 @@ export function SubscriptionScreen() {
   const isOnline = useIsOnline();
   const query = useSubscriptionQuery();
   const writes = useSubscriptionWrites(query);
-  const {note, startPurchase, isPurchasing, startRestore, isRestoring} = usePurchaseFlow(writes);
+  const {note, startPurchase, isPurchasing, startRestore, isRestoring} = usePurchaseFlow(
+    query.data,
+    writes,
+  );
   const [chosenPlan, setChosenPlan] = useState(null);
   const [orderToCancel, setOrderToCancel] = useState(null);
   if (query.status !== 'ready') {
@@ -133,7 +136,6 @@ export function SubscriptionScreen() {
         />
         {!canManage && (
           <InlineNote
-            tone="neutral"
             message={
               writes.canPurchase
                 ? 'Ask an admin to change or renew the plan.'

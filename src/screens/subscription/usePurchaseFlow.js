@@ -1,8 +1,9 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {PLANS} from '../../config/plans';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {describeError} from '../../services/api/describeError';
-import {notifySuccess} from '../../utils/notifications';
+import {notifyError, notifySuccess} from '../../utils/notifications';
 
 const SLOW_STORE_DELAY_MS = 3000;
 const SLOW_NOTE = {
@@ -21,12 +22,21 @@ function describeRestoredStatus({plan, planStatus, pendingOrder}) {
 }
 
 /** Runs purchases and restores. `note` has the props of the InlineNote that says how the last one went. */
-export function usePurchaseFlow({purchasePlan, restorePurchases}) {
+export function usePurchaseFlow(subscription, {purchasePlan, restorePurchases}) {
+  const navigation = useNavigation();
   const [note, setNote] = useState(null);
-  const showError = error => setNote({tone: 'danger', message: describeError(error)});
+  const [isRestored, setIsRestored] = useState(false);
 
-  async function waitForStore(pendingResult) {
+  function showError(error) {
+    setNote({tone: 'danger', message: describeError(error)});
+    if (!navigation.isFocused()) {
+      notifyError(error);
+    }
+  }
+
+  function waitForStore(pendingResult) {
     setNote(null);
+    setIsRestored(false);
     const timer = setTimeout(() => setNote(SLOW_NOTE), SLOW_STORE_DELAY_MS);
     return pendingResult.finally(() => clearTimeout(timer));
   }
@@ -40,8 +50,15 @@ export function usePurchaseFlow({purchasePlan, restorePurchases}) {
   }, showError);
 
   const [startRestore, isRestoring] = useAsyncAction(async () => {
-    setNote(describeRestoredStatus(await waitForStore(restorePurchases())));
+    await waitForStore(restorePurchases());
+    setIsRestored(true);
   }, showError);
 
-  return {note, startPurchase, isPurchasing, startRestore, isRestoring};
+  return {
+    note: isRestored && subscription ? describeRestoredStatus(subscription) : note,
+    startPurchase,
+    isPurchasing,
+    startRestore,
+    isRestoring,
+  };
 }
