@@ -57,7 +57,6 @@ export function HistoryPage({employeeId, employeeName, tabs, children}) {
       title={describeDayTimes(day, tenant)}
       subtitle={joinDetails(
         day.workedMinutes > 0 && formatDuration(day.workedMinutes),
-        day.status === 'incomplete' && 'No check-out',
         describeDayMarkers(day),
       )}
       trailing={<DayStatus day={day} />}

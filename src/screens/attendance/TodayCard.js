@@ -7,6 +7,7 @@ import {
   PENDING_LABEL,
   SkeletonRows,
   Surface,
+  ToneBadge,
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useCurrentMinute} from '../../hooks/useCurrentMinute';
@@ -15,34 +16,39 @@ import {useOwnRecordsTodayQuery} from '../../services/api/attendance';
 import {countWorkedMinutes} from '../../services/api/attendanceDays';
 import {SPACING} from '../../theme';
 import {getTenantTime} from '../../utils/dates';
-import {joinDetails} from '../../utils/text';
 import {formatDuration} from './attendanceText';
 import {UnlinkedCard} from './UnlinkedCard';
 import {useCheckInAction} from './useCheckInAction';
 
 function describeToday({records, openRecord, tenant, now}) {
   if (records.length === 0) {
+    const isEarly = getTenantTime(tenant, now) <= tenant.lateThreshold;
     return {
       icon: 'clock-outline',
       title: 'Not checked in',
-      detail: `It's ${getTenantTime(tenant, now)}`,
+      detail: isEarly ? `On time until ${tenant.lateThreshold}` : 'No time recorded today',
+      badges: [],
     };
   }
   const record = openRecord ?? records[records.length - 1];
   const {isLate} = records[0];
   const duration = formatDuration(countWorkedMinutes(records, now));
-  const detail = joinDetails(
-    isLate && 'Late',
-    openRecord ? `${duration} so far` : `${duration} today`,
-    !record.hasLocation && 'No location',
-    records.some(({isPending}) => isPending) && PENDING_LABEL,
-  );
+  const badges = [
+    isLate && {label: 'Late', tone: 'warning'},
+    !record.hasLocation && {label: 'No location'},
+    records.some(({isPending}) => isPending) && {label: PENDING_LABEL, tone: 'info'},
+  ].filter(Boolean);
   if (!openRecord) {
     const title = `Checked out at ${getTenantTime(tenant, record.checkOut)}`;
-    return {icon: 'clock-out', title, detail};
+    return {icon: 'clock-out', title, detail: `${duration} today`, badges};
   }
-  const title = `Checked in at ${getTenantTime(tenant, record.checkIn)}`;
-  return {icon: 'clock-check-outline', tone: isLate ? 'warning' : 'success', title, detail};
+  return {
+    icon: 'clock-check-outline',
+    tone: isLate ? 'warning' : 'success',
+    title: `Checked in at ${getTenantTime(tenant, record.checkIn)}`,
+    detail: `${duration} so far`,
+    badges,
+  };
 }
 
 function CheckInCard() {
@@ -56,12 +62,12 @@ function CheckInCard() {
   if (status === 'loading') {
     return <SkeletonRows rowCount={1} />;
   }
-  const {icon, tone, title, detail} = describeToday({records, openRecord, tenant, now});
+  const {icon, tone, title, detail, badges} = describeToday({records, openRecord, tenant, now});
 
   return (
     <Surface style={styles.card}>
       <View style={styles.row}>
-        <Glyph name={icon} size={26} tone={tone} />
+        <Glyph name={icon} size={24} tone={tone} />
         <View aria-live="polite" style={styles.text}>
           <AppText variant="emphasis">{title}</AppText>
           <AppText variant="detail" tone="secondary">
@@ -77,6 +83,13 @@ function CheckInCard() {
           onPress={recordTap}
         />
       </View>
+      {badges.length > 0 && (
+        <View style={styles.badges}>
+          {badges.map(badge => (
+            <ToneBadge key={badge.label} {...badge} />
+          ))}
+        </View>
+      )}
       {Boolean(locationNote) && <InlineNote {...locationNote} />}
     </Surface>
   );
@@ -92,7 +105,8 @@ export function TodayCard() {
 }
 
 const styles = StyleSheet.create({
-  card: {gap: SPACING.medium, padding: SPACING.medium},
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.medium},
+  card: {gap: SPACING.small, padding: SPACING.medium},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.small},
   text: {flex: 1},
+  badges: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.tiny},
 });

@@ -23,12 +23,16 @@ export const ATTENDANCE = defineCollection({
 
 const MISSING_RECORDS = {...ATTENDANCE, path: '/attendance/corrections'};
 
+const compareByStatus = compareBy(day => ROSTER_ORDER.indexOf(day.status));
+const compareByName = compareBy(day => day.employeeName);
+
 const ROSTER = defineCollection({
   name: 'attendanceRoster',
   path: '/attendance/roster',
   dependsOn: DAY_DEPENDENCIES,
   getSearchText: day => day.employeeName,
-  getComparator: () => compareBy(day => `${ROSTER_ORDER.indexOf(day.status)} ${day.employeeName}`),
+  getComparator: () => (first, second) =>
+    compareByStatus(first, second) || compareByName(first, second),
 });
 
 /**
@@ -51,7 +55,8 @@ export function useRosterQuery(filters) {
   const list = useListQuery(ROSTER, filters);
   const effects = useWriteEffects(ATTENDANCE.name, list.firstPage?.requestedAt);
   const data = useMemo(
-    () => list.data?.map(day => applyEffectsToDay(day, effects, tenantContext)),
+    () =>
+      list.data?.map(day => applyEffectsToDay(day, effects, tenantContext)).sort(compareByStatus),
     [effects, list.data, tenantContext],
   );
   return {...list, data};
