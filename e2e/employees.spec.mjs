@@ -75,6 +75,24 @@ test('goes on to the check-in after "Add me as an employee"', async ({backend, o
   await expect(findButton(page, 'Check in')).toBeEnabled();
 });
 
+test('keeps the membership when the last day is still ahead', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  const member = await backend.createMember(admin);
+  const employee = await createEmployee(admin, {email: member.email});
+  const page = await openApp(admin.email);
+  await openModule(page, 'Employees');
+  await findRow(page, 'Ben Adler').click();
+
+  await tapButton(page, 'Terminate employment');
+  await pickDate(page, 'Last day', '2099-06-30');
+  await tapButton(page, 'Terminate');
+
+  await expect(findText(page, 'Employment terminated')).toBeVisible();
+  expect(await readBody(admin.get(`/employees/${employee.id}`))).toMatchObject({
+    membership: {status: 'active'},
+  });
+});
+
 test('terminating lists held assets and deactivates the membership', async ({backend, openApp}) => {
   const admin = await backend.createTenant();
   const member = await backend.createMember(admin);

@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {AppText, FieldFrame, Glyph, ListRow, Surface, Touchable, useField} from '../../components';
 import {usePlatformAdapters} from '../../context/ServicesContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -34,16 +34,22 @@ export function FileField({form, name, file, onPick}) {
   );
 
   // Runs after the render in which `validate` has the new file.
+  const storeUri = useEffectEvent(onChange);
   useEffect(() => {
-    if (!file) {
-      return undefined;
+    if (file) {
+      storeUri(file.uri);
     }
-    onChange(file.uri);
-    // The queue keeps a copy of its own. The system evicts a cached file that cannot be deleted now.
-    return () => {
-      fileStorage.deleteFile(file).catch(() => {});
-    };
-  }, [file, fileStorage, onChange]);
+  }, [file]);
+
+  // The queue keeps a copy of its own. The system evicts a cached file that cannot be deleted now.
+  useEffect(
+    () => () => {
+      if (file) {
+        fileStorage.deleteFile(file).catch(() => {});
+      }
+    },
+    [file, fileStorage],
+  );
 
   return (
     <FieldFrame label="File" errorMessage={problem ?? errorMessage}>

@@ -18,7 +18,7 @@ import {
   toProfileBody,
 } from './ProfileFields';
 
-const OFFLINE_PAY_REASON = 'You need to be online to save pay. Clear it to add them now.';
+const OFFLINE_PAY_REASON = 'Pay is only saved online. Clear it to continue.';
 
 function FormHeading({title}) {
   return (

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {
+  AppText,
   InitialsAvatar,
   ListRow,
   PENDING_LABEL,
@@ -11,12 +12,23 @@ import {useTenant} from '../../context/TenantContext';
 import {joinDetails} from '../../utils/text';
 import {describeEmployeeStatus, EMPLOYEE_STATUSES} from './employeeStatuses';
 
-function EmployeeMarker({employee}) {
+function EmployeeDetails({employee}) {
   const status = describeEmployeeStatus(employee, useTenant().today);
-  if (employee.isPending) {
-    return <SyncMarker />;
-  }
-  return status === EMPLOYEE_STATUSES.active ? null : <StatusIndicator {...status} />;
+  const details = joinDetails(
+    employee.isPending && PENDING_LABEL,
+    employee.title,
+    employee.department,
+  );
+  return (
+    <>
+      {Boolean(details) && (
+        <AppText variant="detail" tone="secondary" numberOfLines={1}>
+          {details}
+        </AppText>
+      )}
+      {status !== EMPLOYEE_STATUSES.active && <StatusIndicator {...status} />}
+    </>
+  );
 }
 
 function EmployeeRowContent({employee}) {
@@ -24,14 +36,10 @@ function EmployeeRowContent({employee}) {
   return (
     <ListRow
       title={employee.fullName}
-      subtitle={joinDetails(
-        employee.title,
-        employee.department,
-        employee.isPending && PENDING_LABEL,
-      )}
+      subtitle={<EmployeeDetails employee={employee} />}
       leading={<InitialsAvatar name={employee.fullName} />}
-      trailing={<EmployeeMarker employee={employee} />}
-      onPress={() => navigation.push('EmployeeDetail', {id: employee.id})}
+      trailing={employee.isPending && <SyncMarker />}
+      onPress={() => navigation.navigate('EmployeeDetail', {id: employee.id})}
     />
   );
 }

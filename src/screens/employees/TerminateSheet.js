@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {DateField, FormSheet, InlineNote, RowGroup, SwitchRow} from '../../components';
 import {useIsOnline} from '../../context/ServicesContext';
 import {useTenant} from '../../context/TenantContext';
@@ -11,33 +12,48 @@ import {findLastDayProblem} from './employeeStatuses';
 import {useAccessRemoval} from './useAccessRemoval';
 
 export function TerminateSheet({employee, onClose}) {
-  const {employeeId} = useTenant();
+  const {employeeId, today} = useTenant();
   const isOnline = useIsOnline();
   const {terminateEmployee} = useEmployeeWrites();
   const accessRemoval = useAccessRemoval(employee);
-  const [isRemovalChosen, setIsRemovalChosen] = useState(true);
-  const shouldRemoveAccess = Boolean(accessRemoval) && isRemovalChosen && isOnline;
+  const [removalChoice, setRemovalChoice] = useState(null);
   const keepsAccess =
     !accessRemoval && employee.membership?.status === 'active' && employee.id !== employeeId;
+
+  // By default, somebody who is still to work their notice keeps their access.
+  function shouldRemoveAccess(terminationDate) {
+    const hasLeft = !terminationDate || terminationDate <= today;
+    return Boolean(accessRemoval) && isOnline && (removalChoice ?? hasLeft);
+  }
 
   // The termination stands when the second write fails, and the detail screen offers that one again.
   async function saveTermination({terminationDate}) {
     const outcome = await terminateEmployee(employee, terminationDate);
     try {
-      if (shouldRemoveAccess) {
+      if (shouldRemoveAccess(terminationDate)) {
         await accessRemoval.removeAccess();
       }
+      return {outcome};
+    } catch (removalError) {
+      return {outcome, removalError};
+    }
+  }
+
+  function closeAndNotify({outcome, removalError}) {
+    onClose();
+    if (removalError) {
+      notifyProblem(`Terminated, but they still have access. ${describeError(removalError)}`);
+    } else {
       notifyWriteOutcome(outcome, 'Employment terminated');
-    } catch (error) {
-      notifyProblem(`Terminated, but they still have access. ${describeError(error)}`);
     }
   }
 
   const form = useApiForm({
     defaultValues: {terminationDate: employee.terminationDate ?? null},
     saveValues: saveTermination,
-    onSaved: onClose,
+    onSaved: closeAndNotify,
   });
+  const pickedDate = useWatch({control: form.control, name: 'terminationDate'});
 
   return (
     <FormSheet
@@ -64,9 +80,9 @@ export function TerminateSheet({employee, onClose}) {
                 ? 'They lose access straight away, and a seat is freed.'
                 : 'You need to be online for this.'
             }
-            isOn={shouldRemoveAccess}
+            isOn={shouldRemoveAccess(pickedDate)}
             isDisabled={!isOnline}
-            onChange={setIsRemovalChosen}
+            onChange={setRemovalChoice}
           />
         </RowGroup>
       )}

@@ -9,17 +9,19 @@ export const EMPLOYEE_STATUSES = {
 
 /** Returns `{label, tone}`. The dates come first, because attendance and payroll follow them. */
 export function describeEmployeeStatus({status, hireDate, terminationDate}, today) {
+  const formatShortDate = date =>
+    formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : undefined);
   if (terminationDate && terminationDate >= today) {
-    return {label: `Leaves ${formatDate(terminationDate, 'd MMM')}`, tone: 'warning'};
+    return {label: `Leaves ${formatShortDate(terminationDate)}`, tone: 'warning'};
   }
   if (status === 'terminated') {
     return EMPLOYEE_STATUSES.terminated;
   }
   if (terminationDate) {
-    return {label: `Left ${formatDate(terminationDate, 'd MMM')}`, tone: 'neutral'};
+    return {label: `Left ${formatShortDate(terminationDate)}`, tone: 'neutral'};
   }
   if (hireDate > today) {
-    return {label: `Starts ${formatDate(hireDate, 'd MMM')}`, tone: 'info'};
+    return {label: `Starts ${formatShortDate(hireDate)}`, tone: 'info'};
   }
   return EMPLOYEE_STATUSES[status];
 }
