@@ -1,1 +1,3 @@
-export const IMPORT_SCREENS = [];
+import {ImportScreen} from './ImportScreen';
+
+export const IMPORT_SCREENS = [{name: 'Import', component: ImportScreen}];

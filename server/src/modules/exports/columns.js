@@ -1,0 +1,46 @@
+import {hasFullScope, hasPermission} from '../../permissions.js';
+import {EXPORT_ONLY_COLUMNS} from './exportOnlyColumns.js';
+import {IMPORTABLE_COLUMNS} from './importableColumns.js';
+
+/**
+ * @typedef {object} Column
+ * @property {string} field The record's field, or "parent.child" for one inside an object.
+ * @property {string} label The heading in a file.
+ * @property {'text' | 'email' | 'date' | 'instant' | 'amount' | 'number' | 'boolean' | 'choice' | 'member' | 'members' | 'employee'} type
+ * @property {Record<string, string>} [choices] The label of each value of a "choice".
+ * @property {string} [nameField] The field that holds the name of an "employee".
+ * @property {string[]} [aliases] Other headings that an import recognises.
+ * @property {boolean} [isRequired]
+ * @property {unknown} [defaultValue] What an import stores for an empty cell.
+ * @property {boolean} [isExportOnly]
+ * @property {string} [exportPermission] Needed in addition to the collection's own.
+ * @property {string} [importPermission] Needed in addition to the collection's own.
+ * @property {boolean} [needsFullScope] Whether those two permissions need scope "all".
+ */
+
+const BUILT_IN_COLUMNS = {...IMPORTABLE_COLUMNS, ...EXPORT_ONLY_COLUMNS};
+
+/**
+ * The single source of a collection's columns in the transaction's tenant, for import and export.
+ * @returns {Promise<Column[]>}
+ */
+export async function listColumns(transaction, collection) {
+  return BUILT_IN_COLUMNS[collection];
+}
+
+/** `direction` is "import" or "export". */
+export function isColumnPermitted(member, column, direction) {
+  const permission = direction === 'import' ? column.importPermission : column.exportPermission;
+  const holdsPermission = column.needsFullScope ? hasFullScope : hasPermission;
+  return !permission || holdsPermission(member, permission);
+}
+
+export function getFieldValue(record, field) {
+  const [parent, child] = field.split('.');
+  return child ? record[parent]?.[child] : record[field];
+}
+
+export function setFieldValue(record, field, value) {
+  const [parent, child] = field.split('.');
+  record[parent] = child ? {...record[parent], [child]: value} : value;
+}

@@ -1,0 +1,38 @@
+import {tzOffset} from '@date-fns/tz';
+import {getFieldValue} from './columns.js';
+import {escapeText} from './spreadsheetText.js';
+
+const MINUTE_MS = 60_000;
+
+/** Returns "YYYY-MM-DD HH:mm:ss", which Excel reads as a date and time in every locale. */
+function formatInstant(instant, timeZone) {
+  const date = new Date(instant);
+  const wallClock = new Date(date.getTime() + tzOffset(timeZone, date) * MINUTE_MS);
+  return wallClock.toISOString().slice(0, 19).replace('T', ' ');
+}
+
+/** @param {{timeZone: string, memberNames: Map<string, string>}} context */
+export function formatCell(record, column, {timeZone, memberNames}) {
+  const value = getFieldValue(record, column.nameField ?? column.field);
+  if (value === null || value === undefined) {
+    return '';
+  }
+  switch (column.type) {
+    case 'amount':
+    case 'number':
+    case 'date':
+      return String(value);
+    case 'instant':
+      return formatInstant(value, timeZone);
+    case 'boolean':
+      return value ? 'Yes' : 'No';
+    case 'choice':
+      return escapeText(column.choices[value] ?? value);
+    case 'member':
+      return escapeText(memberNames.get(value) ?? '');
+    case 'members':
+      return escapeText(value.map(userId => memberNames.get(userId)).join(', '));
+    default:
+      return escapeText(value);
+  }
+}

@@ -1,0 +1,22 @@
+// Excel evaluates a CSV cell that starts with one of these characters. Leading apostrophes are part
+// of the pattern so that escaping is reversible.
+const FORMULA_PATTERN = /^'*[=+\-@\t\r＝＋－＠]/;
+// Excel turns such text into a number or a date: "007" into 7, "1-2" into 1 February.
+const NUMERIC_TEXT_PATTERN = /^\d[\d.,:/eE-]{0,254}$/;
+const SHORT_INTEGER_PATTERN = /^[1-9]\d{0,10}$/;
+
+/** Returns the CSV cell that Excel shows as `text`. */
+export function escapeText(text) {
+  if (FORMULA_PATTERN.test(text)) {
+    return `'${text}`;
+  }
+  return NUMERIC_TEXT_PATTERN.test(text) && !SHORT_INTEGER_PATTERN.test(text) ? `="${text}"` : text;
+}
+
+/** The inverse of `escapeText`. */
+export function unescapeText(cell) {
+  if (cell.startsWith("'") && FORMULA_PATTERN.test(cell)) {
+    return cell.slice(1);
+  }
+  return cell.match(/^="([^"]*)"$/)?.[1] ?? cell;
+}

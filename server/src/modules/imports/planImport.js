@@ -1,0 +1,82 @@
+import {InvalidFieldError} from '../../errors.js';
+import {isColumnPermitted} from '../exports/columns.js';
+import {forEachInBatches} from './batches.js';
+import {suggestMapping} from './headings.js';
+import {ImportRow} from './ImportRow.js';
+import {parseColumn} from './parseColumn.js';
+import {listStoredRows} from './storedRecords.js';
+
+function assertValidMapping(mapping, headings, columns) {
+  const fields = mapping.filter(Boolean);
+  const isValid =
+    mapping.length === headings.length &&
+    new Set(fields).size === fields.length &&
+    fields.every(field => columns.some(column => column.field === field));
+  if (!isValid) {
+    const detail = `mapping needs a distinct field or null for each of the ${headings.length} columns`;
+    throw new InvalidFieldError('mapping', 'invalid_mapping', detail);
+  }
+}
+
+function listMappingProblems(member, mapping, columns) {
+  return columns.flatMap(column => {
+    const {field, isRequired, importPermission} = column;
+    if (!mapping.includes(field)) {
+      return isRequired ? [{field, code: 'column_required', detail: `no column is mapped to ${field}`}] : [];
+    }
+    return isColumnPermitted(member, column, 'import')
+      ? []
+      : [{field, code: 'column_not_permitted', detail: `${field} needs permission "${importPermission}"`}];
+  });
+}
+
+/** One answer covers every column, so each kind of question is asked once. */
+async function parseColumns(rows, columns, context) {
+  const questions = [];
+  for (const column of columns) {
+    const question = await parseColumn(rows, column, context);
+    if (question && !questions.some(({name}) => name === question.name)) {
+      questions.push(question);
+    }
+  }
+  return questions;
+}
+
+function validateRow(row, schema) {
+  // An unquoted delimiter shifts the later cells into the wrong columns.
+  if (row.cells.length > row.mapping.length) {
+    row.addProblem(null, 'too_many_cells', `the row has ${row.cells.length} cells and the header ${row.mapping.length}`);
+  }
+  const {data, error} = schema.safeParse(row.values);
+  row.values = data ?? row.values;
+  error?.issues.forEach(issue => row.addProblem(issue.path.join('.'), issue.code, issue.message));
+}
+
+/**
+ * Works out what importing `sheet` would do, and writes nothing. It stops at the first stage that
+ * needs the user: the mapping, then ambiguous values, then duplicates and problems in rows.
+ * @param {import('./importers.js').Importer} importer
+ */
+export async function planImport(transaction, importer, {sheet, columns, options}) {
+  const {member} = transaction;
+  const mapping = options.mapping ?? suggestMapping(sheet.headings, columns);
+  assertValidMapping(mapping, sheet.headings, columns);
+  const mappingProblems = listMappingProblems(member, mapping, columns);
+  const plan = {mapping, mappingProblems, questions: [], duplicateRows: [], newRows: [], sortedRows: []};
+  if (mappingProblems.length > 0) {
+    return plan;
+  }
+
+  const rows = sheet.rows.map(row => new ImportRow(row, mapping));
+  const questions = await parseColumns(rows, columns, {member, answers: options});
+  if (questions.length > 0) {
+    return {...plan, questions};
+  }
+
+  const duplicateRows = await listStoredRows(transaction, importer.table, rows, importer.identityFields);
+  const skippedRows = new Set(options.duplicates === 'import' ? [] : duplicateRows);
+  const newRows = rows.filter(row => !skippedRows.has(row));
+  await importer.checkRows?.(transaction, newRows);
+  await forEachInBatches(newRows, row => validateRow(row, importer.schema));
+  return {...plan, duplicateRows, newRows, sortedRows: importer.sortRows?.(newRows) ?? newRows};
+}

@@ -1,0 +1,17 @@
+import {useTenant} from '../../context/TenantContext';
+import {useTenantApi} from './hooks/useTenantApi';
+
+const FILE_TITLES = {accounts: 'customers'};
+
+/** Returns `downloadExport(collectionName, filters)`, which saves the list as CSV and resolves with the file. */
+export function useExportDownload() {
+  const {downloadFile} = useTenantApi();
+  const {today} = useTenant();
+
+  return (collectionName, filters) =>
+    downloadFile({
+      path: `/exports/${collectionName}`,
+      query: {...filters, limit: undefined},
+      fileName: `${FILE_TITLES[collectionName] ?? collectionName}-${today}.csv`,
+    });
+}
