@@ -1,4 +1,11 @@
-import {ActionButton, FigureStrip, RowGroup, ScrollBody, SwitchRow, WriteButton} from '../../components';
+import {
+  ActionButton,
+  FigureStrip,
+  RowGroup,
+  ScrollBody,
+  SwitchRow,
+  WriteButton,
+} from '../../components';
 import {formatCount} from '../../utils/text';
 import {PreviewRows} from './PreviewRows';
 import {ProblemList} from './ProblemList';
@@ -21,11 +28,16 @@ export function ReviewStep({flow, definition}) {
   const {rowCount, newRowCount, duplicateCount, problemCount} = result;
   const primaryAction =
     problemCount === 0 && newRowCount > 0
-      ? {label: `Import ${formatCount(newRowCount, definition.singular, definition.plural)}`, onPress: flow.saveRows}
+      ? {
+          label: `Import ${formatCount(newRowCount, definition.singular, definition.plural)}`,
+          onPress: flow.saveRows,
+        }
       : {label: 'Choose another file', onPress: flow.pickFile};
 
   return (
-    <StepPage flow={flow} footer={<WriteButton {...primaryAction} isOnlineOnly isLoading={flow.isBusy} />}>
+    <StepPage
+      flow={flow}
+      footer={<WriteButton {...primaryAction} isOnlineOnly isLoading={flow.isBusy} />}>
       <ScrollBody>
         <StepHeading stepNumber={3} {...describeOutcome(result)} />
         <FigureStrip
@@ -38,8 +50,9 @@ export function ReviewStep({flow, definition}) {
         {duplicateCount > 0 && (
           <RowGroup>
             <SwitchRow
-              label={`Skip the ${formatCount(duplicateCount, 'row')} already here`}
-              value={options.duplicates !== 'import'}
+              title={`Skip the ${formatCount(duplicateCount, 'row')} already here`}
+              isDisabled={flow.isBusy}
+              isOn={options.duplicates !== 'import'}
               onChange={isSkipping => flow.reviewFile({duplicates: isSkipping ? 'skip' : 'import'})}
             />
           </RowGroup>

@@ -1,5 +1,4 @@
 import {Readable} from 'node:stream';
-import Papa from 'papaparse';
 import {defineRoute} from '../../http/defineRoute.js';
 import {listDirectoryMembers} from '../directory/queries.js';
 import {isColumnPermitted, listColumns} from './columns.js';
@@ -10,13 +9,14 @@ import {escapeText} from './spreadsheetText.js';
 const PAGE_SIZE = 500;
 const BYTE_ORDER_MARK = '\uFEFF';
 
-function formatCsvRows(rows) {
+async function formatCsvRows(rows) {
+  const {default: Papa} = await import('papaparse');
   return rows.length > 0 ? `${Papa.unparse(rows)}\r\n` : '';
 }
 
 /** Each page is read in a transaction of its own, so a slow download holds no connection. */
 async function* generateCsv(listRoute, context, columns, cellContext) {
-  yield BYTE_ORDER_MARK + formatCsvRows([columns.map(column => escapeText(column.label))]);
+  yield BYTE_ORDER_MARK + (await formatCsvRows([columns.map(column => escapeText(column.label))]));
   let cursor;
   do {
     const query = {...context.query, limit: PAGE_SIZE, cursor};
@@ -53,7 +53,9 @@ function defineExportRoute([collection, listRoute]) {
       return {
         fileName: `${collection}-${member.tenant.today}.csv`,
         contentType: 'text/csv; charset=utf-8',
-        stream: Readable.from(generateCsv(listRoute, context, columns, cellContext), {objectMode: false}),
+        stream: Readable.from(generateCsv(listRoute, context, columns, cellContext), {
+          objectMode: false,
+        }),
       };
     },
   });
