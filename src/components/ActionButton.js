@@ -54,8 +54,9 @@ export function ActionButton({
 }
 
 const styles = StyleSheet.create({
-  button: {borderRadius: RADII.control},
-  content: {minHeight: 48},
+  // Every variant has a border, so that buttons side by side have the same height.
+  button: {borderRadius: RADII.control, borderWidth: 1},
+  content: {minHeight: 46},
   compactContent: {minHeight: MIN_TARGET_SIZE},
   label: {...TYPOGRAPHY.emphasis, fontWeight: '600'},
   labelWithoutIcon: {marginHorizontal: SPACING.medium},
