@@ -1,6 +1,5 @@
+import {isLeadOpen} from '../../services/api/leadRules';
 import {groupDigits} from '../../utils/amounts';
-
-const OPEN_LEAD_STATUSES = ['new', 'contacted', 'qualified'];
 
 function buildBadge(count, text, tone) {
   return count > 0 ? {badge: {label: `${groupDigits(count)} ${text}`, tone}} : {};
@@ -11,9 +10,7 @@ const SUMMARY_BUILDERS = {
   attendance: ({rosterCounts}) => buildBadge(rosterCounts?.late, 'late', 'warning'),
   leave: ({awaitingDecisionCount}) => buildBadge(awaitingDecisionCount, 'to approve', 'accent'),
   leads: ({items}) => ({
-    count: items
-      .filter(item => OPEN_LEAD_STATUSES.includes(item.status))
-      .reduce((sum, item) => sum + item.count, 0),
+    count: items.filter(isLeadOpen).reduce((sum, item) => sum + item.count, 0),
   }),
   tickets: ({openCount}) => ({count: openCount}),
   // The task list opens on the member's own tasks.

@@ -5,14 +5,10 @@ import {AppText, SectionTitle, Surface, Touchable} from '../../components';
 import {MIN_TARGET_SIZE, SPACING, usePalette} from '../../theme';
 import {groupDigits} from '../../utils/amounts';
 import {formatCount} from '../../utils/text';
+import {LEAD_STATUSES} from '../leads/leadStatuses';
 import {BAR_RADIUS, BarPlot} from './BarPlot';
 
-const STAGE_LABELS = {
-  new: 'New',
-  contacted: 'Contacted',
-  qualified: 'Qualified',
-  converted: 'Converted',
-};
+const FUNNEL_STATUSES = ['new', 'contacted', 'qualified', 'converted'];
 const LABEL_WIDTH = 76;
 const DIGIT_WIDTH = 8;
 const MAX_FONT_SCALE = 1.4;
@@ -22,7 +18,7 @@ export function LeadFunnel({items}) {
   const navigation = useNavigation();
   const {chartRamp} = usePalette();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const stages = Object.keys(STAGE_LABELS).map(status => ({
+  const stages = FUNNEL_STATUSES.map(status => ({
     status,
     count: items.find(item => item.status === status)?.count ?? 0,
   }));
@@ -59,11 +55,11 @@ export function LeadFunnel({items}) {
         {stages.map(({status, count}) => (
           <Touchable
             key={status}
-            aria-label={`${STAGE_LABELS[status]}: ${formatCount(count, 'lead')}`}
+            aria-label={`${LEAD_STATUSES[status].label}: ${formatCount(count, 'lead')}`}
             onPress={() => navigation.navigate('Leads', {view: 'list', status})}
             style={styles.stage}>
             <AppText variant="detail" tone="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {STAGE_LABELS[status]}
+              {LEAD_STATUSES[status].label}
             </AppText>
             <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.count}>
               {groupDigits(count)}

@@ -1,5 +1,24 @@
 import {captureScreen} from '../support/captureScreen.mjs';
-import {expect, findText, openTab, readBody, signIn, tapButton, test, TEST_LOGINS} from '../support/fixtures.mjs';
+import {
+  expect,
+  findText,
+  openTab,
+  readBody,
+  signIn,
+  tapButton,
+  test,
+  TEST_LOGINS,
+} from '../support/fixtures.mjs';
+
+test('first sign-in', async ({backend, openApp}) => {
+  const page = await openApp(null);
+  await captureScreen(page, 'sign-in');
+  await signIn(page, backend.generateEmail());
+  await expect(findText(page, 'Set up your organisation')).toBeVisible();
+  await captureScreen(page, 'create-organisation');
+  await tapButton(page, /^Currency/);
+  await captureScreen(page, 'create-organisation-currency');
+});
 
 for (const login of ['admin', 'employee', 'accountant']) {
   test(`dashboard and browse of the ${login}`, async ({openApp}) => {
@@ -21,7 +40,10 @@ test('new organisation', async ({backend, openApp}) => {
 
 test('large amounts', async ({backend, openApp}) => {
   const admin = await backend.createTenant({currency: 'KWD'});
-  for (const [kind, amount] of [['income', '987654321.125'], ['expense', '123456789.5']]) {
+  for (const [kind, amount] of [
+    ['income', '987654321.125'],
+    ['expense', '123456789.5'],
+  ]) {
     await readBody(admin.post('/ledger', {kind, amount, account: 'Bank', category: 'Trade'}));
   }
   const member = await backend.createMember(admin, {permissions: {ledger: ['view']}});
