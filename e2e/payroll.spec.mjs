@@ -89,7 +89,7 @@ test('explains a refused finalisation, and recalculates with the edits kept', as
   await tapButton(page, 'Edit');
   await fillField(page, 'Allowances', '150,50');
   await tapButton(page, 'Save payslip');
-  await expect(findText(page, 'Payslip saved')).toBeVisible();
+  await expect(findText(page, 'Edited for this run')).toBeVisible();
   await tapButton(page, 'Back');
   await readBody(admin.patch(`/employees/${employee.id}`, {baseSalary: '4000'}));
 

@@ -38,8 +38,6 @@ test('runs', async ({openApp}) => {
   await findRow(page, 'Finalised').click();
   await page.getByRole('tab', {name: 'Part-paid'}).click();
   await captureScreen(page, 'payroll-finalised');
-  await tapButton(page, 'Record as an expense');
-  await captureScreen(page, 'payroll-record-expense');
 });
 
 test('own payslips', async ({openApp}) => {
@@ -52,8 +50,13 @@ test('own payslips', async ({openApp}) => {
 
 test('a first run with large amounts', async ({backend, openApp}) => {
   const admin = await backend.createTenant();
-  const createEmployee = fields => readBody(admin.post('/employees', {hireDate: '2025-01-06', ...fields}));
-  const employee = await createEmployee({fullName: LONG_NAME, hireDate: '2026-02-09', baseSalary: '98765432.10'});
+  const createEmployee = fields =>
+    readBody(admin.post('/employees', {hireDate: '2025-01-06', ...fields}));
+  const employee = await createEmployee({
+    fullName: LONG_NAME,
+    hireDate: '2026-02-09',
+    baseSalary: '98765432.10',
+  });
   await createEmployee({fullName: 'Leo Martin'});
   const page = await openApp(admin.email, {time: '2026-02-27T12:00:00Z'});
   await openModule(page, 'Payroll');
@@ -78,6 +81,12 @@ test('a first run with large amounts', async ({backend, openApp}) => {
   await expect(findRow(page, 'Leo Martin')).toBeVisible();
   await page.context().setOffline(true);
   await captureScreen(page, 'payroll-left-out-offline');
+
+  await page.context().setOffline(false);
+  await tapButton(page, 'Finalise');
+  await tapButton(page, 'Finalise run');
+  await tapButton(page, 'Record as an expense');
+  await captureScreen(page, 'payroll-record-expense');
 });
 
 test('loading and failing', async ({openApp}) => {

@@ -55,7 +55,7 @@ export function InviteSheet({rolesQuery, createdRoleId, onInvited, onClose}) {
       <RoleField
         form={form}
         rolesQuery={rolesQuery}
-        hint={hasOnlyAdminRole && 'Tenant Admin is the only role so far. Add one that gives less.'}
+        hint={hasOnlyAdminRole && 'Tenant Admin is the only role so far. Add one with less access.'}
       />
       <RowGroup>
         {hasPermission('roles:create') && (

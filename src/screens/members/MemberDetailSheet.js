@@ -6,6 +6,7 @@ import {
   StatusIndicator,
   ValueRow,
 } from '../../components';
+import {PersonHeading} from '../../components/sheets/PersonHeading';
 import {usePlatformAdapters} from '../../context/ServicesContext';
 import {useTenant} from '../../context/TenantContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -29,7 +30,12 @@ export function MemberDetailSheet({member, rolesQuery, onClose}) {
   return (
     <BottomSheet
       title={getMemberName(member)}
-      subtitle={!isInvite && member.email}
+      header={
+        <PersonHeading
+          name={getMemberName(member)}
+          subtitle={isInvite ? "Hasn't joined yet" : member.email}
+        />
+      }
       footer={
         isInvite && (
           <ActionButton label="Share invite" icon="share-variant-outline" onPress={shareInvite} />

@@ -36,7 +36,7 @@ function SeatSummary() {
         figures={[
           {label: 'Seats used', value: tenant.seatsUsed},
           {label: 'Seats left', value: Math.max(tenant.seatLimit - tenant.seatsUsed, 0)},
-          {label: `${PLANS[tenant.plan].label} limit`, value: tenant.seatLimit},
+          {label: `${PLANS[tenant.plan].label} plan`, value: tenant.seatLimit},
         ]}
       />
       <SeatLimitNote />

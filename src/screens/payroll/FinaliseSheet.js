@@ -1,5 +1,14 @@
 import {useState} from 'react';
-import {AppText, BottomSheet, InlineNote, RowGroup, ValueRow, WriteButton} from '../../components';
+import {
+  ActionButton,
+  AppText,
+  BottomSheet,
+  ButtonRow,
+  InlineNote,
+  RowGroup,
+  ValueRow,
+  WriteButton,
+} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {describeError} from '../../services/api/describeError';
@@ -61,12 +70,15 @@ export function FinaliseSheet({run, checks, onRecalculate, onClose}) {
       footer={
         <>
           {error && <InlineNote tone="danger" message={describeError(error)} />}
-          <WriteButton
-            label="Finalise run"
-            isOnlineOnly
-            isLoading={isFinalising}
-            onPress={finalise}
-          />
+          <ButtonRow>
+            <ActionButton label="Cancel" variant="secondary" onPress={onClose} />
+            <WriteButton
+              label="Finalise run"
+              isOnlineOnly
+              isLoading={isFinalising}
+              onPress={finalise}
+            />
+          </ButtonRow>
         </>
       }
       onClose={onClose}>

@@ -1,11 +1,11 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {BottomSheet, ConfirmSheet, DateField, FormSheet, QueryFallback} from '../../components';
 import {useApiForm} from '../../hooks/useApiForm';
 import {usePayrollWrites} from '../../services/api/payroll';
 import {countDaysBetween} from '../../utils/dates';
 import {formatCount} from '../../utils/text';
-import {formatPeriod, isOneMonthLong} from './periods';
+import {formatPeriod, getMonthPeriodEnd, isOneMonthLong} from './periods';
 
 const TITLE = 'New payroll run';
 
@@ -24,6 +24,11 @@ function NewRunForm({proposal: {periodStart, periodEnd}, onCreated, onClose}) {
   const isOrdered = dayCount > 0;
   const needsConfirmation = isOrdered && !isOneMonthLong(period);
   const submitForm = needsConfirmation ? () => setIsConfirmingLength(true) : form.submitForm;
+
+  const {setValue} = form;
+  useEffect(() => {
+    setValue('periodEnd', getMonthPeriodEnd(period.periodStart));
+  }, [period.periodStart, setValue]);
 
   return (
     <FormSheet

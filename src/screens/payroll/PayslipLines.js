@@ -1,37 +1,52 @@
 import {RowGroup, ValueRow} from '../../components';
 import {useTenant} from '../../context/TenantContext';
+import {TYPOGRAPHY} from '../../theme';
 import {formatAmount} from '../../utils/amounts';
 import {describeEmployment} from './describePayslip';
+import {PayRow} from './PayRow';
+
+function PayslipLine({label, note, amount, isSubtracted = false}) {
+  return (
+    <PayRow
+      title={label}
+      titleTone="secondary"
+      titleStyle={TYPOGRAPHY.body}
+      subtitle={note}
+      amount={isSubtracted ? `-${amount}` : amount}
+    />
+  );
+}
 
 /** The lines of `payslip`, which add up to its net pay. */
 export function PayslipLines({payslip}) {
   const {tenant} = useTenant();
   const {workingDays, notEmployedDays, unpaidLeaveDays, uncollectedDeductions} = payslip;
-  const formatCredit = amount => formatAmount(amount, tenant);
-  const formatDebit = amount => formatAmount(`-${amount}`, tenant);
-  const markEdited = (label, isEdited) =>
-    isEdited && payslip.status === 'draft' ? `${label}, edited` : label;
+  const getEditNote = isEdited => isEdited && payslip.status === 'draft' && 'Edited for this run';
   const hasUncollectedDeductions = Number(uncollectedDeductions) > 0;
 
   return (
     <>
-      <RowGroup title="Earnings" footnote={describeEmployment(payslip)}>
-        <ValueRow label="Base salary" value={formatCredit(payslip.base)} />
+      <RowGroup title="Earnings">
+        <PayslipLine label="Base salary" amount={payslip.base} />
         {notEmployedDays > 0 && (
-          <ValueRow
+          <PayslipLine
             label={`Not employed, ${notEmployedDays} of ${workingDays} days`}
-            value={formatDebit(payslip.notEmployedAmount)}
+            note={describeEmployment(payslip)}
+            amount={payslip.notEmployedAmount}
+            isSubtracted
           />
         )}
         {unpaidLeaveDays > 0 && (
-          <ValueRow
+          <PayslipLine
             label={`Unpaid leave, ${unpaidLeaveDays} of ${workingDays} days`}
-            value={formatDebit(payslip.unpaidLeaveAmount)}
+            amount={payslip.unpaidLeaveAmount}
+            isSubtracted
           />
         )}
-        <ValueRow
-          label={markEdited('Allowances', payslip.isAllowancesEdited)}
-          value={formatCredit(payslip.allowances)}
+        <PayslipLine
+          label="Allowances"
+          note={getEditNote(payslip.isAllowancesEdited)}
+          amount={payslip.allowances}
         />
       </RowGroup>
       <RowGroup
@@ -40,16 +55,18 @@ export function PayslipLines({payslip}) {
           hasUncollectedDeductions &&
           "The deductions exceed the pay. The rest isn't carried into the next run."
         }>
-        <ValueRow
-          label={markEdited('Deductions', payslip.isDeductionsEdited)}
-          value={formatDebit(payslip.deductions)}
+        <PayslipLine
+          label="Deductions"
+          note={getEditNote(payslip.isDeductionsEdited)}
+          amount={payslip.deductions}
+          isSubtracted
         />
         {hasUncollectedDeductions && (
-          <ValueRow label="Not collected" value={formatCredit(uncollectedDeductions)} />
+          <PayslipLine label="Not collected" amount={uncollectedDeductions} />
         )}
       </RowGroup>
       <RowGroup>
-        <ValueRow label="Net pay" value={formatCredit(payslip.net)} isTotal />
+        <ValueRow label="Net pay" value={formatAmount(payslip.net, tenant)} isTotal />
       </RowGroup>
     </>
   );

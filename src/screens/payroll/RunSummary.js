@@ -4,9 +4,10 @@ import {useTenant} from '../../context/TenantContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useWriteBlockReason} from '../../hooks/useWriteBlockReason';
 import {formatDate} from '../../utils/dates';
-import {formatCount, joinDetails} from '../../utils/text';
+import {formatCount} from '../../utils/text';
 import {PayHeadline} from './PayHeadline';
-import {describeOutdatedRun, describePendingLeave} from './runChecks';
+import {formatPeriod} from './periods';
+import {describePendingLeave} from './runChecks';
 
 /** The run's total, what needs attention in a draft, and the `expense` of a recorded run. */
 export function RunSummary({run, checks, expense, onRecalculate}) {
@@ -18,14 +19,14 @@ export function RunSummary({run, checks, expense, onRecalculate}) {
   return (
     <>
       <PayHeadline
-        caption={joinDetails('Total net pay', formatCount(run.workingDays, 'working day'))}
+        caption={`Total net pay for ${formatPeriod(run)}`}
         amount={run.totalNet}
         status={run.status}
       />
       {checks?.outdatedCount > 0 && (
         <InlineNote
           tone="warning"
-          message={describeOutdatedRun(checks)}
+          message={`The figures are out of date for ${formatCount(checks.outdatedCount, 'employee')}.`}
           action={
             hasPermission('payroll:edit') && {
               label: 'Recalculate',

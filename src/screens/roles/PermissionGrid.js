@@ -35,11 +35,22 @@ function ColumnHeadings({isStacked}) {
   );
 }
 
-/** The form field `grants`, as one grid of modules and actions for each section. */
-export function PermissionGrid({form, moduleOptions, isDisabled}) {
+function describeWidening(module, action, scope) {
+  const reason =
+    module.name === 'payroll'
+      ? "so they will see everyone's pay"
+      : `because ${ACTION_LABELS[action]} needs more than their own records`;
+  return `${module.title} is now set to “${SCOPE_LABELS[scope]}”, ${reason}.`;
+}
+
+/**
+ * The form field `grants`, as one grid of modules and actions for each section. The field is
+ * undefined until the first edit, so that the grid follows `baseGrants` when a cached role is refetched.
+ */
+export function PermissionGrid({form, baseGrants, moduleOptions, isDisabled}) {
   const {role: editorRole, tenant} = useTenant();
   const {width, fontScale} = useWindowDimensions();
-  const {value: grants, onChange} = useField({form, name: 'grants'});
+  const {value: grants = baseGrants, onChange} = useField({form, name: 'grants'});
   const [scopeModule, setScopeModule] = useState(null);
   const isStacked = width / fontScale < MIN_INLINE_WIDTH;
   const modules = listGridModules(moduleOptions, tenant);
@@ -52,9 +63,7 @@ export function PermissionGrid({form, moduleOptions, isDisabled}) {
     const previousScope = grants.scopes[module.name] ?? module.defaultScope;
     const scope = newGrants.scopes[module.name];
     if (previousScope === 'own' && scope && scope !== 'own') {
-      notifySuccess(
-        `${module.title} is now set to “${SCOPE_LABELS[scope]}”, because ${ACTION_LABELS[action]} needs more than their own records.`,
-      );
+      notifySuccess(describeWidening(module, action, scope));
     }
     onChange(newGrants);
   }
@@ -104,7 +113,7 @@ export function PermissionGrid({form, moduleOptions, isDisabled}) {
 const useStyles = createStylesHook(palette => ({
   headings: {
     paddingVertical: SPACING.small,
-    backgroundColor: palette.tones.neutral.tint,
+
     borderBottomWidth: 1,
     borderBottomColor: palette.hairline,
   },

@@ -24,11 +24,11 @@ function RoleForm({role, template, moduleOptions, onSaved}) {
   const {name = '', permissions, scopes} = role ?? template ?? EMPTY_GRANTS;
   const form = useApiForm({
     schemaName: 'RoleCreate',
-    defaultValues: {name, grants: {permissions, scopes}},
+    defaultValues: {name, grants: undefined},
     saveValues: (values, changedValues) =>
       role
-        ? updateRole(role, {name: changedValues.name, ...(changedValues.grants && values.grants)})
-        : createRole({name: values.name, ...values.grants}),
+        ? updateRole(role, {name: changedValues.name, ...values.grants})
+        : createRole({name: values.name, permissions, scopes, ...values.grants}),
     errorFields: {role_name_taken: 'name'},
     successMessage: role ? 'Role saved' : 'Role created',
     onSaved,
@@ -55,7 +55,9 @@ function RoleForm({role, template, moduleOptions, onSaved}) {
             canDelete && {
               ...deleteAction,
               isOnlineOnly: true,
-              disabledReason: isHeld ? `Give its ${holders} another role first.` : undefined,
+              disabledReason: isHeld
+                ? `Held by ${holders}. Give them another role first.`
+                : undefined,
             },
           ]}
         />
@@ -78,7 +80,7 @@ function RoleForm({role, template, moduleOptions, onSaved}) {
           form={form}
           name="name"
           label="Name"
-          placeholder="Support agent"
+          placeholder="Such as Support agent"
           hint={
             editorRole.system ? undefined : 'You can give only the access that you have yourself.'
           }
@@ -87,6 +89,7 @@ function RoleForm({role, template, moduleOptions, onSaved}) {
       )}
       <PermissionGrid
         form={form}
+        baseGrants={{permissions, scopes}}
         moduleOptions={moduleOptions}
         isDisabled={!canEdit || isReadOnly}
       />
