@@ -39,7 +39,7 @@ const useStyles = createStylesHook(palette => ({
   toolbar: {
     gap: SPACING.tiny,
     paddingHorizontal: SPACING.large,
-    paddingTop: SPACING.tiny,
+    paddingTop: SPACING.small,
     paddingBottom: SPACING.small,
   },
   body: {flex: 1},
