@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   AppText,
   Glyph,
@@ -12,6 +12,9 @@ import {SPACING} from '../../theme';
 import {formatCount, joinDetails} from '../../utils/text';
 import {describePlanStatus, describeSeats} from '../subscription/planStatus';
 
+/** In a narrower window, or with larger text, the plan badge moves under the details. */
+const MIN_WIDTH_FOR_TRAILING_BADGE = 360;
+
 function describeWaitingWork({openTicketCount, waitingApprovalCount}) {
   const counts = joinDetails(
     openTicketCount && formatCount(openTicketCount, 'open ticket'),
@@ -21,12 +24,11 @@ function describeWaitingWork({openTicketCount, waitingApprovalCount}) {
   return counts || (isCounted ? 'Nothing waiting' : '');
 }
 
-function keepCountsWithNouns(text) {
-  return text.replace(/(\d) /g, '$1\u00a0');
-}
-
 /** `markerLabel` marks the current or last used tenant. */
 export function TenantRow({tenant, isClient = false, markerLabel, onPress}) {
+  const {width, fontScale} = useWindowDimensions();
+  const hasTrailingBadge = width / fontScale >= MIN_WIDTH_FOR_TRAILING_BADGE;
+  const badge = <ToneBadge {...PLANS[tenant.plan]} />;
   const status = describePlanStatus(tenant);
   const needsRenewal = tenant.planStatus !== 'active';
   const lines = isClient
@@ -41,15 +43,16 @@ export function TenantRow({tenant, isClient = false, markerLabel, onPress}) {
           {needsRenewal && <StatusIndicator {...status} />}
           {lines.filter(Boolean).map(line => (
             <AppText key={line} variant="detail" tone="secondary">
-              {keepCountsWithNouns(line)}
+              {line}
             </AppText>
           ))}
+          {!hasTrailingBadge && <View style={styles.lowerBadge}>{badge}</View>}
         </>
       }
       leading={<InitialsAvatar name={tenant.name} size={40} isSquare />}
       trailing={
         <View style={styles.trailing}>
-          <ToneBadge {...PLANS[tenant.plan]} />
+          {hasTrailingBadge && badge}
           {Boolean(markerLabel) && (
             <View accessible role="img" aria-label={markerLabel} style={styles.marker}>
               <Glyph name="check" size={20} tone="accent" />
@@ -65,5 +68,6 @@ export function TenantRow({tenant, isClient = false, markerLabel, onPress}) {
 
 const styles = StyleSheet.create({
   trailing: {flexDirection: 'row', alignItems: 'center', gap: SPACING.medium},
+  lowerBadge: {alignSelf: 'flex-start', marginTop: SPACING.tiny},
   marker: {marginHorizontal: -SPACING.tiny},
 });
