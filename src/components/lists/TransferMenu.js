@@ -11,17 +11,22 @@ import {OverflowMenu} from '../sheets/OverflowMenu';
 
 /**
  * A list screen's "more" menu: `actions`, then Export and, where the role may, Import.
- * @param {{list: {collection: {name: string}, filters: object}, actions?: object[]}} props
- *   `list` is a result of useListQuery.
+ * Pass the `list` from useListQuery or, where the screen does not hold it, `collection` and `filters`.
+ * @param {{list?: object, collection?: string, filters?: object, exportLabel?: string, actions?: object[]}} props
  */
-export function TransferMenu({list, actions = []}) {
+export function TransferMenu({
+  list,
+  collection = list.collection.name,
+  filters = list?.filters ?? {},
+  exportLabel = 'Export this list',
+  actions = [],
+}) {
   const navigation = useNavigation();
   const tenantContext = useTenant();
   const {fileSharing} = usePlatformAdapters();
   const downloadExport = useExportDownload();
-  const collection = list.collection.name;
   const [exportList, isExporting] = useAsyncAction(async () =>
-    fileSharing.shareFile(await downloadExport(collection, list.filters)),
+    fileSharing.shareFile(await downloadExport(collection, filters)),
   );
 
   if (isExporting) {
@@ -31,7 +36,13 @@ export function TransferMenu({list, actions = []}) {
     <OverflowMenu
       actions={[
         ...actions,
-        {label: 'Export this list', icon: 'tray-arrow-up', isWrite: false, isOnlineOnly: true, onPress: exportList},
+        {
+          label: exportLabel,
+          icon: 'tray-arrow-up',
+          isWrite: false,
+          isOnlineOnly: true,
+          onPress: exportList,
+        },
         canImport(tenantContext, collection) && {
           label: 'Import from a spreadsheet',
           icon: 'tray-arrow-down',

@@ -11,7 +11,9 @@ export function useExportDownload() {
   return (collectionName, filters) =>
     downloadFile({
       path: `/exports/${collectionName}`,
-      query: {...filters, limit: undefined},
+      query: Object.fromEntries(
+        Object.entries(filters).filter(([name, value]) => name !== 'limit' && value !== ''),
+      ),
       fileName: `${FILE_TITLES[collectionName] ?? collectionName}-${today}.csv`,
     });
 }

@@ -36,11 +36,18 @@ export function isColumnPermitted(member, column, direction) {
 }
 
 export function getFieldValue(record, field) {
+  if (!field.includes('.')) {
+    return record[field];
+  }
   const [parent, child] = field.split('.');
-  return child ? record[parent]?.[child] : record[field];
+  return record[parent]?.[child];
 }
 
 export function setFieldValue(record, field, value) {
-  const [parent, child] = field.split('.');
-  record[parent] = child ? {...record[parent], [child]: value} : value;
+  if (field.includes('.')) {
+    const [parent, child] = field.split('.');
+    record[parent] = {...record[parent], [child]: value};
+  } else {
+    record[field] = value;
+  }
 }

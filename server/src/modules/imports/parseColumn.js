@@ -22,7 +22,11 @@ function parseWords(rows, {field}, valuesByWord) {
   return forEachInBatches(rows, row => {
     const value = valuesByWord.get(buildWordKey(row.getCell(field)));
     if (value === undefined) {
-      row.addProblem(field, 'unknown_choice', `${field} is none of ${[...new Set(valuesByWord.values())].join(', ')}`);
+      row.addProblem(
+        field,
+        'unknown_choice',
+        `${field} is none of ${[...new Set(valuesByWord.values())].join(', ')}`,
+      );
     }
     row.setValue(field, value);
   });
@@ -37,8 +41,20 @@ async function deduceConvention(rows, listReadings) {
 }
 
 /** Returns a question about the first ambiguous cell when neither the column nor `answers` settles it. */
-async function parseByConvention(rows, {field}, answers, {name, errorCode, listReadings, storeValue}) {
-  const listRowReadings = row => listReadings(row.getCell(field));
+async function parseByConvention(
+  rows,
+  {field},
+  answers,
+  {name, errorCode, listReadings, storeValue},
+) {
+  const readingsByCell = new Map();
+  function listRowReadings(row) {
+    const cell = row.getCell(field);
+    if (!readingsByCell.has(cell)) {
+      readingsByCell.set(cell, listReadings(cell));
+    }
+    return readingsByCell.get(cell);
+  }
   const convention = (await deduceConvention(rows, listRowReadings)) ?? answers[name];
   let question;
   await forEachInBatches(rows, row => {
@@ -69,7 +85,8 @@ function parseDates(rows, column, {answers}) {
 
 function parseNumbers(rows, column, {answers, member: {tenant}}) {
   const {field, type} = column;
-  const currencyMarks = type === 'amount' ? [tenant.currency, getCurrency(tenant.currency).symbol] : [];
+  const currencyMarks =
+    type === 'amount' ? [tenant.currency, getCurrency(tenant.currency).symbol] : [];
   return parseByConvention(rows, column, answers, {
     name: 'decimalSeparator',
     errorCode: type === 'amount' ? 'invalid_amount' : 'invalid_number',

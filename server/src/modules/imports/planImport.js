@@ -6,6 +6,8 @@ import {ImportRow} from './ImportRow.js';
 import {parseColumn} from './parseColumn.js';
 import {listStoredRows} from './storedRecords.js';
 
+const TOTAL_LABEL_PATTERN = /^(grand |sub-?)?totals?:?$/i;
+
 function assertValidMapping(mapping, headings, columns) {
   const fields = mapping.filter(Boolean);
   const isValid =
@@ -22,11 +24,19 @@ function listMappingProblems(member, mapping, columns) {
   return columns.flatMap(column => {
     const {field, isRequired, importPermission} = column;
     if (!mapping.includes(field)) {
-      return isRequired ? [{field, code: 'column_required', detail: `no column is mapped to ${field}`}] : [];
+      return isRequired
+        ? [{field, code: 'column_required', detail: `no column is mapped to ${field}`}]
+        : [];
     }
     return isColumnPermitted(member, column, 'import')
       ? []
-      : [{field, code: 'column_not_permitted', detail: `${field} needs permission "${importPermission}"`}];
+      : [
+          {
+            field,
+            code: 'column_not_permitted',
+            detail: `${field} needs permission "${importPermission}"`,
+          },
+        ];
   });
 }
 
@@ -42,10 +52,33 @@ async function parseColumns(rows, columns, context) {
   return questions;
 }
 
-function validateRow(row, schema) {
+/** A row of sums would otherwise become a record named "Total". */
+function isTotalRow({cells, mapping}, columns) {
+  const labelIndex = cells.findIndex(cell => cell !== '');
+  const isFigure = field =>
+    columns.some(column => column.field === field && ['amount', 'number'].includes(column.type));
+  return (
+    TOTAL_LABEL_PATTERN.test(cells[labelIndex]) &&
+    cells.length > labelIndex + 1 &&
+    cells.every(
+      (cell, index) =>
+        index <= labelIndex || cell === '' || !mapping[index] || isFigure(mapping[index]),
+    )
+  );
+}
+
+function validateRow(row, schema, columns) {
+  if (isTotalRow(row, columns)) {
+    row.problems = [{field: null, code: 'total_row', detail: 'the row holds totals, not a record'}];
+    return;
+  }
   // An unquoted delimiter shifts the later cells into the wrong columns.
   if (row.cells.length > row.mapping.length) {
-    row.addProblem(null, 'too_many_cells', `the row has ${row.cells.length} cells and the header ${row.mapping.length}`);
+    row.addProblem(
+      null,
+      'too_many_cells',
+      `the row has ${row.cells.length} cells and the header ${row.mapping.length}`,
+    );
   }
   const {data, error} = schema.safeParse(row.values);
   row.values = data ?? row.values;
@@ -62,7 +95,14 @@ export async function planImport(transaction, importer, {sheet, columns, options
   const mapping = options.mapping ?? suggestMapping(sheet.headings, columns);
   assertValidMapping(mapping, sheet.headings, columns);
   const mappingProblems = listMappingProblems(member, mapping, columns);
-  const plan = {mapping, mappingProblems, questions: [], duplicateRows: [], newRows: [], sortedRows: []};
+  const plan = {
+    mapping,
+    mappingProblems,
+    questions: [],
+    duplicateRows: [],
+    newRows: [],
+    sortedRows: [],
+  };
   if (mappingProblems.length > 0) {
     return plan;
   }
@@ -73,10 +113,15 @@ export async function planImport(transaction, importer, {sheet, columns, options
     return {...plan, questions};
   }
 
-  const duplicateRows = await listStoredRows(transaction, importer.table, rows, importer.identityFields);
+  const duplicateRows = await listStoredRows(
+    transaction,
+    importer.table,
+    rows,
+    importer.identityFields,
+  );
   const skippedRows = new Set(options.duplicates === 'import' ? [] : duplicateRows);
   const newRows = rows.filter(row => !skippedRows.has(row));
   await importer.checkRows?.(transaction, newRows);
-  await forEachInBatches(newRows, row => validateRow(row, importer.schema));
+  await forEachInBatches(newRows, row => validateRow(row, importer.schema, columns));
   return {...plan, duplicateRows, newRows, sortedRows: importer.sortRows?.(newRows) ?? newRows};
 }

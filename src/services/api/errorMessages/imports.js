@@ -6,10 +6,12 @@ export const IMPORT_MESSAGES = {
   column_required: 'Choose the column that holds this.',
   converted_lead: 'A lead is converted in the app. Change its status or remove the row.',
   file_has_no_rows: 'This file needs a row of headings with at least one row below it.',
-  file_not_utf8: "This file isn't an Excel workbook or UTF-8 text. Save it as .xlsx or as “CSV UTF-8”.",
+  file_not_utf8:
+    "This file isn't an Excel workbook or UTF-8 text. Save it as .xlsx or as “CSV UTF-8”.",
   import_ambiguous: FILE_HAS_CHANGED,
   import_has_duplicates: FILE_HAS_CHANGED,
-  import_in_progress: 'Another file is being imported for this organisation. Try again in a moment.',
+  import_in_progress:
+    'Another file is being imported for this organisation. Try again in a moment.',
   import_invalid: FILE_HAS_CHANGED,
   inactive_member: 'This member has been deactivated.',
   invalid_amount: "This isn't an amount in your organisation's currency.",
@@ -21,6 +23,7 @@ export const IMPORT_MESSAGES = {
   too_many_cells: 'This row has more cells than there are headings.',
   too_many_columns: 'This file has more than 200 columns. Remove the ones you don’t need.',
   too_many_rows: 'This file has more than 50,000 rows. Split it into smaller files.',
+  total_row: 'This looks like a row of totals. Remove it from the file.',
   unknown_choice: "This isn't one of the choices.",
   unknown_person: 'Nobody with this name or e-mail address was found.',
   unmatched_quote: ({row}) => `Row ${row} has a quotation mark that is never closed.`,
