@@ -102,3 +102,24 @@ test('starts a leave year after its preview', async ({backend, openApp}) => {
   await expect(findText(page, 'Leave year 2026 started')).toBeVisible();
   expect((await readBody(admin.get(`/leave/balances/${employee.id}`))).balance.annual).toBe(27.5);
 });
+
+test("lists the requests that the Dashboard's pending figure counts", async ({
+  backend,
+  openApp,
+}) => {
+  const {admin, member} = await createTenantWithEmployee(backend);
+  const page = await openApp(admin.email, {time: TIME});
+  for (const date of ['2026-02-02', '2026-02-03']) {
+    await readBody(member.post('/leave', {type: 'annual', start: date, end: date}));
+  }
+
+  await tapButton(page, /^2\s*Pending leave/);
+  await expect(page.getByRole('button', {name: 'Ben Lee'})).toHaveCount(2);
+  await findRow(page, 'Ben Lee').click();
+  await tapButton(page, 'Reject');
+  await expect(findText(page, 'Leave rejected')).toBeVisible();
+  await expect(page.getByRole('button', {name: 'Ben Lee'})).toHaveCount(1);
+  await tapButton(page, 'Back');
+
+  await expect(findRow(page, 'Pending leave')).toHaveText('1Pending leave');
+});

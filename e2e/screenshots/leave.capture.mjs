@@ -34,6 +34,8 @@ test('an employee', async ({openApp}) => {
 
 test('an approver', async ({openApp}) => {
   const page = await openApp(TEST_LOGINS.hrManager.email);
+  await tapButton(page, /Pending leave/);
+  await captureScreen(page, 'leave-pending');
   await openModule(page, 'Leave');
   await openTab(page, 'Approvals');
   await captureScreen(page, 'leave-approvals');

@@ -60,6 +60,14 @@ describe('the roster', () => {
     });
   });
 
+  test('identifies a day by its employee and date', async () => {
+    const {admin} = await createRoster();
+
+    const [day] = (await readBody(admin.get('/attendance/roster'))).items;
+
+    expect(day.id).toBe(`${day.employeeId}:2026-02-03`);
+  });
+
   test('continues from a cursor', async () => {
     const {admin} = await createRoster();
     const {nextCursor: cursor} = await readBody(admin.get('/attendance/roster', {limit: 2}));

@@ -65,6 +65,12 @@ describe('balances', () => {
     ]);
   });
 
+  test("identifies a balance by its employee's id", async () => {
+    const {employee} = await createTenantWithEmployee();
+
+    expect(await listFieldValues(employee, '/leave/balances', 'id')).toEqual([employee.employeeId]);
+  });
+
   test('searches balances by name', async () => {
     const {admin} = await createTenantWithEmployee();
     await createEmployee(admin, {fullName: 'Dan Walsh'});

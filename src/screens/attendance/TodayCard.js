@@ -20,7 +20,11 @@ import {formatDuration} from './attendanceText';
 import {UnlinkedCard} from './UnlinkedCard';
 import {useCheckInAction} from './useCheckInAction';
 
-function describeToday({records, openRecord, tenant, now}) {
+function describeToday({status, records, openRecord, tenant, now}) {
+  if (status !== 'ready') {
+    const detail = 'You can still check in';
+    return {icon: 'cloud-off-outline', title: "Today hasn't loaded", detail, badges: []};
+  }
   if (records.length === 0) {
     const isEarly = getTenantTime(tenant, now) <= tenant.lateThreshold;
     return {
@@ -40,7 +44,7 @@ function describeToday({records, openRecord, tenant, now}) {
   ].filter(Boolean);
   if (!openRecord) {
     const title = `Checked out at ${getTenantTime(tenant, record.checkOut)}`;
-    return {icon: 'clock-out', title, detail: `${duration} today`, badges};
+    return {icon: 'clock-check-outline', title, detail: `${duration} today`, badges};
   }
   return {
     icon: 'clock-check-outline',
@@ -62,7 +66,13 @@ function CheckInCard() {
   if (status === 'loading') {
     return <SkeletonRows rowCount={1} />;
   }
-  const {icon, tone, title, detail, badges} = describeToday({records, openRecord, tenant, now});
+  const {icon, tone, title, detail, badges} = describeToday({
+    status,
+    records,
+    openRecord,
+    tenant,
+    now,
+  });
 
   return (
     <Surface style={styles.card}>

@@ -14,7 +14,7 @@ export function BalanceFigures({employeeBalance}) {
       figures={[
         createFigure('Annual left', balance?.annual),
         createFigure('Sick left', balance?.sick),
-        createFigure('Days pending', pendingDays && pendingDays.annual + pendingDays.sick),
+        createFigure('Annual pending', pendingDays?.annual),
       ]}
     />
   );

@@ -1,6 +1,8 @@
-import {InitialsAvatar, ListRow, StatusIndicator, SyncMarker} from '../../components';
+import {StyleSheet, View} from 'react-native';
+import {AppText, InitialsAvatar, ListRow, StatusIndicator, SyncMarker} from '../../components';
 import {DateTile} from '../../components/DateTile';
 import {useTenant} from '../../context/TenantContext';
+import {SPACING} from '../../theme';
 import {joinDetails} from '../../utils/text';
 import {formatDateRange, formatDays, LEAVE_STATUSES, LEAVE_TYPES} from './leaveText';
 
@@ -10,32 +12,38 @@ export function LeaveRow({request, variant, onPress}) {
   const {label, title} = LEAVE_TYPES[request.type];
   const dates = formatDateRange(request, today);
   const duration = request.isHalfDay ? 'Half day' : formatDays(request.days);
-  const status = <StatusIndicator {...LEAVE_STATUSES[request.status]} />;
-  const trailing = variant === 'queue' ? duration : status;
+  const showsStatus = variant !== 'queue' || request.isPending;
 
   const identity =
     variant === 'own'
-      ? {leading: <DateTile date={request.start} />, title, subtitle: joinDetails(dates, duration)}
+      ? {leading: <DateTile date={request.start} />, title, subtitle: dates}
       : {
           leading: <InitialsAvatar name={request.employeeName} />,
           title: request.employeeName ?? 'An employee',
           subtitle: joinDetails(label, dates),
         };
 
+  const statusColumn = (
+    <View style={styles.statusColumn}>
+      <View style={styles.duration}>
+        {request.isPending && <SyncMarker />}
+        <AppText tone="secondary">{duration}</AppText>
+      </View>
+      <StatusIndicator {...LEAVE_STATUSES[request.status]} />
+    </View>
+  );
+
   return (
     <ListRow
       {...identity}
-      trailing={
-        request.isPending ? (
-          <>
-            <SyncMarker />
-            {status}
-          </>
-        ) : (
-          trailing
-        )
-      }
+      trailing={showsStatus ? statusColumn : duration}
+      hasChevron={!showsStatus}
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  statusColumn: {alignItems: 'flex-end'},
+  duration: {flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny},
+});

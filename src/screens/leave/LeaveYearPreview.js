@@ -41,8 +41,8 @@ export function LeaveYearPreviewList({terms, preview}) {
           <FigureStrip
             figures={[
               {label: 'Employees', value: preview.employeeCount},
-              {label: 'Days added each', value: terms.annualAllowance},
-              {label: 'Days that expire', value: preview.expiredDays, tone: 'warning'},
+              {label: 'Allowance', value: terms.annualAllowance},
+              {label: 'Days lost', value: preview.expiredDays, tone: 'warning'},
             ]}
           />
         </>

@@ -35,9 +35,7 @@ export function OwnLeaveList() {
       emptyState={{
         icon: 'beach',
         title: 'No leave yet',
-        message: hasPermission('leave:create')
-          ? 'Request time off and follow its approval here.'
-          : undefined,
+        message: hasPermission('leave:create') ? 'Your requests will appear here.' : undefined,
       }}
     />
   );
