@@ -63,6 +63,29 @@ test('a swipe made offline moves the card and its value to the next column', asy
   await expect(findRow(page, LEAD.name)).toBeVisible();
 });
 
+test('dragging a card upwards scrolls its column on to the next page', async ({
+  backend,
+  openApp,
+}) => {
+  const admin = await backend.createTenant();
+  for (let number = 1; number <= 52; number += 1) {
+    await readBody(admin.post('/leads', {name: `Lead ${number}.`}));
+  }
+  const page = await openApp(admin.email, {hasTouch: true});
+  await openModule(page, 'Leads');
+  await openTab(page, 'Board');
+
+  const releaseCard = await dragCard(page, 'Lead 50.', 'up');
+  await releaseCard();
+
+  await expect(findText(page, 'Lead 52.')).not.toBeInViewport();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(await findText(page, 'Lead 1.').isVisible()).toBe(true);
+  }).toPass({intervals: [100], timeout: 20_000});
+  await expect(page.getByRole('tab', {name: 'New · 52'})).toBeVisible();
+});
+
 test('swiping a qualified lead opens its conversion', async ({backend, openApp}) => {
   const {page} = await openLeads({backend, openApp}, 'qualified');
   await openTab(page, 'Board');

@@ -100,8 +100,22 @@ test('empty, long text, waiting and read-only', async ({backend, openApp}) => {
   await tapButton(page, 'Convert');
   await expect(findText(page, 'Converted')).toBeVisible();
   await captureScreen(page, 'leads-detail-waiting');
-  await tapButton(page, /^Customer/);
-  await captureScreen(page, 'customers-detail-offline');
+  await openModule(page, 'Customers');
+  await tapButton(page, 'New customer');
+  await fillField(page, 'Name', name);
+  await tapButton(page, 'Add customer');
+  await findRow(page, name).click();
+  await tapButton(page, 'New project');
+  await fillField(page, 'Name', 'Distribution centre fit-out, phases one and two');
+  await tapButton(page, 'Add project');
+  await expect(findRow(page, 'Distribution centre')).toBeVisible();
+  await captureScreen(page, 'customers-detail-waiting');
+  await findRow(page, 'Distribution centre').click();
+  await tapButton(page, 'New task');
+  await fillField(page, 'Title', 'Book survey');
+  await tapButton(page, 'Add task');
+  await expect(findText(page, '0 of 1 task done')).toBeVisible();
+  await captureScreen(page, 'projects-detail-waiting');
 
   await backend.setPlan(admin.tenantId, 'pro', '2020-01-01');
   const readOnlyPage = await openApp(admin.email);

@@ -13,6 +13,11 @@ import {
   TEST_LOGINS,
 } from '../support/fixtures.mjs';
 
+function answerWithProblem(route, status, code) {
+  const headers = {'access-control-allow-origin': '*', 'content-type': 'application/problem+json'};
+  return route.fulfill({status, headers, body: JSON.stringify({code})});
+}
+
 test('tasks', async ({openApp}) => {
   const page = await openApp(TEST_LOGINS.admin.email);
   await openModule(page, 'Tasks');
@@ -61,7 +66,7 @@ test('tickets', async ({openApp}) => {
   await captureScreen(page, 'tickets-form');
 });
 
-test('loading, failed and empty', async ({backend, openApp}) => {
+test('loading, failed, no access and empty', async ({backend, openApp}) => {
   const admin = await backend.createTenant();
   const page = await openApp(admin.email);
   await openModule(page, 'Tasks');
@@ -71,13 +76,24 @@ test('loading, failed and empty', async ({backend, openApp}) => {
   const release = new Promise(resolve => (releaseRequests = resolve));
   await page.route(`${backend.apiUrl}/tickets?*`, async route => {
     await release;
-    await route.fulfill({status: 500, json: {}, headers: {'access-control-allow-origin': '*'}});
+    await answerWithProblem(route, 503, 'database_unavailable');
   });
   await openModule(page, 'Tickets');
   await captureScreen(page, 'tickets-loading', {isLoading: true});
   releaseRequests();
   await expect(findButton(page, 'Try again')).toBeVisible();
   await captureScreen(page, 'tickets-failed');
+
+  await page.route(`${backend.apiUrl}/tickets?*`, route =>
+    answerWithProblem(route, 403, 'permission_denied'),
+  );
+  await tapButton(page, 'Try again');
+  await expect(findText(page, /have access/)).toBeVisible();
+  await captureScreen(page, 'tickets-no-access');
+
+  await page.unrouteAll();
+  await openTab(page, 'All');
+  await captureScreen(page, 'tickets-empty');
 });
 
 test('handover, refused, view only and read-only', async ({backend, openApp}) => {

@@ -12,7 +12,7 @@ const PREVIEW_ROW_COUNT = 5;
 const PLACEHOLDERS = {
   ready: 'None yet',
   loading: 'Loading…',
-  offline: "More will load when you're back online",
+  offline: 'Not available offline',
   failed: "Couldn't load these. Tap to try again.",
 };
 

@@ -6,7 +6,7 @@ import {ActivityIndicator} from 'react-native-paper';
 import {AppText, hasActiveFilter, MessageState, QueryFallback} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
-import {useLeadsQuery, useLeadTotalsQuery} from '../../services/api/leads';
+import {useLeadsQuery} from '../../services/api/leads';
 import {SPACING} from '../../theme';
 import {ColumnTabs} from './ColumnTabs';
 import {LeadCard} from './LeadCard';
@@ -60,9 +60,8 @@ function BoardColumn({status, filters, onRefresh}) {
  * One column at a time, chosen in the tabs above it. A sideways swipe belongs to the card, so the
  * columns do not scroll sideways.
  */
-export function LeadBoard({filters, status, onSelectStatus}) {
+export function LeadBoard({filters, totals, status, onSelectStatus}) {
   const navigation = useNavigation();
-  const totals = useLeadTotalsQuery(filters);
 
   // From iOS 26 a swipe to the right anywhere goes back by default. This keeps it to the screen's edge.
   useEffect(() => {

@@ -80,9 +80,10 @@ function LeadCardContent({lead}) {
     <Surface>
       <Touchable
         isDisabled={isSwiping}
-        onPress={() => navigation.navigate('LeadDetail', {id: lead.id})}
-        style={styles.content}>
-        <LeadSummary lead={lead} hasMoveButton={isMovable} />
+        onPress={() => navigation.navigate('LeadDetail', {id: lead.id})}>
+        <View style={[styles.content, isSwiping && {backgroundColor: palette.card}]}>
+          <LeadSummary lead={lead} hasMoveButton={isMovable} />
+        </View>
       </Touchable>
       {isMovable && (
         <View style={styles.moveButton}>

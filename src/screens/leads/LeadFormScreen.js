@@ -10,9 +10,9 @@ import {
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
+import {useHandover} from '../../hooks/useHandover';
 import {useLeadQuery, useLeadWrites} from '../../services/api/leads';
 import {parseTypedAmount} from '../../utils/amounts';
-import {useHandover} from '../tasks/useHandover';
 import {DuplicateHint} from './DuplicateHint';
 
 const DUPLICATE_CHECK_DELAY_MS = 400;
@@ -27,7 +27,8 @@ function TypedDuplicateHint({form, excludeId}) {
     );
     return () => clearTimeout(timer);
   }, [email, phone]);
-  return <DuplicateHint {...contact} excludeId={excludeId} />;
+  // Once it is saved, a new lead would match itself.
+  return !form.isSaved && <DuplicateHint {...contact} excludeId={excludeId} />;
 }
 
 function buildBody(values, tenant) {

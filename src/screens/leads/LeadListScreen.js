@@ -12,7 +12,7 @@ import {
   WriteButton,
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
-import {useLeadsQuery} from '../../services/api/leads';
+import {useLeadsQuery, useLeadTotalsQuery} from '../../services/api/leads';
 import {ANY_OPTION, listOptions} from '../../utils/options';
 import {LeadBoard} from './LeadBoard';
 import {LeadRow} from './LeadRow';
@@ -46,6 +46,8 @@ export function LeadListScreen({navigation, route}) {
   const canCreate = useTenant().hasPermission('leads:create');
   const isBoard = view === 'board';
   const boardFilters = {ownerId: filters.ownerId, isFollowUpDue: filters.isFollowUpDue};
+  // Also requested under the list, so that a board that is first opened offline has its totals.
+  const totals = useLeadTotalsQuery(isBoard ? {...boardFilters, search} : {});
 
   const renderFilterFields = form => (
     <>
@@ -95,6 +97,7 @@ export function LeadListScreen({navigation, route}) {
       }>
       {isBoard ? (
         <LeadBoard
+          totals={totals}
           filters={{...boardFilters, search}}
           status={columnStatus}
           onSelectStatus={setColumnStatus}

@@ -1,7 +1,7 @@
 import {DateField, FallbackPage, FormPage, SegmentField, TextInputField} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
-import {useAccountNameLookup} from '../../services/api/accounts';
+import {useAccountNamePrediction} from '../../services/api/accounts';
 import {useProjectQuery, useProjectWrites} from '../../services/api/projects';
 import {listOptions} from '../../utils/options';
 import {CustomerField} from '../customers/CustomerField';
@@ -11,9 +11,7 @@ import {PROJECT_STATUSES} from './projectStatuses';
 function ProjectForm({project, accountId = null, onSaved}) {
   const {userId} = useTenant();
   const {createProject, updateProject} = useProjectWrites();
-  const findAccountName = useAccountNameLookup();
-  const getNames = body =>
-    'accountId' in body && {accountName: findAccountName(body.accountId) ?? null};
+  const predictNames = useAccountNamePrediction();
   const form = useApiForm({
     schemaName: 'ProjectCreate',
     defaultValues: {
@@ -26,8 +24,8 @@ function ProjectForm({project, accountId = null, onSaved}) {
     },
     saveValues: (values, changedValues) =>
       project
-        ? updateProject(project, changedValues, getNames(changedValues))
-        : createProject(values, getNames(values)),
+        ? updateProject(project, changedValues, predictNames(changedValues))
+        : createProject(values, predictNames(values)),
     successMessage: project ? 'Project saved' : 'Project added',
     onSaved,
   });

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {
   ActionRow,
   FieldFrame,
@@ -10,6 +11,7 @@ import {
   useField,
 } from '../../components';
 import {useMemberNameLookup} from '../../services/api/directory';
+import {SPACING} from '../../theme';
 
 /** Holds `memberIds`. */
 export function ProjectMembersField({form}) {
@@ -25,12 +27,14 @@ export function ProjectMembersField({form}) {
         title={name}
         leading={<InitialsAvatar name={name} size={30} />}
         trailing={
-          <IconAction
-            icon="close"
-            label={`Remove ${name}`}
-            tone="secondary"
-            onPress={() => onChange(memberIds.filter(memberId => memberId !== userId))}
-          />
+          <View style={styles.removeButton}>
+            <IconAction
+              icon="close"
+              label={`Remove ${name}`}
+              tone="secondary"
+              onPress={() => onChange(memberIds.filter(memberId => memberId !== userId))}
+            />
+          </View>
         }
       />
     );
@@ -52,3 +56,8 @@ export function ProjectMembersField({form}) {
     </FieldFrame>
   );
 }
+
+// The touch target overlaps the row's padding.
+const styles = StyleSheet.create({
+  removeButton: {marginVertical: -SPACING.small, marginRight: -SPACING.medium},
+});

@@ -9,20 +9,18 @@ import {
 import {PRIORITIES} from '../../config/priorities';
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
-import {useProjectNameLookup} from '../../services/api/projects';
+import {useHandover} from '../../hooks/useHandover';
+import {useProjectNamePrediction} from '../../services/api/projects';
 import {useTaskQuery, useTaskWrites} from '../../services/api/tasks';
 import {listOptions} from '../../utils/options';
 import {ProjectField} from '../projects/ProjectField';
 import {TASK_STATUSES} from './taskStatuses';
-import {useHandover} from './useHandover';
 
 function TaskForm({task, projectId = null}) {
   const {userId} = useTenant();
   const {createTask, updateTask} = useTaskWrites();
   const handover = useHandover('tasks', task);
-  const findProjectName = useProjectNameLookup();
-  const getNames = body =>
-    'projectId' in body && {projectName: findProjectName(body.projectId) ?? null};
+  const predictNames = useProjectNamePrediction();
   const form = useApiForm({
     schemaName: 'TaskCreate',
     defaultValues: {
@@ -36,8 +34,8 @@ function TaskForm({task, projectId = null}) {
     },
     saveValues: (values, changedValues) =>
       task
-        ? updateTask(task, changedValues, getNames(changedValues))
-        : createTask(values, getNames(values)),
+        ? updateTask(task, changedValues, predictNames(changedValues))
+        : createTask(values, predictNames(values)),
     successMessage: task ? 'Task saved' : 'Task added',
     onSaved: () => handover.closeForm(form.getValues('assigneeId')),
   });

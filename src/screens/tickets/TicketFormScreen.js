@@ -1,18 +1,16 @@
 import {FallbackPage, FormPage, MemberField, SegmentField, TextInputField} from '../../components';
 import {PRIORITIES} from '../../config/priorities';
 import {useApiForm} from '../../hooks/useApiForm';
-import {useAccountNameLookup} from '../../services/api/accounts';
+import {useHandover} from '../../hooks/useHandover';
+import {useAccountNamePrediction} from '../../services/api/accounts';
 import {useTicketQuery, useTicketWrites} from '../../services/api/tickets';
 import {listOptions} from '../../utils/options';
 import {CustomerField} from '../customers/CustomerField';
-import {useHandover} from '../tasks/useHandover';
 
 function TicketForm({ticket, accountId = null}) {
   const {createTicket, updateTicket} = useTicketWrites();
   const handover = useHandover('tickets', ticket);
-  const findAccountName = useAccountNameLookup();
-  const getNames = body =>
-    'accountId' in body && {accountName: findAccountName(body.accountId) ?? null};
+  const predictNames = useAccountNamePrediction();
   const form = useApiForm({
     schemaName: 'TicketCreate',
     defaultValues: {
@@ -24,8 +22,8 @@ function TicketForm({ticket, accountId = null}) {
     },
     saveValues: (values, changedValues) =>
       ticket
-        ? updateTicket(ticket, changedValues, getNames(changedValues))
-        : createTicket(values, getNames(values)),
+        ? updateTicket(ticket, changedValues, predictNames(changedValues))
+        : createTicket(values, predictNames(values)),
     successMessage: ticket ? 'Ticket saved' : 'Ticket added',
     onSaved: () => handover.closeForm(form.getValues('assigneeId')),
   });

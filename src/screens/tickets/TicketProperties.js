@@ -12,12 +12,12 @@ import {
 } from '../../components';
 import {PRIORITIES} from '../../config/priorities';
 import {useTenant} from '../../context/TenantContext';
+import {useHandover} from '../../hooks/useHandover';
 import {useTicketWrites} from '../../services/api/tickets';
 import {formatInstant} from '../../utils/dates';
 import {notifyError, notifyWriteOutcome} from '../../utils/notifications';
 import {listOptions} from '../../utils/options';
 import {CustomerValueRow} from '../customers/CustomerValueRow';
-import {useHandover} from '../tasks/useHandover';
 import {TICKET_STATUSES} from './ticketStatuses';
 
 /** The ticket's status, assignee and priority, each changed in place when `isEditable`. */

@@ -5,6 +5,7 @@ import {
   defineNameDirectory,
   useNameDirectoryQuery,
   useNameLookup,
+  useNamePrediction,
 } from './hooks/nameDirectories';
 import {useListQuery} from './hooks/useListQuery';
 import {useQueuedWrites} from './hooks/useQueuedWrites';
@@ -40,6 +41,10 @@ export function useAccountNamesQuery(filters) {
 
 export function useAccountNameLookup() {
   return useNameLookup(ACCOUNT_NAMES);
+}
+
+export function useAccountNamePrediction() {
+  return useNamePrediction(ACCOUNT_NAMES, 'accountId', 'accountName');
 }
 
 export function useAccountWrites() {

@@ -1,6 +1,11 @@
 import {useMemo} from 'react';
 import {defineCollection} from './hooks/defineCollection';
-import {defineNameDirectory, useNameDirectoryQuery, useNameLookup} from './hooks/nameDirectories';
+import {
+  defineNameDirectory,
+  useNameDirectoryQuery,
+  useNameLookup,
+  useNamePrediction,
+} from './hooks/nameDirectories';
 import {useRecordChanges} from './hooks/recordChanges';
 import {useListQuery} from './hooks/useListQuery';
 import {useQueuedWrites} from './hooks/useQueuedWrites';
@@ -47,6 +52,10 @@ export function useProjectNamesQuery(filters) {
 
 export function useProjectNameLookup() {
   return useNameLookup(PROJECT_NAMES);
+}
+
+export function useProjectNamePrediction() {
+  return useNamePrediction(PROJECT_NAMES, 'projectId', 'projectName');
 }
 
 /** The project's task counts, including the task writes that are waiting to sync. */

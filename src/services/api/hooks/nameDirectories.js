@@ -53,3 +53,9 @@ export function useNameLookup(directory) {
   const listKnownNames = useKnownRecords(directory);
   return id => [...listKnownRecords(), ...listKnownNames()].find(record => record.id === id)?.name;
 }
+
+/** Returns a function from a write's body to the `nameField` that the server will give its `idField`. */
+export function useNamePrediction(directory, idField, nameField) {
+  const findName = useNameLookup(directory);
+  return body => (idField in body ? {[nameField]: findName(body[idField]) ?? null} : {});
+}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTenant} from '../../context/TenantContext';
+import {useTenant} from '../context/TenantContext';
 
 const WARNINGS = {
   own: 'If you hand this to someone else, you will no longer see it.',
