@@ -55,6 +55,8 @@ export function createUserSession({
       writeQueue.startQueue(),
       readCache.openQueryClient(null),
       readCache.clearOtherUsers(),
+      // A file that was open in the viewer stays behind when the app is killed.
+      fileStorage.deleteDownloads().catch(() => {}),
     ]);
     profile.refreshProfile();
   }
