@@ -10,18 +10,26 @@ function getColumnTitle({heading}, index) {
 }
 
 function findMappingProblem(fields, mapping) {
-  const missingFields = fields.filter(({field, isRequired}) => isRequired && !mapping.includes(field));
+  const missingFields = fields.filter(
+    ({field, isRequired}) => isRequired && !mapping.includes(field),
+  );
   if (missingFields.length > 0) {
     return `Choose a column for ${missingFields.map(field => field.label).join(', ')}.`;
   }
-  const refusedField = fields.find(({field, isPermitted}) => !isPermitted && mapping.includes(field));
+  const refusedField = fields.find(
+    ({field, isPermitted}) => !isPermitted && mapping.includes(field),
+  );
   return refusedField && `Your role can't import ${refusedField.label}. Leave that column out.`;
 }
 
 function listFieldOptions(fields) {
   const options = fields
     .filter(field => field.isPermitted)
-    .map(({field, label, isRequired}) => ({value: field, label, description: isRequired ? 'Needed' : undefined}));
+    .map(({field, label, isRequired}) => ({
+      value: field,
+      label,
+      description: isRequired ? 'Needed' : undefined,
+    }));
   return [SKIP_OPTION, ...options];
 }
 
@@ -70,12 +78,22 @@ export function ColumnsStep({flow}) {
         />
       }>
       <ScrollBody>
-        <StepHeading stepNumber={2} title="Match the columns" message="Tap a column to change where it goes." />
-        <RowGroup title="File" action={{label: 'Change', accessibilityLabel: 'Change the file', onPress: flow.pickFile}}>
+        <StepHeading
+          stepNumber={2}
+          title="Match the columns"
+          message="Tap a column to change where it goes."
+        />
+        <RowGroup
+          title="File"
+          action={{label: 'Change', accessibilityLabel: 'Change the file', onPress: flow.pickFile}}>
           <ListRow
             icon="file-table-outline"
             title={file.name}
-            subtitle={joinDetails(result.sheetName, formatCount(result.rowCount, 'row'), `headings on row ${result.headerRow}`)}
+            subtitle={joinDetails(
+              result.sheetName,
+              formatCount(result.rowCount, 'row'),
+              `headings on row ${result.headerRow}`,
+            )}
           />
         </RowGroup>
         <RowGroup title="Columns">{result.columns.map(renderColumn)}</RowGroup>

@@ -7,7 +7,8 @@ export function DoneStep({flow, definition}) {
   const navigation = useNavigation();
   const {rowCount, newRowCount} = flow.result;
   const skippedCount = rowCount - newRowCount;
-  const skippedNote = skippedCount > 0 ? ` Skipped ${formatCount(skippedCount, 'row')} that you already had.` : '';
+  const skippedNote =
+    skippedCount > 0 ? ` Skipped ${formatCount(skippedCount, 'row')} that you already had.` : '';
   return (
     <StepPage flow={flow} footer={<ActionButton label="Done" onPress={navigation.goBack} />}>
       <ScrollBody>

@@ -5,14 +5,24 @@ export function FileStep({flow, definition}) {
   return (
     <StepPage
       flow={flow}
-      footer={<WriteButton label="Choose a file" icon="file-table-outline" isOnlineOnly isLoading={flow.isBusy} onPress={flow.pickFile} />}>
+      footer={
+        <WriteButton
+          label="Choose a file"
+          icon="file-table-outline"
+          isOnlineOnly
+          isLoading={flow.isBusy}
+          onPress={flow.pickFile}
+        />
+      }>
       <ScrollBody>
         <StepHeading
           stepNumber={1}
           title={`Bring in your ${definition.plural}`}
           message={`Choose a spreadsheet with one ${definition.singular} on each row. You'll see a preview before anything is saved.`}
         />
-        <RowGroup title="Columns" footnote="Your headings can differ. You match them in the next step.">
+        <RowGroup
+          title="Columns"
+          footnote="Your headings can differ. You match them in the next step.">
           <ValueRow label="Needed" value={definition.requiredColumns} />
           <ValueRow label="Optional" value={definition.optionalColumns} />
         </RowGroup>

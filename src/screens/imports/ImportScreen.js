@@ -1,4 +1,4 @@
-import {NoAccessState, Page} from '../../components';
+import {DiscardGuard, NoAccessState, Page} from '../../components';
 import {canImport, IMPORTABLE_COLLECTIONS} from '../../config/imports';
 import {useTenant} from '../../context/TenantContext';
 import {ColumnsStep} from './ColumnsStep';
@@ -31,5 +31,10 @@ export function ImportScreen({route}) {
       </Page>
     );
   }
-  return <Step flow={flow} definition={IMPORTABLE_COLLECTIONS[collection]} />;
+  return (
+    <>
+      <Step flow={flow} definition={IMPORTABLE_COLLECTIONS[collection]} />
+      <DiscardGuard hasChanges={flow.hasChanges} />
+    </>
+  );
 }

@@ -40,12 +40,26 @@ export function ProblemList({result: {problems, problemCount, fields}}) {
   const shownProblems = problems.slice(0, shownCount);
   const isPartial = shownProblems.length < problemCount;
   return (
-    <RowGroup title="Problems" footnote={isPartial && `The first ${groupDigits(shownProblems.length)} of ${groupDigits(problemCount)}.`}>
+    <RowGroup
+      title="Problems"
+      footnote={
+        isPartial &&
+        `The first ${groupDigits(shownProblems.length)} of ${groupDigits(problemCount)}.`
+      }>
       {shownProblems.map(problem => (
-        <ProblemRow key={`${problem.row}:${problem.field}`} problem={problem} field={fields.find(({field}) => field === problem.field)} />
+        <ProblemRow
+          key={`${problem.row}:${problem.field}`}
+          problem={problem}
+          field={fields.find(({field}) => field === problem.field)}
+        />
       ))}
       {shownCount < problems.length && (
-        <ListRow title="Show more" titleTone="accent" hasChevron={false} onPress={() => setShownCount(shownCount + PAGE_SIZE)} />
+        <ListRow
+          title="Show more"
+          titleTone="accent"
+          hasChevron={false}
+          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+        />
       )}
     </RowGroup>
   );

@@ -1,4 +1,11 @@
-import {ActionButton, ButtonRow, OptionRow, RowGroup, ScrollBody, WriteButton} from '../../components';
+import {
+  ActionButton,
+  ButtonRow,
+  OptionRow,
+  RowGroup,
+  ScrollBody,
+  WriteButton,
+} from '../../components';
 import {formatDate} from '../../utils/dates';
 import {StepHeading, StepPage} from './StepPage';
 
@@ -24,7 +31,12 @@ export function QuestionsStep({flow}) {
       flow={flow}
       footer={
         <ButtonRow>
-          <ActionButton label="Columns" icon="chevron-left" variant="secondary" onPress={flow.returnToColumns} />
+          <ActionButton
+            label="Columns"
+            icon="chevron-left"
+            variant="secondary"
+            onPress={flow.returnToColumns}
+          />
           <WriteButton
             label="Continue"
             isOnlineOnly
@@ -35,7 +47,11 @@ export function QuestionsStep({flow}) {
         </ButtonRow>
       }>
       <ScrollBody>
-        <StepHeading stepNumber={2} title="Which did you mean?" message="Some values can be read in two ways. Choose one to continue." />
+        <StepHeading
+          stepNumber={2}
+          title="Which did you mean?"
+          message="Some values can be read in two ways. Choose one to continue."
+        />
         {result.questions.map(question => (
           <RowGroup
             key={question.name}
@@ -44,7 +60,11 @@ export function QuestionsStep({flow}) {
             {question.options.map(({value, reading}) => (
               <OptionRow
                 key={value}
-                option={{value, label: formatReading(question, reading), description: CONVENTION_DESCRIPTIONS[value]}}
+                option={{
+                  value,
+                  label: formatReading(question, reading),
+                  description: CONVENTION_DESCRIPTIONS[value],
+                }}
                 isSelected={options[question.name] === value}
                 onSelect={() => flow.changeOptions({[question.name]: value})}
               />

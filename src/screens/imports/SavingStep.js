@@ -31,11 +31,19 @@ export function SavingStep({flow, definition}) {
           message="Either every row is saved or none is."
         />
         <View style={styles.progress}>
-          <View role="progressbar" aria-label="Import progress" aria-valuemin={0} aria-valuemax={100} aria-valuenow={percentage} style={styles.track}>
+          <View
+            role="progressbar"
+            aria-label="Import progress"
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={percentage}
+            style={styles.track}>
             <View style={[styles.fill, {width: `${percentage}%`}]} />
           </View>
           <AppText variant="detail" tone="secondary" style={styles.count}>
-            {savedRowCount > 0 ? `${groupDigits(savedRowCount)} of ${groupDigits(newRowCount)}` : 'Sending and checking the file…'}
+            {savedRowCount > 0
+              ? `${groupDigits(savedRowCount)} of ${groupDigits(newRowCount)}`
+              : 'Sending and checking the file…'}
           </AppText>
         </View>
       </ScrollBody>

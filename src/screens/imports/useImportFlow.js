@@ -1,8 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {usePlatformAdapters} from '../../context/ServicesContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {describeError} from '../../services/api/describeError';
 import {MAX_IMPORT_BYTES, useImportWrites} from '../../services/api/imports';
+import {notifyProblem, notifySuccess} from '../../utils/notifications';
 
 const FILE_TOO_LARGE = 'This file is larger than 10 MB. Split it into smaller files.';
 const STALE_CHECK_CODES = ['import_invalid', 'import_has_duplicates'];
@@ -16,6 +18,7 @@ function describeFailure(error) {
  * and `result` is the server's answer for `file` as last checked.
  */
 export function useImportFlow(collection) {
+  const navigation = useNavigation();
   const {filePicker} = usePlatformAdapters();
   const {checkFile, importFile} = useImportWrites(collection);
   const [state, setState] = useState({step: 'file'});
@@ -50,13 +53,21 @@ export function useImportFlow(collection) {
     updateState({step, options: newOptions, result: newResult});
   }
 
+  /** An import goes on after the user has left the screen, and then reports in a toast. */
   async function saveRows() {
     updateState({step: 'saving'});
     try {
       // Duplicates are skipped only once the user has been shown that there are some.
       const duplicates = result.duplicateCount > 0 ? (options.duplicates ?? 'skip') : undefined;
       updateState({step: 'done', result: await importFile(file, {...options, duplicates})});
+      if (!navigation.isFocused()) {
+        notifySuccess(`${file.name} has been imported`);
+      }
     } catch (error) {
+      if (!navigation.isFocused()) {
+        notifyProblem(`${file.name}: ${describeFailure(error)}`);
+        return;
+      }
       updateState({step: 'review'});
       if (STALE_CHECK_CODES.includes(error.code)) {
         await reviewFile(options);
@@ -68,9 +79,11 @@ export function useImportFlow(collection) {
   return {
     ...state,
     isBusy,
-    changeOptions: changes => updateState({options: {...options, ...changes}}),
+    hasChanges: Boolean(state.isEdited) && !['saving', 'done'].includes(state.step),
+    changeOptions: changes => updateState({options: {...options, ...changes}, isEdited: true}),
     // The answers were about the columns as they were mapped.
-    returnToColumns: () => updateState({step: 'columns', options: {mapping: options.mapping}, errorMessage: null}),
+    returnToColumns: () =>
+      updateState({step: 'columns', options: {mapping: options.mapping}, errorMessage: null}),
     pickFile: () => runStep(pickFile),
     reviewFile: changes => runStep(() => reviewFile({...options, ...changes})),
     saveRows: () => runStep(saveRows),

@@ -3,7 +3,12 @@ import Papa from 'papaparse';
 import {ApiError} from '../../errors.js';
 import {unescapeText} from '../exports/spreadsheetText.js';
 import {findHeader} from './headings.js';
-import {HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_UNPACKED_BYTES} from './limits.js';
+import {
+  HEADER_SEARCH_ROW_COUNT,
+  MAX_COLUMN_COUNT,
+  MAX_ROW_COUNT,
+  MAX_UNPACKED_BYTES,
+} from './limits.js';
 
 /**
  * @typedef {{number: number, cells: (string | number)[]}} Row `number` is the one that a spreadsheet
@@ -13,6 +18,8 @@ import {HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_UNPACKED_B
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const ZIP_SIGNATURE = 'PK\x03\x04';
+// Excel can save every row of a sheet, the empty ones too.
+const EXCEL_ROW_COUNT = 1_048_576;
 const EXCEL_SIGNIFICANT_DIGITS = 15;
 
 function cleanCell(cell) {
@@ -55,6 +62,9 @@ function parseCsvRows(text, delimiter, maxRowCount) {
     newline: '\n',
     step({data, errors}, parser) {
       number += 1;
+      if (number > EXCEL_ROW_COUNT) {
+        throw new ApiError(413, 'too_many_rows', `file has more than ${EXCEL_ROW_COUNT} lines`);
+      }
       const row = buildRow(data, number);
       if (row.cells.length > 0) {
         rows.push(errors.length > 0 ? {...row, hasQuoteError: true} : row);
@@ -68,9 +78,12 @@ function parseCsvRows(text, delimiter, maxRowCount) {
 }
 
 function parseCsv(bytes, knownKeys) {
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n').trimEnd();
   const {delimiter} = selectByHeader(
-    DELIMITERS.map(candidate => ({delimiter: candidate, rows: parseCsvRows(text, candidate, HEADER_SEARCH_ROW_COUNT)})),
+    DELIMITERS.map(candidate => ({
+      delimiter: candidate,
+      rows: parseCsvRows(text, candidate, HEADER_SEARCH_ROW_COUNT),
+    })),
     knownKeys,
   );
   const rows = parseCsvRows(text, delimiter, HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1);
@@ -92,7 +105,11 @@ function unpackWorkbook(bytes) {
       const isXml = /\.(xml|rels)$/.test(name);
       unpackedBytes += isXml ? Math.max(size, originalSize) : 0;
       if (unpackedBytes > MAX_UNPACKED_BYTES) {
-        throw new ApiError(413, 'workbook_too_large', `file unpacks to more than ${MAX_UNPACKED_BYTES} bytes`);
+        throw new ApiError(
+          413,
+          'workbook_too_large',
+          `file unpacks to more than ${MAX_UNPACKED_BYTES} bytes`,
+        );
       }
       return isXml;
     },
@@ -105,14 +122,20 @@ async function parseWorkbook(bytes, knownKeys) {
   try {
     const sheets = (await readExcelFile(unpackWorkbook(bytes))).map(({sheet, data}) => ({
       sheetName: sheet,
-      rows: data.map((cells, index) => buildRow(cells, index + 1)).filter(row => row.cells.length > 0),
+      rows: data
+        .map((cells, index) => buildRow(cells, index + 1))
+        .filter(row => row.cells.length > 0),
     }));
     const {sheetName, rows} = selectByHeader(sheets, knownKeys);
     return {sheetName, rows};
   } catch (error) {
     throw error instanceof ApiError
       ? error
-      : new ApiError(415, 'workbook_unreadable', `file is not a readable xlsx workbook: ${error.message}`);
+      : new ApiError(
+          415,
+          'workbook_unreadable',
+          `file is not a readable xlsx workbook: ${error.message}`,
+        );
   }
 }
 
@@ -134,7 +157,9 @@ function assertSizeWithinLimits(header, rows) {
  */
 export async function parseSheet(bytes, knownKeys) {
   const isWorkbook = bytes.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
-  const {sheetName, rows} = isWorkbook ? await parseWorkbook(bytes, knownKeys) : parseCsv(bytes, knownKeys);
+  const {sheetName, rows} = isWorkbook
+    ? await parseWorkbook(bytes, knownKeys)
+    : parseCsv(bytes, knownKeys);
   const [header, ...dataRows] = rows.slice(findHeader(rows, knownKeys).index);
   assertSizeWithinLimits(header, dataRows);
 

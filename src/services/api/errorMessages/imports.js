@@ -26,7 +26,7 @@ export const IMPORT_MESSAGES = {
   total_row: 'This looks like a row of totals. Remove it from the file.',
   unknown_choice: "This isn't one of the choices.",
   unknown_person: 'Nobody with this name or e-mail address was found.',
-  unmatched_quote: ({row}) => `Row ${row} has a quotation mark that is never closed.`,
+  unmatched_quote: ({row}) => `Row ${row} has an unmatched quotation mark.`,
   value_required: "This can't be empty.",
   workbook_too_large: 'This workbook holds too much data. Save the rows you need as a CSV file.',
   workbook_unreadable: "This workbook can't be read. Save it again as .xlsx or CSV.",
