@@ -8,15 +8,40 @@ create table audit_records (
   actor_id text default app.get_user_id(),
   table_name text not null,
   record_id uuid not null,
+  -- The record whose history includes this one: a sub-record's parent, or else record_id.
+  subject_id uuid not null,
+  -- These two name the row, because an update stores only the changed columns.
+  record_name text,
+  employee_id uuid,
   action text not null check (action in ('insert', 'update', 'delete')),
   old_values jsonb,
   new_values jsonb,
-  primary key (tenant_id, id)
+  -- A page merges one range of this key for each table and action, so no filter needs a long scan.
+  primary key (tenant_id, table_name, action, at, id)
 );
-create index on audit_records (tenant_id, record_id, id);
+create index on audit_records (tenant_id, actor_id, table_name, action, at, id);
+create index on audit_records (tenant_id, subject_id, at, id);
 
 call app.protect_table('audit_records');
 revoke insert, update, delete on audit_records from firmstead_app;
+
+create function app.get_audit_subject_column(table_name text) returns text
+language sql immutable parallel safe
+return case table_name
+  when 'lead_activities' then 'lead_id'
+  when 'leave_balance_entries' then 'employee_id'
+  when 'project_members' then 'project_id'
+  when 'ticket_comments' then 'ticket_id'
+  else 'id'
+end;
+
+create function app.get_audit_record_name(full_row jsonb) returns text
+language sql immutable parallel safe
+return coalesce(
+  full_row ->> 'name', full_row ->> 'full_name', full_row ->> 'title', full_row ->> 'subject',
+  full_row ->> 'file_name', full_row ->> 'label', nullif(full_row ->> 'memo', ''), full_row ->> 'category',
+  full_row ->> 'period_start'
+);
 
 -- The trigger's arguments name the columns to leave out. An update records changed columns only.
 create function app.write_audit_record() returns trigger
@@ -25,8 +50,9 @@ declare
   omitted_columns text[] := array['tenant_id', 'id', 'created_at', 'updated_at'] || tg_argv;
   old_row jsonb := to_jsonb(old);
   new_row jsonb := to_jsonb(new);
-  record_id uuid := coalesce(new_row, old_row) ->> 'id';
-  row_tenant_id uuid := coalesce((coalesce(new_row, old_row) ->> 'tenant_id')::uuid, record_id);
+  full_row jsonb := coalesce(new_row, old_row);
+  record_id uuid := full_row ->> 'id';
+  row_tenant_id uuid := coalesce((full_row ->> 'tenant_id')::uuid, record_id);
 begin
   -- Rows that are deleted with their tenant leave no audit record.
   if tg_op = 'DELETE' then
@@ -47,8 +73,15 @@ begin
     end if;
   end if;
 
-  insert into audit_records (tenant_id, table_name, record_id, action, old_values, new_values)
-  values (row_tenant_id, tg_table_name, record_id, lower(tg_op), old_row, new_row);
+  insert into audit_records (
+    tenant_id, table_name, record_id, action, old_values, new_values, subject_id, employee_id, record_name
+  )
+  values (
+    row_tenant_id, tg_table_name, record_id, lower(tg_op), old_row, new_row,
+    (full_row ->> app.get_audit_subject_column(tg_table_name))::uuid,
+    (full_row ->> 'employee_id')::uuid,
+    app.get_audit_record_name(full_row)
+  );
   return null;
 end
 $$;

@@ -4,11 +4,14 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Glyph} from '../components';
 import {BrowseScreen} from '../screens/browse/BrowseScreen';
 import {DashboardScreen} from '../screens/dashboard/DashboardScreen';
+import {InboxScreen} from '../screens/inbox/InboxScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {useInboxQuery} from '../services/api/inbox';
 import {TYPOGRAPHY} from '../theme';
 
 const Tabs = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 56;
+const MAX_BADGE_COUNT = 99;
 
 function buildTabOptions(iconName) {
   return {
@@ -18,13 +21,25 @@ function buildTabOptions(iconName) {
   };
 }
 
+function buildBadgeOptions(unreadCount) {
+  if (unreadCount === 0) {
+    return {};
+  }
+  return {
+    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarAccessibilityLabel: `Inbox, ${unreadCount} unread`,
+  };
+}
+
 export function MainTabs() {
-  const {fonts, palette} = useTheme();
+  const {colors, fonts, palette} = useTheme();
   const insets = useSafeAreaInsets();
+  const {unreadItems} = useInboxQuery();
   return (
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
+        tabBarBadgeStyle: {backgroundColor: colors.primary, color: colors.onPrimary},
         tabBarInactiveTintColor: palette.mutedText,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: {...TYPOGRAPHY.badge, fontFamily: fonts.labelMedium.fontFamily},
@@ -36,6 +51,11 @@ export function MainTabs() {
         options={buildTabOptions('home-variant')}
       />
       <Tabs.Screen name="Browse" component={BrowseScreen} options={buildTabOptions('view-grid')} />
+      <Tabs.Screen
+        name="Inbox"
+        component={InboxScreen}
+        options={{...buildTabOptions('inbox'), ...buildBadgeOptions(unreadItems.length)}}
+      />
       <Tabs.Screen name="Settings" component={SettingsScreen} options={buildTabOptions('cog')} />
     </Tabs.Navigator>
   );

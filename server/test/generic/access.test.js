@@ -29,6 +29,7 @@ const USER_OPERATIONS = [
 // PATCH /members/{id} is allowed only with the body {status: 'deactivated'}, which this walk does not send.
 const WRITES_ALLOWED_WHEN_EXPIRED = [
   'DELETE /tenant',
+  'POST /inbox/read',
   'POST /subscription/orders',
   'POST /subscription/orders/{id}/cancel',
 ];

@@ -2,19 +2,22 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useTenant} from '../../context/TenantContext';
 import {useProfile} from '../../context/UserSessionContext';
+import {listSearchableModules} from '../../services/api/search';
 import {MIN_TARGET_SIZE, RADII, SPACING} from '../../theme';
 import {formatCount} from '../../utils/text';
 import {AppText} from '../AppText';
 import {Glyph} from '../Glyph';
+import {IconAction} from '../IconAction';
 import {InitialsAvatar} from '../InitialsAvatar';
 import {ToneBadge} from '../ToneBadge';
 import {Touchable} from '../Touchable';
 import {HEADER_HEIGHT} from './PageHeader';
 
-/** The top bar of a tab. It names the tenant and opens the Tenant Picker. */
+/** The top bar of a tab. It names the tenant, and opens the Tenant Picker and Search. */
 export function TenantHeader() {
   const navigation = useNavigation();
-  const {tenant} = useTenant();
+  const tenantContext = useTenant();
+  const {tenant} = tenantContext;
   const {invites} = useProfile();
   return (
     <View style={styles.header}>
@@ -31,6 +34,9 @@ export function TenantHeader() {
           <ToneBadge label={formatCount(invites.length, 'invite')} tone="accent" />
         )}
       </Touchable>
+      {listSearchableModules(tenantContext).length > 0 && (
+        <IconAction icon="magnify" label="Search" onPress={() => navigation.navigate('Search')} />
+      )}
     </View>
   );
 }

@@ -1,1 +1,5 @@
-export const AUDIT_SCREENS = [];
+import {AuditLogScreen} from './AuditLogScreen';
+
+export const AUDIT_SCREENS = [
+  {name: 'AuditLog', component: AuditLogScreen, permission: 'audit:view'},
+];

@@ -1,0 +1,97 @@
+import {toColumnName} from '../../database/columnNames.js';
+import {dateSchema} from '../../http/schemas.js';
+import {AUDITED_TABLES, FIELD_TYPES, KEYED_FIELDS, REFERENCED_TABLES} from './auditedTables.js';
+import {loadNameLookup} from './names.js';
+
+const SHOWN_FIELDS = [
+  ...Object.keys(FIELD_TYPES),
+  ...Object.keys(REFERENCED_TABLES),
+  ...KEYED_FIELDS,
+].map(field => ({
+  field,
+  column: toColumnName(field),
+}));
+
+function toText(value) {
+  return String(value ?? '') || null;
+}
+
+function getCustomValueType(value) {
+  if (typeof value === 'boolean') {
+    return 'boolean';
+  }
+  return dateSchema.safeParse(value).success ? 'date' : 'text';
+}
+
+function listKeyedChanges({field, from, to}) {
+  const [oldValues, newValues] = [from, to].map(json => JSON.parse(json) ?? {});
+  return Object.keys({...oldValues, ...newValues}).map(key => ({
+    field,
+    key,
+    type: getCustomValueType(newValues[key] ?? oldValues[key]),
+    from: toText(oldValues[key]),
+    to: toText(newValues[key]),
+  }));
+}
+
+/** References and custom fields still hold ids. */
+function listChanges({oldValues, newValues}) {
+  return SHOWN_FIELDS.filter(({column}) => column in oldValues || column in newValues)
+    .map(({field, column}) => ({
+      field,
+      type: FIELD_TYPES[field] ?? 'reference',
+      from: toText(oldValues[column]),
+      to: toText(newValues[column]),
+    }))
+    .flatMap(change => (KEYED_FIELDS.includes(change.field) ? listKeyedChanges(change) : change))
+    .filter(({from, to}) => from !== to);
+}
+
+function presentChange(change, findName) {
+  const tableName = REFERENCED_TABLES[change.field];
+  if (tableName) {
+    const getName = id => id && (findName({tableName, id}) ?? '');
+    return {...change, from: getName(change.from), to: getName(change.to)};
+  }
+  if (change.field === 'customFields') {
+    return {...change, key: findName({tableName: 'custom_fields', id: change.key}) ?? ''};
+  }
+  return change;
+}
+
+function presentEntry(
+  {id, at, actorId, action, tableName, subjectId, recordName, employeeId, changes},
+  findName,
+) {
+  const {module, recordType, parentTable} = AUDITED_TABLES[tableName];
+  return {
+    id,
+    at,
+    actorId,
+    action,
+    module,
+    recordType,
+    recordId: subjectId,
+    recordName: parentTable
+      ? (findName({tableName: parentTable, id: subjectId}) ?? null)
+      : recordName,
+    employeeName: employeeId && (findName({tableName: 'employees', id: employeeId}) ?? null),
+    changes: changes.map(change => presentChange(change, findName)),
+  };
+}
+
+/** The references whose names `presentEntry` asks for. */
+function listReferences(record) {
+  const references = [];
+  presentEntry(record, reference => {
+    references.push(reference);
+  });
+  return references;
+}
+
+/** Turns rows of `listAuditRecords` into the API's entries, with names in place of ids. */
+export async function presentEntries(transaction, rows) {
+  const records = rows.map(row => ({...row, changes: listChanges(row)}));
+  const findName = await loadNameLookup(transaction, records.flatMap(listReferences));
+  return records.map(record => presentEntry(record, findName));
+}

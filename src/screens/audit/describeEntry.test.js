@@ -1,0 +1,44 @@
+import {describeAction, describeChanges} from './describeEntry';
+
+const TENANT = {currency: 'GBP', currencySymbol: '£', currencyDecimals: 2};
+
+test.each([
+  [{action: 'update', recordType: 'lead', recordName: 'Elena Rossi'}, 'Changed lead Elena Rossi'],
+  [
+    {action: 'insert', recordType: 'leaveRequest', employeeName: 'Ben Lee'},
+    'Added a leave request for Ben Lee',
+  ],
+  [
+    {action: 'delete', recordType: 'payrollRun', recordName: '2026-02-01'},
+    'Deleted the payroll run from 1 Feb 2026',
+  ],
+])('words the action of %j', (entry, expectedText) => {
+  expect(describeAction(entry)).toBe(expectedText);
+});
+
+test.each([
+  [
+    {field: 'status', type: 'choice', from: 'todo', to: 'doing'},
+    {label: 'Status', from: 'To do', to: 'Doing'},
+  ],
+  [
+    {field: 'dueDate', type: 'date', from: null, to: '2026-02-02'},
+    {label: 'Due date', from: 'None', to: '2 Feb 2026'},
+  ],
+  [
+    {field: 'projectId', type: 'reference', from: '', to: 'Refit'},
+    {label: 'Project', from: 'No longer here', to: 'Refit'},
+  ],
+  [
+    {field: 'customFields', key: 'Insured', type: 'boolean', from: 'false', to: 'true'},
+    {label: 'Insured', from: 'No', to: 'Yes'},
+  ],
+  [
+    {field: 'permissions', key: 'ledger', type: 'text', from: 'view', to: 'view,edit'},
+    {label: 'Accounting access', from: 'View', to: 'View, Edit'},
+  ],
+])('words the change %j', (change, expectedChange) => {
+  expect(describeChanges({recordType: 'task', changes: [change]}, TENANT)).toEqual([
+    expectedChange,
+  ]);
+});

@@ -1,0 +1,132 @@
+import {formatRelativeDate} from '../../utils/dates';
+import {compareDescendingBy, joinDetails} from '../../utils/text';
+import {formatDateRange, formatDays, LEAVE_TYPES} from '../leave/leaveText';
+import {formatPeriod} from '../payroll/periods';
+
+const APPROVALS = 'To approve';
+const REMINDERS = 'Reminders';
+const UPDATES = 'Updates';
+
+function describeLeave(item, today) {
+  return joinDetails(
+    LEAVE_TYPES[item.leaveType].label,
+    formatDateRange(item, today),
+    formatDays(item.days),
+  );
+}
+
+function describeDate(date, today) {
+  return formatRelativeDate(date, today).replace(/^(Today|Tomorrow|Yesterday)$/, word =>
+    word.toLowerCase(),
+  );
+}
+
+function defineAssignmentKind(module, noun, detailRoute, listRoute) {
+  return {
+    section: UPDATES,
+    module,
+    detailRoute,
+    listRoute,
+    describeItem: (item, {actorName}) => ({
+      title: item.title,
+      subtitle: `${actorName} assigned you this ${noun}`,
+    }),
+    describeSummary: ({actorName}) => ({
+      title: `Several new ${noun}s`,
+      subtitle: `${actorName} assigned them to you`,
+    }),
+  };
+}
+
+/** `detailRoute` opens an item's record, and `listRoute` the list behind a summary of several. */
+export const ITEM_KINDS = {
+  leaveToApprove: {
+    section: APPROVALS,
+    module: 'leave',
+    describeItem: (item, {today}) => ({
+      title: item.employeeName,
+      subtitle: describeLeave(item, today),
+    }),
+  },
+  followUpDue: {
+    section: REMINDERS,
+    module: 'leads',
+    detailRoute: 'LeadDetail',
+    listRoute: 'Leads',
+    describeItem: (item, {today}) => ({
+      title: item.title,
+      subtitle: `Follow-up ${item.dueDate < today ? 'was' : 'is'} due ${describeDate(item.dueDate, today)}`,
+    }),
+    describeSummary: () => ({
+      title: 'Follow-ups are due',
+      subtitle: 'More than 10 of your leads are waiting',
+    }),
+  },
+  documentExpiring: {
+    section: REMINDERS,
+    module: 'documents',
+    detailRoute: 'DocumentDetail',
+    listRoute: 'Documents',
+    describeItem: (item, {today}) => ({
+      title: item.title,
+      subtitle: joinDetails(
+        `${item.dueDate < today ? 'Expired' : 'Expires'} ${describeDate(item.dueDate, today)}`,
+        item.employeeName,
+      ),
+    }),
+    describeSummary: () => ({
+      title: 'Documents are expiring',
+      subtitle: 'More than 10 need renewing',
+    }),
+  },
+  taskAssigned: defineAssignmentKind('tasks', 'task', 'TaskDetail', 'Tasks'),
+  ticketAssigned: defineAssignmentKind('tickets', 'ticket', 'TicketDetail', 'Tickets'),
+  leadAssigned: defineAssignmentKind('leads', 'lead', 'LeadDetail', 'Leads'),
+  ticketCommented: {
+    section: UPDATES,
+    module: 'tickets',
+    icon: 'comment-text-outline',
+    detailRoute: 'TicketDetail',
+    listRoute: 'Tickets',
+    describeItem: (item, {actorName}) => ({
+      title: item.title,
+      subtitle: `${actorName}: ${item.comment}`,
+    }),
+    describeSummary: ({actorName}) => ({
+      title: 'Several new comments',
+      subtitle: `${actorName} wrote on your tickets`,
+    }),
+  },
+  leaveDecided: {
+    section: UPDATES,
+    module: 'leave',
+    detailRoute: 'LeaveDetail',
+    describeItem: (item, {actorName, today}) => ({
+      title: `${actorName} ${item.leaveStatus} your leave`,
+      subtitle: joinDetails(describeLeave(item, today), item.comment),
+    }),
+  },
+  payslipReady: {
+    section: UPDATES,
+    module: 'payroll',
+    detailRoute: 'Payslip',
+    describeItem: ({start, end}) => ({
+      title: 'Your payslip is ready',
+      subtitle: formatPeriod({periodStart: start, periodEnd: end}),
+    }),
+  },
+};
+
+export function getItemSection(item) {
+  return ITEM_KINDS[item.kind].section;
+}
+
+/** Approvals and reminders keep the server's order, most urgent first. Kinds of a newer server are left out. */
+export function sortItems(items) {
+  const listSection = section => items.filter(item => ITEM_KINDS[item.kind]?.section === section);
+  return [
+    ...listSection(APPROVALS),
+    ...listSection(REMINDERS),
+    ...listSection(UPDATES).sort(compareDescendingBy(item => item.at)),
+  ];
+}

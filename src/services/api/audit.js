@@ -1,0 +1,25 @@
+import {getTenantDate} from '../../utils/dates';
+import {compareDescendingBy} from '../../utils/text';
+import {ANY_COLLECTION} from '../offline/createReadCache';
+import {defineCollection} from './hooks/defineCollection';
+import {useListQuery} from './hooks/useListQuery';
+
+const AUDIT_ENTRIES = defineCollection({
+  name: 'audit',
+  dependsOn: [ANY_COLLECTION],
+  // An entry can hold pay.
+  isPersisted: false,
+  filterMatchers: {
+    from: (entry, date, {tenant}) => getTenantDate(tenant, entry.at) >= date,
+    to: (entry, date, {tenant}) => getTenantDate(tenant, entry.at) <= date,
+  },
+  getComparator: () => compareDescendingBy(entry => entry.at),
+});
+
+/**
+ * @param {import('./schema').operations['listAuditEntries']['parameters']['query']} filters
+ * @returns {{data?: import('./schema').components['schemas']['AuditEntry'][]}}
+ */
+export function useAuditEntriesQuery(filters) {
+  return useListQuery(AUDIT_ENTRIES, filters);
+}
