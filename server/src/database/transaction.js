@@ -41,7 +41,9 @@ class Transaction {
 
   async queryRows(statement) {
     const {rows} = await this.#runStatement(statement);
-    return rows;
+    // pg's result stays reachable until the next major garbage collection. Emptying its array lets
+    // a minor one free the rows, so that a long export does not grow the heap.
+    return rows.splice(0);
   }
 
   /** Returns the first row, or undefined. */
