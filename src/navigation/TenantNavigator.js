@@ -1,3 +1,4 @@
+import {useCustomFieldsQuery} from '../services/api/customFields';
 import {useMemberDirectoryQuery} from '../services/api/directory';
 import {useLeaveReferenceData} from '../services/api/leaveBalances';
 import {RootStack} from './RootStack';
@@ -5,6 +6,7 @@ import {TENANT_SCREENS} from './tenantScreens';
 
 /** Keeps what forms need in the cache, so that they work offline on first use. */
 function ReferenceDataLoader() {
+  useCustomFieldsQuery();
   useMemberDirectoryQuery();
   useLeaveReferenceData();
   return null;

@@ -7,6 +7,7 @@ import {startDemoServer} from '../support/demoServer.js';
 
 // Names, settings and the dates that leave rules need, which every member may read.
 const MEMBER_RELATIONS = [
+  'custom_fields',
   'employee_directory',
   'finalised_payroll_periods',
   'holidays',

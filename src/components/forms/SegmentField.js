@@ -3,8 +3,8 @@ import {FieldFrame} from './FieldFrame';
 import {useField} from './useField';
 
 /** One of two to four short `options`, all visible at once. */
-export function SegmentField({form, name, label, hint, options}) {
-  const {value, onChange, errorMessage} = useField({form, name});
+export function SegmentField({form, name, label, hint, options, isRequired}) {
+  const {value, onChange, errorMessage} = useField({form, name, isRequired});
   return (
     <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
       <SegmentedTabs

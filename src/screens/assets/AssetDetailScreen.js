@@ -12,8 +12,10 @@ import {
   TextBlock,
   ValueRow,
 } from '../../components';
+import {CustomValueGroup} from '../../components/customFields/CustomValueGroup';
 import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
+import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useAssetQuery, useAssetWrites} from '../../services/api/assets';
 import {SPACING} from '../../theme';
 import {ASSET_CONDITIONS} from './assetConditions';
@@ -26,6 +28,7 @@ export function AssetDetailScreen({navigation, route}) {
   const query = useAssetQuery(route.params.id);
   const {deleteAsset} = useAssetWrites();
   const asset = query.data;
+  const historyAction = useHistoryAction(route.params.id, asset?.name);
   const deleteAction = useDeleteAction({
     noun: 'asset',
     message: 'It will be deleted for everyone, with its history.',
@@ -51,7 +54,10 @@ export function AssetDetailScreen({navigation, route}) {
             <EditAction onPress={() => navigation.navigate('AssetForm', {id: asset.id})} />
           )}
           <OverflowMenu
-            actions={[hasPermission('assets:delete') && {...deleteAction, disabledReason}]}
+            actions={[
+              historyAction,
+              hasPermission('assets:delete') && {...deleteAction, disabledReason},
+            ]}
           />
         </>
       }
@@ -82,6 +88,7 @@ export function AssetDetailScreen({navigation, route}) {
           <ValueRow label="Category" value={asset.category} />
           <ValueRow label="Serial number" value={asset.serialNumber} />
         </RowGroup>
+        <CustomValueGroup collection="assets" record={asset} />
         <TextBlock title="Notes" text={asset.notes} />
         <AssetHistory asset={asset} />
       </ScrollBody>

@@ -1,6 +1,7 @@
 import {FallbackPage, FormPage, SegmentField, TextInputField} from '../../components';
+import {CustomFieldInputs} from '../../components/customFields/CustomFieldInputs';
 import {SuggestionField} from '../../components/forms/SuggestionField';
-import {useApiForm} from '../../hooks/useApiForm';
+import {useRecordForm} from '../../hooks/useRecordForm';
 import {useAssetCategories, useAssetQuery, useAssetWrites} from '../../services/api/assets';
 import {listOptions} from '../../utils/options';
 import {ASSET_CONDITIONS} from './assetConditions';
@@ -9,7 +10,9 @@ function AssetForm({asset, onSaved}) {
   const {createAsset, updateAsset} = useAssetWrites();
   const categories = useAssetCategories();
   const isHeld = Boolean(asset?.assignedEmployeeId);
-  const form = useApiForm({
+  const form = useRecordForm({
+    collection: 'assets',
+    record: asset,
     schemaName: 'AssetCreate',
     defaultValues: {
       name: asset?.name ?? '',
@@ -73,6 +76,7 @@ function AssetForm({asset, onSaved}) {
         kind="paragraph"
         placeholder="Optional"
       />
+      <CustomFieldInputs form={form} />
     </FormPage>
   );
 }

@@ -9,8 +9,10 @@ import {
   ScrollBody,
   ValueRow,
 } from '../../components';
+import {CustomValueGroup} from '../../components/customFields/CustomValueGroup';
 import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
+import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useAccountQuery, useAccountWrites} from '../../services/api/accounts';
 import {formatDate, getTenantDate} from '../../utils/dates';
 import {ContactButtons} from './ContactButtons';
@@ -21,6 +23,7 @@ export function CustomerDetailScreen({navigation, route}) {
   const query = useAccountQuery(route.params.id);
   const {deleteAccount} = useAccountWrites();
   const account = query.data;
+  const historyAction = useHistoryAction(route.params.id, account?.name);
   const deleteAction = useDeleteAction({
     noun: 'customer',
     message:
@@ -40,7 +43,9 @@ export function CustomerDetailScreen({navigation, route}) {
           {hasPermission('accounts:edit') && (
             <EditAction onPress={() => navigation.navigate('CustomerForm', {id: account.id})} />
           )}
-          <OverflowMenu actions={[hasPermission('accounts:delete') && deleteAction]} />
+          <OverflowMenu
+            actions={[historyAction, hasPermission('accounts:delete') && deleteAction]}
+          />
         </>
       }>
       <ScrollBody onRefresh={query.refetch}>
@@ -56,6 +61,7 @@ export function CustomerDetailScreen({navigation, route}) {
           <ValueRow label="E-mail" value={account.contactEmail} />
           <ValueRow label="Phone" value={account.contactPhone} />
         </RowGroup>
+        <CustomValueGroup collection="accounts" record={account} />
         {hasPermission('projects:view') && <CustomerProjects accountId={account.id} />}
         {hasPermission('tickets:view') && <CustomerTickets accountId={account.id} />}
         {hasPermission('leads:view') && <CustomerLeads account={account} />}

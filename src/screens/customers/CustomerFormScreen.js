@@ -1,11 +1,14 @@
 import {FallbackPage, FormPage, TextInputField} from '../../components';
-import {useApiForm} from '../../hooks/useApiForm';
+import {CustomFieldInputs} from '../../components/customFields/CustomFieldInputs';
+import {useRecordForm} from '../../hooks/useRecordForm';
 import {useAccountQuery, useAccountWrites} from '../../services/api/accounts';
 
 function CustomerForm({account, onSaved}) {
   const {createAccount, updateAccount} = useAccountWrites();
   const toBody = values => (values.contactEmail === '' ? {...values, contactEmail: null} : values);
-  const form = useApiForm({
+  const form = useRecordForm({
+    collection: 'accounts',
+    record: account,
     schemaName: 'AccountCreate',
     defaultValues: {
       name: account?.name ?? '',
@@ -53,6 +56,7 @@ function CustomerForm({account, onSaved}) {
         kind="phone"
         placeholder="Optional"
       />
+      <CustomFieldInputs form={form} />
     </FormPage>
   );
 }

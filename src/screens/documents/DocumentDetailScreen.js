@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
+import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useDocumentQuery, useDocumentWrites, useUploadFraction} from '../../services/api/documents';
 import {SPACING} from '../../theme';
 import {formatDate, getTenantDate} from '../../utils/dates';
@@ -31,6 +32,7 @@ export function DocumentDetailScreen({navigation, route}) {
   const uploadFraction = useUploadFraction(id);
   const {deleteDocument} = useDocumentWrites();
   const document = query.data;
+  const historyAction = useHistoryAction(id, document?.fileName);
   const deleteAction = useDeleteAction({
     noun: 'document',
     message: "The file will be deleted for everyone. This can't be undone.",
@@ -53,7 +55,9 @@ export function DocumentDetailScreen({navigation, route}) {
           {hasPermission('documents:edit') && (
             <EditAction onPress={() => navigation.navigate('DocumentForm', {id})} />
           )}
-          <OverflowMenu actions={[hasPermission('documents:delete') && deleteAction]} />
+          <OverflowMenu
+            actions={[historyAction, hasPermission('documents:delete') && deleteAction]}
+          />
         </>
       }
       footer={

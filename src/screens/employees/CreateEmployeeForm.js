@@ -2,10 +2,11 @@ import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {AppText, FormPage} from '../../components';
+import {CustomFieldInputs} from '../../components/customFields/CustomFieldInputs';
 import {useIsOnline} from '../../context/ServicesContext';
 import {useTenant} from '../../context/TenantContext';
 import {useProfile} from '../../context/UserSessionContext';
-import {useApiForm} from '../../hooks/useApiForm';
+import {useRecordForm} from '../../hooks/useRecordForm';
 import {useEmployeeWrites} from '../../services/api/employees';
 import {SPACING} from '../../theme';
 import {hasFullAccess} from './employeeAccess';
@@ -42,6 +43,7 @@ export function CreateEmployeeForm({isSelf, onSaved}) {
   function saveEmployee(values) {
     const body = {
       ...toProfileBody(getProfileValues(values)),
+      customFields: values.customFields,
       leaveBalance: parseOpeningBalance(values),
     };
     if (PAY_FIELD_NAMES.some(name => values[name])) {
@@ -50,7 +52,9 @@ export function CreateEmployeeForm({isSelf, onSaved}) {
     return isSelf ? createEmployeeOnline(body) : createEmployee(body, {managerName});
   }
 
-  const form = useApiForm({
+  const form = useRecordForm({
+    collection: 'employees',
+    waivesRequiredFields: isSelf,
     schemaName: 'EmployeeCreate',
     defaultValues: {
       ...getProfileValues(isSelf ? {fullName: user.displayName, email: user.email} : {managerId}),
@@ -79,6 +83,7 @@ export function CreateEmployeeForm({isSelf, onSaved}) {
         emailLockReason={isSelf ? 'This address links the record to you.' : undefined}
         onManagerNameChange={setManagerName}
       />
+      <CustomFieldInputs form={form} />
       <FormHeading title="Opening leave balance" />
       <OpeningBalanceFields form={form} />
       {hasFullAccess(tenantContext, 'payroll:edit') && (

@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {DateField, FormPage, SegmentField} from '../../components';
+import {CustomFieldInputs} from '../../components/customFields/CustomFieldInputs';
 import {useTenant} from '../../context/TenantContext';
-import {useApiForm} from '../../hooks/useApiForm';
+import {useRecordForm} from '../../hooks/useRecordForm';
 import {useEmployeeWrites} from '../../services/api/employees';
 import {listOptions} from '../../utils/options';
 import {hasFullAccess} from './employeeAccess';
@@ -20,7 +21,9 @@ export function EditEmployeeForm({employee, onSaved}) {
   const {updateEmployee} = useEmployeeWrites();
   const [managerName, setManagerName] = useState(employee.managerName);
   const isTerminated = employee.status === 'terminated';
-  const form = useApiForm({
+  const form = useRecordForm({
+    collection: 'employees',
+    record: employee,
     schemaName: 'EmployeeCreate',
     defaultValues: {
       ...getProfileValues(employee),
@@ -65,6 +68,7 @@ export function EditEmployeeForm({employee, onSaved}) {
           options={listOptions(EMPLOYEE_STATUSES, ['active', 'onLeave'])}
         />
       )}
+      <CustomFieldInputs form={form} />
     </FormPage>
   );
 }

@@ -8,8 +8,10 @@ import {
   ScrollBody,
   StatusIndicator,
 } from '../../components';
+import {CustomValueGroup} from '../../components/customFields/CustomValueGroup';
 import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
+import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useEmployeeQuery, useEmployeeWrites} from '../../services/api/employees';
 import {HeldAssets} from '../assets/HeldAssets';
 import {AttendanceSection} from './AttendanceSection';
@@ -28,6 +30,7 @@ export function EmployeeDetailScreen({navigation, route}) {
   const query = useEmployeeQuery(id);
   const {deleteEmployee} = useEmployeeWrites();
   const employee = query.data;
+  const historyAction = useHistoryAction(id, employee?.fullName);
   const deleteAction = useDeleteAction({
     noun: 'employee',
     message:
@@ -51,7 +54,9 @@ export function EmployeeDetailScreen({navigation, route}) {
           {hasPermission('employees:edit') && (
             <EditAction onPress={() => navigation.navigate('EmployeeForm', {id})} />
           )}
-          <OverflowMenu actions={[hasPermission('employees:delete') && deleteAction]} />
+          <OverflowMenu
+            actions={[historyAction, hasPermission('employees:delete') && deleteAction]}
+          />
         </>
       }>
       <ScrollBody onRefresh={query.refetch}>
@@ -61,6 +66,7 @@ export function EmployeeDetailScreen({navigation, route}) {
         <PendingNote record={employee} />
         <ProfileSection employee={employee} />
         <EmploymentSection employee={employee} />
+        <CustomValueGroup collection="employees" record={employee} />
         {hasAccess('documents:view') && <DocumentsSection employee={employee} />}
         <LeaveSection employee={employee} />
         {isOnServer && hasAccess('attendance:view') && <AttendanceSection employee={employee} />}

@@ -1,6 +1,7 @@
 import {EditAction, FallbackPage, OverflowMenu, Page, WriteButton} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
+import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {isLeadOpen} from '../../services/api/leadRules';
 import {useLeadQuery, useLeadWrites} from '../../services/api/leads';
 import {LeadActivityList} from './LeadActivityList';
@@ -21,6 +22,7 @@ export function LeadDetailScreen({navigation, route}) {
   const query = useLeadQuery(route.params.id);
   const {deleteLead} = useLeadWrites();
   const lead = query.data;
+  const historyAction = useHistoryAction(route.params.id, lead?.name);
   const deleteAction = useDeleteAction({
     noun: 'lead',
     message: 'It will be deleted for everyone, with its notes and activity.',
@@ -41,7 +43,7 @@ export function LeadDetailScreen({navigation, route}) {
       actions={
         <>
           {canEdit && <EditAction onPress={() => navigation.navigate('LeadForm', {id: lead.id})} />}
-          <OverflowMenu actions={[hasPermission('leads:delete') && deleteAction]} />
+          <OverflowMenu actions={[historyAction, hasPermission('leads:delete') && deleteAction]} />
         </>
       }
       footer={canEdit && hasAction && <LeadAction lead={lead} />}>

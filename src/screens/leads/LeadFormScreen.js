@@ -8,9 +8,10 @@ import {
   MemberField,
   TextInputField,
 } from '../../components';
+import {CustomFieldInputs} from '../../components/customFields/CustomFieldInputs';
 import {useTenant} from '../../context/TenantContext';
-import {useApiForm} from '../../hooks/useApiForm';
 import {useHandover} from '../../hooks/useHandover';
+import {useRecordForm} from '../../hooks/useRecordForm';
 import {useLeadQuery, useLeadWrites} from '../../services/api/leads';
 import {parseTypedAmount} from '../../utils/amounts';
 import {DuplicateHint} from './DuplicateHint';
@@ -43,7 +44,9 @@ function LeadForm({lead}) {
   const {tenant, userId} = useTenant();
   const {createLead, updateLead} = useLeadWrites();
   const handover = useHandover('leads', lead);
-  const form = useApiForm({
+  const form = useRecordForm({
+    collection: 'leads',
+    record: lead,
     schemaName: 'LeadCreate',
     defaultValues: {
       name: lead?.name ?? '',
@@ -94,6 +97,7 @@ function LeadForm({lead}) {
         label="Source"
         placeholder="Such as Referral or Website"
       />
+      <CustomFieldInputs form={form} />
     </FormPage>
   );
 }

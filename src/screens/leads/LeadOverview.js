@@ -9,6 +9,7 @@ import {
   ToneBadge,
   ValueRow,
 } from '../../components';
+import {CustomValueGroup} from '../../components/customFields/CustomValueGroup';
 import {useTenant} from '../../context/TenantContext';
 import {isLeadOpen} from '../../services/api/leadRules';
 import {formatAmount} from '../../utils/amounts';
@@ -68,6 +69,7 @@ export function LeadOverview({lead}) {
         {Boolean(lead.email) && <ValueRow label="E-mail" value={lead.email} />}
         {Boolean(lead.phone) && <ValueRow label="Phone" value={lead.phone} />}
       </RowGroup>
+      <CustomValueGroup collection="leads" record={lead} />
       {openSheet === 'note' && <LeadNoteSheet lead={lead} onClose={closeSheet} />}
       {openSheet === 'status' && <MoveLeadSheet lead={lead} moves={moves} onClose={closeSheet} />}
     </>

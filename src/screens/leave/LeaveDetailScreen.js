@@ -17,6 +17,7 @@ import {
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
+import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {describeError} from '../../services/api/describeError';
 import {useLeaveRequestQuery, useLeaveWrites} from '../../services/api/leave';
 import {formatInstant} from '../../utils/dates';
@@ -68,6 +69,7 @@ export function LeaveDetailScreen({navigation, route}) {
   const {deleteRequest} = useLeaveWrites();
   const [openSheet, setOpenSheet] = useState(null);
   const request = query.data;
+  const historyAction = useHistoryAction(route.params.id, request?.employeeName);
   const deleteAction = useDeleteAction({
     noun: 'request',
     message: 'It will be deleted for everyone.',
@@ -88,7 +90,7 @@ export function LeaveDetailScreen({navigation, route}) {
       actions={
         <>
           {request.canEdit && <EditAction onPress={() => navigation.navigate('LeaveForm', {id})} />}
-          <OverflowMenu actions={[request.canDelete && deleteAction]} />
+          <OverflowMenu actions={[historyAction, request.canDelete && deleteAction]} />
         </>
       }
       footer={

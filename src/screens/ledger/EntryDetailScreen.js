@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
+import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useLedgerEntryQuery, useLedgerWrites} from '../../services/api/ledger';
 import {formatDate} from '../../utils/dates';
 import {AmountCard} from './AmountCard';
@@ -22,6 +23,7 @@ export function EntryDetailScreen({navigation, route}) {
   const query = useLedgerEntryQuery(route.params.id);
   const {deleteEntry} = useLedgerWrites();
   const entry = query.data;
+  const historyAction = useHistoryAction(route.params.id, entry?.memo || entry?.category);
   const deleteAction = useDeleteAction({
     noun: 'entry',
     message: 'It will be deleted for everyone, and the balance of its account will change.',
@@ -44,7 +46,7 @@ export function EntryDetailScreen({navigation, route}) {
           {hasPermission('ledger:edit') && (
             <EditAction onPress={() => navigation.navigate('LedgerEntryForm', {id: entry.id})} />
           )}
-          <OverflowMenu actions={[hasPermission('ledger:delete') && deleteAction]} />
+          <OverflowMenu actions={[historyAction, hasPermission('ledger:delete') && deleteAction]} />
         </>
       }>
       <ScrollBody onRefresh={query.refetch}>

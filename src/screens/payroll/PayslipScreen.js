@@ -5,12 +5,14 @@ import {
   EditAction,
   FallbackPage,
   FigureStrip,
+  OverflowMenu,
   Page,
   RowGroup,
   ScrollBody,
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {getPayslipFile, usePayrollWrites, usePayslipQuery} from '../../services/api/payroll';
 import {notifySuccess} from '../../utils/notifications';
 import {joinDetails} from '../../utils/text';
@@ -24,6 +26,7 @@ export function PayslipScreen({navigation, route}) {
   const {hasPermission} = useTenant();
   const query = usePayslipQuery(route.params.id);
   const payslip = query.data;
+  const historyAction = useHistoryAction(route.params.id, payslip?.employeeName);
   const {updatePayslip} = usePayrollWrites();
   const [isEditing, setIsEditing] = useState(false);
   const [restoreRecurringAmounts] = useAsyncAction(async () => {
@@ -39,7 +42,12 @@ export function PayslipScreen({navigation, route}) {
   return (
     <Page
       title="Payslip"
-      actions={canEdit && <EditAction onPress={() => setIsEditing(true)} />}
+      actions={
+        <>
+          {canEdit && <EditAction onPress={() => setIsEditing(true)} />}
+          <OverflowMenu actions={[historyAction]} />
+        </>
+      }
       footer={
         <ActionButton
           label="View PDF"

@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
+import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useProjectQuery, useProjectWrites} from '../../services/api/projects';
 import {useTasksQuery} from '../../services/api/tasks';
 import {listOptions} from '../../utils/options';
@@ -49,6 +50,7 @@ export function ProjectDetailScreen({navigation, route}) {
   const query = useProjectQuery(route.params.id);
   const {deleteProject} = useProjectWrites();
   const project = query.data;
+  const historyAction = useHistoryAction(route.params.id, project?.name);
   const deleteAction = useDeleteAction({
     noun: 'project',
     message: "It will be deleted for everyone. A project with tasks can't be deleted.",
@@ -67,7 +69,9 @@ export function ProjectDetailScreen({navigation, route}) {
           {hasPermission('projects:edit') && (
             <EditAction onPress={() => navigation.navigate('ProjectForm', {id: project.id})} />
           )}
-          <OverflowMenu actions={[hasPermission('projects:delete') && deleteAction]} />
+          <OverflowMenu
+            actions={[historyAction, hasPermission('projects:delete') && deleteAction]}
+          />
         </>
       }
       footer={

@@ -1,6 +1,7 @@
 import {DateField, FallbackPage, FormPage, SegmentField, TextInputField} from '../../components';
+import {CustomFieldInputs} from '../../components/customFields/CustomFieldInputs';
 import {useTenant} from '../../context/TenantContext';
-import {useApiForm} from '../../hooks/useApiForm';
+import {useRecordForm} from '../../hooks/useRecordForm';
 import {useAccountNamePrediction} from '../../services/api/accounts';
 import {useProjectQuery, useProjectWrites} from '../../services/api/projects';
 import {listOptions} from '../../utils/options';
@@ -12,7 +13,9 @@ function ProjectForm({project, accountId = null, onSaved}) {
   const {userId} = useTenant();
   const {createProject, updateProject} = useProjectWrites();
   const predictNames = useAccountNamePrediction();
-  const form = useApiForm({
+  const form = useRecordForm({
+    collection: 'projects',
+    record: project,
     schemaName: 'ProjectCreate',
     defaultValues: {
       name: project?.name ?? '',
@@ -58,6 +61,7 @@ function ProjectForm({project, accountId = null, onSaved}) {
         kind="paragraph"
         placeholder="Optional"
       />
+      <CustomFieldInputs form={form} />
     </FormPage>
   );
 }

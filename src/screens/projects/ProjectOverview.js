@@ -12,6 +12,7 @@ import {
   TextBlock,
   ValueRow,
 } from '../../components';
+import {CustomValueGroup} from '../../components/customFields/CustomValueGroup';
 import {useTenant} from '../../context/TenantContext';
 import {useMemberNameLookup} from '../../services/api/directory';
 import {useProjectWrites} from '../../services/api/projects';
@@ -82,6 +83,7 @@ export function ProjectOverview({project}) {
         </ValueRow>
         <DueValueRow record={project} />
       </RowGroup>
+      <CustomValueGroup collection="projects" record={project} />
       <TextBlock title="Description" text={project.description} />
       {openSheet === 'status' && (
         <ChoiceSheet

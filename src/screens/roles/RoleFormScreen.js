@@ -2,6 +2,7 @@ import {FallbackPage, FormPage, InlineNote, OverflowMenu, TextInputField} from '
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
+import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {describeError} from '../../services/api/describeError';
 import {useRoleOptionsQuery, useRoleQuery, useRoleWrites} from '../../services/api/roles';
 import {formatCount} from '../../utils/text';
@@ -33,6 +34,7 @@ function RoleForm({role, template, moduleOptions, onSaved}) {
     successMessage: role ? 'Role saved' : 'Role created',
     onSaved,
   });
+  const historyAction = useHistoryAction(role?.id, role?.name);
   const deleteAction = useDeleteAction({
     noun: 'role',
     message: "Nobody holds it, so nobody's access changes.",
@@ -52,6 +54,7 @@ function RoleForm({role, template, moduleOptions, onSaved}) {
       actions={
         <OverflowMenu
           actions={[
+            role && historyAction,
             canDelete && {
               ...deleteAction,
               isOnlineOnly: true,

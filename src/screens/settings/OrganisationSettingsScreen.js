@@ -92,6 +92,13 @@ export function OrganisationSettingsScreen({navigation}) {
             onPress={() => navigation.navigate('Holidays')}
           />
         </RowGroup>
+        <RowGroup title="Records">
+          <ListRow
+            title="Custom fields"
+            subtitle="Your own fields on leads, employees and more"
+            onPress={() => navigation.navigate('CustomFieldModules')}
+          />
+        </RowGroup>
         {!tenant.parentTenantId && (
           <ClientSettings
             managesClients={tenant.managesClients}

@@ -18,6 +18,7 @@ import {PRIORITIES} from '../../config/priorities';
 import {useTenant} from '../../context/TenantContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
+import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useTaskQuery, useTaskWrites} from '../../services/api/tasks';
 import {DueValueRow} from './DueDetails';
 import {TASK_STATUSES} from './taskStatuses';
@@ -30,6 +31,7 @@ export function TaskDetailScreen({navigation, route}) {
   const [toggleDone] = useAsyncAction(() =>
     updateTask(task, {status: task.status === 'done' ? 'todo' : 'done'}),
   );
+  const historyAction = useHistoryAction(route.params.id, task?.title);
   const deleteAction = useDeleteAction({
     noun: 'task',
     message: 'It will be deleted for everyone.',
@@ -51,7 +53,7 @@ export function TaskDetailScreen({navigation, route}) {
       actions={
         <>
           {canEdit && <EditAction onPress={() => navigation.navigate('TaskForm', {id: task.id})} />}
-          <OverflowMenu actions={[hasPermission('tasks:delete') && deleteAction]} />
+          <OverflowMenu actions={[historyAction, hasPermission('tasks:delete') && deleteAction]} />
         </>
       }
       footer={

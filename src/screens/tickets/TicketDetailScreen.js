@@ -10,8 +10,10 @@ import {
   ScrollBody,
   TextBlock,
 } from '../../components';
+import {CustomValueGroup} from '../../components/customFields/CustomValueGroup';
 import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
+import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useTicketQuery, useTicketWrites} from '../../services/api/tickets';
 import {CommentComposer} from './CommentComposer';
 import {CommentThread} from './CommentThread';
@@ -24,6 +26,7 @@ export function TicketDetailScreen({navigation, route}) {
   const scrollView = useRef(null);
   const isFollowingThread = useRef(false);
   const ticket = query.data;
+  const historyAction = useHistoryAction(route.params.id, ticket?.subject);
   const deleteAction = useDeleteAction({
     noun: 'ticket',
     message: 'It will be deleted for everyone, with its comments.',
@@ -45,7 +48,9 @@ export function TicketDetailScreen({navigation, route}) {
           {isEditable && (
             <EditAction onPress={() => navigation.navigate('TicketForm', {id: ticket.id})} />
           )}
-          <OverflowMenu actions={[hasPermission('tickets:delete') && deleteAction]} />
+          <OverflowMenu
+            actions={[historyAction, hasPermission('tickets:delete') && deleteAction]}
+          />
         </>
       }
       footer={
@@ -62,6 +67,7 @@ export function TicketDetailScreen({navigation, route}) {
         </AppText>
         <PendingNote record={ticket} />
         <TicketProperties ticket={ticket} isEditable={isEditable} />
+        <CustomValueGroup collection="tickets" record={ticket} />
         <TextBlock title="Description" text={ticket.description} />
         <CommentThread ticket={ticket} />
         {isClosed && (

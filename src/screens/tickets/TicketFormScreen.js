@@ -1,7 +1,8 @@
 import {FallbackPage, FormPage, MemberField, SegmentField, TextInputField} from '../../components';
+import {CustomFieldInputs} from '../../components/customFields/CustomFieldInputs';
 import {PRIORITIES} from '../../config/priorities';
-import {useApiForm} from '../../hooks/useApiForm';
 import {useHandover} from '../../hooks/useHandover';
+import {useRecordForm} from '../../hooks/useRecordForm';
 import {useAccountNamePrediction} from '../../services/api/accounts';
 import {useTicketQuery, useTicketWrites} from '../../services/api/tickets';
 import {listOptions} from '../../utils/options';
@@ -11,7 +12,9 @@ function TicketForm({ticket, accountId = null}) {
   const {createTicket, updateTicket} = useTicketWrites();
   const handover = useHandover('tickets', ticket);
   const predictNames = useAccountNamePrediction();
-  const form = useApiForm({
+  const form = useRecordForm({
+    collection: 'tickets',
+    record: ticket,
     schemaName: 'TicketCreate',
     defaultValues: {
       subject: ticket?.subject ?? '',
@@ -61,6 +64,7 @@ function TicketForm({ticket, accountId = null}) {
         label="Priority"
         options={listOptions(PRIORITIES)}
       />
+      <CustomFieldInputs form={form} />
     </FormPage>
   );
 }

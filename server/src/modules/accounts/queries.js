@@ -11,6 +11,7 @@ export const accountTable = {
     'contactEmail',
     'contactPhone',
     'createdFromLeadId',
+    'customFields',
     'createdAt',
     'updatedAt',
   ]),

@@ -2,6 +2,7 @@ import {listRecords} from '../../database/listRecords.js';
 import {deleteRecord, getRecord, insertRecord, updateRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createListQuerySchema, createPageSchema} from '../../http/schemas.js';
+import {insertWithCustomValues, mergeCustomValues} from '../customFields/values.js';
 import {BY_NAME, listDirectoryNames} from '../directory/nameDirectories.js';
 import {accountDirectoryTable, accountTable} from './queries.js';
 import {
@@ -55,7 +56,10 @@ const createAccount = defineRoute({
   response: accountSchema,
   status: 201,
   changes: ['accounts', 'directory'],
-  handler: ({transaction, body}) => insertRecord(transaction, accountTable, body),
+  handler: ({transaction, body}) =>
+    insertWithCustomValues(transaction, 'accounts', body.customFields, () =>
+      insertRecord(transaction, accountTable, body),
+    ),
 });
 
 const updateAccount = defineRoute({
@@ -67,8 +71,10 @@ const updateAccount = defineRoute({
   body: accountUpdateSchema,
   response: accountSchema,
   changes: ['accounts', 'directory', 'leads', 'projects', 'tickets'],
-  handler: ({transaction, params, body}) =>
-    updateRecord(transaction, accountTable, params.id, body),
+  async handler({transaction, params, body}) {
+    const values = await mergeCustomValues(transaction, 'accounts', body);
+    return updateRecord(transaction, accountTable, params.id, values);
+  },
 });
 
 const deleteAccount = defineRoute({

@@ -6,6 +6,7 @@ import {
   nameSchema,
   recordFields,
 } from '../../http/schemas.js';
+import {customValuesSchema, newCustomValuesSchema} from '../customFields/schemas.js';
 
 export const phoneSchema = createTextSchema(50);
 
@@ -14,6 +15,7 @@ const accountFieldsSchema = z.strictObject({
   contactName: createTextSchema(200),
   contactEmail: emailSchema.nullable(),
   contactPhone: phoneSchema,
+  customFields: customValuesSchema,
 });
 
 export const accountSchema = z
@@ -22,7 +24,7 @@ export const accountSchema = z
 
 export const accountCreateSchema = accountFieldsSchema
   .partial()
-  .extend({id: idSchema.optional(), name: nameSchema})
+  .extend({id: idSchema.optional(), customFields: newCustomValuesSchema, name: nameSchema})
   .meta({id: 'AccountCreate'});
 
 export const accountUpdateSchema = accountFieldsSchema.partial().meta({id: 'AccountUpdate'});

@@ -17,6 +17,7 @@ export const assetTable = {
       'condition',
       'assignedEmployeeId',
       'createdBy',
+      'customFields',
       'createdAt',
       'updatedAt',
     ])},

@@ -3,6 +3,7 @@ import {buildFilterConditions, listRecords} from '../../database/listRecords.js'
 import {deleteRecord, getRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
+import {insertWithCustomValues, mergeCustomValues} from '../customFields/values.js';
 import {ASSETS_BY_NAME, assetTable, assetWithHistoryTable} from './queries.js';
 import {
   assetAssignSchema,
@@ -71,7 +72,10 @@ const createAssetRoute = defineRoute({
   response: assetSchema,
   status: 201,
   changes: ['assets'],
-  handler: ({transaction, body}) => createAsset(transaction, body),
+  handler: ({transaction, body}) =>
+    insertWithCustomValues(transaction, 'assets', body.customFields, () =>
+      createAsset(transaction, body),
+    ),
 });
 
 const updateAssetRoute = defineRoute({
@@ -83,7 +87,10 @@ const updateAssetRoute = defineRoute({
   body: assetUpdateSchema,
   response: assetSchema,
   changes: ['assets'],
-  handler: ({transaction, params, body}) => updateAsset(transaction, params.id, body),
+  async handler({transaction, params, body}) {
+    const values = await mergeCustomValues(transaction, 'assets', body);
+    return updateAsset(transaction, params.id, values);
+  },
 });
 
 const deleteAssetRoute = defineRoute({

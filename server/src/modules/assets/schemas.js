@@ -10,6 +10,7 @@ import {
   recordFields,
   userIdSchema,
 } from '../../http/schemas.js';
+import {customValuesSchema, newCustomValuesSchema} from '../customFields/schemas.js';
 
 const conditionSchema = z.enum(['good', 'repair', 'retired']);
 
@@ -20,6 +21,7 @@ const assetFieldsSchema = z.strictObject({
   serialNumber: createTextSchema(100),
   notes: descriptionSchema,
   condition: conditionSchema,
+  customFields: customValuesSchema,
 });
 
 const assetEventSchema = z
@@ -50,7 +52,7 @@ export const assetSchema = z
 
 export const assetCreateSchema = assetFieldsSchema
   .partial({category: true, serialNumber: true, notes: true, condition: true})
-  .extend({id: idSchema.optional()})
+  .extend({id: idSchema.optional(), customFields: newCustomValuesSchema})
   .meta({id: 'AssetCreate'});
 
 export const assetUpdateSchema = assetFieldsSchema.partial().meta({id: 'AssetUpdate'});
@@ -64,11 +66,9 @@ export const assetAssignSchema = z
 export const assetReturnSchema = z
   .strictObject({
     id: eventIdSchema,
-    employeeId: idSchema
-      .optional()
-      .meta({
-        description: 'The expected holder. The return is refused if another holds the asset.',
-      }),
+    employeeId: idSchema.optional().meta({
+      description: 'The expected holder. The return is refused if another holds the asset.',
+    }),
   })
   .meta({id: 'AssetReturn'});
 

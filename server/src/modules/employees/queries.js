@@ -20,6 +20,7 @@ export const employeeTable = {
       'hireDate',
       'terminationDate',
       'status',
+      'customFields',
       'createdAt',
       'updatedAt',
     ])},

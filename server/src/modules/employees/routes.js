@@ -3,6 +3,7 @@ import {buildFilterConditions, listRecords} from '../../database/listRecords.js'
 import {deleteRecord, lockRecord, updateRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
+import {insertWithCustomValues, mergeCustomValues} from '../customFields/values.js';
 import {EMPLOYEES_BY_NAME} from '../directory/queries.js';
 import {applyReinstatement, assertValidTermination} from './employeeRules.js';
 import {insertEmployee} from './insertEmployee.js';
@@ -75,9 +76,20 @@ const createEmployee = defineRoute({
   status: 201,
   changes: EMPLOYEE_COLLECTIONS,
   async handler({transaction, session, tenantId, now, body}) {
-    const id = await insertEmployee(transaction, body);
-    // The new employee may be the caller or their direct report, which widens the caller's scope.
-    await beginMemberRequest(transaction, session, tenantId, now);
+    async function insertAndRefreshMember() {
+      const newId = await insertEmployee(transaction, body);
+      // The new employee may be the caller or their direct report, which widens the caller's scope.
+      await beginMemberRequest(transaction, session, tenantId, now);
+      return newId;
+    }
+    const isCaller = newId => newId === transaction.member.employeeId;
+    const id = await insertWithCustomValues(
+      transaction,
+      'employees',
+      body.customFields,
+      insertAndRefreshMember,
+      isCaller,
+    );
     return getPresentedEmployee(transaction, id);
   },
 });
@@ -97,7 +109,8 @@ const updateEmployee = defineRoute({
     const changes = applyReinstatement(employee, fields);
     assertValidTermination({...employee, ...changes});
 
-    await updateRecord(transaction, employeeTable, employee.id, changes);
+    const values = await mergeCustomValues(transaction, 'employees', changes);
+    await updateRecord(transaction, employeeTable, employee.id, values);
     if (pay) {
       await upsertPay(transaction, employee.id, pay);
     }

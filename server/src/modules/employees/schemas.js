@@ -11,6 +11,7 @@ import {
   totalSchema,
   userIdSchema,
 } from '../../http/schemas.js';
+import {customValuesSchema, newCustomValuesSchema} from '../customFields/schemas.js';
 import {leaveBalanceSchema, openingBalanceSchema} from '../leave/balances.js';
 
 const employeeFieldsSchema = z.strictObject({
@@ -22,6 +23,7 @@ const employeeFieldsSchema = z.strictObject({
   hireDate: dateSchema,
   terminationDate: dateSchema.nullable().meta({description: 'The last day of employment.'}),
   status: z.enum(['active', 'onLeave', 'terminated']),
+  customFields: customValuesSchema,
 });
 
 const writableFieldsSchema = employeeFieldsSchema
@@ -59,6 +61,7 @@ export const employeeSchema = z
 export const employeeCreateSchema = writableFieldsSchema
   .extend({
     id: idSchema.optional(),
+    customFields: newCustomValuesSchema,
     fullName: nameSchema,
     hireDate: dateSchema,
     leaveBalance: openingBalanceSchema.optional(),

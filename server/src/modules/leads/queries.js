@@ -12,7 +12,7 @@ export const leadTable = {
   name: 'leads',
   module: 'leads',
   columns: sql`
-    ${selectFields('leads', ['id', 'tenantId', 'name', 'company', 'email', 'phone', 'source', 'status', 'value', 'followUpDate', 'ownerId', 'convertedAccountId', 'createdBy', 'createdAt', 'updatedAt'])},
+    ${selectFields('leads', ['id', 'tenantId', 'name', 'company', 'email', 'phone', 'source', 'status', 'value', 'followUpDate', 'ownerId', 'convertedAccountId', 'createdBy', 'customFields', 'createdAt', 'updatedAt'])},
     case when leads.converted_account_id is not null
       then ${selectDirectoryName('account_directory', 'leads.converted_account_id')}
     end as "convertedAccountName"`,

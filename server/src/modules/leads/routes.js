@@ -3,6 +3,7 @@ import {buildFilterConditions, listRecords, NEWEST_FIRST} from '../../database/l
 import {deleteRecord, getRecord, insertRecord, lockRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
+import {insertWithCustomValues, mergeCustomValues} from '../customFields/values.js';
 import {convertLeadRecord} from './convertLeadRecord.js';
 import {
   activityTable,
@@ -90,7 +91,10 @@ const createLead = defineRoute({
   response: leadSchema,
   status: 201,
   changes: ['leads'],
-  handler: ({transaction, body}) => insertLead(transaction, body),
+  handler: ({transaction, body}) =>
+    insertWithCustomValues(transaction, 'leads', body.customFields, () =>
+      insertLead(transaction, body),
+    ),
 });
 
 const updateLead = defineRoute({
@@ -102,7 +106,10 @@ const updateLead = defineRoute({
   body: leadUpdateSchema,
   response: leadSchema,
   changes: ['leads'],
-  handler: ({transaction, params, body}) => updateLeadRecord(transaction, params.id, body),
+  async handler({transaction, params, body}) {
+    const values = await mergeCustomValues(transaction, 'leads', body);
+    return updateLeadRecord(transaction, params.id, values);
+  },
 });
 
 const deleteLead = defineRoute({

@@ -15,6 +15,7 @@ import {
   userIdSchema,
 } from '../../http/schemas.js';
 import {phoneSchema} from '../accounts/schemas.js';
+import {customValuesSchema, newCustomValuesSchema} from '../customFields/schemas.js';
 
 export const LEAD_STATUSES = ['new', 'contacted', 'qualified', 'converted', 'lost'];
 const statusSchema = z.enum(LEAD_STATUSES);
@@ -29,6 +30,7 @@ const leadFieldsSchema = z.strictObject({
   value: amountSchema.nullable(),
   followUpDate: dateSchema.nullable(),
   ownerId: userIdSchema,
+  customFields: customValuesSchema,
 });
 
 export const leadSchema = z
@@ -44,7 +46,7 @@ export const leadSchema = z
 
 export const leadCreateSchema = leadFieldsSchema
   .partial()
-  .extend({id: idSchema.optional(), name: nameSchema})
+  .extend({id: idSchema.optional(), customFields: newCustomValuesSchema, name: nameSchema})
   .meta({id: 'LeadCreate'});
 
 export const leadUpdateSchema = leadFieldsSchema.partial().meta({id: 'LeadUpdate'});

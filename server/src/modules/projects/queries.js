@@ -15,7 +15,7 @@ export const projectTable = {
   name: 'projects',
   module: 'projects',
   columns: sql`
-    ${selectFields('projects', ['id', 'tenantId', 'name', 'description', 'accountId', 'status', 'dueDate', 'createdBy', 'createdAt', 'updatedAt'])},
+    ${selectFields('projects', ['id', 'tenantId', 'name', 'description', 'accountId', 'status', 'dueDate', 'createdBy', 'customFields', 'createdAt', 'updatedAt'])},
     ${selectDirectoryName('account_directory', 'projects.account_id')} as "accountName",
     array(select user_id ${membersOfProject} order by user_id collate "C") as "memberIds",
     (select count(*) ${tasksOfProject}) as "taskCount",

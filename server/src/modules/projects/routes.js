@@ -2,6 +2,7 @@ import {buildFilterConditions, listRecords, NEWEST_FIRST} from '../../database/l
 import {deleteRecord, getRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {booleanFilterSchema, createListQuerySchema, createPageSchema} from '../../http/schemas.js';
+import {insertWithCustomValues, mergeCustomValues} from '../customFields/values.js';
 import {listDirectoryNames} from '../directory/nameDirectories.js';
 import {buildProjectMemberCondition, projectDirectoryTable, projectTable} from './queries.js';
 import {
@@ -67,7 +68,10 @@ const createProject = defineRoute({
   response: projectSchema,
   status: 201,
   changes: ['projects', 'directory'],
-  handler: ({transaction, body}) => insertProject(transaction, body),
+  handler: ({transaction, body}) =>
+    insertWithCustomValues(transaction, 'projects', body.customFields, () =>
+      insertProject(transaction, body),
+    ),
 });
 
 const updateProject = defineRoute({
@@ -79,7 +83,10 @@ const updateProject = defineRoute({
   body: projectUpdateSchema,
   response: projectSchema,
   changes: ['projects', 'directory', 'tasks'],
-  handler: ({transaction, params, body}) => updateProjectRecord(transaction, params.id, body),
+  async handler({transaction, params, body}) {
+    const values = await mergeCustomValues(transaction, 'projects', body);
+    return updateProjectRecord(transaction, params.id, values);
+  },
 });
 
 const deleteProject = defineRoute({

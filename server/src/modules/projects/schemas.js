@@ -9,6 +9,7 @@ import {
   recordFields,
   userIdSchema,
 } from '../../http/schemas.js';
+import {customValuesSchema, newCustomValuesSchema} from '../customFields/schemas.js';
 
 const MAX_MEMBER_COUNT = 200;
 
@@ -19,6 +20,7 @@ const projectFieldsSchema = z.strictObject({
   status: z.enum(['planned', 'active', 'onHold', 'done']),
   memberIds: z.array(userIdSchema).max(MAX_MEMBER_COUNT),
   dueDate: dateSchema.nullable(),
+  customFields: customValuesSchema,
 });
 
 export const projectSchema = z
@@ -34,7 +36,7 @@ export const projectSchema = z
 
 export const projectCreateSchema = projectFieldsSchema
   .partial()
-  .extend({id: idSchema.optional(), name: nameSchema})
+  .extend({id: idSchema.optional(), customFields: newCustomValuesSchema, name: nameSchema})
   .meta({id: 'ProjectCreate'});
 
 export const projectUpdateSchema = projectFieldsSchema.partial().meta({id: 'ProjectUpdate'});

@@ -22,6 +22,7 @@ export const ticketTable = {
       'priority',
       'status',
       'createdBy',
+      'customFields',
       'createdAt',
       'updatedAt',
     ])},

@@ -3,6 +3,7 @@ import {deleteRecord, getRecord, insertRecord, lockRecord} from '../../database/
 import {updateAssignedRecord} from '../../database/updateAssignedRecord.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
+import {insertWithCustomValues, mergeCustomValues} from '../customFields/values.js';
 import {assertActiveMembers} from '../directory/queries.js';
 import {insertTicket} from './insertTicket.js';
 import {commentTable, TICKETS_BY_NUMBER, ticketTable, ticketWithCommentsTable} from './queries.js';
@@ -57,7 +58,10 @@ const createTicket = defineRoute({
   response: ticketSchema,
   status: 201,
   changes: ['tickets'],
-  handler: ({transaction, body}) => insertTicket(transaction, body),
+  handler: ({transaction, body}) =>
+    insertWithCustomValues(transaction, 'tickets', body.customFields, () =>
+      insertTicket(transaction, body),
+    ),
 });
 
 const updateTicket = defineRoute({
@@ -74,11 +78,12 @@ const updateTicket = defineRoute({
     assertTicketIsNotClosed(ticket);
     assertStatusChangeIsAllowed(ticket, body.status ?? ticket.status);
     await assertActiveMembers(transaction, 'assigneeId', [body.assigneeId]);
+    const values = await mergeCustomValues(transaction, 'tickets', body);
     return updateAssignedRecord(
       transaction,
       ticketWithCommentsTable,
       ticket.id,
-      body,
+      values,
       'assigneeId',
     );
   },

@@ -10,6 +10,7 @@ import {
   recordFields,
   userIdSchema,
 } from '../../http/schemas.js';
+import {customValuesSchema, newCustomValuesSchema} from '../customFields/schemas.js';
 
 const ticketFieldsSchema = z.strictObject({
   subject: nameSchema,
@@ -18,6 +19,7 @@ const ticketFieldsSchema = z.strictObject({
   assigneeId: userIdSchema.nullable(),
   priority: prioritySchema,
   status: z.enum(['open', 'inProgress', 'resolved', 'closed']),
+  customFields: customValuesSchema,
 });
 
 export const commentSchema = z
@@ -45,7 +47,7 @@ export const ticketSchema = z
 
 export const ticketCreateSchema = ticketFieldsSchema
   .partial()
-  .extend({id: idSchema.optional(), subject: nameSchema})
+  .extend({id: idSchema.optional(), customFields: newCustomValuesSchema, subject: nameSchema})
   .meta({id: 'TicketCreate'});
 
 export const ticketUpdateSchema = ticketFieldsSchema.partial().meta({id: 'TicketUpdate'});
