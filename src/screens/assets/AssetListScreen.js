@@ -10,6 +10,7 @@ import {
   SegmentField,
   WriteButton,
 } from '../../components';
+import {TransferMenu} from '../../components/lists/TransferMenu';
 import {useTenant} from '../../context/TenantContext';
 import {useAssetCategories, useAssetsQuery} from '../../services/api/assets';
 import {listLabelOptions} from '../../utils/labels';
@@ -53,7 +54,10 @@ export function AssetListScreen({navigation}) {
     <Page
       title="Assets"
       actions={
-        <FilterAction filters={filters} onChange={setFilters} renderFields={renderFilterFields} />
+        <>
+          <FilterAction filters={filters} onChange={setFilters} renderFields={renderFilterFields} />
+          <TransferMenu list={list} />
+        </>
       }
       toolbar={
         <>

@@ -3,6 +3,7 @@ import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {useState} from 'react';
 import {FigureStrip, ListRow, Page, RecordList} from '../../components';
+import {TransferMenu} from '../../components/lists/TransferMenu';
 import {DateTile} from '../../components/DateTile';
 import {PeriodStepper} from '../../components/PeriodStepper';
 import {useTenant} from '../../context/TenantContext';
@@ -68,6 +69,13 @@ export function HistoryPage({employeeId, employeeName, tabs, children}) {
   return (
     <Page
       title="Attendance"
+      actions={
+        <TransferMenu
+          collection="attendance"
+          filters={{employeeId, from, to}}
+          exportLabel="Export this month's check-ins"
+        />
+      }
       toolbar={
         <>
           {tabs}

@@ -10,6 +10,7 @@ import {
   RecordList,
   SearchInput,
 } from '../../components';
+import {TransferMenu} from '../../components/lists/TransferMenu';
 import {useTenant} from '../../context/TenantContext';
 import {useRosterQuery} from '../../services/api/attendance';
 import {formatCount, joinDetails} from '../../utils/text';
@@ -93,11 +94,18 @@ export function RosterPage({tabs}) {
     <Page
       title="Attendance"
       actions={
-        <IconAction
-          icon={isSearching ? 'close' : 'magnify'}
-          label={isSearching ? 'Close search' : 'Search'}
-          onPress={() => setSearch(isSearching ? null : '')}
-        />
+        <>
+          <IconAction
+            icon={isSearching ? 'close' : 'magnify'}
+            label={isSearching ? 'Close search' : 'Search'}
+            onPress={() => setSearch(isSearching ? null : '')}
+          />
+          <TransferMenu
+            collection="attendance"
+            filters={{date, search}}
+            exportLabel="Export this day's check-ins"
+          />
+        </>
       }
       toolbar={
         <>

@@ -9,6 +9,7 @@ import {
   SyncMarker,
   WriteButton,
 } from '../../components';
+import {TransferMenu} from '../../components/lists/TransferMenu';
 import {useTenant} from '../../context/TenantContext';
 import {useAccountsQuery} from '../../services/api/accounts';
 import {joinDetails} from '../../utils/text';
@@ -34,6 +35,7 @@ export function CustomerListScreen({navigation}) {
   return (
     <Page
       title="Customers"
+      actions={<TransferMenu list={list} />}
       toolbar={<SearchInput label="Search customers" onSearch={setSearch} />}
       footer={
         canCreate && (

@@ -9,6 +9,7 @@ import {
   SegmentedTabs,
   WriteButton,
 } from '../../components';
+import {TransferMenu} from '../../components/lists/TransferMenu';
 import {useTenant} from '../../context/TenantContext';
 import {
   EXPIRY_WARNING_DAY_COUNT,
@@ -65,7 +66,10 @@ export function DocumentListScreen({navigation, route}) {
     <Page
       title={employeeName ?? 'Documents'}
       actions={
-        <FilterAction filters={filters} onChange={setFilters} renderFields={renderFilterFields} />
+        <>
+          <FilterAction filters={filters} onChange={setFilters} renderFields={renderFilterFields} />
+          <TransferMenu list={list} />
+        </>
       }
       toolbar={
         <>

@@ -11,6 +11,7 @@ import {
   SegmentedTabs,
   WriteButton,
 } from '../../components';
+import {TransferMenu} from '../../components/lists/TransferMenu';
 import {useTenant} from '../../context/TenantContext';
 import {useDepartmentsQuery, useEmployeesQuery} from '../../services/api/employees';
 import {listOptions} from '../../utils/options';
@@ -54,7 +55,10 @@ export function EmployeeListScreen({navigation}) {
     <Page
       title="Employees"
       actions={
-        <FilterAction filters={filters} onChange={setFilters} renderFields={renderFilterFields} />
+        <>
+          <FilterAction filters={filters} onChange={setFilters} renderFields={renderFilterFields} />
+          <TransferMenu list={list} />
+        </>
       }
       toolbar={
         <>

@@ -11,6 +11,7 @@ import {
   SegmentField,
   WriteButton,
 } from '../../components';
+import {TransferMenu} from '../../components/lists/TransferMenu';
 import {useTenant} from '../../context/TenantContext';
 import {useLeadsQuery, useLeadTotalsQuery} from '../../services/api/leads';
 import {ANY_OPTION, listOptions} from '../../utils/options';
@@ -74,11 +75,17 @@ export function LeadListScreen({navigation, route}) {
     <Page
       title="Leads"
       actions={
-        <FilterAction
-          filters={isBoard ? boardFilters : filters}
-          onChange={setFilters}
-          renderFields={renderFilterFields}
-        />
+        <>
+          <FilterAction
+            filters={isBoard ? boardFilters : filters}
+            onChange={setFilters}
+            renderFields={renderFilterFields}
+          />
+          <TransferMenu
+            collection="leads"
+            filters={{...(isBoard ? boardFilters : filters), search}}
+          />
+        </>
       }
       toolbar={
         <>

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {OverflowMenu} from '../../components';
+import {TransferMenu} from '../../components/lists/TransferMenu';
 import {useTenant} from '../../context/TenantContext';
 
-export function LeaveMenu() {
+/** `filters` select the requests to export. */
+export function LeaveMenu({filters}) {
   const navigation = useNavigation();
   const {getScope, hasPermission} = useTenant();
   const createLink = (label, icon, routeName) => ({
@@ -12,7 +13,9 @@ export function LeaveMenu() {
     onPress: () => navigation.navigate(routeName),
   });
   return (
-    <OverflowMenu
+    <TransferMenu
+      collection="leave"
+      filters={filters}
       actions={[
         getScope('leave') !== 'own' && createLink('Balances', 'scale-balance', 'LeaveBalances'),
         createLink('Holidays', 'calendar-star', 'Holidays'),

@@ -61,7 +61,7 @@ function AllRequestsPage({tabs, footer}) {
       actions={
         <>
           <FilterAction filters={filters} onChange={setFilters} renderFields={renderFilterFields} />
-          <LeaveMenu />
+          <LeaveMenu filters={list.filters} />
         </>
       }
       toolbar={
@@ -85,7 +85,7 @@ function AllRequestsPage({tabs, footer}) {
 function PendingLeavePage() {
   const list = useLeaveRequestsQuery({status: 'pending'});
   return (
-    <Page title="Pending leave">
+    <Page title="Pending leave" actions={<LeaveMenu filters={list.filters} />}>
       <RequestList
         isQueue
         list={list}
@@ -122,7 +122,7 @@ function LeaveTabs({navigation, initialView}) {
   }
   if (view === 'approvals') {
     return (
-      <Page title="Leave" actions={<LeaveMenu />} toolbar={tabs}>
+      <Page title="Leave" actions={<LeaveMenu filters={queue.filters} />} toolbar={tabs}>
         <RequestList
           isQueue
           list={queue}
@@ -137,7 +137,11 @@ function LeaveTabs({navigation, initialView}) {
     );
   }
   return (
-    <Page title="Leave" actions={<LeaveMenu />} toolbar={tabs} footer={employeeId && footer}>
+    <Page
+      title="Leave"
+      actions={<LeaveMenu filters={{employeeId}} />}
+      toolbar={tabs}
+      footer={employeeId && footer}>
       {employeeId ? (
         <OwnLeaveList />
       ) : (

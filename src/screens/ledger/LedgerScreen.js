@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {InlineNote, Page, SearchInput, SegmentedTabs} from '../../components';
+import {TransferMenu} from '../../components/lists/TransferMenu';
 import {useTenant} from '../../context/TenantContext';
 import {useBalancesQuery} from '../../services/api/ledger';
 import {listOptions} from '../../utils/options';
@@ -33,6 +34,7 @@ export function LedgerScreen({navigation, route}) {
   const {List} = VIEWS[view];
   // A balance covers every entry of its account, so filters do not apply to it.
   const isFilterable = view !== 'balances';
+  const listFilters = {...filters, search: replaceDecimalComma(search)};
   const filterText = isFilterable && describeFilters(filters);
   // Caches the balances, so that their view opens offline.
   useBalancesQuery();
@@ -47,7 +49,16 @@ export function LedgerScreen({navigation, route}) {
   return (
     <Page
       title="Accounting"
-      actions={isFilterable && <LedgerFilterAction filters={filters} onChange={setFilters} />}
+      actions={
+        <>
+          {isFilterable && <LedgerFilterAction filters={filters} onChange={setFilters} />}
+          <TransferMenu
+            collection="ledger"
+            filters={isFilterable ? listFilters : {}}
+            exportLabel="Export the entries"
+          />
+        </>
+      }
       toolbar={
         <>
           <SegmentedTabs options={listOptions(VIEWS)} value={view} onChange={changeView} />
@@ -69,7 +80,7 @@ export function LedgerScreen({navigation, route}) {
       }
       footer={canCreate && <NewEntryButtons />}>
       <List
-        filters={{...filters, search: replaceDecimalComma(search)}}
+        filters={listFilters}
         onSelectKind={kind => setFilters({...filters, kind})}
         onOpenEntries={entryFilters => navigation.push('Ledger', entryFilters)}
         emptyState={{

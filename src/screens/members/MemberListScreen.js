@@ -10,6 +10,7 @@ import {
   StatusIndicator,
   WriteButton,
 } from '../../components';
+import {TransferMenu} from '../../components/lists/TransferMenu';
 import {PLANS} from '../../config/plans';
 import {useTenant} from '../../context/TenantContext';
 import {useAssignableRolesQuery, useMembersQuery} from '../../services/api/members';
@@ -79,6 +80,7 @@ export function MemberListScreen({navigation, route}) {
   return (
     <Page
       title="Users & invites"
+      actions={<TransferMenu list={list} />}
       toolbar={
         <>
           <SearchInput label="Search by name or e-mail" onSearch={setSearch} />

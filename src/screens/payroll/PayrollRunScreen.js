@@ -1,12 +1,6 @@
 import {useState} from 'react';
-import {
-  FallbackPage,
-  OverflowMenu,
-  Page,
-  SearchInput,
-  SegmentedTabs,
-  WriteButton,
-} from '../../components';
+import {FallbackPage, Page, SearchInput, SegmentedTabs, WriteButton} from '../../components';
+import {TransferMenu} from '../../components/lists/TransferMenu';
 import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
 import {
@@ -33,7 +27,8 @@ function listViewOptions(run) {
   ];
 }
 
-function DraftMenu({run, onRecalculate}) {
+function RunMenu({run, filters, onRecalculate}) {
+  const isDraft = run.status === 'draft';
   const {hasPermission} = useTenant();
   const {deleteRun} = usePayrollWrites();
   const deleteAction = useDeleteAction({
@@ -42,15 +37,19 @@ function DraftMenu({run, onRecalculate}) {
     deleteRecord: () => deleteRun(run),
   });
   return (
-    <OverflowMenu
+    <TransferMenu
+      collection="payslips"
+      filters={{...filters, runId: run.id}}
+      exportLabel="Export the payslips"
       actions={[
-        hasPermission('payroll:edit') && {
-          label: 'Recalculate',
-          icon: 'refresh',
-          isOnlineOnly: true,
-          onPress: onRecalculate,
-        },
-        hasPermission('payroll:delete') && {...deleteAction, isOnlineOnly: true},
+        isDraft &&
+          hasPermission('payroll:edit') && {
+            label: 'Recalculate',
+            icon: 'refresh',
+            isOnlineOnly: true,
+            onPress: onRecalculate,
+          },
+        isDraft && hasPermission('payroll:delete') && {...deleteAction, isOnlineOnly: true},
       ]}
     />
   );
@@ -65,6 +64,7 @@ function PayrollRun({run}) {
   const closeSheet = () => setOpenSheet(null);
 
   const isDraft = run.status === 'draft';
+  const isPartPaid = view === 'partPaid' || undefined;
   const checks = useRunChecksQuery(run).data;
   const expenses = useRunExpenseQuery(run, {isEnabled: !isDraft && hasPermission('ledger:view')})
     .data?.items;
@@ -88,7 +88,7 @@ function PayrollRun({run}) {
   return (
     <Page
       title={formatPeriod(run)}
-      actions={isDraft && <DraftMenu run={run} onRecalculate={recalculate} />}
+      actions={<RunMenu run={run} filters={{search, isPartPaid}} onRecalculate={recalculate} />}
       toolbar={
         <>
           <SearchInput label="Search employees" onSearch={setSearch} />
@@ -112,7 +112,7 @@ function PayrollRun({run}) {
       {view === 'leftOut' ? (
         <RunOmissionList {...listProps} />
       ) : (
-        <RunPayslipList key={view} {...listProps} isPartPaid={view === 'partPaid' || undefined} />
+        <RunPayslipList key={view} {...listProps} isPartPaid={isPartPaid} />
       )}
       {openSheet === 'finalise' && (
         <FinaliseSheet run={run} checks={checks} onRecalculate={recalculate} onClose={closeSheet} />

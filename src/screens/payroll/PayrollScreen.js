@@ -7,6 +7,7 @@ import {
   StatusIndicator,
   WriteButton,
 } from '../../components';
+import {TransferMenu} from '../../components/lists/TransferMenu';
 import {useTenant} from '../../context/TenantContext';
 import {
   useNextPeriodQuery,
@@ -100,6 +101,15 @@ export function PayrollScreen({navigation}) {
   return (
     <Page
       title={canViewRuns ? 'Payroll' : 'My payslips'}
+      actions={
+        showsRuns ? (
+          <TransferMenu collection="payroll" />
+        ) : (
+          employeeId && (
+            <TransferMenu collection="payslips" filters={{employeeId, status: 'finalised'}} />
+          )
+        )
+      }
       toolbar={
         canViewRuns &&
         employeeId && (

@@ -9,6 +9,7 @@ import {
   SegmentedTabs,
   WriteButton,
 } from '../../components';
+import {TransferMenu} from '../../components/lists/TransferMenu';
 import {useTenant} from '../../context/TenantContext';
 import {useProjectsQuery} from '../../services/api/projects';
 import {listOptions} from '../../utils/options';
@@ -63,7 +64,14 @@ export function ProjectListScreen({navigation, route}) {
     <Page
       title="Projects"
       actions={
-        <FilterAction filters={filters} onChange={applyFilters} renderFields={renderFilterFields} />
+        <>
+          <FilterAction
+            filters={filters}
+            onChange={applyFilters}
+            renderFields={renderFilterFields}
+          />
+          <TransferMenu list={list} />
+        </>
       }
       toolbar={
         <>

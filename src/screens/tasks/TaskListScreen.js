@@ -10,6 +10,7 @@ import {
   SegmentField,
   WriteButton,
 } from '../../components';
+import {TransferMenu} from '../../components/lists/TransferMenu';
 import {PRIORITIES} from '../../config/priorities';
 import {useTenant} from '../../context/TenantContext';
 import {useTasksQuery} from '../../services/api/tasks';
@@ -68,7 +69,10 @@ export function TaskListScreen({navigation, route}) {
     <Page
       title="Tasks"
       actions={
-        <FilterAction filters={filters} onChange={setFilters} renderFields={renderFilterFields} />
+        <>
+          <FilterAction filters={filters} onChange={setFilters} renderFields={renderFilterFields} />
+          <TransferMenu list={list} />
+        </>
       }
       toolbar={
         <>

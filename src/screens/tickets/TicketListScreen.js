@@ -11,6 +11,7 @@ import {
   SegmentField,
   WriteButton,
 } from '../../components';
+import {TransferMenu} from '../../components/lists/TransferMenu';
 import {PRIORITIES} from '../../config/priorities';
 import {useTenant} from '../../context/TenantContext';
 import {useTicketsQuery} from '../../services/api/tickets';
@@ -71,7 +72,14 @@ export function TicketListScreen({navigation, route}) {
     <Page
       title="Tickets"
       actions={
-        <FilterAction filters={filters} onChange={applyFilters} renderFields={renderFilterFields} />
+        <>
+          <FilterAction
+            filters={filters}
+            onChange={applyFilters}
+            renderFields={renderFilterFields}
+          />
+          <TransferMenu list={list} />
+        </>
       }
       toolbar={
         <>
