@@ -33,11 +33,13 @@ create policy own_events on inbox_events to firmstead_app
 create procedure app.write_inbox_event(recipient_id text, event_module text, event_kind text, event_record_id uuid)
 language plpgsql as $$
 declare
+  -- Rounded as the column is, so that the comparison below holds.
+  event_time timestamptz(3) := app.get_current_time();
   earlier_event inbox_events;
 begin
   select * into earlier_event from inbox_events
   where (tenant_id, user_id, module, kind, at, transaction_id)
-    = (app.get_tenant_id(), recipient_id, event_module, event_kind, app.get_current_time(), pg_current_xact_id());
+    = (app.get_tenant_id(), recipient_id, event_module, event_kind, event_time, pg_current_xact_id());
 
   if not found then
     insert into inbox_events (tenant_id, user_id, module, kind, record_id)
