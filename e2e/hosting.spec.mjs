@@ -187,7 +187,7 @@ test('a last admin hands one organisation over and deletes another with their ac
 
   await findButton(page, 'Hand over to a member').first().click();
   await page.getByRole('radio', {name: member.email}).click();
-  await tapButton(page, 'Make Tenant Admin');
+  await tapButton(page, 'Choose this member');
   await expect(findButton(page, 'Hand over to a member')).toHaveCount(1);
   await tapButton(page, 'Delete it with my account');
   await fillField(page, 'Type its name to confirm', 'beech law');

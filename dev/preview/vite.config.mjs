@@ -23,7 +23,11 @@ export default defineConfig(({mode}) => ({
   plugins: [jsxInJsFiles],
   define: {__DEV__: String(mode === 'development'), global: 'globalThis'},
   resolve: {alias: {'react-native': 'react-native-web'}, extensions: EXTENSIONS},
-  optimizeDeps: {rolldownOptions: {moduleTypes: MODULE_TYPES, resolve: {extensions: EXTENSIONS}}},
+  optimizeDeps: {
+    // jsxInJsFiles adds this import after the dependency scan, which would bundle them all again.
+    include: ['react/jsx-runtime'],
+    rolldownOptions: {moduleTypes: MODULE_TYPES, resolve: {extensions: EXTENSIONS}},
+  },
   build: {
     chunkSizeWarningLimit: Infinity,
     reportCompressedSize: false,

@@ -13,6 +13,21 @@ import {
 } from '../support/fixtures.mjs';
 import {enableLock, leaveAndReturn, openSetting, setStandIn} from '../support/hosting.mjs';
 
+const CLIENT_NAMES = [
+  'Alder Vets',
+  'Beech Law',
+  'Café Lumen',
+  'Dune Surf',
+  'Elm Clinic',
+  'Fenn Farms',
+  'Gale Marine',
+  'Holt Tools',
+  'Iris Optics',
+  'Jay Print',
+  'Kiln Pottery',
+  'Larch Homes',
+];
+
 async function captureWithText(page, name, text) {
   await expect(findText(page, text, {exact: false}).first()).toBeVisible();
   await captureScreen(page, name);
@@ -80,11 +95,66 @@ test('a last admin with a long organisation name', async ({backend, openApp}) =>
   await tapButton(page, 'Hand over to a member');
   await page.getByRole('radio').click();
   await captureScreen(page, 'handover');
-  await tapButton(page, 'Close');
+  await tapButton(page, 'Choose this member');
+  await captureWithText(page, 'delete-account-handover', 'will take over');
+  await tapButton(page, 'Undo');
   await tapButton(page, 'Delete it with my account');
   await fillField(page, 'Type its name to confirm', 'Feather');
   await findButton(page, 'Delete with my account').click();
   await captureWithText(page, 'delete-organisation', "This isn't");
+});
+
+test('two providers with a dozen clients', async ({backend, openApp}) => {
+  const admin = await backend.createTenant({name: 'Northwind IT'});
+  const secondAdmin = await backend.createTenant({name: 'Southwind IT', email: admin.email});
+  await Promise.all(
+    [admin, secondAdmin].map(client => readBody(client.patch('/tenant', {managesClients: true}))),
+  );
+  for (const name of CLIENT_NAMES) {
+    await readBody(
+      admin.post('/tenants', {
+        name,
+        currency: 'USD',
+        timeZone: 'UTC',
+        parentTenantId: admin.tenantId,
+      }),
+    );
+  }
+  const page = await openApp(admin.email);
+  await captureWithText(page, 'tenant-picker-many', 'Nothing waiting');
+  await page.getByRole('searchbox').fill('cafe');
+  await expect(findRow(page, 'Alder')).toBeHidden();
+  await captureWithText(page, 'tenant-picker-search', 'Café Lumen');
+
+  await tapButton(page, 'New client tenant');
+  await fillField(page, 'Name', 'Mill Bakery');
+  await page.getByRole('combobox', {name: 'Managed by'}).selectOption({label: 'Southwind IT'});
+  await captureScreen(page, 'client-form-managed-by');
+  await tapButton(page, 'Create client');
+  await captureWithText(page, 'tenant-picker-created', 'Client created');
+});
+
+test('loading and failed reads', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  await backend.createMember(admin);
+  const page = await openApp(admin.email);
+  let failRequests;
+  const failureSignal = new Promise(resolve => (failRequests = resolve));
+  await page.route(/\/(subscription|solely-administered-tenants)$/, async route => {
+    await failureSignal;
+    await route.fulfill({status: 500, headers: {'Access-Control-Allow-Origin': '*'}});
+  });
+  await openSetting(page, 'Subscription');
+  await captureScreen(page, 'subscription-loading', {isLoading: true});
+  failRequests();
+  await captureWithText(page, 'subscription-load-failed', 'Try again');
+  await openSetting(page, admin.email);
+  await tapButton(page, 'Leave organisation');
+  await captureWithText(page, 'account-leave-failed', 'Try again');
+
+  await page.unrouteAll();
+  await tapButton(page, 'Try again');
+  await captureWithText(page, 'account-leave-handover', 'choose who takes over');
 });
 
 test('a member with an invite, offline and after leaving', async ({backend, openApp}) => {

@@ -1,13 +1,18 @@
 import pg from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/firmstead_dev';
+const DATABASE_URL_FORMAT = 'postgres://USER:PASSWORD@HOST:PORT/firmstead_dev';
 const MAINTENANCE_DATABASE_NAME = 'postgres';
 
 /** The address of the development database. Tests create their own databases on the same server. */
 export const DEV_DATABASE_URL = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
 
 export function getDatabaseName(databaseUrl) {
-  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  const databaseName = URL.canParse(databaseUrl) && new URL(databaseUrl).pathname.slice(1);
+  if (!databaseName) {
+    throw new Error(`DATABASE_URL names no database: set it to ${DATABASE_URL_FORMAT}`);
+  }
+  return decodeURIComponent(databaseName);
 }
 
 export function replaceDatabaseName(databaseUrl, databaseName) {
@@ -24,7 +29,7 @@ export async function runOnMaintenanceDatabase(work) {
   });
   await client.connect().catch(error => {
     throw new Error(
-      `Cannot reach PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}): start it, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/firmstead_dev`,
+      `Cannot reach PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}): start it, or set DATABASE_URL to ${DATABASE_URL_FORMAT}`,
     );
   });
   try {

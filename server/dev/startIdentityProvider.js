@@ -2,6 +2,7 @@ import {generateKeyPairSync, randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import express from 'express';
 import Provider from 'oidc-provider';
+import {createMemoryAdapter} from './createMemoryAdapter.js';
 import {renderSignInPage} from './signInPage.js';
 import {getIdentity} from './testLogins.js';
 
@@ -16,14 +17,16 @@ function findAccount(context, subject) {
   return {accountId: subject, claims: () => ({sub: subject, email, email_verified: true, name})};
 }
 
-function createProvider(issuer, clientSecret) {
+function createProvider(issuer, clientSecret, configuration) {
   const {privateKey} = generateKeyPairSync('rsa', {modulusLength: 2048});
+  const [secretMethod] = configuration.clientAuthMethods ?? ['client_secret_basic'];
   return new Provider(issuer, {
+    adapter: createMemoryAdapter,
     clients: [
       {
         client_id: DEV_CLIENT_ID,
         client_secret: clientSecret,
-        token_endpoint_auth_method: clientSecret ? 'client_secret_basic' : 'none',
+        token_endpoint_auth_method: clientSecret ? secretMethod : 'none',
         application_type: 'native',
         redirect_uris: [PHONE_REDIRECT_URI, ...PREVIEW_REDIRECT_URIS],
       },
@@ -39,16 +42,20 @@ function createProvider(issuer, clientSecret) {
         LIFETIME_SECONDS,
       ]),
     ),
+    ...configuration,
   });
 }
 
-/** Starts a real OpenID Connect provider on loopback that signs anyone in without a password. */
-export async function startIdentityProvider({port, clientSecret}) {
+/**
+ * Starts a real OpenID Connect provider on loopback that signs anyone in without a password.
+ * `configuration` overrides options of oidc-provider.
+ */
+export async function startIdentityProvider({port, clientSecret, configuration = {}}) {
   const app = express();
   const httpServer = app.listen(port, '127.0.0.1');
   await once(httpServer, 'listening');
   const issuer = `http://127.0.0.1:${httpServer.address().port}`;
-  const provider = createProvider(issuer, clientSecret);
+  const provider = createProvider(issuer, clientSecret, configuration);
 
   app.get('/interaction/:uid', (request, response) => response.send(renderSignInPage()));
   app.post('/interaction/:uid', express.urlencoded(), async (request, response) => {

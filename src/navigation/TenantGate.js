@@ -8,6 +8,7 @@ import {describeError} from '../services/api/describeError';
 import {useTenantOverviewQuery} from '../services/api/tenants';
 import {OnboardingNavigator} from './OnboardingNavigator';
 import {TenantNavigator} from './TenantNavigator';
+import {useLostAccessNotice} from './useLostAccessNotice';
 import {useProfileRefresh} from './useProfileRefresh';
 
 /** Caches the Tenant Picker's counts for use offline, and reloads the plan's status when the tenant's date changes. */
@@ -30,6 +31,7 @@ export function TenantGate() {
   const membership = profile?.memberships.find(({tenantId}) => tenantId === activeTenantId);
 
   useProfileRefresh({hasActiveTenant: Boolean(activeTenantId)});
+  useLostAccessNotice(membership?.tenant);
 
   if (!profile) {
     return (

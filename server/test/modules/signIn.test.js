@@ -11,8 +11,12 @@ const REFUSED = {status: 401, body: {code: 'sign_in_refused'}};
 const UNAVAILABLE = {status: 503, body: {code: 'identity_provider_unavailable'}};
 
 /** Starts the stand-in provider, and a server that uses the production OpenID Connect client. */
-async function startSignInServers({clientSecret, serverClientSecret = clientSecret} = {}) {
-  const provider = await startIdentityProvider({port: 0, clientSecret});
+async function startSignInServers({
+  clientSecret,
+  serverClientSecret = clientSecret,
+  configuration,
+} = {}) {
+  const provider = await startIdentityProvider({port: 0, clientSecret, configuration});
   onTestFinished(() => provider.stopProvider());
   const {anonymousClient} = await startInstance(
     {
@@ -50,6 +54,45 @@ async function requestAuthorization(client, email = generateEmail()) {
   return {code, codeVerifier, redirectUri: REDIRECT_URI};
 }
 
+async function signInAndGetUser(client) {
+  const {accessToken} = await readBody(
+    client.post('/auth/session', await requestAuthorization(client)),
+  );
+  const {user} = await readBody(client.get('/me', {}, {Authorization: `Bearer ${accessToken}`}));
+  return user;
+}
+
+/** Configures the provider to send exactly these claims, beside `sub`, from each source. */
+function configureClaims(claimsBySource) {
+  return {
+    conformIdTokenClaims: false,
+    findAccount: (context, subject) => ({
+      accountId: subject,
+      claims: source => ({sub: subject, ...claimsBySource[source]}),
+    }),
+  };
+}
+
+describe('the verified flag', () => {
+  const email = 'ann@claims.example';
+
+  test.each([
+    ['the string "true"', {id_token: {email, email_verified: 'true'}}, true],
+    ['the string "false"', {id_token: {email, email_verified: 'false'}}, false],
+    ['only in the user info', {id_token: {email}, userinfo: {email, email_verified: true}}, true],
+    [
+      'in the user info without an address',
+      {id_token: {email}, userinfo: {email_verified: true}},
+      false,
+    ],
+    ['absent', {id_token: {email}, userinfo: {email}}, false],
+  ])('is read when it is %s', async (description, claimsBySource, isEmailVerified) => {
+    const {client} = await startSignInServers({configuration: configureClaims(claimsBySource)});
+
+    expect(await signInAndGetUser(client)).toMatchObject({email, isEmailVerified});
+  });
+});
+
 describe('OpenID Connect sign-in', () => {
   test.each([
     ['public', undefined],
@@ -65,6 +108,29 @@ describe('OpenID Connect sign-in', () => {
     expect(await client.get('/me', {}, {Authorization: `Bearer ${accessToken}`})).toMatchObject({
       body: {user: {id: email, email, isEmailVerified: true}, memberships: [], invites: []},
     });
+  });
+
+  test('works with a provider that supports only client_secret_post', async () => {
+    const {client} = await startSignInServers({
+      clientSecret: 'a client secret',
+      configuration: {clientAuthMethods: ['client_secret_post']},
+    });
+
+    expect(await signInAndGetUser(client)).toMatchObject({isEmailVerified: true});
+  });
+
+  test('ignores the iss, nonce and state that a client passes on', async () => {
+    const {client, provider} = await startSignInServers();
+    const authorization = await requestAuthorization(client);
+
+    const response = await client.post('/auth/session', {
+      ...authorization,
+      iss: provider.issuer,
+      nonce: 'a nonce',
+      state: 'a state',
+    });
+
+    expect(response.status).toBe(200);
   });
 
   test.each([
@@ -88,13 +154,20 @@ describe('OpenID Connect sign-in', () => {
     expect(await client.post('/auth/session', authorization)).toMatchObject(REFUSED);
   });
 
-  test("does not blame the user for the server's wrong client secret", async () => {
-    const {client} = await startSignInServers({clientSecret: 'right', serverClientSecret: 'wrong'});
+  test.each(['client_secret_basic', 'client_secret_post'])(
+    "does not blame the user for the server's wrong secret with %s",
+    async method => {
+      const {client} = await startSignInServers({
+        clientSecret: 'right',
+        serverClientSecret: 'wrong',
+        configuration: {clientAuthMethods: [method]},
+      });
 
-    const response = await client.post('/auth/session', await requestAuthorization(client));
+      const response = await client.post('/auth/session', await requestAuthorization(client));
 
-    expect(response).toMatchObject(UNAVAILABLE);
-  });
+      expect(response).toMatchObject(UNAVAILABLE);
+    },
+  );
 
   test('answers 503 when the provider is down at discovery', async () => {
     const {client, provider} = await startSignInServers();

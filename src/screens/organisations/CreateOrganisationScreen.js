@@ -40,8 +40,9 @@ export function CreateOrganisationScreen() {
       <TimeZoneField form={form} hint="Dates and late check-ins follow this time zone." />
       {memberships.length === 0 && (
         <AppText variant="detail" tone="secondary">
-          Joining colleagues instead? Ask their admin to invite {user.email}. The invite will appear
-          here.
+          {user.isEmailVerified
+            ? `Joining colleagues instead? Ask their admin to invite ${user.email}. The invite will appear here.`
+            : `Joining colleagues instead? Invites can't reach ${user.email} until it is verified. Verify it with your sign-in provider, then sign in again.`}
         </AppText>
       )}
     </FormPage>

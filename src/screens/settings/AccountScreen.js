@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {
   ActionRow,
-  ConfirmSheet,
   IdentityHeader,
   ListRow,
   Page,
@@ -12,26 +11,11 @@ import {
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useOwnUser} from '../../services/api/account';
-import {useTenantWrites} from '../../services/api/tenants';
-import {notifySuccess} from '../../utils/notifications';
 import {SignOutSheet} from '../auth/SignOutSheet';
 import {DisplayNameSheet} from './DisplayNameSheet';
+import {LeaveOrganisationSheet} from './LeaveOrganisationSheet';
 
 const ONLINE_ACTION = {isOnlineOnly: true, allowsExpiredPlan: true};
-
-function LeaveOrganisationSheet({onClose}) {
-  const {tenant} = useTenant();
-  const {leaveTenant} = useTenantWrites();
-  return (
-    <ConfirmSheet
-      title="Leave this organisation?"
-      message={`You will lose access to ${tenant.name}, and its records stay with it. Only an admin can let you back in.`}
-      confirmLabel="Leave"
-      onConfirm={() => leaveTenant(tenant.id).then(() => notifySuccess(`You left ${tenant.name}`))}
-      onClose={onClose}
-    />
-  );
-}
 
 export function AccountScreen({navigation}) {
   const user = useOwnUser();

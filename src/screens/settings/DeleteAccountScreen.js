@@ -21,18 +21,19 @@ export function DeleteAccountScreen() {
   const {user} = useProfile();
   const entryCount = useStore(useUserSession().writeQueue.store, state => state.entries.length);
   const query = useSolelyAdministeredTenantsQuery();
-  const {deleteTenant} = useTenantWrites();
+  const {deleteTenant, leaveTenant} = useTenantWrites();
   const {deleteAccount} = useAccountWrites();
-  const [isMarkedById, setIsMarkedById] = useState({});
+  const [decisionsById, setDecisionsById] = useState({});
   const [isConfirming, setIsConfirming] = useState(false);
   const tenants = query.data?.items ?? [];
-  const markedTenants = tenants.filter(tenant => isMarkedById[tenant.id]);
+  const tenantsToDelete = tenants.filter(tenant => decisionsById[tenant.id]?.successor === null);
 
-  // Deleting the active tenant unmounts this screen, so the result is shown as a toast.
+  // Leaving or deleting the active tenant unmounts this screen, so the result is shown as a toast.
   const [deleteTenantsAndAccount] = useAsyncAction(
     async () => {
-      for (const {id, name} of markedTenants) {
-        await deleteTenant(id, {name});
+      for (const {id, name} of tenants) {
+        const {successor} = decisionsById[id];
+        await (successor ? leaveTenant(id, {successorId: successor.id}) : deleteTenant(id, {name}));
       }
       await deleteAccount();
       notifySuccess('Your account has been deleted');
@@ -48,7 +49,7 @@ export function DeleteAccountScreen() {
   }
   const namesToDelete = [
     `the account of ${user.email}`,
-    ...markedTenants.map(tenant => tenant.name),
+    ...tenantsToDelete.map(tenant => tenant.name),
   ];
 
   return (
@@ -61,7 +62,7 @@ export function DeleteAccountScreen() {
           isOnlineOnly
           allowsExpiredPlan
           disabledReason={
-            markedTenants.length < tenants.length
+            tenants.some(tenant => !decisionsById[tenant.id])
               ? 'First hand over or delete each organisation above.'
               : undefined
           }
@@ -86,11 +87,8 @@ export function DeleteAccountScreen() {
           <LastAdminGroup
             key={tenant.id}
             tenant={tenant}
-            isMarkedForDeletion={Boolean(isMarkedById[tenant.id])}
-            onMarkForDeletion={isMarked =>
-              setIsMarkedById({...isMarkedById, [tenant.id]: isMarked})
-            }
-            onHandedOver={query.refetch}
+            decision={decisionsById[tenant.id]}
+            onDecide={decision => setDecisionsById({...decisionsById, [tenant.id]: decision})}
           />
         ))}
       </ScrollBody>

@@ -10,20 +10,16 @@ import {
   WriteButton,
 } from '../../components';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useAccountWrites, useOtherMembersQuery} from '../../services/api/account';
+import {useOtherMembersQuery} from '../../services/api/account';
 import {describeError} from '../../services/api/describeError';
-import {notifySuccess} from '../../utils/notifications';
 
-/** Makes another member a Tenant Admin of `tenant`. */
-export function HandoverSheet({tenant, onHandedOver, onClose}) {
+/** Calls `onConfirm(member)` with the member who is to take over `tenant` as its Tenant Admin. */
+export function HandoverSheet({tenant, message, confirmLabel, onConfirm, onClose}) {
   const query = useOtherMembersQuery(tenant.id);
-  const {handOverTenant} = useAccountWrites();
   const [successor, setSuccessor] = useState(null);
   const [error, setError] = useState(null);
   const [handOver, isHandingOver] = useAsyncAction(async () => {
-    await handOverTenant(tenant.id, successor);
-    await onHandedOver();
-    notifySuccess(`${successor.displayName} is now a Tenant Admin`);
+    await onConfirm(successor);
     onClose();
   }, setError);
 
@@ -31,7 +27,7 @@ export function HandoverSheet({tenant, onHandedOver, onClose}) {
     <>
       {error && <InlineNote tone="danger" message={describeError(error)} />}
       <WriteButton
-        label="Make Tenant Admin"
+        label={confirmLabel}
         isOnlineOnly
         allowsExpiredPlan
         disabledReason={successor ? undefined : 'Choose who takes over.'}
@@ -46,10 +42,11 @@ export function HandoverSheet({tenant, onHandedOver, onClose}) {
       {query.status !== 'ready' && <QueryFallback query={query} />}
       {query.data?.length === 0 && (
         <AppText tone="secondary">
-          Nobody else has joined yet. Invite someone from Users & invites, and hand over once they
-          have signed in.
+          You are its only member, so nobody can take over. Invite someone and hand over once they
+          have joined, or delete the organisation.
         </AppText>
       )}
+      {query.data?.length > 0 && <AppText tone="secondary">{message}</AppText>}
       <RowGroup>
         {query.data?.map(member => (
           <OptionRow

@@ -7,47 +7,45 @@ import {
   StatusIndicator,
   TextAction,
 } from '../../components';
-import {useProfile} from '../../context/UserSessionContext';
 import {DeleteOrganisationSheet} from '../organisations/DeleteOrganisationSheet';
 import {HandoverSheet} from './HandoverSheet';
 
-/** Lets the last admin of `tenant` hand it over now, or mark it for deletion with the account. */
-export function LastAdminGroup({tenant, isMarkedForDeletion, onMarkForDeletion, onHandedOver}) {
-  const membership = useProfile().memberships.find(({tenantId}) => tenantId === tenant.id);
+function describeDecision(decision) {
+  if (!decision) {
+    return {label: 'You are its only admin', tone: 'warning'};
+  }
+  return decision.successor
+    ? {label: `${decision.successor.displayName} will take over`, tone: 'success'}
+    : {label: 'Will be deleted', tone: 'danger'};
+}
+
+/**
+ * Asks the last admin of `tenant` what happens to it when their account is deleted.
+ * `decision` is `{successor}`, whose value is null for deletion, and is undefined until they choose.
+ */
+export function LastAdminGroup({tenant, decision, onDecide}) {
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
-  const isExpired = membership?.tenant.planStatus === 'expired';
 
   return (
     <>
       <RowGroup>
         <ListRow
           title={tenant.name}
-          subtitle={
-            isMarkedForDeletion ? (
-              <StatusIndicator label="Will be deleted" tone="danger" />
-            ) : (
-              <StatusIndicator label="You are its only admin" tone="warning" />
-            )
-          }
+          subtitle={<StatusIndicator {...describeDecision(decision)} />}
           leading={<InitialsAvatar name={tenant.name} size={40} isSquare />}
-          trailing={
-            isMarkedForDeletion && (
-              <TextAction label="Undo" onPress={() => onMarkForDeletion(false)} />
-            )
-          }
+          trailing={decision && <TextAction label="Undo" onPress={() => onDecide(undefined)} />}
         />
-        {!isMarkedForDeletion && (
+        {!decision && (
           <ActionRow
             label="Hand over to a member"
             icon="account-switch-outline"
             isOnlineOnly
             allowsExpiredPlan
-            disabledReason={isExpired ? 'Renew its plan to hand it over.' : undefined}
             onPress={() => setSheetName('handover')}
           />
         )}
-        {!isMarkedForDeletion && (
+        {!decision && (
           <ActionRow
             label="Delete it with my account"
             icon="trash-can-outline"
@@ -59,13 +57,19 @@ export function LastAdminGroup({tenant, isMarkedForDeletion, onMarkForDeletion, 
         )}
       </RowGroup>
       {sheetName === 'handover' && (
-        <HandoverSheet tenant={tenant} onHandedOver={onHandedOver} onClose={closeSheet} />
+        <HandoverSheet
+          tenant={tenant}
+          message="Who becomes its Tenant Admin when your account is deleted?"
+          confirmLabel="Choose this member"
+          onConfirm={successor => onDecide({successor})}
+          onClose={closeSheet}
+        />
       )}
       {sheetName === 'delete' && (
         <DeleteOrganisationSheet
           tenant={tenant}
           confirmLabel="Delete with my account"
-          onConfirm={() => onMarkForDeletion(true)}
+          onConfirm={() => onDecide({successor: null})}
           onClose={closeSheet}
         />
       )}

@@ -44,7 +44,8 @@ export function usePurchaseFlow(subscription, {purchasePlan, restorePurchases}) 
   const [startPurchase, isPurchasing] = useAsyncAction(async plan => {
     const outcome = await waitForStore(purchasePlan(plan));
     setNote(outcome === 'cancelled' ? CANCELLED_NOTE : null);
-    if (outcome === 'ordered') {
+    // On this screen the pending order's note says so, and a toast would cover its buttons.
+    if (outcome === 'ordered' && !navigation.isFocused()) {
       notifySuccess('Order placed');
     }
   }, showError);

@@ -53,18 +53,7 @@ export function useOtherMembersQuery(tenantId) {
 
 export function useAccountWrites() {
   const {api, signOut} = useUserSession();
-  const {memberships} = useProfile();
   return {
-    /** Gives `member` the caller's own role in `tenantId`, which for a last admin is Tenant Admin. */
-    handOverTenant(tenantId, member) {
-      const {role} = memberships.find(membership => membership.tenantId === tenantId);
-      return api.sendRequest({
-        method: 'patch',
-        path: `/members/${member.id}`,
-        tenantId,
-        body: {roleId: role.id},
-      });
-    },
     signOutEverywhere: () =>
       api.sendRequest({method: 'delete', path: '/me/sessions'}).then(signOut),
     deleteAccount: () => api.sendRequest({method: 'delete', path: '/me'}).then(signOut),

@@ -6,10 +6,13 @@ import {useResourceQuery} from './hooks/useResourceQuery';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
+const STATUS_ORDER = ['active', 'invited', 'deactivated'];
+
 const MEMBERS = defineCollection({
   name: 'members',
   getSearchText: member => `${member.displayName ?? ''} ${member.email}`,
-  getComparator: () => compareBy(member => `${member.status} ${member.invitedEmail}`),
+  getComparator: () =>
+    compareBy(member => `${STATUS_ORDER.indexOf(member.status)} ${member.invitedEmail}`),
 });
 
 /**

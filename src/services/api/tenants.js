@@ -49,9 +49,10 @@ export function useTenantWrites() {
       api
         .sendRequest({method: 'delete', path: '/tenant', tenantId, body})
         .then(profile.refreshProfile),
-    leaveTenant: tenantId =>
+    /** @param {import('./schema').operations['leaveTenant']['parameters']['query']} [query] */
+    leaveTenant: (tenantId, query) =>
       api
-        .sendRequest({method: 'delete', path: `/me/memberships/${tenantId}`})
+        .sendRequest({method: 'delete', path: `/me/memberships/${tenantId}`, query})
         .then(profile.refreshProfile),
     /** @returns {Promise<Schemas['OwnMembership']>} */
     acceptInvite: invite =>

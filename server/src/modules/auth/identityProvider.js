@@ -3,9 +3,11 @@ import {ApiError, UnauthorizedError} from '../../errors.js';
 
 const SCOPES = ['openid', 'email', 'profile'];
 const PROVIDER_TIMEOUT_SECONDS = 10;
+// The OAuth errors that the request's own values cause. Any other is the provider's or the operator's.
+const REFUSAL_ERRORS = ['invalid_grant', 'invalid_request', 'access_denied'];
 
 function translateProviderError(error) {
-  if (error instanceof oidc.ResponseBodyError && error.status < 500) {
+  if (error instanceof oidc.ResponseBodyError && REFUSAL_ERRORS.includes(error.error)) {
     return new UnauthorizedError(
       'sign_in_refused',
       `the identity provider answered "${error.error}"`,
@@ -20,6 +22,30 @@ function translateProviderError(error) {
   return apiError;
 }
 
+/** Uses client_secret_basic, the standard's default, unless the provider's metadata omits it. */
+function createClientAuthentication(clientSecret) {
+  if (!clientSecret) {
+    return oidc.None();
+  }
+  return (serverMetadata, ...request) => {
+    const supportsBasic =
+      serverMetadata.token_endpoint_auth_methods_supported?.includes('client_secret_basic') ?? true;
+    const createMethod = supportsBasic ? oidc.ClientSecretBasic : oidc.ClientSecretPost;
+    return createMethod(clientSecret)(serverMetadata, ...request);
+  };
+}
+
+/** `email` and `email_verified` come from one source, so that the flag describes that address. */
+async function readClaims(config, tokens) {
+  const idTokenClaims = tokens.claims();
+  const isComplete = idTokenClaims.email && idTokenClaims.email_verified !== undefined;
+  if (isComplete || !config.serverMetadata().userinfo_endpoint) {
+    return idTokenClaims;
+  }
+  const userInfo = await oidc.fetchUserInfo(config, tokens.access_token, idTokenClaims.sub);
+  return userInfo.email ? {name: idTokenClaims.name, ...userInfo} : idTokenClaims;
+}
+
 /** The OpenID Connect client. Discovery runs on first use, so the server starts while the provider is down. */
 export function createIdentityProvider({OIDC_ISSUER, OIDC_CLIENT_ID, OIDC_CLIENT_SECRET}) {
   const issuerUrl = new URL(OIDC_ISSUER);
@@ -30,7 +56,7 @@ export function createIdentityProvider({OIDC_ISSUER, OIDC_CLIENT_ID, OIDC_CLIENT
       issuerUrl,
       OIDC_CLIENT_ID,
       undefined,
-      OIDC_CLIENT_SECRET ? oidc.ClientSecretBasic(OIDC_CLIENT_SECRET) : oidc.None(),
+      createClientAuthentication(OIDC_CLIENT_SECRET),
       {
         timeout: PROVIDER_TIMEOUT_SECONDS,
         // The settings accept an http: issuer on loopback only.
@@ -60,14 +86,12 @@ export function createIdentityProvider({OIDC_ISSUER, OIDC_CLIENT_ID, OIDC_CLIENT
       code_verifier: codeVerifier,
       redirect_uri: redirectUri,
     });
-    const idTokenClaims = tokens.claims();
-    const claims = idTokenClaims.email
-      ? idTokenClaims
-      : await oidc.fetchUserInfo(config, tokens.access_token, idTokenClaims.sub);
+    const claims = await readClaims(config, tokens);
     return {
       subject: claims.sub,
       email: claims.email,
-      isEmailVerified: claims.email_verified === true,
+      // Some providers send the flag as a string.
+      isEmailVerified: [true, 'true'].includes(claims.email_verified),
       name: claims.name,
     };
   }

@@ -1,7 +1,6 @@
 // These queries run outside any tenant, with the database owner's rights.
 import sql from 'sql-template-tag';
 
-/** Returns the membership, or undefined when the user has no active one in `tenantId`. */
 export async function deactivateOwnMembership(transaction, userId, tenantId) {
   await transaction.execute(sql`
     update users set last_tenant_id = null where id = ${userId} and last_tenant_id = ${tenantId}`);
@@ -9,6 +8,28 @@ export async function deactivateOwnMembership(transaction, userId, tenantId) {
     update memberships set status = 'deactivated', updated_at = app.get_current_time()
     where tenant_id = ${tenantId} and user_id = ${userId} and status = 'active'
     returning id`);
+}
+
+/** Returns the membership, or undefined unless `successorId` is another user's active membership in `tenantId`. */
+export function promoteSuccessor(transaction, {userId, tenantId, successorId, roleId}) {
+  return transaction.queryRow(sql`
+    update memberships set role_id = ${roleId}, updated_at = app.get_current_time()
+    where tenant_id = ${tenantId} and id = ${successorId} and status = 'active' and user_id <> ${userId}
+    returning id`);
+}
+
+/** Locks the user's active membership, so that a concurrent demotion is seen, and returns its role. */
+export async function lockOwnRole(transaction, userId, tenantId) {
+  const membership = await transaction.queryRow(sql`
+    select role_id as "roleId" from memberships
+    where tenant_id = ${tenantId} and user_id = ${userId} and status = 'active'
+    for no key update`);
+  return (
+    membership &&
+    transaction.queryRow(
+      sql`select id, system from roles where tenant_id = ${tenantId} and id = ${membership.roleId}`,
+    )
+  );
 }
 
 export function deleteUserSessions(transaction, userId) {

@@ -1,4 +1,4 @@
-import {ConflictError, NotFoundError} from '../../errors.js';
+import {ConflictError, ForbiddenError, InvalidFieldError, NotFoundError} from '../../errors.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {COLLECTION_MODULES} from '../../live/collections.js';
 import {MEMBERSHIP_COLLECTIONS} from '../members/queries.js';
@@ -7,8 +7,10 @@ import {
   deactivateOwnMembership,
   deleteUserSessions,
   listSolelyAdministeredTenants,
+  lockOwnRole,
+  promoteSuccessor,
 } from './accountQueries.js';
-import {solelyAdministeredTenantsSchema} from './schemas.js';
+import {leaveQuerySchema, solelyAdministeredTenantsSchema} from './schemas.js';
 
 async function assertIsNotLastAdmin(transaction, userId) {
   const tenants = await listSolelyAdministeredTenants(transaction, userId);
@@ -21,18 +23,43 @@ async function assertIsNotLastAdmin(transaction, userId) {
   }
 }
 
+async function handOverTenant(transaction, {userId, tenantId, successorId, role}) {
+  if (!role.system) {
+    throw new ForbiddenError('permission_denied', 'successorId needs the Tenant Admin role');
+  }
+  if (!(await promoteSuccessor(transaction, {userId, tenantId, successorId, roleId: role.id}))) {
+    throw new InvalidFieldError(
+      'successorId',
+      'invalid_reference',
+      `successorId ${successorId} names no other active member of tenant ${tenantId}`,
+    );
+  }
+}
+
 const leaveTenant = defineRoute({
   operationId: 'leaveTenant',
   summary: "Leave a tenant, which deactivates the caller's membership",
   method: 'delete',
   path: '/me/memberships/{tenantId}',
   access: 'user',
+  query: leaveQuerySchema,
   // The database's trigger refuses the last admin.
-  async handler({transaction, session, params: {tenantId}, dependencies: {liveUpdates}}) {
-    const membership = await deactivateOwnMembership(transaction, session.userId, tenantId);
-    if (!membership) {
+  async handler({
+    transaction,
+    session: {userId},
+    params: {tenantId},
+    query: {successorId},
+    dependencies: {liveUpdates},
+  }) {
+    const role = await lockOwnRole(transaction, userId, tenantId);
+    if (!role) {
       throw new NotFoundError(`the caller has no active membership in tenantId ${tenantId}`);
     }
+    if (successorId) {
+      await handOverTenant(transaction, {userId, tenantId, successorId, role});
+      transaction.afterCommit(() => liveUpdates.disconnectMembership(tenantId, successorId));
+    }
+    const membership = await deactivateOwnMembership(transaction, userId, tenantId);
     transaction.afterCommit(() => {
       liveUpdates.disconnectMembership(tenantId, membership.id);
       liveUpdates.publishChanges(tenantId, MEMBERSHIP_COLLECTIONS);

@@ -36,6 +36,12 @@ export const profileUpdateSchema = z
   .partial()
   .meta({id: 'ProfileUpdate'});
 
+export const leaveQuerySchema = z.strictObject({
+  successorId: idSchema.optional().meta({
+    description: 'The id of the member who becomes a Tenant Admin as the calling one leaves',
+  }),
+});
+
 export const solelyAdministeredTenantsSchema = z
   .object({items: z.array(z.object({id: idSchema, name: z.string()}))})
   .meta({id: 'SolelyAdministeredTenants'});

@@ -27,10 +27,16 @@ export const membershipTable = {
     (select name from roles where (roles.tenant_id, roles.id) = (memberships.tenant_id, memberships.role_id)) as "roleName"`,
 };
 
+/** Active members, then invites, then deactivated members. */
 export const MEMBERS_BY_STATUS = {
-  columns: ['status', 'invited_email', 'id'],
+  columns: ["status = 'deactivated'", 'status', 'invited_email', 'id'],
   direction: 'asc',
-  getCursorValues: member => [member.status, member.invitedEmail, member.id],
+  getCursorValues: member => [
+    member.status === 'deactivated',
+    member.status,
+    member.invitedEmail,
+    member.id,
+  ],
 };
 
 export function buildMemberSearchCondition(search) {
