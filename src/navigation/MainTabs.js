@@ -39,7 +39,14 @@ export function MainTabs() {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarBadgeStyle: {backgroundColor: colors.primary, color: colors.onPrimary},
+        tabBarBadgeStyle: {
+          start: 18,
+          end: 'auto',
+          fontSize: 11,
+          fontFamily: fonts.labelMedium.fontFamily,
+          backgroundColor: colors.primary,
+          color: colors.onPrimary,
+        },
         tabBarInactiveTintColor: palette.mutedText,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: {...TYPOGRAPHY.badge, fontFamily: fonts.labelMedium.fontFamily},

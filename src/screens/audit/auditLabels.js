@@ -19,7 +19,7 @@ export const RECORD_TYPES = {
   account: {noun: 'customer'},
   asset: {noun: 'asset', choices: ASSET_CONDITIONS},
   attendanceRecord: {noun: 'a check-in'},
-  customField: {noun: 'custom field'},
+  customField: {noun: 'custom field', choices: {boolean: {label: 'Yes/no'}}},
   document: {noun: 'document'},
   employee: {noun: 'employee', choices: EMPLOYEE_STATUSES},
   holiday: {noun: 'holiday'},

@@ -68,14 +68,14 @@ export const AUDITED_TABLES = {
 const FIELDS_BY_TYPE = {
   text: `name fullName title subject label fileName text tag company email invitedEmail phone contactName
     contactEmail contactPhone department source description notes serialNumber account category memo reason
-    comment cancellationComment correctionReason currency timeZone number year`,
+    comment cancellationComment correctionReason currency timeZone number year choices`,
   choice: 'status type kind priority condition plan',
   amount:
     'value amount baseSalary recurringAllowance recurringDeduction base allowances deductions net totalNet',
   date: 'date startDate endDate hireDate terminationDate dueDate followUpDate expiresOn periodStart periodEnd planExpiresOn',
   instant: 'checkIn checkOut',
   time: 'lateThreshold',
-  number: 'days unpaidLeaveDays payslipCount annualAllowance carryOverCap sickAllowance',
+  number: 'position days unpaidLeaveDays payslipCount annualAllowance carryOverCap sickAllowance',
   boolean: 'isHalfDay managesClients isRequired isArchived',
   weekdays: 'workWeek',
 };

@@ -3,7 +3,6 @@ import sql, {raw} from 'sql-template-tag';
 /** For each table that the audit log refers to: a statement with the `id` and `name` of its rows. */
 const NAME_SOURCES = {
   accounts: 'select id, name from account_directory',
-  custom_fields: 'select id, label as name from custom_fields',
   employees: 'select id, full_name as name from employee_directory',
   leads: 'select id, name from leads',
   memberships: `

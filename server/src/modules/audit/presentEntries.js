@@ -1,6 +1,6 @@
 import {toColumnName} from '../../database/columnNames.js';
-import {dateSchema} from '../../http/schemas.js';
 import {AUDITED_TABLES, FIELD_TYPES, KEYED_FIELDS, REFERENCED_TABLES} from './auditedTables.js';
+import {listChoiceLabels, loadCustomFields, presentCustomChange} from './customFieldChanges.js';
 import {loadNameLookup} from './names.js';
 
 const SHOWN_FIELDS = [
@@ -16,22 +16,22 @@ function toText(value) {
   return String(value ?? '') || null;
 }
 
-function getCustomValueType(value) {
-  if (typeof value === 'boolean') {
-    return 'boolean';
-  }
-  return dateSchema.safeParse(value).success ? 'date' : 'text';
-}
-
 function listKeyedChanges({field, from, to}) {
   const [oldValues, newValues] = [from, to].map(json => JSON.parse(json) ?? {});
   return Object.keys({...oldValues, ...newValues}).map(key => ({
     field,
     key,
-    type: getCustomValueType(newValues[key] ?? oldValues[key]),
+    type: 'text',
     from: toText(oldValues[key]),
     to: toText(newValues[key]),
   }));
+}
+
+function expandChange(change) {
+  if (change.field === 'choices') {
+    return {...change, from: listChoiceLabels(change.from), to: listChoiceLabels(change.to)};
+  }
+  return KEYED_FIELDS.includes(change.field) ? listKeyedChanges(change) : change;
 }
 
 /** References and custom fields still hold ids. */
@@ -43,7 +43,7 @@ function listChanges({oldValues, newValues}) {
       from: toText(oldValues[column]),
       to: toText(newValues[column]),
     }))
-    .flatMap(change => (KEYED_FIELDS.includes(change.field) ? listKeyedChanges(change) : change))
+    .flatMap(expandChange)
     .filter(({from, to}) => from !== to);
 }
 
@@ -52,9 +52,6 @@ function presentChange(change, findName) {
   if (tableName) {
     const getName = id => id && (findName({tableName, id}) ?? '');
     return {...change, from: getName(change.from), to: getName(change.to)};
-  }
-  if (change.field === 'customFields') {
-    return {...change, key: findName({tableName: 'custom_fields', id: change.key}) ?? ''};
   }
   return change;
 }
@@ -91,7 +88,16 @@ function listReferences(record) {
 
 /** Turns rows of `listAuditRecords` into the API's entries, with names in place of ids. */
 export async function presentEntries(transaction, rows) {
-  const records = rows.map(row => ({...row, changes: listChanges(row)}));
+  const changeLists = rows.map(listChanges);
+  const customFields = await loadCustomFields(transaction, changeLists.flat());
+  const records = rows.map((row, index) => ({
+    ...row,
+    changes: changeLists[index].map(change =>
+      change.field === 'customFields'
+        ? presentCustomChange(change, customFields.get(change.key))
+        : change,
+    ),
+  }));
   const findName = await loadNameLookup(transaction, records.flatMap(listReferences));
   return records.map(record => presentEntry(record, findName));
 }
