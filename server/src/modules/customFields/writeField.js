@@ -1,12 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {acquireTenantLock, getRecord, insertRecord, updateRecord} from '../../database/records.js';
 import {ConflictError, InvalidFieldError} from '../../errors.js';
-import {EXPORT_ONLY_COLUMNS} from '../exports/exportOnlyColumns.js';
-import {IMPORTABLE_COLUMNS} from '../exports/importableColumns.js';
+import {BUILT_IN_COLUMNS} from '../exports/columns.js';
 import {buildWordKey} from '../imports/headings.js';
 import {customFieldTable, listCustomFields} from './queries.js';
 
-const BUILT_IN_COLUMNS = {...IMPORTABLE_COLUMNS, ...EXPORT_ONLY_COLUMNS};
 const MAX_ACTIVE_FIELD_COUNT = 30;
 // These two count what is archived as well.
 const MAX_STORED_FIELD_COUNT = 100;

@@ -1,4 +1,5 @@
 import {hasFullScope, hasPermission} from '../../permissions.js';
+import {listCustomColumns} from '../customFields/columns.js';
 import {EXPORT_ONLY_COLUMNS} from './exportOnlyColumns.js';
 import {IMPORTABLE_COLUMNS} from './importableColumns.js';
 
@@ -12,20 +13,21 @@ import {IMPORTABLE_COLUMNS} from './importableColumns.js';
  * @property {string[]} [aliases] Other headings that an import recognises.
  * @property {boolean} [isRequired]
  * @property {unknown} [defaultValue] What an import stores for an empty cell.
+ * @property {(value: unknown) => {code: string, detail: string} | undefined} [findProblem] A rule that the create schema lacks.
  * @property {boolean} [isExportOnly]
  * @property {string} [exportPermission] Needed in addition to the collection's own.
  * @property {string} [importPermission] Needed in addition to the collection's own.
  * @property {boolean} [needsFullScope] Whether those two permissions need scope "all".
  */
 
-const BUILT_IN_COLUMNS = {...IMPORTABLE_COLUMNS, ...EXPORT_ONLY_COLUMNS};
+export const BUILT_IN_COLUMNS = {...IMPORTABLE_COLUMNS, ...EXPORT_ONLY_COLUMNS};
 
 /**
  * The single source of a collection's columns in the transaction's tenant, for import and export.
  * @returns {Promise<Column[]>}
  */
 export async function listColumns(transaction, collection) {
-  return BUILT_IN_COLUMNS[collection];
+  return [...BUILT_IN_COLUMNS[collection], ...(await listCustomColumns(transaction, collection))];
 }
 
 /** `direction` is "import" or "export". */

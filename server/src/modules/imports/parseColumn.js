@@ -9,18 +9,26 @@ const BOOLEAN_WORDS = new Map([
   ...['no', 'n', 'false', '0'].map(word => [word, false]),
 ]);
 
+/** Punctuation is ignored unless it tells two choices apart, as in "A+" and "A-". */
 function buildChoiceWords({choices}) {
+  const entries = Object.entries(choices);
+  const isSoleMatch = label =>
+    entries.every(([, other]) => other === label || buildWordKey(other) !== buildWordKey(label));
   return new Map(
-    Object.entries(choices).flatMap(([value, label]) => [
+    entries.flatMap(([value, label]) => [
       [buildWordKey(value), value],
-      [buildWordKey(label), value],
+      [
+        isSoleMatch(label) && buildWordKey(label) ? buildWordKey(label) : label.toLowerCase(),
+        value,
+      ],
     ]),
   );
 }
 
 function parseWords(rows, {field}, valuesByWord) {
   return forEachInBatches(rows, row => {
-    const value = valuesByWord.get(buildWordKey(row.getCell(field)));
+    const cell = String(row.getCell(field));
+    const value = valuesByWord.get(cell.toLowerCase()) ?? valuesByWord.get(buildWordKey(cell));
     if (value === undefined) {
       row.addProblem(
         field,

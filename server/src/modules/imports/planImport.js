@@ -1,5 +1,5 @@
 import {InvalidFieldError} from '../../errors.js';
-import {isColumnPermitted} from '../exports/columns.js';
+import {getFieldValue, isColumnPermitted} from '../exports/columns.js';
 import {forEachInBatches} from './batches.js';
 import {suggestMapping} from './headings.js';
 import {ImportRow} from './ImportRow.js';
@@ -79,6 +79,12 @@ function validateRow(row, schema, columns) {
       'too_many_cells',
       `the row has ${row.cells.length} cells and the header ${row.mapping.length}`,
     );
+  }
+  for (const {field, findProblem} of columns) {
+    const problem = findProblem?.(getFieldValue(row.values, field));
+    if (problem) {
+      row.addProblem(field, problem.code, problem.detail);
+    }
   }
   const {data, error} = schema.safeParse(row.values);
   row.values = data ?? row.values;
