@@ -89,7 +89,7 @@ test('reads a change in the audit log', async ({backend, openApp}) => {
   const page = await openApp(admin.email);
 
   await openModule(page, 'Audit log');
-  await findRow(page, 'Changed task Order paper').click();
+  await findRow(page, 'Changed task “Order paper”').click();
 
   await expect(findSheet(page)).toContainText(/Priority\s*High\s*Was: Medium/);
 });

@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {
   AppText,
   ChoiceField,
-  DateField,
   FilterAction,
   hasActiveFilter,
   Page,
   RecordList,
 } from '../../components';
+import {DateRangeFields} from '../../components/forms/DateRangeFields';
 import {useTenant} from '../../context/TenantContext';
 import {listPermittedModules} from '../../navigation/modules';
 import {useAuditEntriesQuery} from '../../services/api/audit';
@@ -25,10 +25,6 @@ const EMPTY_STATE = {
   title: 'No changes to show',
   message: 'Changes to the records that your role can view appear here.',
 };
-
-function findEndDateProblem(to, {from}) {
-  return from && to < from ? "This can't be before the From date." : undefined;
-}
 
 function FilterFields({form, hasModuleField}) {
   const tenantContext = useTenant();
@@ -63,15 +59,7 @@ function FilterFields({form, hasModuleField}) {
         noneLabel="Any"
         options={listOptions(AUDIT_ACTIONS)}
       />
-      <DateField form={form} name="from" label="From" placeholder="Any date" isClearable />
-      <DateField
-        form={form}
-        name="to"
-        label="To"
-        placeholder="Any date"
-        isClearable
-        validate={findEndDateProblem}
-      />
+      <DateRangeFields form={form} />
     </>
   );
 }

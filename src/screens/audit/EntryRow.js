@@ -36,6 +36,7 @@ export function EntryRow({entry, onPress}) {
         </>
       }
       leading={<IconTile icon={icon} tone={tone} />}
+      hasChevron={false}
       onPress={onPress}
     />
   );

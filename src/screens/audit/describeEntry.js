@@ -49,10 +49,10 @@ function getChangeLabel({field, key}) {
   return FIELD_LABELS[field] ?? toSentenceCase(field);
 }
 
-/** Returns a sentence without its subject, such as "Changed lead Elena Rossi". */
+/** Returns a sentence without its subject, such as: Changed lead “Elena Rossi”. */
 export function describeAction({action, recordType, recordName, employeeName}) {
   const {noun = 'record', isNamedByDate} = RECORD_TYPES[recordType] ?? {};
-  const name = recordName && isNamedByDate ? formatDate(recordName) : recordName;
+  const name = recordName && (isNamedByDate ? formatDate(recordName) : `“${recordName}”`);
   const owner = employeeName && recordType !== 'member' && `for ${employeeName}`;
   return [AUDIT_ACTIONS[action].label, noun, name, owner].filter(Boolean).join(' ');
 }

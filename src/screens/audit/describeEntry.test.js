@@ -3,7 +3,7 @@ import {describeAction, describeChanges} from './describeEntry';
 const TENANT = {currency: 'GBP', currencySymbol: '£', currencyDecimals: 2};
 
 test.each([
-  [{action: 'update', recordType: 'lead', recordName: 'Elena Rossi'}, 'Changed lead Elena Rossi'],
+  [{action: 'update', recordType: 'lead', recordName: 'Elena Rossi'}, 'Changed lead “Elena Rossi”'],
   [
     {action: 'insert', recordType: 'leaveRequest', employeeName: 'Ben Lee'},
     'Added a leave request for Ben Lee',
