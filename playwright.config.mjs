@@ -27,5 +27,6 @@ export default defineConfig({
   projects: [
     {name: 'e2e', testDir: 'e2e', testMatch: '*.spec.mjs'},
     {name: 'screenshots', testDir: 'e2e/screenshots', testMatch: '*.capture.mjs', timeout: 600_000},
+    {name: 'benchmark', testDir: 'e2e/benchmark', testMatch: '*.benchmark.mjs', timeout: 1_800_000},
   ],
 });

@@ -12,27 +12,29 @@ const TenantContext = createContext(null);
 function useLiveUpdates(tenantId) {
   const {config, connectivity} = useServices();
   const {api, profile, readCache} = useUserSession();
-  useEffect(
-    () =>
-      connectLiveUpdates({
-        apiUrl: config.apiUrl,
-        api,
-        connectivity,
-        tenantId,
-        onChange(collections) {
-          readCache.invalidateCollections(tenantId, collections);
-          if (collections.includes('tenant')) {
-            profile.refreshProfile();
-          }
-        },
-        onConnected() {
-          readCache.getQueryClient(tenantId).invalidateQueries();
+  useEffect(() => {
+    const connectionGate = readCache.getConnectionGate(tenantId);
+    if (connectivity.store.getState().isOnline) {
+      connectionGate.holdReads();
+    }
+    return connectLiveUpdates({
+      apiUrl: config.apiUrl,
+      api,
+      connectivity,
+      tenantId,
+      onChange(collections) {
+        readCache.invalidateCollections(tenantId, collections);
+        if (collections.includes('tenant')) {
           profile.refreshProfile();
-        },
-        onRejected: profile.refreshProfile,
-      }),
-    [api, config, connectivity, profile, readCache, tenantId],
-  );
+        }
+      },
+      onConnected() {
+        connectionGate.handleConnected();
+        profile.refreshProfile();
+      },
+      onRejected: profile.refreshProfile,
+    });
+  }, [api, config, connectivity, profile, readCache, tenantId]);
 }
 
 /** Provides the active tenant and its query client. Shows `fallback` until the tenant's cache is loaded. */

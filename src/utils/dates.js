@@ -1,6 +1,8 @@
 // A calendar date is a "YYYY-MM-DD" string, and an instant an ISO 8601 string or a Date.
 import {addDays} from 'date-fns/addDays';
+import {addMonths} from 'date-fns/addMonths';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {endOfMonth} from 'date-fns/endOfMonth';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 
@@ -30,6 +32,12 @@ export function formatDate(date, pattern = 'd MMM yyyy') {
 
 export function shiftDate(date, dayCount) {
   return format(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
+}
+
+/** The first and last date of the month that is `monthOffset` months after that of `date`. */
+export function getMonthRange(date, monthOffset = 0) {
+  const month = addMonths(parseISO(date), monthOffset);
+  return {from: format(month, 'yyyy-MM-01'), to: format(endOfMonth(month), 'yyyy-MM-dd')};
 }
 
 export function countDaysBetween(startDate, endDate) {

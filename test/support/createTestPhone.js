@@ -58,6 +58,7 @@ export function createTestPhone() {
   }
 
   const phone = {
+    connectivity,
     rows,
     storedFileNames,
     toasts: [],

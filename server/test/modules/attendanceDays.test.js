@@ -205,7 +205,7 @@ describe('summarizeAttendance', () => {
     const {late} = await createRoster();
 
     expect(await summarizeAs(late)).toMatchObject({
-      ownRecord: {status: 'late'},
+      ownRecords: [{status: 'late'}],
       rosterCounts: null,
     });
   });
@@ -214,7 +214,7 @@ describe('summarizeAttendance', () => {
     const {admin} = await createRoster();
 
     expect(await summarizeAs(admin)).toEqual({
-      ownRecord: null,
+      ownRecords: [],
       rosterCounts: {...ZERO_COUNTS, late: 1, absent: 1, present: 1, onLeave: 1},
     });
   });

@@ -44,10 +44,9 @@ describe('sections', () => {
 
     const {attendance} = await getDashboard(member);
 
-    expect(attendance.ownRecord).toMatchObject({
-      checkIn: '2026-02-02T08:52:00.000Z',
-      checkOut: null,
-    });
+    expect(attendance.ownRecords).toMatchObject([
+      {checkIn: '2026-02-02T08:52:00.000Z', checkOut: null},
+    ]);
   });
 
   test('counts the leave that awaits an approver', async () => {

@@ -1,6 +1,3 @@
-import {addMonths} from 'date-fns/addMonths';
-import {format} from 'date-fns/format';
-import {parseISO} from 'date-fns/parseISO';
 import {useState} from 'react';
 import {FigureStrip, ListRow, Page, RecordList} from '../../components';
 import {TransferMenu} from '../../components/lists/TransferMenu';
@@ -8,7 +5,7 @@ import {DateTile} from '../../components/DateTile';
 import {PeriodStepper} from '../../components/PeriodStepper';
 import {useTenant} from '../../context/TenantContext';
 import {useAttendanceHistoryQuery} from '../../services/api/attendance';
-import {formatDate, shiftDate} from '../../utils/dates';
+import {formatDate, getMonthRange} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 import {
   DAY_STATUSES,
@@ -19,10 +16,6 @@ import {
 } from './attendanceText';
 import {DaySheet} from './DaySheet';
 import {DayStatus} from './DayStatus';
-
-function getMonthStart(date, monthOffset) {
-  return format(addMonths(parseISO(date), monthOffset), 'yyyy-MM-01');
-}
 
 function countStatuses(days) {
   return Object.fromEntries(
@@ -38,8 +31,7 @@ export function HistoryPage({employeeId, employeeName, tabs, children}) {
   const {tenant, today} = useTenant();
   const [monthOffset, setMonthOffset] = useState(0);
   const [openDayId, setOpenDayId] = useState(null);
-  const from = getMonthStart(today, monthOffset);
-  const to = shiftDate(getMonthStart(from, 1), -1);
+  const {from, to} = getMonthRange(today, monthOffset);
   const history = useAttendanceHistoryQuery({employeeId, from, to});
 
   const days = history.data?.filter(day => day.status !== 'dayOff' || day.holidayName);

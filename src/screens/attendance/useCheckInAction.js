@@ -30,13 +30,13 @@ export function useCheckInAction(openRecord) {
     const tapTime = new Date().toISOString();
     setLastTap(null);
     setIsLocating(true);
-    const position = await location.getPosition({timeoutMs: LOCATION_TIMEOUT_MS});
-    setIsLocating(false);
-
-    const {latitude = null, longitude = null} = position;
+    const pendingPosition = location
+      .getPosition({timeoutMs: LOCATION_TIMEOUT_MS})
+      .finally(() => setIsLocating(false));
     const outcome = await (openRecord
-      ? checkOut(openRecord, {checkOut: tapTime, checkOutLat: latitude, checkOutLng: longitude})
-      : checkIn({checkIn: tapTime, checkInLat: latitude, checkInLng: longitude}));
+      ? checkOut(openRecord, tapTime, pendingPosition)
+      : checkIn(tapTime, pendingPosition));
+    const position = await pendingPosition;
     setLastTap({date: getTenantDate(tenant, tapTime), locationStatus: position.status});
     notifyWriteOutcome(outcome, openRecord ? 'Check-out saved' : 'Check-in saved');
   });

@@ -1,6 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {MessageState, Page, QueryFallback, ScrollBody, TenantHeader} from '../../components';
 import {useDashboardQuery, useNextTasks} from '../../services/api/dashboard';
+import {useListPrefetch} from '../../services/api/prefetch';
 import {TodayCard} from '../attendance/TodayCard';
 import {PendingTotalsNote} from '../ledger/PendingTotalsNote';
 import {Greeting} from './Greeting';
@@ -17,6 +18,7 @@ export function DashboardScreen({navigation}) {
   const dashboard = query.data;
   const nextTasks = useNextTasks(query);
   const {steps, hideSteps} = useSetupSteps(dashboard);
+  useListPrefetch({isEnabled: Boolean(dashboard)});
   const hasLeads = dashboard?.populatedTables.includes('leads');
   const hasEntries = dashboard?.populatedTables.includes('ledger');
   const hasNoSections = steps?.length === 0 && !hasLeads && !hasEntries && nextTasks.length === 0;

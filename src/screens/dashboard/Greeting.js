@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components';
 import {useTenant} from '../../context/TenantContext';
@@ -13,7 +14,7 @@ function getPartOfDay(time) {
   return time < '18:00' ? 'afternoon' : 'evening';
 }
 
-export function Greeting() {
+function GreetingContent() {
   const {tenant, today} = useTenant();
   const [firstName] = useProfile().user.displayName.split(' ');
   const partOfDay = getPartOfDay(getTenantTime(tenant, useCurrentMinute()));
@@ -28,5 +29,7 @@ export function Greeting() {
     </View>
   );
 }
+
+export const Greeting = memo(GreetingContent);
 
 const styles = StyleSheet.create({greeting: {paddingHorizontal: SPACING.tiny}});

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Rect} from 'react-native-svg';
 import {AppText, SectionTitle, Surface, Touchable} from '../../components';
@@ -14,7 +15,7 @@ const DIGIT_WIDTH = 8;
 const MAX_FONT_SCALE = 1.4;
 
 /** `items` are the Dashboard's lead counts by status. */
-export function LeadFunnel({items}) {
+function LeadFunnelContent({items}) {
   const navigation = useNavigation();
   const {chartRamp} = usePalette();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
@@ -70,6 +71,8 @@ export function LeadFunnel({items}) {
     </View>
   );
 }
+
+export const LeadFunnel = memo(LeadFunnelContent);
 
 const styles = StyleSheet.create({
   card: {paddingVertical: SPACING.tiny},

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {AppText, SectionTitle, StatusIndicator, Surface, Touchable} from '../../components';
 import {useTenant} from '../../context/TenantContext';
@@ -42,7 +43,7 @@ function MonthLegend({month}) {
 }
 
 /** `months` are the Dashboard's monthly totals, oldest first. */
-export function MoneyChart({months}) {
+function MoneyChartContent({months}) {
   const navigation = useNavigation();
   const palette = usePalette();
   const styles = useStyles();
@@ -92,6 +93,8 @@ export function MoneyChart({months}) {
     </View>
   );
 }
+
+export const MoneyChart = memo(MoneyChartContent);
 
 const useStyles = createStylesHook(palette => ({
   card: {paddingHorizontal: SPACING.small, paddingBottom: SPACING.small},

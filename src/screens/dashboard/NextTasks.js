@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {ListRow, RowGroup, StatusIndicator} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {formatRelativeDate} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 import {isTaskOverdue} from '../tasks/taskStatuses';
 
-export function NextTasks({tasks}) {
+function NextTasksContent({tasks}) {
   const navigation = useNavigation();
   const {today} = useTenant();
   return (
@@ -27,3 +28,5 @@ export function NextTasks({tasks}) {
     </RowGroup>
   );
 }
+
+export const NextTasks = memo(NextTasksContent);

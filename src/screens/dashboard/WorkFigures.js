@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {FigureStrip} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 
 /** `dashboard` is undefined until it loads, and the figures then show dashes. */
-export function WorkFigures({dashboard}) {
+function WorkFiguresContent({dashboard}) {
   const navigation = useNavigation();
   const {hasPermission} = useTenant();
   const figures = [
@@ -26,3 +27,5 @@ export function WorkFigures({dashboard}) {
   ].filter(Boolean);
   return figures.length > 0 ? <FigureStrip figures={figures} /> : null;
 }
+
+export const WorkFigures = memo(WorkFiguresContent);

@@ -19,7 +19,7 @@ export const ACCOUNTS = defineCollection({
   getComparator: () => compareByName,
 });
 
-const ACCOUNT_NAMES = defineNameDirectory(ACCOUNTS);
+export const ACCOUNT_NAMES = defineNameDirectory(ACCOUNTS);
 
 /**
  * @param {import('./schema').operations['listAccounts']['parameters']['query']} filters

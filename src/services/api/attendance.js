@@ -2,7 +2,9 @@ import {useMemo} from 'react';
 import {useTenant} from '../../context/TenantContext';
 import {formatDate, getTenantDate, getTenantTime} from '../../utils/dates';
 import {compareBy, compareDescendingBy} from '../../utils/text';
+import {applyEffectsToList} from '../offline/applyEffects';
 import {applyEffectsToDay, applyEffectsToHistory, compareByCheckIn} from './attendanceDays';
+import {useDashboardQuery} from './dashboard';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
 import {useQueuedWrites} from './hooks/useQueuedWrites';
@@ -11,7 +13,6 @@ import {useWriteEffects} from './hooks/useWriteEffects';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-const RECENT_RECORD_COUNT = 20;
 const ROSTER_ORDER = ['late', 'absent', 'incomplete', 'present', 'expected', 'onLeave', 'dayOff'];
 const DAY_DEPENDENCIES = ['attendance', 'directory', 'holidays', 'tenant'];
 
@@ -26,7 +27,7 @@ const MISSING_RECORDS = {...ATTENDANCE, path: '/attendance/corrections'};
 const compareByStatus = compareBy(day => ROSTER_ORDER.indexOf(day.status));
 const compareByName = compareBy(day => day.employeeName);
 
-const ROSTER = defineCollection({
+export const ROSTER = defineCollection({
   name: 'attendanceRoster',
   path: '/attendance/roster',
   dependsOn: DAY_DEPENDENCIES,
@@ -36,14 +37,25 @@ const ROSTER = defineCollection({
 });
 
 /**
- * The member's records of today, earliest first. The request names no date, so that its cached
- * response stays usable offline after midnight.
+ * The member's records of today, earliest first, from the Dashboard's response. Its request names no
+ * date, so the cached response stays usable offline after midnight.
  * @returns {{status: string, records: Schemas['AttendanceRecord'][]}}
  */
 export function useOwnRecordsTodayQuery() {
   const {employeeId, today} = useTenant();
-  const {status, data = []} = useListQuery(ATTENDANCE, {employeeId, limit: RECENT_RECORD_COUNT});
-  return {status, records: data.filter(record => record.date === today).sort(compareByCheckIn)};
+  const {status, data, requestedAt = 0} = useDashboardQuery();
+  const effects = useWriteEffects(ATTENDANCE.name, requestedAt);
+  const isOwnRecordToday = record => record.employeeId === employeeId && record.date === today;
+  const records = applyEffectsToList(
+    (data?.attendance?.ownRecords ?? []).filter(isOwnRecordToday),
+    effects,
+    {
+      belongsInList: isOwnRecordToday,
+      compareRecords: compareByCheckIn,
+      findCachedRecord: () => undefined,
+    },
+  );
+  return {status: records.length > 0 ? 'ready' : status, records};
 }
 
 /**
@@ -62,17 +74,17 @@ export function useRosterQuery(filters) {
   return {...list, data};
 }
 
+export function describeHistoryResource(query) {
+  return {path: '/attendance/history', query, dependsOn: DAY_DEPENDENCIES};
+}
+
 /**
  * @param {import('./schema').operations['getAttendanceHistory']['parameters']['query']} query
  * @returns {{data?: Schemas['AttendanceDay'][]}}
  */
 export function useAttendanceHistoryQuery(query) {
   const tenantContext = useTenant();
-  const history = useResourceQuery({
-    path: '/attendance/history',
-    query,
-    dependsOn: DAY_DEPENDENCIES,
-  });
+  const history = useResourceQuery(describeHistoryResource(query));
   const effects = useWriteEffects(ATTENDANCE.name, history.requestedAt);
   const data = useMemo(
     () => history.data && applyEffectsToHistory(history.data, effects, tenantContext),
@@ -100,26 +112,37 @@ export function useAttendanceWrites() {
   });
 
   return {
-    /** @param {Schemas['CheckIn']} body */
-    checkIn: body =>
+    /**
+     * The tap is stored at once, so that it survives if the app ends before `pendingPosition` resolves.
+     * @param {Schemas['CheckIn']['checkIn']} checkIn
+     * @param {Promise<{latitude?: number, longitude?: number}>} pendingPosition
+     */
+    checkIn: (checkIn, pendingPosition) =>
       writes.createRecord({
-        label: `Check-in on ${describeTap(body.checkIn)}`,
-        body,
+        label: `Check-in on ${describeTap(checkIn)}`,
+        body: {checkIn},
         predictedValues: {
-          ...predictCheckIn(body.checkIn),
+          ...predictCheckIn(checkIn),
           employeeId,
           checkOut: null,
-          hasLocation: body.checkInLat !== null,
+          hasLocation: false,
         },
+        lateFields: pendingPosition.then(({latitude = null, longitude = null}) => ({
+          body: {checkInLat: latitude, checkInLng: longitude},
+          predictedValues: {hasLocation: latitude !== null},
+        })),
       }),
-    /** @param {Schemas['CheckOut']} body */
-    checkOut: (record, body) =>
+    /** @param {Schemas['CheckOut']['checkOut']} checkOut */
+    checkOut: (record, checkOut, pendingPosition) =>
       writes.runRecordAction({
-        label: `Check-out on ${describeTap(body.checkOut)}`,
+        label: `Check-out on ${describeTap(checkOut)}`,
         id: record.id,
         action: 'check-out',
-        body,
-        predictedValues: body,
+        body: {checkOut},
+        predictedValues: {checkOut},
+        lateFields: pendingPosition.then(({latitude = null, longitude = null}) => ({
+          body: {checkOutLat: latitude, checkOutLng: longitude},
+        })),
       }),
     /** @param {Schemas['AttendanceCorrection']} body */
     correctRecord: (day, record, body) =>

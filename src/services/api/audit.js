@@ -1,6 +1,6 @@
 import {getTenantDate} from '../../utils/dates';
 import {compareDescendingBy} from '../../utils/text';
-import {ANY_COLLECTION} from '../offline/createReadCache';
+import {ANY_COLLECTION} from '../offline/createInvalidator';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
 

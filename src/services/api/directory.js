@@ -1,13 +1,18 @@
+import {useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {compareBy} from '../../utils/text';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
-import {useResourceQuery} from './hooks/useResourceQuery';
+import {useReadRequest} from './hooks/useReadRequest';
+import {buildResourceOptions, useResourceQuery} from './hooks/useResourceQuery';
 
 /** @typedef {import('./schema').components['schemas']['DirectoryMember']} DirectoryMember */
 /** @typedef {import('./schema').components['schemas']['DirectoryEmployee']} DirectoryEmployee */
 
-const EMPLOYEE_NAMES = defineCollection({
+const MEMBER_DIRECTORY = {path: '/directory/members', dependsOn: ['directory']};
+const selectMembers = data => data.body.items;
+
+export const EMPLOYEE_NAMES = defineCollection({
   name: 'directory',
   path: '/directory/employees',
   getSearchText: employee => employee.fullName,
@@ -16,12 +21,17 @@ const EMPLOYEE_NAMES = defineCollection({
 
 /** @returns {{data?: {items: DirectoryMember[]}}} */
 export function useMemberDirectoryQuery() {
-  return useResourceQuery({path: '/directory/members', dependsOn: ['directory']});
+  return useResourceQuery(MEMBER_DIRECTORY);
 }
 
 /** Returns a function from a user id to that member's name, which is undefined while unknown. */
 export function useMemberNameLookup() {
-  const members = useMemberDirectoryQuery().data?.items;
+  // Every row calls this, so mounting requests nothing and an unchanged response renders nothing.
+  const {data: members} = useQuery({
+    ...buildResourceOptions(MEMBER_DIRECTORY, useReadRequest()),
+    select: selectMembers,
+    refetchOnMount: false,
+  });
   return useMemo(() => {
     const namesById = new Map(members?.map(member => [member.userId, member.displayName]));
     return userId => namesById.get(userId);

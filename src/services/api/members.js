@@ -8,7 +8,7 @@ import {useResourceQuery} from './hooks/useResourceQuery';
 
 const STATUS_ORDER = ['active', 'invited', 'deactivated'];
 
-const MEMBERS = defineCollection({
+export const MEMBERS = defineCollection({
   name: 'members',
   getSearchText: member => `${member.displayName ?? ''} ${member.email}`,
   getComparator: () =>

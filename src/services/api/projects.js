@@ -30,7 +30,7 @@ export const PROJECTS = defineCollection({
   },
 });
 
-const PROJECT_NAMES = defineNameDirectory(PROJECTS, {isOpen: matchesIsOpen});
+export const PROJECT_NAMES = defineNameDirectory(PROJECTS, {isOpen: matchesIsOpen});
 
 /**
  * @param {import('./schema').operations['listProjects']['parameters']['query']} filters

@@ -7,7 +7,7 @@ import {useResourceQuery} from './hooks/useResourceQuery';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-const ROLES = defineCollection({
+export const ROLES = defineCollection({
   name: 'roles',
   getSearchText: role => role.name,
   getComparator: () => compareBy(role => role.name.toLowerCase()),

@@ -19,11 +19,13 @@ export const isPlainObject = value => value?.constructor === Object;
 
 /** Merges object values one level deep, as the API does for a field such as `customFields`. */
 export function mergeValues(record, values) {
-  const mergedEntries = Object.entries(values).map(([field, value]) => [
-    field,
-    isPlainObject(value) && isPlainObject(record[field]) ? {...record[field], ...value} : value,
-  ]);
-  return {...record, ...Object.fromEntries(mergedEntries)};
+  const mergedRecord = {...record, ...values};
+  for (const field of Object.keys(record)) {
+    if (isPlainObject(values[field]) && isPlainObject(record[field])) {
+      mergedRecord[field] = {...record[field], ...values[field]};
+    }
+  }
+  return mergedRecord;
 }
 
 /** Returns the record after `effect`, or undefined when there is none. */
@@ -35,6 +37,19 @@ export function applyEffect(record, effect) {
     return appendItem(record, effect);
   }
   return {...mergeValues(record ?? {}, effect.values), isPending: effect.isPending};
+}
+
+/** Puts each of `newRows` before the first of `rows` that sorts after it. */
+function mergeSortedRows(rows, newRows, compareRecords) {
+  const mergedRows = [];
+  let index = 0;
+  for (const newRow of newRows) {
+    while (index < rows.length && compareRecords(newRow, rows[index]) >= 0) {
+      mergedRows.push(rows[index++]);
+    }
+    mergedRows.push(newRow);
+  }
+  return [...mergedRows, ...rows.slice(index)];
 }
 
 /**
@@ -60,12 +75,9 @@ export function applyEffectsToList(
     changedRecordsById.set(recordId, applyEffect(record, effect));
   }
 
-  const resultRows = rows.filter(row => !changedRecordsById.has(row.id));
-  for (const record of changedRecordsById.values()) {
-    if (record && belongsInList(record)) {
-      const index = resultRows.findIndex(row => compareRecords(record, row) < 0);
-      resultRows.splice(index === -1 ? resultRows.length : index, 0, record);
-    }
-  }
-  return resultRows;
+  const keptRows = rows.filter(row => !changedRecordsById.has(row.id));
+  const changedRows = [...changedRecordsById.values()]
+    .filter(record => record && belongsInList(record))
+    .sort(compareRecords);
+  return mergeSortedRows(keptRows, changedRows, compareRecords);
 }

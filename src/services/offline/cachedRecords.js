@@ -3,6 +3,14 @@
 import {applyEffect} from './applyEffects';
 import {CONFIRMED_EFFECTS_KEY} from './confirmedEffects';
 
+const DASHBOARD_KEY = ['/dashboard', 'resource', {}];
+
+/** The Dashboard's next tasks must open offline, also when no cached list holds them. */
+function listDashboardSnapshots(queryClient, collectionName) {
+  const data = collectionName === 'tasks' && queryClient.getQueryData(DASHBOARD_KEY);
+  return data ? [{time: data.requestedAt, records: data.body.tasks?.nextTasks}] : [];
+}
+
 function listSnapshots(queryClient, collectionName) {
   const listQueries = kind =>
     queryClient.getQueriesData({queryKey: [collectionName, kind]}).filter(([, data]) => data);
@@ -17,7 +25,7 @@ function listSnapshots(queryClient, collectionName) {
     time: requestedAt,
     records: [record],
   }));
-  return [...lists, ...records];
+  return [...lists, ...records, ...listDashboardSnapshots(queryClient, collectionName)];
 }
 
 function deleteAbsentRecords(recordsById, {records, completeFilters}, matchesFilters) {

@@ -20,6 +20,7 @@ export function connectLiveUpdates({
   const socket = io(apiUrl, {
     transports: ['websocket'],
     forceNew: true,
+    autoConnect: connectivity.store.getState().isOnline,
     auth: sendAuth =>
       api.runWithAccessToken(accessToken => sendAuth({accessToken, tenantId})).catch(() => {}),
   });

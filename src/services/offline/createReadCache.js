@@ -1,18 +1,14 @@
 import {QueryCache, QueryClient} from '@tanstack/react-query';
-import debounce from 'lodash.debounce';
 import {isRefusal} from '../api/RequestError';
-import {addConfirmedEffects} from './confirmedEffects';
+import {addConfirmedEffects, CONFIRMED_EFFECTS_KEY} from './confirmedEffects';
+import {createConnectionGate} from './createConnectionGate';
+import {createInvalidator} from './createInvalidator';
 import {persistQueries, restoreQueries} from './queryPersistence';
 import {listKeysWithPrefix, removeRows} from './storageRows';
 
 /** Part of each row's key. The cache holds nothing that the server lacks, so a new version starts empty. */
 const CACHE_FORMAT_VERSION = 1;
 const CACHE_PREFIX = 'cache/';
-const INVALIDATION_DELAY_MS = 100;
-const MAX_INVALIDATION_DELAY_MS = 1000;
-
-/** In `meta.dependsOn`, refetches the query whenever any collection changes. */
-export const ANY_COLLECTION = '*';
 
 function createQueryClient(onAccessDenied) {
   function handleQueryError({status}, {queryKey: [collection, kind, recordId]}) {
@@ -33,34 +29,9 @@ function createQueryClient(onAccessDenied) {
       },
     },
   });
+  // Sharing by index would copy every effect when the oldest is dropped.
+  queryClient.setQueryDefaults(CONFIRMED_EFFECTS_KEY, {structuralSharing: false});
   return queryClient;
-}
-
-function dependsOnAny({queryKey, meta}, collections) {
-  const dependencies = [queryKey[0], ...(meta?.dependsOn ?? [])];
-  return dependencies.some(
-    collection => collection === ANY_COLLECTION || collections.has(collection),
-  );
-}
-
-/** Batches invalidations, so that replaying a long queue does not refetch after every write. */
-function createInvalidator(queryClient) {
-  let pendingCollections = new Set();
-  const flushInvalidations = debounce(
-    () => {
-      const collections = pendingCollections;
-      pendingCollections = new Set();
-      const filters = {predicate: query => dependsOnAny(query, collections)};
-      // A first fetch that is under way may predate the change, and invalidating alone would keep it.
-      queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
-    },
-    INVALIDATION_DELAY_MS,
-    {maxWait: MAX_INVALIDATION_DELAY_MS},
-  );
-  return function invalidateCollections(collections) {
-    collections.forEach(collection => pendingCollections.add(collection));
-    flushInvalidations();
-  };
 }
 
 /** The server's answer replaces the values that the app predicted for the same record or item. */
@@ -89,7 +60,11 @@ export function createReadCache({storage, userId, onAccessDenied}) {
     if (!tenantCachesById.has(tenantId)) {
       const queryClient = createQueryClient(onAccessDenied);
       const prefix = getTenantPrefix(tenantId);
-      const tenantCache = {queryClient, invalidateCollections: createInvalidator(queryClient)};
+      const tenantCache = {
+        queryClient,
+        connectionGate: createConnectionGate(queryClient),
+        invalidateCollections: createInvalidator(queryClient),
+      };
       // An unreadable cache is deleted, so that one bad row does not spoil every later start.
       tenantCache.restoration = restoreQueries(queryClient, storage, prefix)
         .catch(() => deleteRows(prefix))
@@ -150,6 +125,7 @@ export function createReadCache({storage, userId, onAccessDenied}) {
   return {
     openQueryClient,
     getQueryClient: tenantId => getTenantCache(tenantId).queryClient,
+    getConnectionGate: tenantId => getTenantCache(tenantId).connectionGate,
     invalidateCollections: (tenantId, collections) =>
       getTenantCache(tenantId).invalidateCollections(collections),
     confirmWrite,

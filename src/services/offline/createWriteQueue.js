@@ -157,24 +157,42 @@ export function createWriteQueue({
     });
   }
 
+  async function storeEntry(write, entryId) {
+    assertCarriesNoPay(write.request);
+    // Insertions are chained so that a fast one cannot overtake an earlier, slower one.
+    const insertion = lastInsertion.then(() =>
+      queueStorage.insertEntry(buildEntry(write, ++lastSequenceNumber, entryId)),
+    );
+    lastInsertion = insertion.catch(() => {});
+    return insertion.catch(throwStorageError);
+  }
+
   /**
    * Stores `write`, then resolves with `{isQueued: false, result}` when the server accepts it promptly
    * and with `{isQueued: true}` when it has to wait. Rejects when it is refused promptly or cannot be stored.
    * @param {import('./queueEntries').Write} write
+   * @param {string} [draftId] The stored draft that `write` replaces.
    */
-  async function submitWrite(write) {
-    assertCarriesNoPay(write.request);
-    // Insertions are chained so that a fast one cannot overtake an earlier, slower one.
-    const insertion = lastInsertion.then(() =>
-      queueStorage.insertEntry(buildEntry(write, ++lastSequenceNumber)),
-    );
-    lastInsertion = insertion.catch(() => {});
-    const entry = await insertion.catch(throwStorageError);
-
+  async function submitWrite(write, draftId) {
+    const entry = await storeEntry(write, draftId);
     const outcome = canSend() && backoffTimer === null ? waitForResult(entry.id) : QUEUED_OUTCOME;
     store.setState({entries: [...getEntries(), entry], awaitedIds: [...waitersById.keys()]});
     replayEntries();
     return outcome;
+  }
+
+  /**
+   * Stores `draft` without sending it, and submits the result of `pendingWrite` in its row. If the app
+   * ends in between, the next start sends the draft.
+   */
+  async function submitDraft(draft, pendingWrite) {
+    const draftEntry = await storeEntry(draft);
+    try {
+      return await submitWrite(await pendingWrite, draftEntry.id);
+    } catch (error) {
+      await queueStorage.deleteEntries([draftEntry]).catch(() => {});
+      throw error;
+    }
   }
 
   /** Moves a waiting entry that keeps failing to the unsent changes, so that the rest can be sent. */
@@ -237,6 +255,7 @@ export function createWriteQueue({
     startQueue,
     stopQueue,
     submitWrite,
+    submitDraft,
     replayNow,
     setEntryAside,
     retryEntries,

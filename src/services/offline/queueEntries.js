@@ -23,10 +23,10 @@ import {listDependentEntries} from './listDependentEntries';
  */
 
 /** @returns {QueueEntry} */
-export function buildEntry(write, sequenceNumber) {
+export function buildEntry(write, sequenceNumber, id = generateUuid()) {
   return {
     ...write,
-    id: generateUuid(),
+    id,
     idempotencyKey: generateUuid(),
     sequenceNumber,
     createdAt: new Date().toISOString(),

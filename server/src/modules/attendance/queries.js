@@ -117,7 +117,7 @@ export function getLocalDay(transaction, employeeId, instant) {
     where tenants.id = ${transaction.member.tenantId}`);
 }
 
-/** The caller's open or else latest record today, and today's counts for a scope wider than "own". */
+/** The caller's records of today, and today's counts for a scope wider than "own". */
 export async function summarizeAttendance(transaction) {
   const {member} = transaction;
   const date = member.tenant.today;
@@ -125,6 +125,5 @@ export async function summarizeAttendance(transaction) {
     listEmployeeRecords(transaction, [member.employeeId], date, date),
     getScope(member, 'attendance') === 'own' ? null : countRosterDays(transaction, date),
   ]);
-  const ownRecord = ownRecords.find(record => !record.checkOut) ?? ownRecords.at(-1) ?? null;
-  return {ownRecord, rosterCounts};
+  return {ownRecords, rosterCounts};
 }

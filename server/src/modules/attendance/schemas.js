@@ -149,5 +149,5 @@ export const historySchema = z
   .meta({id: 'AttendanceHistory'});
 
 export const attendanceSummarySchema = z
-  .object({ownRecord: attendanceRecordSchema.nullable(), rosterCounts: dayCountsSchema.nullable()})
+  .object({ownRecords: z.array(attendanceRecordSchema), rosterCounts: dayCountsSchema.nullable()})
   .meta({id: 'AttendanceSummary'});

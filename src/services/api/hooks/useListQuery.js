@@ -4,7 +4,8 @@ import {useTenant} from '../../../context/TenantContext';
 import {applyEffectsToList} from '../../offline/applyEffects';
 import {collectCachedRecords} from '../../offline/cachedRecords';
 import {buildCacheOptions, buildQueryState, isRefused} from './queryState';
-import {useTenantApi} from './useTenantApi';
+import {useReadRequest} from './useReadRequest';
+import {useStableRows} from './useStableRows';
 import {useWriteEffects} from './useWriteEffects';
 
 /** Drops unset filters, and keeps the object's identity while its contents stay the same. */
@@ -16,6 +17,23 @@ function useActiveFilters(filters) {
   return useMemo(() => JSON.parse(filtersHash)[0], [filtersHash]);
 }
 
+export function buildListOptions(collection, filters, sendRead) {
+  return {
+    queryKey: [collection.name, 'list', filters],
+    async queryFn({pageParam}) {
+      const query = {...filters, cursor: pageParam};
+      const {requestedAt, body} = await sendRead({path: collection.path, query});
+      return {requestedAt, ...body};
+    },
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+    ...buildCacheOptions({
+      ...collection,
+      isPersisted: collection.isPersisted !== false && !filters.search,
+    }),
+  };
+}
+
 /**
  * Reads a paged list with the user's queued writes laid over it. While the server has not answered
  * these filters, the rows come from everything cached of the collection, and `isFromCache` is true offline.
@@ -25,27 +43,17 @@ function useActiveFilters(filters) {
 export function useListQuery(collection, requestedFilters = {}, {isEnabled = true} = {}) {
   const tenantContext = useTenant();
   const queryClient = useQueryClient();
-  const {sendRequest} = useTenantApi();
+  const sendRead = useReadRequest();
   const filters = useActiveFilters(requestedFilters);
 
   const query = useInfiniteQuery({
-    queryKey: [collection.name, 'list', filters],
-    queryFn: async ({pageParam}) => ({
-      requestedAt: Date.now(),
-      ...(await sendRequest({path: collection.path, query: {...filters, cursor: pageParam}})),
-    }),
-    initialPageParam: null,
-    getNextPageParam: page => page.nextCursor,
+    ...buildListOptions(collection, filters, sendRead),
     enabled: isEnabled,
-    ...buildCacheOptions({
-      ...collection,
-      isPersisted: collection.isPersisted !== false && !filters.search,
-    }),
   });
   const pages = query.data?.pages;
   const effects = useWriteEffects(collection.name, pages?.[0].requestedAt);
 
-  const rows = useMemo(() => {
+  const currentRows = useMemo(() => {
     const belongsInList = record => collection.matchesFilters(record, filters, tenantContext);
     const compareRecords = collection.getComparator(filters);
     let cachedRecordsById;
@@ -66,6 +74,7 @@ export function useListQuery(collection, requestedFilters = {}, {isEnabled = tru
       findCachedRecord: id => getCachedRecords().get(id),
     });
   }, [collection, effects, filters, pages, queryClient, tenantContext]);
+  const rows = useStableRows(currentRows);
 
   const hasRowsToShow = pages || rows.length > 0 || (query.isPaused && filters.search);
   return {

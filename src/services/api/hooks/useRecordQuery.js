@@ -4,8 +4,8 @@ import {applyEffect} from '../../offline/applyEffects';
 import {collectCachedRecords} from '../../offline/cachedRecords';
 import {RequestError} from '../RequestError';
 import {buildCacheOptions, buildQueryState, isRefused} from './queryState';
-import {useTenantApi} from './useTenantApi';
-import {useWriteEffects} from './useWriteEffects';
+import {useReadRequest} from './useReadRequest';
+import {useRecordEffects} from './useWriteEffects';
 
 const DELETED_ERROR = new RequestError({status: 404, code: 'not_found'});
 
@@ -18,32 +18,30 @@ const DELETED_ERROR = new RequestError({status: 404, code: 'not_found'});
  */
 export function useRecordQuery(collection, id) {
   const queryClient = useQueryClient();
-  const {sendRequest} = useTenantApi();
-  const isBeingCreated = useWriteEffects(collection.name).some(
-    effect => effect.recordId === id && effect.type === 'create',
+  const sendRead = useReadRequest();
+  const isBeingCreated = useRecordEffects(collection.name, [id]).some(
+    effect => effect.type === 'create',
   );
 
   const query = useQuery({
     queryKey: [collection.name, 'record', id],
-    queryFn: async () => ({
-      requestedAt: Date.now(),
-      record: await sendRequest({path: `${collection.path}/${id}`}),
-    }),
+    async queryFn() {
+      const {requestedAt, body} = await sendRead({path: `${collection.path}/${id}`});
+      return {requestedAt, record: body};
+    },
     enabled: Boolean(id) && !isBeingCreated,
     ...buildCacheOptions(collection),
   });
-  const effects = useWriteEffects(collection.name, query.data?.requestedAt);
+  const effects = useRecordEffects(collection.name, [id], query.data?.requestedAt);
   const fetchedRecord = query.isFetchedAfterMount ? query.data?.record : undefined;
 
   const record = useMemo(() => {
     const baseRecord =
       fetchedRecord ?? (id && collectCachedRecords(queryClient, collection.name).get(id));
-    return effects
-      .filter(effect => effect.recordId === id)
-      .reduce(applyEffect, baseRecord || undefined);
+    return effects.reduce(applyEffect, baseRecord || undefined);
   }, [collection, effects, fetchedRecord, id, queryClient]);
 
-  if (effects.some(effect => effect.recordId === id && effect.type === 'delete')) {
+  if (effects.some(effect => effect.type === 'delete')) {
     return {status: 'failed', error: DELETED_ERROR, refetch: query.refetch};
   }
   return buildQueryState(query, isRefused(query) && !isBeingCreated ? undefined : record);

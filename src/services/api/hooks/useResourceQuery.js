@@ -1,7 +1,15 @@
 import {useQuery} from '@tanstack/react-query';
 import {useUserSession} from '../../../context/UserSessionContext';
 import {buildCacheOptions, buildQueryState, isRefused} from './queryState';
-import {useTenantApi} from './useTenantApi';
+import {useReadRequest} from './useReadRequest';
+
+export function buildResourceOptions({path, query, dependsOn, isPersisted}, sendRead) {
+  return {
+    queryKey: [path, 'resource', query ?? {}],
+    queryFn: () => sendRead({path, query}),
+    ...buildCacheOptions({dependsOn, isPersisted}),
+  };
+}
 
 /**
  * Reads a response that is neither a list of records nor one record, such as a summary.
@@ -15,23 +23,11 @@ import {useTenantApi} from './useTenantApi';
  * @param {boolean} [options.isUserLevel] Cached for the user, not for the active tenant.
  * @returns {import('./queryState').QueryState & {requestedAt?: number}}
  */
-export function useResourceQuery({
-  path,
-  query,
-  dependsOn,
-  isPersisted,
-  isEnabled = true,
-  isUserLevel = false,
-}) {
+export function useResourceQuery({isEnabled = true, isUserLevel = false, ...resource}) {
   const {readCache} = useUserSession();
-  const {sendRequest} = useTenantApi();
+  const sendRead = useReadRequest();
   const result = useQuery(
-    {
-      queryKey: [path, 'resource', query ?? {}],
-      queryFn: async () => ({requestedAt: Date.now(), body: await sendRequest({path, query})}),
-      enabled: isEnabled,
-      ...buildCacheOptions({dependsOn, isPersisted}),
-    },
+    {...buildResourceOptions(resource, sendRead), enabled: isEnabled},
     isUserLevel ? readCache.getQueryClient(null) : undefined,
   );
   return {
