@@ -1,6 +1,6 @@
 import {ForbiddenError} from './errors.js';
 
-const RECORD_ACTIONS = ['view', 'create', 'edit', 'delete'];
+export const RECORD_ACTIONS = ['view', 'create', 'edit', 'delete'];
 const APPROVAL_ACTIONS = [...RECORD_ACTIONS, 'approve'];
 
 /** From narrowest to widest. */

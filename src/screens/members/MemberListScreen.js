@@ -11,7 +11,6 @@ import {
   WriteButton,
 } from '../../components';
 import {TransferMenu} from '../../components/lists/TransferMenu';
-import {PLANS} from '../../config/plans';
 import {useTenant} from '../../context/TenantContext';
 import {useAssignableRolesQuery, useMembersQuery} from '../../services/api/members';
 import {joinDetails} from '../../utils/text';
@@ -37,7 +36,7 @@ function SeatSummary() {
         figures={[
           {label: 'Seats used', value: tenant.seatsUsed},
           {label: 'Seats left', value: Math.max(tenant.seatLimit - tenant.seatsUsed, 0)},
-          {label: `${PLANS[tenant.plan].label} plan`, value: tenant.seatLimit},
+          {label: 'Plan limit', value: tenant.seatLimit},
         ]}
       />
       <SeatLimitNote />
@@ -124,7 +123,7 @@ export function MemberListScreen({navigation, route}) {
       )}
       {selectedMember && (
         <MemberDetailSheet
-          member={selectedMember}
+          member={list.data?.find(({id}) => id === selectedMember.id) ?? selectedMember}
           rolesQuery={rolesQuery}
           onClose={() => setSelectedMember(null)}
         />

@@ -26,6 +26,13 @@ export function usePurchaseFlow(subscription, {purchasePlan, restorePurchases}) 
   const navigation = useNavigation();
   const [note, setNote] = useState(null);
   const [isRestored, setIsRestored] = useState(false);
+  const [hasPurchaseFailed, setHasPurchaseFailed] = useState(false);
+
+  // A purchase whose response was lost has not failed once its order shows.
+  if (hasPurchaseFailed && subscription?.pendingOrder) {
+    setHasPurchaseFailed(false);
+    setNote(null);
+  }
 
   function showError(error) {
     setNote({tone: 'danger', message: describeError(error)});
@@ -34,7 +41,13 @@ export function usePurchaseFlow(subscription, {purchasePlan, restorePurchases}) 
     }
   }
 
+  function showPurchaseError(error) {
+    showError(error);
+    setHasPurchaseFailed(true);
+  }
+
   function waitForStore(pendingResult) {
+    setHasPurchaseFailed(false);
     setNote(null);
     setIsRestored(false);
     const timer = setTimeout(() => setNote(SLOW_NOTE), SLOW_STORE_DELAY_MS);
@@ -48,7 +61,7 @@ export function usePurchaseFlow(subscription, {purchasePlan, restorePurchases}) 
     if (outcome === 'ordered' && !navigation.isFocused()) {
       notifySuccess('Order placed');
     }
-  }, showError);
+  }, showPurchaseError);
 
   const [startRestore, isRestoring] = useAsyncAction(async () => {
     await waitForStore(restorePurchases());

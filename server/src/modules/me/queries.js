@@ -39,6 +39,7 @@ export async function getProfile(transaction, userId) {
 export function updateUser(transaction, userId, {displayName, lastTenantId}) {
   return transaction.execute(sql`
     update users
-    set display_name = coalesce(${displayName}, display_name), last_tenant_id = coalesce(${lastTenantId}, last_tenant_id)
+    set display_name = coalesce(${displayName}, display_name),
+      last_tenant_id = ${lastTenantId === undefined ? sql`last_tenant_id` : lastTenantId}
     where id = ${userId}`);
 }

@@ -32,7 +32,7 @@ export const profileSchema = z
   .meta({id: 'Profile'});
 
 export const profileUpdateSchema = z
-  .strictObject({displayName: createTextSchema(100).min(1), lastTenantId: idSchema})
+  .strictObject({displayName: createTextSchema(100).min(1), lastTenantId: idSchema.nullable()})
   .partial()
   .meta({id: 'ProfileUpdate'});
 

@@ -60,12 +60,18 @@ const acceptInvite = defineRoute({
   response: ownMembershipSchema,
   async handler({transaction, session, params, dependencies}) {
     const invite = await acceptReceivedInvite(transaction, session.userId, params.id);
-    assertInviteFound(invite, params.id);
-    transaction.afterCommit(() =>
-      dependencies.liveUpdates.publishChanges(invite.tenantId, MEMBERSHIP_COLLECTIONS),
-    );
+    if (invite) {
+      transaction.afterCommit(() =>
+        dependencies.liveUpdates.publishChanges(invite.tenantId, MEMBERSHIP_COLLECTIONS),
+      );
+    }
+    // The membership keeps the invite's id, so an invite that sign-in has accepted is found too.
     const memberships = await listOwnMemberships(transaction, session.userId);
-    return memberships.find(membership => membership.tenantId === invite.tenantId);
+    const membership = memberships.find(({id, tenantId}) =>
+      invite ? tenantId === invite.tenantId : id === params.id,
+    );
+    assertInviteFound(membership, params.id);
+    return membership;
   },
 });
 

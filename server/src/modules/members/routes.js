@@ -1,5 +1,5 @@
 import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
-import {lockRecord, updateRecord} from '../../database/records.js';
+import {getRecord, lockRecord, updateRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
 import {assertPlanAllowsWrites} from '../../permissions.js';
@@ -59,6 +59,16 @@ const listAssignableRoles = defineRoute({
   },
 });
 
+const getMember = defineRoute({
+  operationId: 'getMember',
+  summary: 'Get a member or an invite',
+  method: 'get',
+  path: '/members/{id}',
+  access: 'members:view',
+  response: memberSchema,
+  handler: ({transaction, params}) => getRecord(transaction, membershipTable, params.id),
+});
+
 const updateMember = defineRoute({
   operationId: 'updateMember',
   summary: "Change a member's role, or deactivate or reactivate them",
@@ -90,4 +100,4 @@ const updateMember = defineRoute({
   },
 });
 
-export const routes = [listMembers, listAssignableRoles, updateMember, ...inviteRoutes];
+export const routes = [listMembers, listAssignableRoles, getMember, updateMember, ...inviteRoutes];

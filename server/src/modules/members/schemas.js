@@ -1,5 +1,11 @@
 import {z} from 'zod';
-import {createListQuerySchema, emailSchema, idSchema, recordFields} from '../../http/schemas.js';
+import {
+  createListQuerySchema,
+  emailSchema,
+  idSchema,
+  recordFields,
+  userIdSchema,
+} from '../../http/schemas.js';
 
 export const membershipStatusSchema = z.enum(['invited', 'active', 'deactivated']);
 
@@ -19,6 +25,7 @@ export const memberSchema = z
 
 export const memberListQuerySchema = createListQuerySchema({
   status: membershipStatusSchema,
+  userId: userIdSchema,
   roleId: idSchema,
   employeeId: idSchema,
 });

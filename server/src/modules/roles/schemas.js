@@ -5,7 +5,7 @@ import {
   idSchema,
   recordFields,
 } from '../../http/schemas.js';
-import {PERMISSION_MODULES, SCOPES} from '../../permissions.js';
+import {PERMISSION_MODULES, RECORD_ACTIONS, SCOPES} from '../../permissions.js';
 
 function createModuleMapSchema(createValueSchema) {
   const entries = Object.entries(PERMISSION_MODULES).map(([name, module]) => [
@@ -15,8 +15,9 @@ function createModuleMapSchema(createValueSchema) {
   return z.strictObject(Object.fromEntries(entries)).partial();
 }
 
+// Every module accepts the record actions, and normalizeGrants drops those that it lacks.
 const permissionsSchema = createModuleMapSchema(({actions}) =>
-  z.array(z.enum(actions)).max(10),
+  z.array(z.enum([...new Set([...RECORD_ACTIONS, ...actions])])).max(10),
 ).meta({id: 'Permissions'});
 const scopesSchema = createModuleMapSchema(({scopes}) =>
   z.enum(scopes.length > 0 ? scopes : ['all']),
