@@ -3,6 +3,7 @@ import {FallbackPage, Page, SearchInput, SegmentedTabs, WriteButton} from '../..
 import {TransferMenu} from '../../components/lists/TransferMenu';
 import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
+import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {
   usePayrollRunQuery,
   usePayrollWrites,
@@ -31,6 +32,7 @@ function RunMenu({run, filters, onRecalculate}) {
   const isDraft = run.status === 'draft';
   const {hasPermission} = useTenant();
   const {deleteRun} = usePayrollWrites();
+  const historyAction = useHistoryAction(run.id, formatPeriod(run));
   const deleteAction = useDeleteAction({
     noun: 'draft',
     message: 'Its payslips and any edits to them will be deleted. You can start the period again.',
@@ -42,6 +44,7 @@ function RunMenu({run, filters, onRecalculate}) {
       filters={{...filters, runId: run.id}}
       exportLabel="Export the payslips"
       actions={[
+        historyAction,
         isDraft &&
           hasPermission('payroll:edit') && {
             label: 'Recalculate',
