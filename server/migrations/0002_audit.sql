@@ -43,7 +43,8 @@ return coalesce(
   full_row ->> 'period_start'
 );
 
--- The trigger's arguments name the columns to leave out. An update records changed columns only.
+-- Audits an updated or deleted row. The trigger's arguments name the columns to leave out.
+-- An update records changed columns only.
 create function app.write_audit_record() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
@@ -86,15 +87,41 @@ begin
 end
 $$;
 
+-- Audits inserts once for each statement, because a row trigger adds half to the cost of an import.
+-- The trigger's arguments name the columns to leave out.
+create function app.write_insert_audit_records() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  omitted_columns text[] := array['tenant_id', 'id', 'created_at', 'updated_at'] || tg_argv;
+  subject_column text := app.get_audit_subject_column(tg_table_name);
+begin
+  insert into audit_records (tenant_id, table_name, record_id, action, new_values, subject_id, employee_id, record_name)
+  select coalesce(new_row ->> 'tenant_id', new_row ->> 'id')::uuid, tg_table_name, (new_row ->> 'id')::uuid,
+    'insert', new_row - omitted_columns,
+    (new_row ->> subject_column)::uuid, (new_row ->> 'employee_id')::uuid, app.get_audit_record_name(new_row)
+  -- OFFSET keeps the conversion from being repeated for each use of new_row.
+  from (select to_jsonb(new_rows) as new_row from new_rows offset 0) as inserted;
+  return null;
+end
+$$;
+
 -- The table needs a uuid column named id. Generated columns are left out of its audit records.
 create procedure app.audit_table(table_name regclass)
 language plpgsql as $$
+declare
+  generated_columns text := (
+    select string_agg(quote_literal(attname), ', ') from pg_attribute where attrelid = table_name and attgenerated <> ''
+  );
 begin
   execute format(
-    'create or replace trigger write_audit_record after insert or update or delete on %s
+    'create or replace trigger write_audit_record after update or delete on %s
      for each row execute function app.write_audit_record(%s)',
-    table_name,
-    (select string_agg(quote_literal(attname), ', ') from pg_attribute where attrelid = table_name and attgenerated <> '')
+    table_name, generated_columns
+  );
+  execute format(
+    'create or replace trigger write_insert_audit_records after insert on %s
+     referencing new table as new_rows execute function app.write_insert_audit_records(%s)',
+    table_name, generated_columns
   );
 end
 $$;
