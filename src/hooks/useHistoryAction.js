@@ -11,6 +11,7 @@ export function useHistoryAction(recordId, title) {
   return {
     label: 'Change history',
     icon: 'history',
+    isWrite: false,
     onPress: () => navigation.navigate('AuditLog', {recordId, title}),
   };
 }
