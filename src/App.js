@@ -3,15 +3,26 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Glyph, ToastHost} from './components';
+import {ErrorBoundary} from './components/ErrorBoundary';
 import {LockCover} from './components/lock/LockCover';
 import {AppLockProvider} from './context/AppLockContext';
 import {ServicesProvider} from './context/ServicesContext';
 import {SessionGate} from './navigation/SessionGate';
+import {LaunchScreen} from './screens/auth/LaunchScreen';
 import {DARK_THEME, LIGHT_THEME} from './theme/themes';
 
 const PAPER_SETTINGS = {
   icon: ({name, size, color}) => <Glyph name={name} size={size} color={color} />,
 };
+
+function renderAppFallback(retry) {
+  return (
+    <LaunchScreen
+      problem="Something went wrong. Everything that you saved is safe."
+      onRetry={retry}
+    />
+  );
+}
 
 /** `config` is `{apiUrl}`. An entry point passes the native `platformAdapters`, or stand-ins for them. */
 export default function App({config, platformAdapters}) {
@@ -24,7 +35,9 @@ export default function App({config, platformAdapters}) {
           <ServicesProvider config={config} platformAdapters={platformAdapters}>
             <AppLockProvider>
               <LockCover>
-                <SessionGate />
+                <ErrorBoundary renderFallback={renderAppFallback}>
+                  <SessionGate />
+                </ErrorBoundary>
                 <ToastHost />
               </LockCover>
             </AppLockProvider>

@@ -1,7 +1,7 @@
 import {Text} from 'react-native-paper';
 import {getToneColor, TYPOGRAPHY, usePalette} from '../theme';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 /** `variant` is a key of TYPOGRAPHY. For `tone`, see `getToneColor`. */
 export function AppText({variant = 'body', tone = 'primary', style, ...props}) {

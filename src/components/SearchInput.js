@@ -2,6 +2,7 @@ import debounce from 'lodash.debounce';
 import {useEffect, useMemo, useState} from 'react';
 import {TextInput, View} from 'react-native';
 import {createStylesHook, MIN_TARGET_SIZE, RADII, SPACING, TYPOGRAPHY, usePalette} from '../theme';
+import {MAX_FONT_SCALE} from './AppText';
 import {Glyph} from './Glyph';
 import {IconAction} from './IconAction';
 
@@ -38,6 +39,7 @@ export function SearchInput({label, onSearch, autoFocus = false}) {
         autoCorrect={false}
         autoFocus={autoFocus}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         maxLength={MAX_SEARCH_LENGTH}
         style={styles.input}
       />

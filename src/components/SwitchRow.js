@@ -11,7 +11,7 @@ export function SwitchRow({title, subtitle, icon, isOn, onChange, isDisabled = f
       icon={icon}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={isOn}
           onValueChange={onChange}
           disabled={isDisabled}

@@ -2,6 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTheme} from 'react-native-paper';
 import {NoAccessState, Page} from '../components';
+import {renderScreenBoundary} from '../components/layout/renderScreenBoundary';
 import {useOptionalTenant} from '../context/TenantContext';
 
 const Stack = createNativeStackNavigator();
@@ -20,7 +21,10 @@ export function RootStack({screens, initialRouteName}) {
   const tenantContext = useOptionalTenant();
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{enabled: false}}>
-      <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{headerShown: false}}>
+      <Stack.Navigator
+        initialRouteName={initialRouteName}
+        screenLayout={renderScreenBoundary}
+        screenOptions={{headerShown: false}}>
         {screens.map(({name, component, permission}) => (
           <Stack.Screen
             key={name}

@@ -21,3 +21,6 @@ export const TYPOGRAPHY = {
   badge: {fontSize: 12, lineHeight: 16, fontWeight: '500'},
   caption: {fontSize: 12, lineHeight: 16, fontWeight: '400'},
 };
+
+/** The size of the brand mark on the native launch screens, which the first frames continue. */
+export const LAUNCH_MARK_SIZE = 96;

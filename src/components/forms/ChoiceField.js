@@ -77,18 +77,18 @@ export function ChoiceField({
 }
 
 const useStyles = createStylesHook(palette => ({
+  // No outline or shadow: on Android either replaces the background drawable, and the picker then
+  // throws when it sets its colours.
   dropdown: {
     flex: 1,
     minWidth: 0,
     minHeight: 46,
     marginHorizontal: SPACING.small,
     borderWidth: 0,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     fontSize: TYPOGRAPHY.body.fontSize,
     color: palette.text,
     backgroundColor: palette.card,
   },
-  dropdownItem: {fontSize: TYPOGRAPHY.body.fontSize},
+  dropdownItem: {fontSize: TYPOGRAPHY.body.fontSize, color: palette.text},
   wheelItem: {fontSize: TYPOGRAPHY.title.fontSize, color: palette.text},
 }));

@@ -1,11 +1,13 @@
-import {useState} from 'react';
+import {useContext, useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {SPACING, usePalette} from '../../theme';
-import {AppText} from '../AppText';
+import {AppText, MAX_FONT_SCALE} from '../AppText';
+import {FocusedInputContext} from './FormScrollView';
 import {useControlStyles} from './useControlStyles';
 
 /** A styled TextInput without a form. `prefix` is fixed text before the value, such as a currency sign. */
 export function TextBox({
+  ref,
   label,
   prefix,
   isInvalid = false,
@@ -18,6 +20,16 @@ export function TextBox({
   const palette = usePalette();
   const controlStyles = useControlStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef(null);
+  const focusedInputRef = useContext(FocusedInputContext);
+  useImperativeHandle(ref, () => inputRef.current, []);
+
+  function handleFocus() {
+    setIsFocused(true);
+    if (focusedInputRef) {
+      focusedInputRef.current = inputRef.current;
+    }
+  }
 
   function handleBlur() {
     setIsFocused(false);
@@ -39,10 +51,12 @@ export function TextBox({
         </AppText>
       )}
       <TextInput
+        ref={inputRef}
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         readOnly={isDisabled}
         placeholderTextColor={palette.mutedText}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={handleBlur}
         style={[controlStyles.input, inputStyle]}
         {...inputProps}

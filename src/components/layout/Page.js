@@ -1,6 +1,6 @@
-import {KeyboardAvoidingView, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useKeyboardVisibility} from '../../hooks/useKeyboardVisibility';
+import {useKeyboardOverlap} from '../../hooks/useKeyboardOverlap';
 import {createStylesHook, SPACING} from '../../theme';
 import {PageHeader} from './PageHeader';
 import {PlanBanner} from './PlanBanner';
@@ -13,12 +13,12 @@ import {SyncBanner} from './SyncBanner';
 export function Page({title, actions, header, toolbar, footer, isTab = false, children}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useKeyboardVisibility();
-  const bottomInset = isTab || isKeyboardVisible ? 0 : insets.bottom;
+  const [keyboardOverlap, handleLayout] = useKeyboardOverlap();
+  const bottomInset = isTab || keyboardOverlap > 0 ? 0 : insets.bottom;
 
   // Android draws edge to edge, so its window does not resize for the keyboard either.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <View onLayout={handleLayout} style={[styles.page, {paddingBottom: keyboardOverlap}]}>
       <View style={[styles.top, {paddingTop: insets.top}]}>
         {header ?? <PageHeader title={title} actions={actions} canGoBack={!isTab} />}
         <SyncBanner />
@@ -29,7 +29,7 @@ export function Page({title, actions, header, toolbar, footer, isTab = false, ch
       {footer && (
         <View style={[styles.footer, {paddingBottom: bottomInset + SPACING.medium}]}>{footer}</View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

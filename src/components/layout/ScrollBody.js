@@ -1,14 +1,14 @@
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {SPACING} from '../../theme';
+import {FormScrollView} from '../forms/FormScrollView';
 
 /** The scrolling body of a Page, with even spacing between its children. */
 export function ScrollBody({onRefresh, ...props}) {
   const refreshControl = usePullToRefresh(onRefresh);
   return (
-    <ScrollView
+    <FormScrollView
       contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       {...props}
     />

@@ -4,7 +4,7 @@ import {LockScreen} from './LockScreen';
 
 /**
  * Hides its children while the app is locked. They stay mounted, so typed text survives.
- * A native modal is a window above the app's root, so each modal needs a cover of its own.
+ * A sheet is in a window above the app's root, so each sheet needs a cover of its own.
  */
 export function LockCover({children}) {
   const isHidden = useIsContentHidden();

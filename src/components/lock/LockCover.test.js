@@ -1,5 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
-import {AppState, BackHandler, Modal, Platform, TextInput} from 'react-native';
+import {AppState, BackHandler, Platform, TextInput} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {AppLockProvider} from '../../context/AppLockContext';
@@ -7,6 +7,7 @@ import {useServices} from '../../context/ServicesContext';
 import {LIGHT_THEME} from '../../theme/themes';
 import {createStore} from '../../utils/createStore';
 import {BottomSheet} from '../sheets/BottomSheet';
+import {SheetWindow} from '../sheets/SheetWindow';
 
 jest.mock('../../context/ServicesContext', () => ({
   useServices: jest.fn(),
@@ -51,7 +52,7 @@ test('ignores a request to close a hidden sheet', async () => {
   const onClose = jest.fn();
   await renderLockedSheet(onClose);
 
-  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  fireEvent(screen.UNSAFE_getByType(SheetWindow), 'requestClose');
 
   expect(onClose).not.toHaveBeenCalled();
 });

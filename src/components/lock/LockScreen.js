@@ -5,7 +5,7 @@ import {useAppLock} from '../../context/AppLockContext';
 import {useServices} from '../../context/ServicesContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useStore} from '../../hooks/useStore';
-import {createStylesHook, SPACING} from '../../theme';
+import {createStylesHook, LAUNCH_MARK_SIZE, SPACING} from '../../theme';
 import {ActionButton} from '../ActionButton';
 import {AppText} from '../AppText';
 import {BrandMark} from '../BrandMark';
@@ -72,7 +72,7 @@ export function LockScreen() {
         isLocked && {paddingTop: insets.top, paddingBottom: insets.bottom},
       ]}>
       <ScrollView contentContainerStyle={styles.identity}>
-        <BrandMark size={72} />
+        <BrandMark size={LAUNCH_MARK_SIZE} />
         {isLocked && (
           <>
             <AppText role="heading" variant="heading" style={[styles.text, styles.title]}>

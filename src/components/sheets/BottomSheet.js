@@ -1,21 +1,15 @@
 import {useEffect, useState} from 'react';
-import {
-  Animated,
-  Easing,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  View,
-} from 'react-native';
+import {Animated, Easing, Pressable, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsContentHidden} from '../../context/AppLockContext';
-import {useKeyboardVisibility} from '../../hooks/useKeyboardVisibility';
+import {useKeyboardOverlap} from '../../hooks/useKeyboardOverlap';
 import {createStylesHook, RADII, SPACING} from '../../theme';
 import {AppText} from '../AppText';
+import {FormScrollView} from '../forms/FormScrollView';
 import {IconAction} from '../IconAction';
 import {LockCover} from '../lock/LockCover';
 import {ToastHost} from '../ToastHost';
+import {SheetWindow} from './SheetWindow';
 
 const ENTRANCE_DURATION_MS = 200;
 const ENTRANCE_DISTANCE = 120;
@@ -37,8 +31,8 @@ function useEntranceProgress() {
 }
 
 /**
- * Open while mounted. A sheet that opens over another must be rendered inside it, because iOS
- * presents one modal at a time from each parent.
+ * Open while mounted, and above the sheets that mounted earlier. On iOS it is also above the share
+ * sheet and the file picker, so close it before opening one of those.
  * `header` replaces `title` and `subtitle`. With `hasOwnList` the sheet is tall and its children scroll themselves.
  */
 export function BottomSheet({
@@ -52,25 +46,20 @@ export function BottomSheet({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useKeyboardVisibility();
+  const [keyboardOverlap, handleLayout] = useKeyboardOverlap();
   const isHidden = useIsContentHidden();
   const progress = useEntranceProgress();
   const translateY = progress.interpolate({
     inputRange: [0, 1],
     outputRange: [ENTRANCE_DISTANCE, 0],
   });
-  const paddingBottom = (isKeyboardVisible ? 0 : insets.bottom) + SPACING.medium;
+  const paddingBottom = (keyboardOverlap > 0 ? 0 : insets.bottom) + SPACING.medium;
 
   return (
-    <Modal
-      aria-label={isHidden ? 'Locked' : title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={() => !isHidden && onClose()}>
+    <SheetWindow label={isHidden ? 'Locked' : title} onRequestClose={() => !isHidden && onClose()}>
       <LockCover>
         <Animated.View style={[styles.scrim, {opacity: progress}]} />
-        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <View onLayout={handleLayout} style={[styles.container, {paddingBottom: keyboardOverlap}]}>
           <Pressable
             accessible={false}
             focusable={false}
@@ -101,19 +90,19 @@ export function BottomSheet({
             {hasOwnList ? (
               children
             ) : (
-              <ScrollView
+              <FormScrollView
                 contentContainerStyle={styles.content}
-                keyboardShouldPersistTaps="handled"
+
                 bounces={false}>
                 {children}
-              </ScrollView>
+              </FormScrollView>
             )}
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
-        </KeyboardAvoidingView>
+        </View>
         <ToastHost />
       </LockCover>
-    </Modal>
+    </SheetWindow>
   );
 }
 

@@ -1,13 +1,13 @@
 import {View} from 'react-native';
 import {ActionButton, AppText, BrandMark} from '../../components';
-import {createStylesHook, SPACING} from '../../theme';
+import {createStylesHook, LAUNCH_MARK_SIZE, SPACING} from '../../theme';
 
 /** Continues the native launch screen while stored data loads, and shows the `problem` when it cannot. */
 export function LaunchScreen({problem, onRetry}) {
   const styles = useStyles();
   return (
     <View style={styles.screen}>
-      <BrandMark size={72} />
+      <BrandMark size={LAUNCH_MARK_SIZE} />
       {Boolean(problem) && (
         <>
           <AppText role="alert" tone="secondary" style={styles.problem}>

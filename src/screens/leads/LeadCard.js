@@ -57,7 +57,7 @@ function LeadSummary({lead, hasMoveButton}) {
       <View style={[styles.line, styles.footer, hasMoveButton && styles.footerBesideButton]}>
         <View style={[styles.grow, styles.badge]}>{badge && <ToneBadge {...badge} />}</View>
         {lead.isPending && <SyncMarker />}
-        {ownerName && <InitialsAvatar name={ownerName} size={24} />}
+        {Boolean(ownerName) && <InitialsAvatar name={ownerName} size={24} />}
       </View>
     </>
   );

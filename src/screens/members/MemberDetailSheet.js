@@ -22,9 +22,11 @@ function buildInviteText(invite, tenant) {
 export function MemberDetailSheet({member, rolesQuery, onClose}) {
   const {tenant, today} = useTenant();
   const {fileSharing} = usePlatformAdapters();
-  const [shareInvite] = useAsyncAction(() =>
-    fileSharing.shareText(buildInviteText(member, tenant)),
-  );
+  const [shareInvite] = useAsyncAction(() => {
+    // On iOS an open sheet would cover the share sheet.
+    onClose();
+    return fileSharing.shareText(buildInviteText(member, tenant));
+  });
   const isInvite = member.status === 'invited';
 
   return (
