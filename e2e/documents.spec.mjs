@@ -82,6 +82,23 @@ test("flags a document on the employee's page once it expires within 30 days", a
   await expect(findRow(page, PASS_IMAGE.name)).toContainText('Expires in 30 days');
 });
 
+test('filters by employee', async ({backend, openApp}) => {
+  const {admin, employee} = await createTenantWithEmployee(backend);
+  const colleague = await readBody(
+    admin.post('/employees', {fullName: 'Ben Lee', hireDate: '2025-01-06'}),
+  );
+  await createDocument(admin, {employeeId: employee.id, fileName: 'Visa.jpg'});
+  await createDocument(admin, {employeeId: colleague.id, fileName: 'Licence.jpg'});
+  const page = await openApp(admin.email);
+  await openModule(page, 'Documents');
+
+  await tapButton(page, 'Filter');
+  await pickOption(page, 'Employee', 'Ben Lee');
+  await tapButton(page, 'Apply');
+
+  await expect(findText(page, /\.jpg$/)).toHaveText(['Licence.jpg']);
+});
+
 test('deletes a document', async ({backend, openApp}) => {
   const {admin, employee} = await createTenantWithEmployee(backend);
   await createDocument(admin, {employeeId: employee.id});

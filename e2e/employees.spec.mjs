@@ -6,6 +6,7 @@ import {
   findSheet,
   findText,
   openModule,
+  openTab,
   pickDate,
   readBody,
   tapButton,
@@ -16,6 +17,19 @@ function createEmployee(admin, fields) {
   return readBody(
     admin.post('/employees', {fullName: 'Ben Adler', hireDate: '2025-01-06', ...fields}),
   );
+}
+
+async function openEmployee(openApp, admin) {
+  const page = await openApp(admin.email);
+  await openModule(page, 'Employees');
+  await findRow(page, 'Ben Adler').click();
+  return page;
+}
+
+async function deleteOpenEmployee(page) {
+  await tapButton(page, 'More actions');
+  await tapButton(page, 'Delete employee');
+  await tapButton(page, 'Delete');
 }
 
 async function fillEmployeeForm(page) {
@@ -79,9 +93,7 @@ test('keeps the membership when the last day is still ahead', async ({backend, o
   const admin = await backend.createTenant();
   const member = await backend.createMember(admin);
   const employee = await createEmployee(admin, {email: member.email});
-  const page = await openApp(admin.email);
-  await openModule(page, 'Employees');
-  await findRow(page, 'Ben Adler').click();
+  const page = await openEmployee(openApp, admin);
 
   await tapButton(page, 'Terminate employment');
   await pickDate(page, 'Last day', '2099-06-30');
@@ -99,9 +111,7 @@ test('terminating lists held assets and deactivates the membership', async ({bac
   const employee = await createEmployee(admin, {email: member.email});
   const asset = await readBody(admin.post('/assets', {tag: 'L-1', name: 'Laptop'}));
   await readBody(admin.post(`/assets/${asset.id}/assign`, {employeeId: employee.id}));
-  const page = await openApp(admin.email);
-  await openModule(page, 'Employees');
-  await findRow(page, 'Ben Adler').click();
+  const page = await openEmployee(openApp, admin);
 
   await tapButton(page, 'Terminate employment');
   await expect(findSheet(page)).toContainText('Laptop');
@@ -114,4 +124,66 @@ test('terminating lists held assets and deactivates the membership', async ({bac
     terminationDate: '2025-06-30',
     membership: {status: 'deactivated'},
   });
+});
+
+test('terminating revokes an open invite', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  const email = backend.generateEmail('ben');
+  const {items: roles} = await readBody(admin.get('/roles'));
+  await readBody(admin.post('/invites', {email, roleId: roles[0].id}));
+  const employee = await createEmployee(admin, {email});
+  const page = await openEmployee(openApp, admin);
+
+  await tapButton(page, 'Terminate employment');
+  await pickDate(page, 'Last day', '2025-06-30');
+  await tapButton(page, 'Terminate');
+
+  await expect(findText(page, 'Employment terminated')).toBeVisible();
+  expect(await readBody(admin.get(`/employees/${employee.id}`))).toMatchObject({membership: null});
+});
+
+test('offers the invite once an edit gives the employee an address', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  await createEmployee(admin);
+  const page = await openEmployee(openApp, admin);
+
+  await tapButton(page, 'Edit');
+  await fillField(page, 'E-mail address', 'Ben@Adler.example');
+  await tapButton(page, 'Save employee');
+  await expect(findText(page, 'ben@adler.example')).toBeVisible();
+  await tapButton(page, 'Invite');
+
+  await expect(findSheet(page)).toContainText('Invite someone');
+});
+
+test('deletes an employee once nobody reports to them', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  const manager = await createEmployee(admin);
+  const report = await createEmployee(admin, {fullName: 'Cara Diaz', managerId: manager.id});
+  const page = await openEmployee(openApp, admin);
+  await deleteOpenEmployee(page);
+  await expect(findText(page, /^This can't be deleted because it has/)).toBeVisible();
+
+  await readBody(admin.patch(`/employees/${report.id}`, {managerId: null}));
+  await findRow(page, 'Ben Adler').click();
+  await deleteOpenEmployee(page);
+
+  await expect(findText(page, 'Employee deleted')).toBeVisible();
+  await expect(findRow(page, 'Ben Adler')).toBeHidden();
+});
+
+test('filters by department and status together', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  await createEmployee(admin, {department: 'Sales', status: 'onLeave'});
+  await createEmployee(admin, {fullName: 'Cara Diaz', department: 'Sales'});
+  await createEmployee(admin, {fullName: 'Dan Walsh', department: 'Stores', status: 'onLeave'});
+  const page = await openApp(admin.email);
+  await openModule(page, 'Employees');
+
+  await tapButton(page, 'Filter');
+  await findSheet(page).getByRole('combobox').selectOption({label: 'Sales (2)'});
+  await tapButton(page, 'Apply');
+  await openTab(page, 'On leave');
+
+  await expect(findText(page, /^(Ben Adler|Cara Diaz|Dan Walsh)$/)).toHaveText(['Ben Adler']);
 });

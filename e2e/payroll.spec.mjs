@@ -101,6 +101,19 @@ test('explains a refused finalisation, and recalculates with the edits kept', as
   await expect(findRow(page, 'Rita Silva')).toContainText('$4,150.50');
 });
 
+test('does not finalise a run that pays nobody, and shows why', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  await createEmployee(admin, {baseSalary: null});
+  await readBody(admin.post('/payroll', FEBRUARY));
+  const page = await openApp(admin.email);
+  await openRun(page);
+
+  await tapButton(page, 'Show');
+
+  await expect(findRow(page, 'Rita Silva')).toContainText('No base salary is set');
+  await expect(findButton(page, 'Finalise')).toBeDisabled();
+});
+
 test('records a finalised run as an expense once', async ({backend, openApp}) => {
   const admin = await backend.createTenant();
   await createEmployee(admin);

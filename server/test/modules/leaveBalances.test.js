@@ -56,6 +56,16 @@ describe('balances', () => {
     expect(await sendAdjustment(employee, employee)).toMatchObject({status: 403});
   });
 
+  test("refuses a team approver's adjustment of their own balance", async () => {
+    const {admin} = await createTenantWithEmployee();
+    const manager = await createEmployeeMember(admin, {
+      permissions: {leave: ['approve']},
+      scopes: {leave: 'team'},
+    });
+
+    expect(await sendAdjustment(manager, manager)).toMatchObject({status: 403});
+  });
+
   test("lists only the balances in the caller's scope", async () => {
     const {admin, employee} = await createTenantWithEmployee();
     await createEmployee(admin);

@@ -145,7 +145,22 @@ describe('a draft', () => {
 
     const checks = await readBody(admin.get(`/payroll/${run.id}/checks`));
 
-    expect(checks).toEqual({outdatedCount: 0, outdatedEmployees: [], pendingUnpaidLeaveCount: 1});
+    expect(checks).toEqual({
+      outdatedCount: 0,
+      outdatedEmployees: [],
+      noSalaryCount: 0,
+      pendingUnpaidLeaveCount: 1,
+    });
+  });
+
+  test('reports who is employed in the period without a salary', async () => {
+    const {admin} = await createTenantWithEmployee({baseSalary: null});
+    await createEmployee(admin, {hireDate: '2026-03-02'});
+    const {run} = await createRun(admin);
+
+    expect(await readBody(admin.get(`/payroll/${run.id}/checks`))).toMatchObject({
+      noSalaryCount: 1,
+    });
   });
 });
 

@@ -1,12 +1,14 @@
 import {useState} from 'react';
 import {
   ChoiceField,
+  EmployeeSheet,
   FilterAction,
   hasActiveFilter,
   Page,
   RecordList,
   SearchInput,
   SegmentedTabs,
+  SheetField,
   WriteButton,
 } from '../../components';
 import {TransferMenu} from '../../components/lists/TransferMenu';
@@ -41,19 +43,34 @@ export function DocumentListScreen({navigation, route}) {
   const [view, setView] = useState('all');
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState({});
-  const list = useDocumentsQuery({...filters, ...VIEWS[view].filters, search, employeeId});
+  const [employeeNames, setEmployeeNames] = useState({});
+  const list = useDocumentsQuery({employeeId, ...filters, ...VIEWS[view].filters, search});
   const categories = useDocumentSuggestionsQuery().data?.categories ?? [];
   const hasFullScope = getScope('documents') === 'all';
+  const showsEmployees = hasFullScope && !employeeId;
   const canCreate = hasPermission('documents:create') && (hasFullScope || Boolean(ownEmployeeId));
 
   const renderFilterFields = form => (
-    <ChoiceField
-      form={form}
-      name="category"
-      label="Category"
-      noneLabel="Any"
-      options={listLabelOptions(categories)}
-    />
+    <>
+      {showsEmployees && (
+        <SheetField
+          form={form}
+          name="employeeId"
+          label="Employee"
+          noneLabel="Anyone"
+          Sheet={EmployeeSheet}
+          getText={id => employeeNames[id]}
+          onSelect={({value, label}) => setEmployeeNames({...employeeNames, [value]: label})}
+        />
+      )}
+      <ChoiceField
+        form={form}
+        name="category"
+        label="Category"
+        noneLabel="Any"
+        options={listLabelOptions(categories)}
+      />
+    </>
   );
 
   const noDocuments = {
@@ -89,9 +106,7 @@ export function DocumentListScreen({navigation, route}) {
       <RecordList
         key={view}
         list={list}
-        renderRow={document => (
-          <DocumentRow document={document} showsEmployee={hasFullScope && !employeeId} />
-        )}
+        renderRow={document => <DocumentRow document={document} showsEmployee={showsEmployees} />}
         getSectionTitle={
           view === 'flagged'
             ? document => EXPIRY_SECTIONS[getExpiryStatus(document, today)]

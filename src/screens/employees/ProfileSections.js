@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {Linking} from 'react-native';
 import {MemberName, RowGroup, StatusIndicator, ValueRow} from '../../components';
 import {useTenant} from '../../context/TenantContext';
+import {openMailApp} from '../../utils/contactLinks';
 import {formatDate} from '../../utils/dates';
-import {notifyProblem} from '../../utils/notifications';
 import {hasAccessToEmployee} from './employeeAccess';
 
 const INACTIVE_MEMBERSHIP_STATUSES = {
@@ -11,23 +10,28 @@ const INACTIVE_MEMBERSHIP_STATUSES = {
   deactivated: {label: 'Deactivated', tone: 'neutral'},
 };
 
-function openMailApp(email) {
-  Linking.openURL(`mailto:${email}`).catch(() => notifyProblem('This phone has no e-mail app.'));
-}
-
-function explainMissingLink({email, status}) {
-  if (status === 'terminated') {
-    return undefined;
+function explainMissingLink({email}, canInvite) {
+  if (!email) {
+    return 'They need an e-mail address to use Firmstead themselves.';
   }
-  return email
-    ? 'Invite this address to let them check in, ask for leave and see their payslips.'
-    : 'They need an e-mail address to use Firmstead themselves.';
+  return `${canInvite ? 'Invite' : 'Ask an admin to invite'} this address to let them check in, ask for leave and see their payslips.`;
 }
 
 export function ProfileSection({employee}) {
-  const {email, membership} = employee;
+  const navigation = useNavigation();
+  const {hasPermission, isReadOnly} = useTenant();
+  const {email, membership, status} = employee;
+  const needsLink = membership === null && status !== 'terminated';
+  const canInvite = hasPermission('members:create');
+  const inviteAction = {
+    label: 'Invite',
+    onPress: () => navigation.navigate('Members', {isInviting: true}),
+  };
   return (
-    <RowGroup title="Profile" footnote={membership === null && explainMissingLink(employee)}>
+    <RowGroup
+      title="Profile"
+      action={needsLink && Boolean(email) && canInvite && !isReadOnly && inviteAction}
+      footnote={needsLink && explainMissingLink(employee, canInvite)}>
       <ValueRow
         label="E-mail"
         value={email}

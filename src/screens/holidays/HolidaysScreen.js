@@ -61,7 +61,7 @@ export function HolidaysScreen() {
           title: `No holidays in ${year}`,
           message: canEdit
             ? "Add the days you're closed. They don't count as leave or absence."
-            : undefined,
+            : "Ask an admin to add the days you're closed.",
         }}
       />
       {editing && (

@@ -58,12 +58,15 @@ function EntryRow({entry, onOpenRequest}) {
 /** The balance of `route.params.employeeId` and the entries that it is the sum of. */
 export function LeaveBalanceScreen({navigation, route}) {
   const {employeeId} = route.params;
-  const {hasPermission, tenant} = useTenant();
+  const {employeeId: ownEmployeeId, getScope, hasPermission, tenant} = useTenant();
   const [isAdjusting, setIsAdjusting] = useState(false);
   const balanceQuery = useLeaveBalanceQuery(employeeId);
   const list = useBalanceEntriesQuery({employeeId});
   const employeeBalance = balanceQuery.data;
-  const canAdjust = hasPermission('leave:approve') && Boolean(employeeBalance);
+  const canAdjust =
+    hasPermission('leave:approve') &&
+    (employeeId !== ownEmployeeId || getScope('leave') === 'all') &&
+    Boolean(employeeBalance);
 
   return (
     <Page

@@ -16,7 +16,7 @@ import {usePayrollWrites} from '../../services/api/payroll';
 import {formatAmount, groupDigits} from '../../utils/amounts';
 import {notifySuccess} from '../../utils/notifications';
 import {formatPeriod} from './periods';
-import {describeOutdatedRun, describePendingLeave} from './runChecks';
+import {describeMissingSalaries, describeOutdatedRun, describePendingLeave} from './runChecks';
 
 function OutdatedRunSheet({outdated, onRecalculate, onClose}) {
   const {hasPermission} = useTenant();
@@ -92,6 +92,9 @@ export function FinaliseSheet({run, checks, onRecalculate, onClose}) {
         )}
         <ValueRow label="Total net pay" value={formatAmount(run.totalNet, tenant)} isTotal />
       </RowGroup>
+      {checks?.noSalaryCount > 0 && (
+        <InlineNote tone="warning" message={describeMissingSalaries(checks)} />
+      )}
       {checks?.pendingUnpaidLeaveCount > 0 && (
         <InlineNote tone="warning" message={describePendingLeave(checks)} />
       )}

@@ -19,6 +19,9 @@ import {RecordExpenseSheet} from './RecordExpenseSheet';
 import {RunOmissionList, RunPayslipList} from './RunLists';
 import {RunSummary} from './RunSummary';
 
+// A finalised run keeps its period for good, so an empty one would leave everybody unpaid for it.
+const EMPTY_RUN_REASON = 'Nobody is paid in this run. Set their salaries, then recalculate.';
+
 function listViewOptions(run) {
   const formatLabel = (label, count) => joinDetails(label, count > 0 && groupDigits(count));
   return [
@@ -84,7 +87,13 @@ function PayrollRun({run}) {
     run,
     search,
     header: !search && (
-      <RunSummary run={run} checks={checks} expense={expenses?.[0]} onRecalculate={recalculate} />
+      <RunSummary
+        run={run}
+        checks={checks}
+        expense={expenses?.[0]}
+        onRecalculate={recalculate}
+        onShowLeftOut={view !== 'leftOut' && (() => setView('leftOut'))}
+      />
     ),
   };
 
@@ -100,7 +109,12 @@ function PayrollRun({run}) {
       }
       footer={
         (canFinalise && (
-          <WriteButton label="Finalise" isOnlineOnly onPress={() => setOpenSheet('finalise')} />
+          <WriteButton
+            label="Finalise"
+            isOnlineOnly
+            disabledReason={run.payslipCount === 0 && EMPTY_RUN_REASON}
+            onPress={() => setOpenSheet('finalise')}
+          />
         )) ||
         (canRecordExpense && (
           <WriteButton
@@ -117,7 +131,7 @@ function PayrollRun({run}) {
       ) : (
         <RunPayslipList key={view} {...listProps} isPartPaid={isPartPaid} />
       )}
-      {openSheet === 'finalise' && (
+      {openSheet === 'finalise' && isDraft && (
         <FinaliseSheet run={run} checks={checks} onRecalculate={recalculate} onClose={closeSheet} />
       )}
       {openSheet === 'expense' && <RecordExpenseSheet run={run} onClose={closeSheet} />}

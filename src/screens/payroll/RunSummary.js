@@ -7,10 +7,10 @@ import {formatDate} from '../../utils/dates';
 import {formatCount} from '../../utils/text';
 import {PayHeadline} from './PayHeadline';
 import {formatPeriod} from './periods';
-import {describePendingLeave} from './runChecks';
+import {describeMissingSalaries, describePendingLeave} from './runChecks';
 
 /** The run's total, what needs attention in a draft, and the `expense` of a recorded run. */
-export function RunSummary({run, checks, expense, onRecalculate}) {
+export function RunSummary({run, checks, expense, onRecalculate, onShowLeftOut}) {
   const navigation = useNavigation();
   const {hasPermission} = useTenant();
   const [recalculate, isRecalculating] = useAsyncAction(onRecalculate);
@@ -34,6 +34,13 @@ export function RunSummary({run, checks, expense, onRecalculate}) {
               onPress: recalculate,
             }
           }
+        />
+      )}
+      {checks?.noSalaryCount > 0 && checks.outdatedCount === 0 && (
+        <InlineNote
+          tone="warning"
+          message={describeMissingSalaries(checks)}
+          action={onShowLeftOut && {label: 'Show', onPress: onShowLeftOut}}
         />
       )}
       {checks?.pendingUnpaidLeaveCount > 0 && (

@@ -15,3 +15,7 @@ export function describeOutdatedRun({outdatedCount, outdatedEmployees}) {
 export function describePendingLeave({pendingUnpaidLeaveCount}) {
   return `${formatCount(pendingUnpaidLeaveCount, 'request')} for unpaid leave in this period can't be approved once the run is finalised.`;
 }
+
+export function describeMissingSalaries({noSalaryCount}) {
+  return `${formatCount(noSalaryCount, 'employee')} won't be paid in this run, as no base salary is set.`;
+}

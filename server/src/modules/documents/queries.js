@@ -52,9 +52,9 @@ export const DOCUMENT_ORDERS = {
   },
 };
 
-export function buildDocumentConditions({employeeId, category, expiryStatus, isFlagged}) {
+export function buildDocumentConditions({category, expiryStatus, isFlagged, ...filters}) {
   const conditions = [
-    ...buildFilterConditions(documentTable, {employeeId}),
+    ...buildFilterConditions(documentTable, filters),
     ...buildLabelConditions(documentTable, {category}),
   ];
   if (expiryStatus) {

@@ -54,6 +54,9 @@ export const documentUpdateSchema = documentFieldsSchema.partial().meta({id: 'Do
 export const documentListQuerySchema = createListQuerySchema({
   employeeId: idSchema,
   category: categorySchema,
+  fileName: fileNameSchema,
+  expiresOn: dateSchema,
+  uploadedBy: userIdSchema,
   expiryStatus: expiryStatusSchema,
   isFlagged: booleanFilterSchema.meta({description: 'Whether it is expiring or expired.'}),
   sort: z.enum(['newest', 'expiresOn']),

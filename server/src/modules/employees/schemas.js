@@ -71,9 +71,10 @@ export const employeeCreateSchema = writableFieldsSchema
 export const employeeUpdateSchema = writableFieldsSchema.meta({id: 'EmployeeUpdate'});
 
 export const employeeListQuerySchema = createListQuerySchema({
-  department: employeeFieldsSchema.shape.department,
-  status: employeeFieldsSchema.shape.status,
+  ...employeeFieldsSchema.pick({fullName: true, department: true, title: true, status: true}).shape,
+  email: emailSchema,
   managerId: idSchema,
+  hireDate: dateSchema,
 });
 
 export const departmentListSchema = z

@@ -4,6 +4,7 @@ import {getRecord, insertRecord, selectFields} from '../../database/records.js';
 import {buildEmployeeScopeCondition} from '../../database/scope.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createListQuerySchema, createPageSchema} from '../../http/schemas.js';
+import {assertFullScope} from '../../permissions.js';
 import {
   adjustmentSchema,
   balanceEntryListQuerySchema,
@@ -111,7 +112,8 @@ const listLeaveBalanceEntries = defineRoute({
 
 const adjustLeaveBalance = defineRoute({
   operationId: 'adjustLeaveBalance',
-  summary: 'Add days to a balance or take them off, with a reason',
+  summary:
+    'Add days to a balance or take them off, with a reason. The caller\'s own needs scope "all"',
   method: 'post',
   path: '/leave/adjustments',
   access: 'leave:approve',
@@ -119,7 +121,10 @@ const adjustLeaveBalance = defineRoute({
   response: balanceEntrySchema,
   status: 201,
   changes: ['leave', 'employees'],
-  async handler({transaction, body}) {
+  async handler({transaction, member, body}) {
+    if (body.employeeId === member.employeeId) {
+      assertFullScope(member, 'leave:approve');
+    }
     await acquireLeaveLock(transaction);
     const {balance} = await getLeaveEmployee(transaction, body.employeeId);
     if (body.type === 'annual' && balance.annual + body.days < 0) {

@@ -63,11 +63,11 @@ export async function getLeaveRequest(transaction, id) {
 /** A queue of pending requests runs from the earliest start; any other list from the latest. */
 export async function listLeaveRequests(
   transaction,
-  {limit, cursor, search, awaitsMyDecision, from, to, ...filters},
+  {limit, cursor, search, awaitsMyDecision, from, to, start, end, ...filters},
 ) {
   const {member} = transaction;
   const conditions = [
-    ...buildFilterConditions(leaveTable, filters),
+    ...buildFilterConditions(leaveTable, {...filters, startDate: start, endDate: end}),
     ...buildEmployeeSearchConditions(leaveTable.name, search),
     awaitsMyDecision === true && buildAwaitsDecisionCondition(member),
     awaitsMyDecision === false && sql`not (${buildAwaitsDecisionCondition(member)})`,

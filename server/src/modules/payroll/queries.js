@@ -80,6 +80,12 @@ export function getNextPeriod(transaction) {
     ) as period_start, cast(period_start + interval '1 month - 1 day' as date) as period_end`);
 }
 
+export async function countEmployeesWithoutSalary(transaction, run) {
+  const {count} = await transaction.queryRow(sql`
+    select count(*) from payroll_omissions where run_id = ${run.id} and reason = 'noSalary'`);
+  return count;
+}
+
 export async function countPendingUnpaidLeave(transaction, {periodStart, periodEnd}) {
   const {count} = await transaction.queryRow(sql`
     select count(*) from payroll_unpaid_leave

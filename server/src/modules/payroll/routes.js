@@ -7,6 +7,7 @@ import {createListQuerySchema, createPageSchema} from '../../http/schemas.js';
 import {buildNameSearchCondition} from '../leave/leaveEmployees.js';
 import {createDraftRun, listOutdatedEmployees, recalculateDraftRun} from './draftRuns.js';
 import {
+  countEmployeesWithoutSalary,
   countPendingUnpaidLeave,
   getDraftRun,
   getNextPeriod,
@@ -106,6 +107,7 @@ const checkRun = defineRoute({
     const run = await getDraftRun(transaction, params.id);
     return {
       ...(await summarizeOutdatedEmployees(transaction, run)),
+      noSalaryCount: await countEmployeesWithoutSalary(transaction, run),
       pendingUnpaidLeaveCount: await countPendingUnpaidLeave(transaction, run),
     };
   },

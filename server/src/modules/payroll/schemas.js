@@ -33,7 +33,10 @@ export const runCreateSchema = z
   .strictObject({id: idSchema.optional(), ...periodFields})
   .meta({id: 'PayrollRunCreate'});
 
-export const runListQuerySchema = createListQuerySchema({status: runStatusSchema}).omit({
+export const runListQuerySchema = createListQuerySchema({
+  ...periodFields,
+  status: runStatusSchema,
+}).omit({
   search: true,
 });
 
@@ -55,6 +58,7 @@ export const runChecksSchema = z
       description: 'Employees whose figures have changed since the draft. Finalising needs 0.',
     }),
     outdatedEmployees: z.array(z.object(employeeFields)).meta({description: 'The first 20.'}),
+    noSalaryCount: z.int().meta({description: 'Employees left out for want of a base salary.'}),
     pendingUnpaidLeaveCount: z.int().meta({
       description:
         'Pending unpaid requests in the period, which cannot be approved after finalising.',

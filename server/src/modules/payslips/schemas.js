@@ -53,6 +53,8 @@ export const payslipUpdateSchema = z
 export const payslipListQuerySchema = createListQuerySchema({
   runId: idSchema,
   employeeId: idSchema,
+  periodStart: dateSchema,
+  periodEnd: dateSchema,
   status: runStatusSchema,
   isPartPaid: booleanFilterSchema,
 });
