@@ -128,3 +128,17 @@ test('opens the entries behind a balance', async ({backend, openApp}) => {
   await expect(findButton(page, '$0.20 Net')).toBeVisible();
   await expect(findButton(page, /4 May/)).toHaveText([/^Fees/, /^Sales/]);
 });
+
+test('starts a new entry in the account whose entries are listed', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  await createEntry(admin, {amount: '1'});
+  await createEntry(admin, {amount: '7', account: 'Cash'});
+  const page = await openApp(admin.email);
+  await openModule(page, 'Accounting');
+  await openTab(page, 'Balances');
+  await tapButton(page, 'Cash $7.00');
+
+  await tapButton(page, 'New expense');
+
+  await expect(page.getByRole('textbox', {name: 'Account', exact: true})).toHaveValue('Cash');
+});

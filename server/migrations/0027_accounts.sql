@@ -9,7 +9,10 @@ create table accounts (
   created_at timestamptz(3) not null default app.get_current_time(),
   updated_at timestamptz(3) not null default app.get_current_time(),
   search_text text not null generated always as (
-    app.build_search_text(name || ' ' || contact_name || ' ' || coalesce(contact_email, ''))
+    app.build_search_text(
+      name || ' ' || contact_name || ' ' || coalesce(contact_email, '')
+        || ' ' || contact_phone || ' ' || regexp_replace(contact_phone, '\D', '', 'g')
+    )
   ) stored,
   -- The directory searches this column, so that a match reveals no contact details.
   name_search_text text not null generated always as (app.build_search_text(name)) stored,

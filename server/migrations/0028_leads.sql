@@ -38,7 +38,9 @@ create table leads (
   ) stored,
   phone_key text generated always as (app.build_phone_key(phone)) stored,
   search_text text not null generated always as (
-    app.build_search_text(name || ' ' || company || ' ' || coalesce(email, '') || ' ' || regexp_replace(phone, '\D', '', 'g'))
+    app.build_search_text(
+      name || ' ' || company || ' ' || coalesce(email, '') || ' ' || phone || ' ' || regexp_replace(phone, '\D', '', 'g')
+    )
   ) stored,
   primary key (tenant_id, id),
   foreign key (tenant_id, owner_id) references memberships (tenant_id, user_id) on update cascade,

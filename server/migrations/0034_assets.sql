@@ -12,6 +12,7 @@ create table assets (
   created_at timestamptz(3) not null default app.get_current_time(),
   updated_at timestamptz(3) not null default app.get_current_time(),
   is_assigned boolean not null generated always as (assigned_employee_id is not null) stored,
+  tag_key text collate "C" not null generated always as (app.build_label_key(tag)) stored,
   category_key text collate "C" not null generated always as (app.build_label_key(category)) stored,
   search_text text not null generated always as (
     app.build_search_text(tag || ' ' || name || ' ' || category || ' ' || serial_number)
@@ -21,7 +22,7 @@ create table assets (
   foreign key (tenant_id, created_by) references memberships (tenant_id, user_id) on update cascade,
   constraint asset_retired check (condition <> 'retired' or assigned_employee_id is null)
 );
-create unique index asset_tag_taken on assets (tenant_id, app.build_label_key(tag));
+create unique index asset_tag_taken on assets (tenant_id, tag_key);
 create index on assets (tenant_id, name, id);
 create index on assets (tenant_id, assigned_employee_id, name, id);
 create index on assets (tenant_id, is_assigned, name, id);

@@ -82,9 +82,10 @@ export function AssetListScreen({navigation}) {
         emptyState={{
           icon: 'laptop',
           title: VIEWS[view].emptyTitle,
-          message: canCreate
-            ? 'Add laptops, phones and other equipment to know who has what.'
-            : undefined,
+          message:
+            canCreate && view === 'all'
+              ? 'Add laptops, phones and other equipment to know who has what.'
+              : undefined,
         }}
       />
     </Page>

@@ -13,11 +13,11 @@ import {useDashboardQuery} from '../../services/api/dashboard';
 import {groupDigits} from '../../utils/amounts';
 import {getModuleSummary} from './getModuleSummary';
 
-function renderSummary({count, badge}) {
+function renderSummary({count, countSuffix = '', badge}) {
   if (badge) {
     return <ToneBadge {...badge} />;
   }
-  return count > 0 ? groupDigits(count) : undefined;
+  return count > 0 ? `${groupDigits(count)} ${countSuffix}`.trim() : undefined;
 }
 
 export function BrowseScreen({navigation}) {

@@ -9,15 +9,17 @@ const SUMMARY_BUILDERS = {
   employees: ({totalCount}) => ({count: totalCount}),
   attendance: ({rosterCounts}) => buildBadge(rosterCounts?.late, 'late', 'warning'),
   leave: ({awaitingDecisionCount}) => buildBadge(awaitingDecisionCount, 'to approve', 'accent'),
+  // The lead list also shows converted and lost leads, so the figure says what it counts.
   leads: ({items}) => ({
     count: items.filter(isLeadOpen).reduce((sum, item) => sum + item.count, 0),
+    countSuffix: 'open',
   }),
   tickets: ({openCount}) => ({count: openCount}),
   // The task list opens on the member's own tasks.
   tasks: ({ownOpenCount}) => ({count: ownOpenCount}),
 };
 
-/** Returns `{count}`, `{badge}` or neither for a module's row, from its section of the Dashboard. */
+/** Returns `{count, countSuffix?}`, `{badge}` or neither for a module's row, from its section of the Dashboard. */
 export function getModuleSummary(moduleName, dashboard) {
   const section = dashboard?.[moduleName];
   return (section && SUMMARY_BUILDERS[moduleName]?.(section)) ?? {};

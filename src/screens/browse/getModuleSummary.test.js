@@ -4,7 +4,7 @@ test('counts the leads that are neither converted nor lost', () => {
   const counts = {new: 42, contacted: 27, qualified: 14, converted: 8, lost: 5};
   const items = Object.entries(counts).map(([status, count]) => ({status, count}));
 
-  expect(getModuleSummary('leads', {leads: {items}})).toEqual({count: 83});
+  expect(getModuleSummary('leads', {leads: {items}})).toEqual({count: 83, countSuffix: 'open'});
 });
 
 test('shows late arrivals as a badge', () => {

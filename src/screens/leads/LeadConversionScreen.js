@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useAccountNameLookup, useAccountNamesQuery} from '../../services/api/accounts';
 import {useLeadQuery, useLeadWrites} from '../../services/api/leads';
 import {joinDetails} from '../../utils/text';
@@ -24,7 +25,8 @@ const CUSTOMER_OPTIONS = [
 ];
 
 /** Offers to link the customer that already has the name which a new one would get. */
-function ExistingCustomerHint({form, name}) {
+function ExistingCustomerHint({form}) {
+  const name = useDebouncedValue(useWatch({control: form.control, name: 'accountName'}).trim());
   const account = useAccountNamesQuery({search: name.slice(0, MAX_SEARCH_LENGTH)}).data?.find(
     candidate => candidate.name.toLowerCase() === name.toLowerCase(),
   );
@@ -94,7 +96,7 @@ function ConversionForm({lead, onSaved}) {
             kind="name"
             hint="The lead's contact details are copied over."
           />
-          <ExistingCustomerHint form={form} name={defaultName} />
+          <ExistingCustomerHint form={form} />
         </>
       )}
       {hasPermission('projects:create') && (
@@ -115,5 +117,8 @@ export function LeadConversionScreen({navigation, route}) {
   if (!query.data) {
     return <FallbackPage title="Convert lead" query={query} />;
   }
-  return <ConversionForm lead={query.data} onSaved={() => navigation.goBack()} />;
+  // A new project opens, because adding its tasks is the next step.
+  const leaveForm = ({projectId}) =>
+    projectId ? navigation.replace('ProjectDetail', {id: projectId}) : navigation.goBack();
+  return <ConversionForm lead={query.data} onSaved={leaveForm} />;
 }

@@ -1,4 +1,3 @@
-import {useEffect, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {
   AmountField,
@@ -10,24 +9,16 @@ import {
 } from '../../components';
 import {CustomFieldInputs} from '../../components/customFields/CustomFieldInputs';
 import {useTenant} from '../../context/TenantContext';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useHandover} from '../../hooks/useHandover';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useLeadQuery, useLeadWrites} from '../../services/api/leads';
 import {parseTypedAmount} from '../../utils/amounts';
 import {DuplicateHint} from './DuplicateHint';
 
-const DUPLICATE_CHECK_DELAY_MS = 400;
-
 function TypedDuplicateHint({form, excludeId}) {
   const [email, phone] = useWatch({control: form.control, name: ['email', 'phone']});
-  const [contact, setContact] = useState({email, phone});
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setContact({email: email.trim(), phone: phone.trim()}),
-      DUPLICATE_CHECK_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [email, phone]);
+  const contact = {email: useDebouncedValue(email.trim()), phone: useDebouncedValue(phone.trim())};
   // Once it is saved, a new lead would match itself.
   return !form.isSaved && <DuplicateHint {...contact} excludeId={excludeId} />;
 }

@@ -19,7 +19,7 @@ import {parseTypedAmount} from '../../utils/amounts';
 import {listOptions} from '../../utils/options';
 import {ENTRY_KINDS} from './entryKinds';
 
-function EntryForm({entry, initialKind, onSaved}) {
+function EntryForm({entry, presetValues, onSaved}) {
   const {tenant, today} = useTenant();
   const {createEntry, updateEntry} = useLedgerWrites();
   const {accounts, incomeCategories, expenseCategories} = useLedgerSuggestions();
@@ -31,10 +31,10 @@ function EntryForm({entry, initialKind, onSaved}) {
   const form = useApiForm({
     schemaName: 'LedgerEntryCreate',
     defaultValues: {
-      kind: entry?.kind ?? initialKind,
+      kind: entry?.kind ?? presetValues.kind ?? 'expense',
       amount: entry?.amount ?? '',
-      category: entry?.category ?? '',
-      account: entry?.account ?? accounts[0] ?? '',
+      category: entry?.category ?? presetValues.category ?? '',
+      account: entry?.account ?? presetValues.account ?? accounts[0] ?? '',
       date: entry?.date ?? today,
       memo: entry?.memo ?? '',
     },
@@ -85,12 +85,14 @@ function EntryForm({entry, initialKind, onSaved}) {
   );
 }
 
-/** Edits the entry of `route.params.id`, or creates one of `route.params.kind`. */
+/** Edits the entry of `route.params.id`, or creates one with its `kind`, `account` and `category`. */
 export function EntryFormScreen({navigation, route}) {
-  const {id, kind = 'expense'} = route.params ?? {};
+  const {id, ...presetValues} = route.params ?? {};
   const query = useLedgerEntryQuery(id);
   if (id && !query.data) {
     return <FallbackPage title="Edit entry" query={query} />;
   }
-  return <EntryForm entry={query.data} initialKind={kind} onSaved={() => navigation.goBack()} />;
+  return (
+    <EntryForm entry={query.data} presetValues={presetValues} onSaved={() => navigation.goBack()} />
+  );
 }

@@ -11,6 +11,7 @@ import {EntryList} from './EntryList';
 import {LedgerFilterAction} from './LedgerFilterAction';
 import {MonthTotalList} from './MonthTotalList';
 import {NewEntryButtons} from './NewEntryButtons';
+import {normalizeAmountSearch} from './normalizeAmountSearch';
 import {PendingTotalsNote} from './PendingTotalsNote';
 
 const VIEWS = {
@@ -19,11 +20,6 @@ const VIEWS = {
   months: {label: 'Monthly', List: MonthTotalList},
   categories: {label: 'Category', List: CategoryTotalList},
 };
-
-/** The search text holds amounts with a decimal point. */
-function replaceDecimalComma(search) {
-  return search.replace(/^(\d+),(\d{1,2})$/, '$1.$2');
-}
 
 /** `route.params` are the first filters: `kind`, `account`, `category`, `from` and `to`. */
 export function LedgerScreen({navigation, route}) {
@@ -34,7 +30,7 @@ export function LedgerScreen({navigation, route}) {
   const {List} = VIEWS[view];
   // A balance covers every entry of its account, so filters do not apply to it.
   const isFilterable = view !== 'balances';
-  const listFilters = {...filters, search: replaceDecimalComma(search)};
+  const listFilters = {...filters, search: normalizeAmountSearch(search)};
   const filterText = isFilterable && describeFilters(filters);
   // Caches the balances, so that their view opens offline.
   useBalancesQuery();
@@ -78,7 +74,7 @@ export function LedgerScreen({navigation, route}) {
           <PendingTotalsNote />
         </>
       }
-      footer={canCreate && <NewEntryButtons />}>
+      footer={canCreate && <NewEntryButtons {...(isFilterable && filters)} />}>
       <List
         filters={listFilters}
         onSelectKind={kind => setFilters({...filters, kind})}

@@ -2,26 +2,19 @@ import {
   AppText,
   EditAction,
   FallbackPage,
-  MemberName,
   OverflowMenu,
   Page,
   PendingNote,
-  RowGroup,
   ScrollBody,
-  StatusIndicator,
   TextBlock,
-  ToneBadge,
-  ValueRow,
   WriteButton,
 } from '../../components';
-import {PRIORITIES} from '../../config/priorities';
 import {useTenant} from '../../context/TenantContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
 import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useTaskQuery, useTaskWrites} from '../../services/api/tasks';
-import {DueValueRow} from './DueDetails';
-import {TASK_STATUSES} from './taskStatuses';
+import {TaskProperties} from './TaskProperties';
 
 export function TaskDetailScreen({navigation, route}) {
   const {hasPermission} = useTenant();
@@ -44,8 +37,6 @@ export function TaskDetailScreen({navigation, route}) {
 
   const canEdit = hasPermission('tasks:edit');
   const isDone = task.status === 'done';
-  const canOpenProject = hasPermission('projects:view') && Boolean(task.projectId);
-  const openProject = () => navigation.navigate('ProjectDetail', {id: task.projectId});
 
   return (
     <Page
@@ -71,23 +62,7 @@ export function TaskDetailScreen({navigation, route}) {
           {task.title}
         </AppText>
         <PendingNote record={task} />
-        <RowGroup>
-          <ValueRow label="Status">
-            <StatusIndicator {...TASK_STATUSES[task.status]} />
-          </ValueRow>
-          <ValueRow label="Assignee">
-            <MemberName userId={task.assigneeId} />
-          </ValueRow>
-          <ValueRow
-            label="Project"
-            value={task.projectName}
-            onPress={canOpenProject ? openProject : undefined}
-          />
-          <DueValueRow record={task} />
-          <ValueRow label="Priority">
-            <ToneBadge {...PRIORITIES[task.priority]} />
-          </ValueRow>
-        </RowGroup>
+        <TaskProperties task={task} />
         <TextBlock title="Description" text={task.description} />
       </ScrollBody>
     </Page>

@@ -10,12 +10,20 @@ import {
 import {useListQuery} from './hooks/useListQuery';
 import {useQueuedWrites} from './hooks/useQueuedWrites';
 import {useRecordQuery} from './hooks/useRecordQuery';
+import {extractDigits} from './leadRules';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 export const ACCOUNTS = defineCollection({
   name: 'accounts',
-  getSearchText: account => [account.name, account.contactName, account.contactEmail].join(' '),
+  getSearchText: account =>
+    [
+      account.name,
+      account.contactName,
+      account.contactEmail,
+      account.contactPhone,
+      extractDigits(account.contactPhone),
+    ].join(' '),
   getComparator: () => compareByName,
 });
 

@@ -22,7 +22,8 @@ import {NEW_PROJECT_VALUES, PROJECTS} from './projects';
 
 export const LEADS = defineCollection({
   name: 'leads',
-  getSearchText: lead => [lead.name, lead.company, lead.email, extractDigits(lead.phone)].join(' '),
+  getSearchText: lead =>
+    [lead.name, lead.company, lead.email, lead.phone, extractDigits(lead.phone)].join(' '),
   filterMatchers: {isFollowUpDue: (lead, isDue, {today}) => isFollowUpDue(lead, today) === isDue},
 });
 
@@ -100,8 +101,11 @@ export function useLeadWrites() {
         : effects;
     }
 
-    /** `choices.accountName` names the new customer, or the existing one of `choices.accountId`. */
-    function convertLead(lead, choices) {
+    /**
+     * `choices.accountName` names the new customer, or the existing one of `choices.accountId`.
+     * The outcome also has the `projectId` of a project that the conversion starts.
+     */
+    async function convertLead(lead, choices) {
       /** @type {Schemas['LeadConversion']} */
       const body = buildConversionBody(choices);
       const accountId = body.accountId ?? body.newAccountId;
@@ -130,7 +134,7 @@ export function useLeadWrites() {
           memberIds: [userId],
           createdBy: userId,
         });
-      return writes.runRecordAction({
+      const outcome = await writes.runRecordAction({
         label: `Convert lead: ${lead.name}`,
         id: lead.id,
         action: 'convert',
@@ -142,6 +146,7 @@ export function useLeadWrites() {
           ...listChangeEffects(lead, predictedValues),
         ].filter(Boolean),
       });
+      return {...outcome, projectId: body.newProjectId};
     }
 
     return {

@@ -1,4 +1,4 @@
-import {listRecords} from '../../database/listRecords.js';
+import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
 import {deleteRecord, getRecord, insertRecord, updateRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createListQuerySchema, createPageSchema} from '../../http/schemas.js';
@@ -7,6 +7,7 @@ import {BY_NAME, listDirectoryNames} from '../directory/nameDirectories.js';
 import {accountDirectoryTable, accountTable} from './queries.js';
 import {
   accountCreateSchema,
+  accountListQuerySchema,
   accountSchema,
   accountUpdateSchema,
   directoryAccountSchema,
@@ -18,10 +19,18 @@ const listAccounts = defineRoute({
   method: 'get',
   path: '/accounts',
   access: 'accounts:view',
-  query: createListQuerySchema(),
+  query: accountListQuerySchema,
   response: createPageSchema(accountSchema),
-  handler: ({transaction, query}) =>
-    listRecords(transaction, accountTable, {...query, order: BY_NAME}),
+  handler({transaction, query: {limit, cursor, search, ...filters}}) {
+    const conditions = buildFilterConditions(accountTable, filters);
+    return listRecords(transaction, accountTable, {
+      limit,
+      cursor,
+      search,
+      order: BY_NAME,
+      conditions,
+    });
+  },
 });
 
 const listAccountNames = defineRoute({

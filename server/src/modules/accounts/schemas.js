@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {
+  createListQuerySchema,
   createTextSchema,
   emailSchema,
   idSchema,
@@ -28,6 +29,12 @@ export const accountCreateSchema = accountFieldsSchema
   .meta({id: 'AccountCreate'});
 
 export const accountUpdateSchema = accountFieldsSchema.partial().meta({id: 'AccountUpdate'});
+
+export const accountListQuerySchema = createListQuerySchema({
+  name: nameSchema,
+  contactEmail: emailSchema,
+  createdFromLeadId: idSchema,
+});
 
 export const directoryAccountSchema = z
   .object({id: idSchema, name: z.string()})

@@ -25,10 +25,10 @@ const listAssetsRoute = defineRoute({
   access: 'assets:view',
   query: assetListQuerySchema,
   response: createPageSchema(assetListItemSchema),
-  handler({transaction, query: {limit, cursor, search, category, ...filters}}) {
+  handler({transaction, query: {limit, cursor, search, tag, category, ...filters}}) {
     const conditions = [
       ...buildFilterConditions(assetTable, filters),
-      ...buildLabelConditions(assetTable, {category}),
+      ...buildLabelConditions(assetTable, {tag, category}),
     ];
     return listRecords(transaction, assetTable, {
       limit,

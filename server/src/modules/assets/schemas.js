@@ -73,6 +73,9 @@ export const assetReturnSchema = z
   .meta({id: 'AssetReturn'});
 
 export const assetListQuerySchema = createListQuerySchema({
+  tag: assetFieldsSchema.shape.tag,
+  name: nameSchema,
+  serialNumber: assetFieldsSchema.shape.serialNumber,
   assignedEmployeeId: idSchema,
   condition: conditionSchema,
   category: assetFieldsSchema.shape.category,

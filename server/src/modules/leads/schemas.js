@@ -75,6 +75,12 @@ export const leadConversionSchema = z
 export const leadListQuerySchema = createListQuerySchema({
   status: statusSchema,
   ownerId: userIdSchema,
+  name: nameSchema,
+  company: leadFieldsSchema.shape.company,
+  email: emailSchema,
+  phone: phoneSchema,
+  source: leadFieldsSchema.shape.source,
+  followUpDate: dateSchema,
   convertedAccountId: idSchema,
   isFollowUpDue: booleanFilterSchema,
 });

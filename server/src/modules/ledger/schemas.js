@@ -49,6 +49,7 @@ export const ledgerListQuerySchema = createListQuerySchema({
   kind: kindSchema,
   account: labelSchema,
   category: labelSchema,
+  date: dateSchema,
   from: dateSchema,
   to: dateSchema,
   payrollRunId: idSchema,

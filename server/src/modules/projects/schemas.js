@@ -44,6 +44,8 @@ export const projectUpdateSchema = projectFieldsSchema.partial().meta({id: 'Proj
 export const projectListQuerySchema = createListQuerySchema({
   status: projectFieldsSchema.shape.status,
   accountId: idSchema,
+  name: nameSchema,
+  dueDate: dateSchema,
   memberId: userIdSchema,
   isOpen: booleanFilterSchema,
 });

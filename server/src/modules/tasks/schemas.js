@@ -38,6 +38,7 @@ export const taskCreateSchema = taskFieldsSchema
 export const taskUpdateSchema = taskFieldsSchema.partial().meta({id: 'TaskUpdate'});
 
 export const taskListQuerySchema = createListQuerySchema({
+  title: nameSchema,
   status: taskFieldsSchema.shape.status,
   priority: prioritySchema,
   assigneeId: userIdSchema,

@@ -53,6 +53,8 @@ export const ticketCreateSchema = ticketFieldsSchema
 export const ticketUpdateSchema = ticketFieldsSchema.partial().meta({id: 'TicketUpdate'});
 
 export const ticketListQuerySchema = createListQuerySchema({
+  number: z.coerce.number().pipe(z.int32().positive()),
+  subject: nameSchema,
   status: ticketFieldsSchema.shape.status,
   priority: prioritySchema,
   assigneeId: userIdSchema,

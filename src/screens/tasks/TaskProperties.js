@@ -1,0 +1,63 @@
+import {useState} from 'react';
+import {
+  ChoiceSheet,
+  MemberName,
+  RowGroup,
+  StatusIndicator,
+  ToneBadge,
+  ValueRow,
+} from '../../components';
+import {PRIORITIES} from '../../config/priorities';
+import {useTenant} from '../../context/TenantContext';
+import {useTaskWrites} from '../../services/api/tasks';
+import {notifyError} from '../../utils/notifications';
+import {listOptions} from '../../utils/options';
+import {ProjectValueRow} from '../projects/ProjectValueRow';
+import {DueValueRow} from './DueDetails';
+import {TASK_STATUSES} from './taskStatuses';
+
+const CHOICE_SHEETS = {
+  status: {title: 'Status', options: listOptions(TASK_STATUSES)},
+  priority: {title: 'Priority', options: listOptions(PRIORITIES)},
+};
+
+/** The task's fields. An editor changes its status and priority in place. */
+export function TaskProperties({task}) {
+  const {hasPermission, isReadOnly} = useTenant();
+  const {updateTask} = useTaskWrites();
+  const [editedField, setEditedField] = useState(null);
+  const isEditable = hasPermission('tasks:edit') && !isReadOnly;
+  const buildOpener = field => (isEditable ? () => setEditedField(field) : undefined);
+
+  function saveOption({value}) {
+    if (value !== task[editedField]) {
+      updateTask(task, {[editedField]: value}).catch(notifyError);
+    }
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ValueRow label="Status" onPress={buildOpener('status')}>
+          <StatusIndicator {...TASK_STATUSES[task.status]} />
+        </ValueRow>
+        <ValueRow label="Assignee">
+          <MemberName userId={task.assigneeId} />
+        </ValueRow>
+        <ProjectValueRow projectId={task.projectId} projectName={task.projectName} />
+        <DueValueRow record={task} />
+        <ValueRow label="Priority" onPress={buildOpener('priority')}>
+          <ToneBadge {...PRIORITIES[task.priority]} />
+        </ValueRow>
+      </RowGroup>
+      {editedField && (
+        <ChoiceSheet
+          {...CHOICE_SHEETS[editedField]}
+          value={task[editedField]}
+          onSelect={saveOption}
+          onClose={() => setEditedField(null)}
+        />
+      )}
+    </>
+  );
+}
