@@ -131,7 +131,8 @@ test('two providers with a dozen clients', async ({backend, openApp}) => {
   await page.getByRole('combobox', {name: 'Managed by'}).selectOption({label: 'Southwind IT'});
   await captureScreen(page, 'client-form-managed-by');
   await tapButton(page, 'Create client');
-  await captureWithText(page, 'tenant-picker-created', 'Client created');
+  await expect(findRow(page, 'Alder')).toBeVisible();
+  await expect(page.getByRole('searchbox')).toHaveValue('');
 });
 
 test('loading and failed reads', async ({backend, openApp}) => {

@@ -67,7 +67,7 @@ export function CreateClientScreen({navigation}) {
         label="Client's admin (optional)"
         kind="email"
         placeholder="name@example.com"
-        hint="They become a Tenant Admin when they sign in to Firmstead with this address."
+        hint="They become a Tenant Admin when they sign in with this address. Firmstead doesn't send an e-mail, so let them know."
       />
       <AppText variant="detail" tone="secondary">
         The client starts on the Free plan, with you as a Tenant Admin.

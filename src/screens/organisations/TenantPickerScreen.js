@@ -44,6 +44,7 @@ export function TenantPickerScreen({navigation}) {
   const activeTenantId = useOptionalTenant()?.tenant.id;
   const overviewQuery = useTenantOverviewQuery();
   const [search, setSearch] = useState('');
+  const [searchInputKey, setSearchInputKey] = useState(0);
 
   useEffect(() => {
     refreshProfile();
@@ -53,6 +54,13 @@ export function TenantPickerScreen({navigation}) {
   const canCreateClient = listProviderTenants(memberships).length > 0;
   const reloadTenants = () => Promise.all([refreshProfile(), overviewQuery.refetch()]);
   const openCreateOrganisation = () => navigation.navigate('CreateOrganisation');
+
+  // The search would hide the new client.
+  function openCreateClient() {
+    setSearch('');
+    setSearchInputKey(searchInputKey + 1);
+    navigation.navigate('CreateClient');
+  }
 
   function renderTenant(tenant, {isClient = false} = {}) {
     const isMarked = tenant.id === (activeTenantId ?? user.lastTenantId);
@@ -85,7 +93,7 @@ export function TenantPickerScreen({navigation}) {
     </>
   );
   const primaryAction = canCreateClient
-    ? {label: 'New client tenant', onPress: () => navigation.navigate('CreateClient')}
+    ? {label: 'New client tenant', onPress: openCreateClient}
     : {label: 'Create an organisation', variant: 'secondary', onPress: openCreateOrganisation};
 
   return (
@@ -94,7 +102,7 @@ export function TenantPickerScreen({navigation}) {
       actions={<AccountMenu />}
       toolbar={
         clients.length > MAX_CLIENT_COUNT_WITHOUT_SEARCH && (
-          <SearchInput label="Search clients" onSearch={setSearch} />
+          <SearchInput key={searchInputKey} label="Search clients" onSearch={setSearch} />
         )
       }
       footer={<WriteButton icon="plus" isOnlineOnly allowsExpiredPlan {...primaryAction} />}>

@@ -30,7 +30,7 @@ export function HandoverSheet({tenant, message, confirmLabel, onConfirm, onClose
         label={confirmLabel}
         isOnlineOnly
         allowsExpiredPlan
-        disabledReason={successor ? undefined : 'Choose who takes over.'}
+        isDisabled={!successor}
         isLoading={isHandingOver}
         onPress={handOver}
       />

@@ -27,6 +27,8 @@ export async function insertTenant(
       insert into memberships (tenant_id, role_id, status, invited_email)
       select ${id}, ${role.id}, 'invited', ${adminEmail} from users where id = ${userId} and email <> ${adminEmail}`);
   }
-  await transaction.execute(sql`update users set last_tenant_id = ${id} where id = ${userId}`);
+  if (!parentTenantId) {
+    await transaction.execute(sql`update users set last_tenant_id = ${id} where id = ${userId}`);
+  }
   return id;
 }
