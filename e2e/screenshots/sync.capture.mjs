@@ -6,6 +6,7 @@ import {
   openModule,
   openTab,
   readBody,
+  signIn,
   tapButton,
   test,
 } from '../support/fixtures.mjs';
@@ -66,10 +67,13 @@ test('unsent changes', async ({backend, openApp}) => {
 test('states of a list', async ({backend, openApp}) => {
   const admin = await backend.createTenant();
   await readBody(admin.post('/tasks', {title: 'Order paper'}));
-  const page = await openApp(admin.email);
+  const page = await openApp(null);
   const isTaskList = url => url.pathname === '/tasks';
 
+  // Before signing in, so that neither list is prefetched.
   await page.route(isTaskList, () => {});
+  await page.route(url => url.pathname === '/tickets', answerWithOutage);
+  await signIn(page, admin.email);
   await openModule(page, 'Tasks');
   await captureScreen(page, 'list-loading', {isLoading: true});
 
