@@ -9,7 +9,7 @@ import {
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {listPermittedModules} from '../../navigation/modules';
-import {useDashboardQuery} from '../../services/api/dashboard';
+import {useDashboardFigures} from '../../services/api/dashboard';
 import {groupDigits} from '../../utils/amounts';
 import {getModuleSummary} from './getModuleSummary';
 
@@ -22,7 +22,7 @@ function renderSummary({count, countSuffix = '', badge}) {
 
 export function BrowseScreen({navigation}) {
   const modules = listPermittedModules(useTenant());
-  const {data: dashboard, refetch} = useDashboardQuery();
+  const {data: dashboard, refetch} = useDashboardFigures();
   const sections = [...new Set(modules.map(module => module.section))];
 
   return (

@@ -35,3 +35,18 @@ export function useResourceQuery({isEnabled = true, isUserLevel = false, ...reso
     requestedAt: result.data?.requestedAt,
   };
 }
+
+const selectBody = data => data.body;
+
+/**
+ * Returns `{data, refetch}` without `requestedAt`, so that an unchanged response renders nothing.
+ * For a resource that another mounted component keeps loaded: mounting does not refetch it.
+ */
+export function useResourceBody(resource) {
+  const {data, refetch} = useQuery({
+    ...buildResourceOptions(resource, useReadRequest()),
+    select: selectBody,
+    refetchOnMount: false,
+  });
+  return {data, refetch};
+}
