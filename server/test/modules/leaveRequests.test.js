@@ -65,6 +65,20 @@ describe('overlaps', () => {
     expect(response).toMatchObject({status: 409, body: {code: 'leave_overlap'}});
   });
 
+  test.each([
+    ['2026-02-02', 'ok'],
+    ['2026-02-03', 'leave_overlap'],
+    ['2026-02-05', 'leave_overlap'],
+    ['2026-02-06', 'ok'],
+  ])('one day on %s beside a request for the 3rd to the 5th gives %s', async (date, outcome) => {
+    const {employee} = await createTenantWithEmployee();
+    await createLeaveRequest(employee, {start: '2026-02-03', end: '2026-02-05'});
+
+    const outcomes = await listOutcomes([sendLeaveRequest(employee, {start: date, end: date})]);
+
+    expect(outcomes).toEqual([outcome]);
+  });
+
   test('accepts an enclosing request only once the first is cancelled', async () => {
     const {admin, employee} = await createTenantWithEmployee();
     const first = await createApprovedLeave(admin, employee, {

@@ -27,13 +27,16 @@ describe('unpaid leave', () => {
     expect([payslip.net, run.totalNet]).toEqual([expectedNet, expectedNet]);
   });
 
-  test('rounds an exact half up', async () => {
-    const {admin, employee} = await createTenantWithEmployee({baseSalary: '1000.10'});
+  test.each([
+    ['950.095', '1000.10', {unpaidLeaveAmount: '50.00', net: '950.10'}],
+    ['950.285', '1000.30', {unpaidLeaveAmount: '50.01', net: '950.29'}],
+  ])('rounds the exact half in %s up', async (_, baseSalary, expectedPayslip) => {
+    const {admin, employee} = await createTenantWithEmployee({baseSalary});
     await createUnpaidLeave(admin, employee, '2026-02-10');
 
     const {payslip} = await createRun(admin);
 
-    expect(payslip).toMatchObject({unpaidLeaveAmount: '50.00', net: '950.10'});
+    expect(payslip).toMatchObject(expectedPayslip);
   });
 
   test('counts a half day as half', async () => {
