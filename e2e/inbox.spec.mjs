@@ -67,6 +67,21 @@ test('approves leave from the Inbox, whose badge changes live', async ({backend,
   expect(await readBody(admin.get(`/leave/${request.id}`))).toMatchObject({status: 'approved'});
 });
 
+test('opens only the due leads from their summary in the Inbox', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  for (let index = 0; index < 11; index += 1) {
+    await readBody(admin.post('/leads', {name: `Due ${index}`, followUpDate: '2020-01-06'}));
+  }
+  await readBody(admin.post('/leads', {name: 'Not due'}));
+  const page = await openApp(admin.email);
+  await openTab(page, 'Inbox');
+
+  await findRow(page, 'Follow-ups are due').click();
+
+  await expect(findRow(page, 'Due 10')).toBeVisible();
+  await expect(findText(page, 'Not due')).toBeHidden();
+});
+
 test('marks the Inbox as read offline', async ({backend, openApp}) => {
   const admin = await backend.createTenant();
   const member = await backend.createMember(admin, {permissions: {tasks: ['view']}});

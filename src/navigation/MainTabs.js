@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Glyph} from '../components';
+import {renderScreenBoundary} from '../components/layout/renderScreenBoundary';
 import {BrowseScreen} from '../screens/browse/BrowseScreen';
 import {DashboardScreen} from '../screens/dashboard/DashboardScreen';
 import {InboxScreen} from '../screens/inbox/InboxScreen';
@@ -37,6 +38,7 @@ export function MainTabs() {
   const {unreadItems} = useInboxQuery();
   return (
     <Tabs.Navigator
+      screenLayout={renderScreenBoundary}
       screenOptions={{
         headerShown: false,
         tabBarBadgeStyle: {

@@ -1,4 +1,4 @@
-import {strToU8, unzipSync, zipSync} from 'fflate';
+import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {describe, expect, test} from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import {listDateReadings, listNumberReadings} from '../../src/modules/imports/readings.js';
@@ -45,6 +45,10 @@ describe('a file as people save it', () => {
         '',
       ],
     ],
+    [
+      'first and last names apart',
+      ['First name,Phone,Surname,Value,Follow-up', '"Lee,",007,Zoë,1234.5,2026-03-25'],
+    ],
   ])('is read with %s', async (description, lines) => {
     expect(await listPreviewValues(lines)).toEqual(expectedValues);
   });
@@ -60,6 +64,43 @@ describe('a file as people save it', () => {
     expect(await previewFile(admin, 'leads', workbook)).toMatchObject({
       preview: [{row: 4, values: expectedValues[0]}],
     });
+  });
+
+  test.each([
+    ['000', '007'],
+    ['000\\-0000', '000-0007'],
+    ['0.00', '7'],
+  ])('keeps the padding of a number with the format %s', async (format, phone) => {
+    const workbook = await buildWorkbook([
+      ['Name', 'Phone'],
+      ['Ann', {value: 7, type: Number, format}],
+    ]);
+
+    expect(await listPreviewValues(workbook)).toEqual([{name: 'Ann', phone}]);
+  });
+
+  test.each([
+    ["a formula's error", '<c r="B2" t="e"><f>1/0</f><v>#DIV/0!</v></c>'],
+    ['a formula without a result', '<c r="B2"><f>1+1</f><v></v></c>'],
+  ])('has %s named as a problem', async (description, cellXml) => {
+    const entries = unzipSync(
+      await buildWorkbook([
+        ['Name', 'Value'],
+        ['Ann', 1],
+      ]),
+    );
+    const path = 'xl/worksheets/sheet1.xml';
+    entries[path] = strToU8(strFromU8(entries[path]).replace(/<c r="B2".*?<\/c>/, cellXml));
+
+    expect(await listProblems(admin, 'leads', Buffer.from(zipSync(entries)))).toEqual([
+      [2, 'Value', 'formula_error'],
+    ]);
+  });
+
+  test('tells an error in a CSV file from escaped text', async () => {
+    const lines = ['Name,Company', 'Ann,#N/A', 'Ben,="#N/A"'];
+
+    expect(await listProblems(admin, 'leads', lines)).toEqual([[2, 'Company', 'formula_error']]);
   });
 
   test('has its row of totals named as a problem', async () => {

@@ -1,36 +1,14 @@
 import {useState} from 'react';
-import {
-  InitialsAvatar,
-  ListRow,
-  Page,
-  PENDING_LABEL,
-  RecordList,
-  SearchInput,
-  SyncMarker,
-  WriteButton,
-} from '../../components';
+import {Page, RecordList, SearchInput, WriteButton} from '../../components';
 import {TransferMenu} from '../../components/lists/TransferMenu';
 import {useTenant} from '../../context/TenantContext';
 import {useAccountsQuery} from '../../services/api/accounts';
-import {joinDetails} from '../../utils/text';
+import {CustomerRow} from './CustomerRow';
 
 export function CustomerListScreen({navigation}) {
   const [search, setSearch] = useState('');
   const list = useAccountsQuery({search});
   const canCreate = useTenant().hasPermission('accounts:create');
-
-  const renderRow = account => (
-    <ListRow
-      title={account.name}
-      subtitle={joinDetails(
-        account.contactName || account.contactEmail,
-        account.isPending && PENDING_LABEL,
-      )}
-      leading={<InitialsAvatar name={account.name} isSquare />}
-      trailing={account.isPending && <SyncMarker />}
-      onPress={() => navigation.navigate('CustomerDetail', {id: account.id})}
-    />
-  );
 
   return (
     <Page
@@ -48,7 +26,7 @@ export function CustomerListScreen({navigation}) {
       }>
       <RecordList
         list={list}
-        renderRow={renderRow}
+        renderRow={account => <CustomerRow account={account} />}
         isFiltered={Boolean(search)}
         emptyState={{
           icon: 'domain',

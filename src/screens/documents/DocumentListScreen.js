@@ -36,11 +36,11 @@ const NOTHING_TO_RENEW = {
   message: `No document has expired, or expires in the next ${EXPIRY_WARNING_DAY_COUNT} days.`,
 };
 
-/** `route.params` may hold the `employeeId` and `employeeName` whose documents it lists. */
+/** `route.params` may hold the `employeeId` and `employeeName` whose documents it lists, and the first `view`. */
 export function DocumentListScreen({navigation, route}) {
   const {employeeId, employeeName} = route.params ?? {};
   const {employeeId: ownEmployeeId, getScope, hasPermission, today} = useTenant();
-  const [view, setView] = useState('all');
+  const [view, setView] = useState(route.params?.view ?? 'all');
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState({});
   const [employeeNames, setEmployeeNames] = useState({});

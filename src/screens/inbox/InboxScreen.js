@@ -1,6 +1,7 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Page, RecordList, TenantHeader, TextAction} from '../../components';
+import {useTenant} from '../../context/TenantContext';
 import {useInboxQuery, useMarkItemsRead} from '../../services/api/inbox';
 import {MIN_TARGET_SIZE} from '../../theme';
 import {notifyError} from '../../utils/notifications';
@@ -28,13 +29,14 @@ function InboxHeading({unreadCount, onMarkAllRead}) {
 }
 
 export function InboxScreen({navigation}) {
+  const {userId} = useTenant();
   const inbox = useInboxQuery();
   const markItemsRead = useMarkItemsRead();
   const [decidingId, setDecidingId] = useState(null);
   const items = useMemo(() => inbox.data && sortItems(inbox.data), [inbox.data]);
 
   function openItem(item) {
-    const {detailRoute, listRoute} = ITEM_KINDS[item.kind];
+    const {detailRoute, getListRoute} = ITEM_KINDS[item.kind];
     if (!item.isRead) {
       markItemsRead([item]).catch(notifyError);
     }
@@ -43,7 +45,7 @@ export function InboxScreen({navigation}) {
     } else if (item.recordId) {
       navigation.navigate(detailRoute, {id: item.recordId});
     } else {
-      navigation.navigate(listRoute);
+      navigation.navigate(...getListRoute(userId));
     }
   }
 

@@ -21,12 +21,12 @@ function describeDate(date, today) {
   );
 }
 
-function defineAssignmentKind(module, noun, detailRoute, listRoute) {
+function defineAssignmentKind(module, noun, detailRoute, getListRoute) {
   return {
     section: UPDATES,
     module,
     detailRoute,
-    listRoute,
+    getListRoute,
     describeItem: (item, {actorName}) => ({
       title: item.title,
       subtitle: `${actorName} assigned you this ${noun}`,
@@ -38,7 +38,7 @@ function defineAssignmentKind(module, noun, detailRoute, listRoute) {
   };
 }
 
-/** `detailRoute` opens an item's record, and `listRoute` the list behind a summary of several. */
+/** `detailRoute` opens an item's record, and `getListRoute` returns the name and params of the list behind a summary. */
 export const ITEM_KINDS = {
   leaveToApprove: {
     section: APPROVALS,
@@ -52,7 +52,7 @@ export const ITEM_KINDS = {
     section: REMINDERS,
     module: 'leads',
     detailRoute: 'LeadDetail',
-    listRoute: 'Leads',
+    getListRoute: userId => ['Leads', {filters: {ownerId: userId, isFollowUpDue: true}}],
     describeItem: (item, {today}) => ({
       title: item.title,
       subtitle: `Follow-up ${item.dueDate < today ? 'was' : 'is'} due ${describeDate(item.dueDate, today)}`,
@@ -66,7 +66,7 @@ export const ITEM_KINDS = {
     section: REMINDERS,
     module: 'documents',
     detailRoute: 'DocumentDetail',
-    listRoute: 'Documents',
+    getListRoute: () => ['Documents', {view: 'flagged'}],
     describeItem: (item, {today}) => ({
       title: item.title,
       subtitle: joinDetails(
@@ -79,15 +79,21 @@ export const ITEM_KINDS = {
       subtitle: 'More than 10 need renewing',
     }),
   },
-  taskAssigned: defineAssignmentKind('tasks', 'task', 'TaskDetail', 'Tasks'),
-  ticketAssigned: defineAssignmentKind('tickets', 'ticket', 'TicketDetail', 'Tickets'),
-  leadAssigned: defineAssignmentKind('leads', 'lead', 'LeadDetail', 'Leads'),
+  taskAssigned: defineAssignmentKind('tasks', 'task', 'TaskDetail', () => ['Tasks', {view: 'own'}]),
+  ticketAssigned: defineAssignmentKind('tickets', 'ticket', 'TicketDetail', () => [
+    'Tickets',
+    {view: 'own'},
+  ]),
+  leadAssigned: defineAssignmentKind('leads', 'lead', 'LeadDetail', userId => [
+    'Leads',
+    {filters: {ownerId: userId}},
+  ]),
   ticketCommented: {
     section: UPDATES,
     module: 'tickets',
     icon: 'comment-text-outline',
     detailRoute: 'TicketDetail',
-    listRoute: 'Tickets',
+    getListRoute: () => ['Tickets', {view: 'all'}],
     describeItem: (item, {actorName}) => ({
       title: item.title,
       subtitle: `${actorName}: ${item.comment}`,

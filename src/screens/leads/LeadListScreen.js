@@ -37,12 +37,18 @@ function LeadList({filters, canCreate}) {
   );
 }
 
-/** `route.params.view` chooses the first view, and `route.params.status` its filter or column. */
+/**
+ * `route.params.view` chooses the first view, and `route.params.status` its filter or column.
+ * `route.params.filters` holds the other filters that it opens with.
+ */
 export function LeadListScreen({navigation, route}) {
   const {view: initialView = 'list', status: initialStatus} = route.params ?? {};
   const [view, setView] = useState(initialView);
   const [search, setSearch] = useState('');
-  const [filters, setFilters] = useState(initialView === 'list' ? {status: initialStatus} : {});
+  const [filters, setFilters] = useState({
+    ...route.params?.filters,
+    ...(initialView === 'list' && {status: initialStatus}),
+  });
   const [columnStatus, setColumnStatus] = useState(initialStatus ?? 'new');
   const canCreate = useTenant().hasPermission('leads:create');
   const isBoard = view === 'board';

@@ -1,12 +1,9 @@
-import {ChoiceField, DateField, FilterAction, SegmentField} from '../../components';
+import {ChoiceField, FilterAction, SegmentField} from '../../components';
+import {DateRangeFields} from '../../components/forms/DateRangeFields';
 import {useLedgerSuggestions} from '../../services/api/ledger';
 import {listDistinctLabels, listLabelOptions} from '../../utils/labels';
 import {ANY_OPTION, listOptions} from '../../utils/options';
 import {ENTRY_KINDS} from './entryKinds';
-
-function findEndDateProblem(to, {from}) {
-  return from && to < from ? "This can't be before the From date." : undefined;
-}
 
 export function LedgerFilterAction({filters, onChange}) {
   const {accounts, incomeCategories, expenseCategories} = useLedgerSuggestions();
@@ -34,15 +31,7 @@ export function LedgerFilterAction({filters, onChange}) {
         noneLabel="Any"
         options={listSortedOptions([filters.category, ...incomeCategories, ...expenseCategories])}
       />
-      <DateField form={form} name="from" label="From" placeholder="Any date" isClearable />
-      <DateField
-        form={form}
-        name="to"
-        label="To"
-        placeholder="Any date"
-        isClearable
-        validate={findEndDateProblem}
-      />
+      <DateRangeFields form={form} />
     </>
   );
 

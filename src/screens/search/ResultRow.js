@@ -1,24 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
-import {InitialsAvatar, ListRow, SyncMarker} from '../../components';
 import {AssetRow} from '../assets/AssetRow';
+import {CustomerRow} from '../customers/CustomerRow';
 import {EmployeeRow} from '../employees/EmployeeRow';
 import {LeadRow} from '../leads/LeadRow';
 import {ProjectRow} from '../projects/ProjectRow';
 import {TaskRow} from '../tasks/TaskRow';
 import {TicketRow} from '../tickets/TicketRow';
-
-function CustomerRow({account}) {
-  const navigation = useNavigation();
-  return (
-    <ListRow
-      title={account.name}
-      subtitle={account.contactName || account.contactEmail}
-      leading={<InitialsAvatar name={account.name} isSquare />}
-      trailing={account.isPending && <SyncMarker />}
-      onPress={() => navigation.navigate('CustomerDetail', {id: account.id})}
-    />
-  );
-}
 
 const ROW_RENDERERS = {
   employees: employee => <EmployeeRow employee={employee} />,

@@ -26,11 +26,11 @@ const VIEWS = {
   all: {label: 'All', emptyTitle: 'No tickets yet'},
 };
 
-/** With `route.params.accountId` it opens on all tickets of that customer. */
+/** `route.params.view` chooses the first view. With `route.params.accountId` it opens on all tickets of that customer. */
 export function TicketListScreen({navigation, route}) {
   const {hasPermission, userId} = useTenant();
   const accountId = route.params?.accountId;
-  const [view, setView] = useState(accountId ? 'all' : 'open');
+  const [view, setView] = useState(route.params?.view ?? (accountId ? 'all' : 'open'));
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState({accountId});
   const list = useTicketsQuery({

@@ -6,7 +6,12 @@ const CUSTOMER_COLUMN = {field: 'accountName', label: 'Customer', type: 'text'};
 const ASSIGNEE_COLUMN = {field: 'assigneeId', label: 'Assignee', type: 'member'};
 const DESCRIPTION_COLUMN = {field: 'description', label: 'Description', type: 'text'};
 const DUE_DATE_COLUMN = {field: 'dueDate', label: 'Due date', type: 'date'};
-const PRIORITY_COLUMN = {field: 'priority', label: 'Priority', type: 'choice', choices: {low: 'Low', med: 'Medium', high: 'High'}};
+const PRIORITY_COLUMN = {
+  field: 'priority',
+  label: 'Priority',
+  type: 'choice',
+  choices: {low: 'Low', med: 'Medium', high: 'High'},
+};
 
 function buildStatusColumn(choices) {
   return {field: 'status', label: 'Status', type: 'choice', choices};
@@ -35,11 +40,21 @@ const attendance = [
 
 const leave = [
   EMPLOYEE_COLUMN,
-  {field: 'type', label: 'Type', type: 'choice', choices: {annual: 'Annual', sick: 'Sick', unpaid: 'Unpaid'}},
+  {
+    field: 'type',
+    label: 'Type',
+    type: 'choice',
+    choices: {annual: 'Annual', sick: 'Sick', unpaid: 'Unpaid'},
+  },
   {field: 'start', label: 'First day', type: 'date'},
   {field: 'end', label: 'Last day', type: 'date'},
   {field: 'days', label: 'Days', type: 'number'},
-  buildStatusColumn({pending: 'Pending', approved: 'Approved', rejected: 'Rejected', cancelled: 'Cancelled'}),
+  buildStatusColumn({
+    pending: 'Pending',
+    approved: 'Approved',
+    rejected: 'Rejected',
+    cancelled: 'Cancelled',
+  }),
   {field: 'reason', label: 'Reason', type: 'text'},
   {field: 'approverId', label: 'Decided by', type: 'member'},
   {field: 'decidedAt', label: 'Decided', type: 'instant'},
@@ -110,7 +125,12 @@ const tickets = [
   CUSTOMER_COLUMN,
   ASSIGNEE_COLUMN,
   PRIORITY_COLUMN,
-  buildStatusColumn({open: 'Open', inProgress: 'In progress', resolved: 'Resolved', closed: 'Closed'}),
+  buildStatusColumn({
+    open: 'Open',
+    inProgress: 'In progress',
+    resolved: 'Resolved',
+    closed: 'Closed',
+  }),
   {field: 'commentCount', label: 'Comments', type: 'number'},
   DESCRIPTION_COLUMN,
   CREATED_COLUMN,
@@ -124,4 +144,14 @@ const members = [
   CREATED_COLUMN,
 ];
 
-export const EXPORT_ONLY_COLUMNS = {attendance, leave, payroll, payslips, documents, projects, tasks, tickets, members};
+export const EXPORT_ONLY_COLUMNS = {
+  attendance,
+  leave,
+  payroll,
+  payslips,
+  documents,
+  projects,
+  tasks,
+  tickets,
+  members,
+};

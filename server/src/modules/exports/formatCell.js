@@ -11,8 +11,8 @@ function formatInstant(instant, timeZone) {
   return wallClock.toISOString().slice(0, 19).replace('T', ' ');
 }
 
-/** @param {{timeZone: string, memberNames: Map<string, string>}} context */
-export function formatCell(record, column, {timeZone, memberNames}) {
+/** @param {{timeZone: string, memberLabels: Map<string, string>, employeeLabels: Map<string, string>}} context */
+export function formatCell(record, column, {timeZone, memberLabels, employeeLabels}) {
   const value = getFieldValue(record, column.nameField ?? column.field);
   if (value === null || value === undefined) {
     return '';
@@ -28,10 +28,12 @@ export function formatCell(record, column, {timeZone, memberNames}) {
       return value ? 'Yes' : 'No';
     case 'choice':
       return escapeText(column.choices[value] ?? value);
+    case 'employee':
+      return escapeText(employeeLabels.get(record[column.field]) ?? value);
     case 'member':
-      return escapeText(memberNames.get(value) ?? '');
+      return escapeText(memberLabels.get(value) ?? '');
     case 'members':
-      return escapeText(value.map(userId => memberNames.get(userId)).join(', '));
+      return escapeText(value.map(userId => memberLabels.get(userId)).join(', '));
     default:
       return escapeText(value);
   }

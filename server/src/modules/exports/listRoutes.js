@@ -3,7 +3,10 @@ import {IMPORTABLE_COLUMNS} from './importableColumns.js';
 
 async function loadListRoute(collection) {
   const {routes} = await import(`../${collection}/routes.js`);
-  return [collection, routes.find(({method, path}) => method === 'get' && path === `/${collection}`)];
+  return [
+    collection,
+    routes.find(({method, path}) => method === 'get' && path === `/${collection}`),
+  ];
 }
 
 const collections = Object.keys({...IMPORTABLE_COLUMNS, ...EXPORT_ONLY_COLUMNS});

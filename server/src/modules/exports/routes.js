@@ -1,6 +1,6 @@
 import {Readable} from 'node:stream';
 import {defineRoute} from '../../http/defineRoute.js';
-import {listDirectoryMembers} from '../directory/queries.js';
+import {buildPersonLabels, listEmployees, listMembers} from '../imports/people.js';
 import {isColumnPermitted, listColumns} from './columns.js';
 import {formatCell} from './formatCell.js';
 import {LIST_ROUTES} from './listRoutes.js';
@@ -30,6 +30,15 @@ async function* generateCsv(listRoute, context, columns, cellContext) {
   } while (cursor);
 }
 
+async function loadCellContext(transaction, columns) {
+  const namesEmployees = columns.some(column => column.type === 'employee');
+  return {
+    timeZone: transaction.member.tenant.timeZone,
+    memberLabels: buildPersonLabels(await listMembers(transaction)),
+    employeeLabels: buildPersonLabels(namesEmployees ? await listEmployees(transaction) : []),
+  };
+}
+
 /** An export pages through the list's own handler, so it has the same filters, scope and pay rule. */
 function defineExportRoute([collection, listRoute]) {
   return defineRoute({
@@ -45,11 +54,7 @@ function defineExportRoute([collection, listRoute]) {
       const columns = (await listColumns(transaction, collection)).filter(column =>
         isColumnPermitted(member, column, 'export'),
       );
-      const members = await listDirectoryMembers(transaction);
-      const cellContext = {
-        timeZone: member.tenant.timeZone,
-        memberNames: new Map(members.map(({userId, displayName}) => [userId, displayName])),
-      };
+      const cellContext = await loadCellContext(transaction, columns);
       return {
         fileName: `${collection}-${member.tenant.today}.csv`,
         contentType: 'text/csv; charset=utf-8',

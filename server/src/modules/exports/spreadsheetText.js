@@ -4,13 +4,20 @@ const FORMULA_PATTERN = /^'*[=+\-@\t\r＝＋－＠]/;
 // Excel turns such text into a number or a date: "007" into 7, "1-2" into 1 February.
 const NUMERIC_TEXT_PATTERN = /^\d[\d.,:/eE-]{0,254}$/;
 const SHORT_INTEGER_PATTERN = /^[1-9]\d{0,10}$/;
+const FORMULA_ERROR_PATTERN =
+  /^#(N\/A|NAME\?|DIV\/0!|(NULL|NUM|REF|VALUE|SPILL|CALC|FIELD|ERROR)!)$/;
+
+export function isFormulaError(cell) {
+  return typeof cell === 'string' && FORMULA_ERROR_PATTERN.test(cell);
+}
 
 /** Returns the CSV cell that Excel shows as `text`. */
 export function escapeText(text) {
   if (FORMULA_PATTERN.test(text)) {
     return `'${text}`;
   }
-  return NUMERIC_TEXT_PATTERN.test(text) && !SHORT_INTEGER_PATTERN.test(text) ? `="${text}"` : text;
+  const isNumeric = NUMERIC_TEXT_PATTERN.test(text) && !SHORT_INTEGER_PATTERN.test(text);
+  return isNumeric || isFormulaError(text) ? `="${text}"` : text;
 }
 
 /** The inverse of `escapeText`. */

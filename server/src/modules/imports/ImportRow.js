@@ -9,15 +9,20 @@ export class ImportRow {
   problems = [];
 
   /** `mapping` holds the field of each of `cells`. */
-  constructor({number, cells}, mapping) {
+  constructor({number, cells, formulaErrors}, mapping) {
     this.number = number;
     this.cells = cells;
+    this.formulaErrors = formulaErrors;
     this.mapping = mapping;
   }
 
   /** Returns "" for an empty cell and for a field that no column is mapped to. */
   getCell(field) {
     return this.cells[this.mapping.indexOf(field)] ?? '';
+  }
+
+  hasFormulaError(field) {
+    return Boolean(this.formulaErrors?.includes(this.getCell(field)));
   }
 
   setValue(field, value) {

@@ -3,11 +3,16 @@ import {assertValidTermination} from '../employees/employeeRules.js';
 import {extractPay} from '../employees/pay.js';
 import {employeeTable} from '../employees/queries.js';
 import {employeeCreateSchema} from '../employees/schemas.js';
-import {insertOpeningBalances} from '../leave/balances.js';
+import {dayCountSchema, insertOpeningBalances, openingBalanceSchema} from '../leave/balances.js';
 import {forEachInBatches} from './batches.js';
 import {insertRecords} from './insertRecords.js';
 import {listEmployees, resolvePeople} from './people.js';
 import {checkUniqueField} from './storedRecords.js';
+
+// Unlike a new employee's, a sick leave balance that is carried over may be below zero.
+const employeeRowSchema = employeeCreateSchema.extend({
+  leaveBalance: openingBalanceSchema.extend({sick: dayCountSchema.optional()}),
+});
 
 /** Orders managers before their reports, and adds a problem to each row whose managers lead back to it. */
 function sortByReportingLine(rows) {
@@ -35,7 +40,12 @@ async function checkRows(transaction, rows) {
     row.setValue('id', randomUUID());
     row.applyRule(() => assertValidTermination(row.values));
   });
-  const newEmployees = rows.map(({values}) => ({id: values.id, name: values.fullName, email: values.email}));
+  const newEmployees = rows.map(({values}) => ({
+    id: values.id,
+    name: values.fullName,
+    email: values.email,
+    hireDate: values.hireDate,
+  }));
   await resolvePeople(rows, 'managerId', [...(await listEmployees(transaction)), ...newEmployees]);
 }
 
@@ -48,7 +58,13 @@ async function insertBatch(transaction, records) {
     employees.push(fields);
     balances.push({employeeId: record.id, leaveBalance});
     if (pay) {
-      payRecords.push({id: record.id, baseSalary: null, recurringAllowance: 0, recurringDeduction: 0, ...pay});
+      payRecords.push({
+        id: record.id,
+        baseSalary: null,
+        recurringAllowance: 0,
+        recurringDeduction: 0,
+        ...pay,
+      });
     }
   }
   await insertRecords(transaction, employeeTable.name, employees);
@@ -59,7 +75,7 @@ async function insertBatch(transaction, records) {
 /** @type {import('./importers.js').Importer} */
 export const employeeImporter = {
   table: employeeTable,
-  schema: employeeCreateSchema,
+  schema: employeeRowSchema,
   identityFields: ['fullName', 'email', 'hireDate'],
   changes: ['employees', 'directory', 'attendance', 'leave', 'members', 'tenant'],
   // A narrower scope can neither hold a list of colleagues nor see the ones that it would duplicate.

@@ -2,7 +2,10 @@ import {HEADER_SEARCH_ROW_COUNT} from './limits.js';
 
 /** Ignores case, spacing and punctuation. */
 export function buildWordKey(text) {
-  return String(text).normalize().toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+  return String(text)
+    .normalize()
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 /** The keys that a heading may stand for: itself, and itself without a unit such as "(GBP)". */
@@ -17,7 +20,9 @@ export function listColumnKeys({label, field, aliases = []}) {
 
 function describeRow({cells}, index, knownKeys) {
   const filledCells = cells.filter(cell => cell !== '');
-  const knownCells = filledCells.filter(cell => listHeadingKeys(cell).some(key => knownKeys.has(key)));
+  const knownCells = filledCells.filter(cell =>
+    listHeadingKeys(cell).some(key => knownKeys.has(key)),
+  );
   return {index, width: filledCells.length, knownCount: knownCells.length};
 }
 
@@ -46,7 +51,9 @@ export function suggestMapping(headings, columns) {
     listColumnKeys(column).map((key, rank) => ({field: column.field, key, rank})),
   );
   for (const {field, key} of matches.toSorted((left, right) => left.rank - right.rank)) {
-    const index = headingKeys.findIndex((keys, keysIndex) => !mapping[keysIndex] && keys.includes(key));
+    const index = headingKeys.findIndex(
+      (keys, keysIndex) => !mapping[keysIndex] && keys.includes(key),
+    );
     if (index >= 0 && !mapping.includes(field)) {
       mapping[index] = field;
     }

@@ -5,15 +5,14 @@ import {assertAssetIsNotRetired} from '../assets/assetRules.js';
 import {assetEventTable, assetTable} from '../assets/queries.js';
 import {assetCreateSchema} from '../assets/schemas.js';
 import {idSchema} from '../../http/schemas.js';
-import {leadTable} from '../leads/queries.js';
-import {leadCreateSchema} from '../leads/schemas.js';
 import {ledgerTable} from '../ledger/queries.js';
 import {ledgerEntryCreateSchema} from '../ledger/schemas.js';
 import {parsePositiveAmount} from '../ledger/writeEntry.js';
 import {forEachInBatches} from './batches.js';
 import {employeeImporter} from './employeeImporter.js';
 import {insertRecords} from './insertRecords.js';
-import {listEmployees, listMembers, resolvePeople} from './people.js';
+import {leadImporter} from './leadImporter.js';
+import {listEmployees, resolvePeople} from './people.js';
 import {checkUniqueField, resolveLabels} from './storedRecords.js';
 
 /**
@@ -28,23 +27,6 @@ import {checkUniqueField, resolveLabels} from './storedRecords.js';
  * @property {(rows: object[]) => object[]} [sortRows] Returns the order of insertion.
  * @property {(transaction: object, records: object[]) => Promise<void>} insertBatch
  */
-
-const leadImporter = {
-  table: leadTable,
-  schema: leadCreateSchema,
-  identityFields: ['name', 'company', 'email', 'phone'],
-  changes: ['leads'],
-  async checkRows(transaction, rows) {
-    await forEachInBatches(rows, row => {
-      row.setValue('ownerId', transaction.member.userId);
-      if (row.values.status === 'converted') {
-        row.addProblem('status', 'converted_lead', 'status "converted" is set only by a conversion');
-      }
-    });
-    await resolvePeople(rows, 'ownerId', await listMembers(transaction), 'inactive_member');
-  },
-  insertBatch: (transaction, records) => insertRecords(transaction, leadTable.name, records),
-};
 
 const accountImporter = {
   table: accountTable,
@@ -61,7 +43,12 @@ const assetImporter = {
   changes: ['assets'],
   async checkRows(transaction, rows) {
     await checkUniqueField(transaction, assetTable, rows, 'tag', 'asset_tag_taken');
-    await resolvePeople(rows, 'assignedEmployeeId', await listEmployees(transaction), 'employee_terminated');
+    await resolvePeople(
+      rows,
+      'assignedEmployeeId',
+      await listEmployees(transaction),
+      'employee_terminated',
+    );
     await forEachInBatches(rows, row => {
       row.setValue('id', randomUUID());
       if (row.values.assignedEmployeeId) {
@@ -72,10 +59,19 @@ const assetImporter = {
   // As in the app, an asset starts unassigned and gains its holder through a history entry.
   async insertBatch(transaction, records) {
     const assets = await resolveLabels(transaction, assetTable, records, 'category');
-    await insertRecords(transaction, assetTable.name, assets.map(asset => ({...asset, assignedEmployeeId: null})));
+    await insertRecords(
+      transaction,
+      assetTable.name,
+      assets.map(asset => ({...asset, assignedEmployeeId: null})),
+    );
     const events = assets
       .filter(asset => asset.assignedEmployeeId)
-      .map(({id, condition, assignedEmployeeId}) => ({assetId: id, action: 'assigned', employeeId: assignedEmployeeId, condition}));
+      .map(({id, condition, assignedEmployeeId}) => ({
+        assetId: id,
+        action: 'assigned',
+        employeeId: assignedEmployeeId,
+        condition,
+      }));
     await insertRecords(transaction, assetEventTable.name, events);
   },
 };
@@ -86,7 +82,9 @@ const ledgerImporter = {
   identityFields: ['date', 'kind', 'amount', 'account', 'category', 'memo'],
   changes: ['ledger'],
   checkRows: (transaction, rows) =>
-    forEachInBatches(rows, row => row.applyRule(() => parsePositiveAmount(row.values.amount, transaction.member.tenant))),
+    forEachInBatches(rows, row =>
+      row.applyRule(() => parsePositiveAmount(row.values.amount, transaction.member.tenant)),
+    ),
   async insertBatch(transaction, records) {
     const withAccounts = await resolveLabels(transaction, ledgerTable, records, 'account');
     const entries = await resolveLabels(transaction, ledgerTable, withAccounts, 'category');

@@ -7,7 +7,9 @@ export async function insertRecords(transaction, tableName, records) {
     return;
   }
   const columns = Object.keys(records[0]).map(field => [field, toColumnName(field)]);
-  const rows = records.map(record => Object.fromEntries(columns.map(([field, column]) => [column, record[field]])));
+  const rows = records.map(record =>
+    Object.fromEntries(columns.map(([field, column]) => [column, record[field]])),
+  );
   const columnList = raw(columns.map(([, column]) => column).join(', '));
   await transaction.execute(sql`
     insert into ${raw(tableName)} (${columnList})

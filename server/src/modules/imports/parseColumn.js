@@ -119,7 +119,13 @@ export async function parseColumn(rows, column, context) {
   const {field, type, isRequired, defaultValue = type === 'text' ? '' : undefined} = column;
   const filledRows = [];
   await forEachInBatches(rows, row => {
-    if (row.getCell(field) !== '') {
+    if (row.hasFormulaError(field)) {
+      row.addProblem(
+        field,
+        'formula_error',
+        `${field} holds a formula's error or a formula without a result`,
+      );
+    } else if (row.getCell(field) !== '') {
       filledRows.push(row);
     } else if (isRequired) {
       row.addProblem(field, 'value_required', `${field} is empty`);

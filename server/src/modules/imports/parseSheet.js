@@ -1,7 +1,7 @@
 import {unzipSync, zipSync} from 'fflate';
 import Papa from 'papaparse';
 import {ApiError} from '../../errors.js';
-import {unescapeText} from '../exports/spreadsheetText.js';
+import {isFormulaError, unescapeText} from '../exports/spreadsheetText.js';
 import {findHeader} from './headings.js';
 import {
   HEADER_SEARCH_ROW_COUNT,
@@ -9,10 +9,13 @@ import {
   MAX_ROW_COUNT,
   MAX_UNPACKED_BYTES,
 } from './limits.js';
+import {joinNameColumns} from './nameColumns.js';
+import {rewriteShownValues} from './shownValues.js';
 
 /**
- * @typedef {{number: number, cells: (string | number)[]}} Row `number` is the one that a spreadsheet
- *   shows. A cell is a number only when a workbook stores it as one.
+ * @typedef {{number: number, cells: (string | number)[], formulaErrors?: string[]}} Row `number` is
+ *   the one that a spreadsheet shows. A cell is a number only when a workbook stores it as one.
+ *   `formulaErrors` lists the cells, such as "#N/A", that are errors and not escaped text.
  * @typedef {{sheetName: string | null, headerRow: number, headings: string[], rows: Row[]}} Sheet
  */
 
@@ -35,7 +38,10 @@ function cleanCell(cell) {
 /** A row has no trailing empty cells, so an empty row has none at all. */
 function buildRow(rawCells, number) {
   const cells = rawCells.map(cleanCell);
-  return {number, cells: cells.slice(0, cells.findLastIndex(cell => cell !== '') + 1)};
+  const row = {number, cells: cells.slice(0, cells.findLastIndex(cell => cell !== '') + 1)};
+  return rawCells.some(isFormulaError)
+    ? {...row, formulaErrors: rawCells.filter(isFormulaError)}
+    : row;
 }
 
 /** Returns the one of `candidates`, each with `rows`, whose header is the most recognisable. */
@@ -114,7 +120,7 @@ function unpackWorkbook(bytes) {
       return isXml;
     },
   });
-  return Buffer.from(zipSync(entries, {level: 0}).buffer);
+  return Buffer.from(zipSync(rewriteShownValues(entries), {level: 0}).buffer);
 }
 
 async function parseWorkbook(bytes, knownKeys) {
@@ -164,10 +170,11 @@ export async function parseSheet(bytes, knownKeys) {
   assertSizeWithinLimits(header, dataRows);
 
   const isRepeatedHeader = row => header.cells.every((cell, index) => row.cells[index] === cell);
-  return {
+  const sheet = {
     sheetName,
     headerRow: header.number,
     headings: header.cells.map(String),
     rows: dataRows.filter(row => !isRepeatedHeader(row)),
   };
+  return joinNameColumns(sheet, knownKeys);
 }

@@ -22,7 +22,9 @@ function findSample(rows, columnIndex) {
 
 /** People are shown as the file names them, and choices by their labels. */
 function presentValue(row, {field, type, choices}) {
-  const value = ['member', 'employee', 'boolean'].includes(type) ? row.getCell(field) : getFieldValue(row.values, field);
+  const value = ['member', 'employee', 'boolean'].includes(type)
+    ? row.getCell(field)
+    : getFieldValue(row.values, field);
   return shortenText((type === 'choice' ? choices[value] : value) ?? '');
 }
 
@@ -44,7 +46,11 @@ export function presentPlan(member, plan, {sheet, columns}) {
     newRowCount: newRows.length,
     duplicateCount: duplicateRows.length,
     fields: columns.map(column => presentField(member, column)),
-    columns: headings.map((heading, index) => ({heading, sample: findSample(sheet.rows, index), field: mapping[index]})),
+    columns: headings.map((heading, index) => ({
+      heading,
+      sample: findSample(sheet.rows, index),
+      field: mapping[index],
+    })),
     questions: questions.map(question => ({...question, column: getHeading(question.field)})),
     problemCount: problems.length,
     problems: problems.slice(0, MAX_LISTED_PROBLEM_COUNT).map(({problem, row}) => ({
@@ -56,7 +62,9 @@ export function presentPlan(member, plan, {sheet, columns}) {
     })),
     preview: newRows.slice(0, PREVIEW_ROW_COUNT).map(row => ({
       row: row.number,
-      values: Object.fromEntries(mappedColumns.map(column => [column.field, presentValue(row, column)])),
+      values: Object.fromEntries(
+        mappedColumns.map(column => [column.field, presentValue(row, column)]),
+      ),
     })),
   };
 }

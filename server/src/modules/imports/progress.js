@@ -17,6 +17,8 @@ export async function getProgress(transaction) {
   const prefix = buildNamePrefix(transaction.member);
   const activity = await transaction.queryRow(sql`
     select application_name as name from pg_stat_activity where starts_with(application_name, ${prefix})`);
-  const [savedRowCount, rowCount] = activity?.name.slice(prefix.length).split('/').map(Number) ?? [0, 0];
+  const [savedRowCount, rowCount] = activity?.name.slice(prefix.length).split('/').map(Number) ?? [
+    0, 0,
+  ];
   return {isRunning: Boolean(activity), savedRowCount, rowCount};
 }

@@ -10,7 +10,9 @@ const EXHAUSTION_ERROR_CODES = ['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'];
 
 function translateWorkerError(error) {
   const detail = `reading file needs more than ${WORKER_HEAP_MB} MB or ${WORKER_TIMEOUT_MS} ms`;
-  return EXHAUSTION_ERROR_CODES.includes(error.code) ? new ApiError(413, 'workbook_too_large', detail) : error;
+  return EXHAUSTION_ERROR_CODES.includes(error.code)
+    ? new ApiError(413, 'workbook_too_large', detail)
+    : error;
 }
 
 /**
@@ -23,7 +25,9 @@ export async function readSheet(filePath, columns) {
     resourceLimits: {maxOldGenerationSizeMb: WORKER_HEAP_MB},
   });
   try {
-    const [{sheet, refusal}] = await once(worker, 'message', {signal: AbortSignal.timeout(WORKER_TIMEOUT_MS)});
+    const [{sheet, refusal}] = await once(worker, 'message', {
+      signal: AbortSignal.timeout(WORKER_TIMEOUT_MS),
+    });
     if (refusal) {
       throw new ApiError(refusal.status, refusal.code, refusal.message, refusal.extensions);
     }

@@ -3,7 +3,20 @@
 import Big from 'big.js';
 import {isExists} from 'date-fns/isExists';
 
-const MONTH_NAMES = ['january', 'february', 'march', 'april', 'may', 'june', 'july', 'august', 'september', 'october', 'november', 'december'];
+const MONTH_NAMES = [
+  'january',
+  'february',
+  'march',
+  'april',
+  'may',
+  'june',
+  'july',
+  'august',
+  'september',
+  'october',
+  'november',
+  'december',
+];
 const FIRST_TWO_DIGIT_YEAR = 1950;
 const MAX_CELL_LENGTH = 60;
 
@@ -15,7 +28,9 @@ function expandYear(text) {
   if (!/^\d{2}$/.test(text)) {
     return text;
   }
-  return String(1900 + Number(text) >= FIRST_TWO_DIGIT_YEAR ? 1900 + Number(text) : 2000 + Number(text));
+  return String(
+    1900 + Number(text) >= FIRST_TWO_DIGIT_YEAR ? 1900 + Number(text) : 2000 + Number(text),
+  );
 }
 
 function parseMonth(text) {
@@ -25,8 +40,13 @@ function parseMonth(text) {
 
 function buildDate(yearText, monthText, dayText) {
   const [year, month] = [expandYear(yearText), parseMonth(monthText)];
-  const isValid = /^\d{4}$/.test(year) && /^\d{1,2}$/.test(dayText) && isExists(Number(year), month - 1, Number(dayText));
-  return isValid ? `${year}-${String(month).padStart(2, '0')}-${dayText.padStart(2, '0')}` : undefined;
+  const isValid =
+    /^\d{4}$/.test(year) &&
+    /^\d{1,2}$/.test(dayText) &&
+    isExists(Number(year), month - 1, Number(dayText));
+  return isValid
+    ? `${year}-${String(month).padStart(2, '0')}-${dayText.padStart(2, '0')}`
+    : undefined;
 }
 
 /** Returns `{dayFirst, monthFirst}` as "YYYY-MM-DD". A weekday and a time of day are ignored. */
@@ -54,7 +74,9 @@ export function listDateReadings(cell) {
   const monthFirst = buildDate(third, first, second);
   // A month's name says nothing about the order of the column's numeric dates.
   const hasMonthName = /[a-z]/.test(first + second);
-  return hasMonthName ? {dayFirst: dayFirst ?? monthFirst, monthFirst: dayFirst ?? monthFirst} : {dayFirst, monthFirst};
+  return hasMonthName
+    ? {dayFirst: dayFirst ?? monthFirst, monthFirst: dayFirst ?? monthFirst}
+    : {dayFirst, monthFirst};
 }
 
 // Groups of two digits are the Indian style: 1,23,456.
@@ -97,6 +119,8 @@ export function isAmbiguous(readings) {
 
 /** Returns the convention that alone can read the cell, if there is one. */
 export function findSoleConvention(readings) {
-  const conventions = Object.keys(readings).filter(convention => readings[convention] !== undefined);
+  const conventions = Object.keys(readings).filter(
+    convention => readings[convention] !== undefined,
+  );
   return conventions.length === 1 ? conventions[0] : undefined;
 }

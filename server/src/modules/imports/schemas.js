@@ -21,10 +21,16 @@ export const importOptionsSchema = z
       .string()
       .transform(parseJson)
       .pipe(z.array(z.string().min(1).nullable()).max(MAX_COLUMN_COUNT))
-      .describe('A JSON array with a field or null for each column. By default the suggested mapping.'),
-    dateOrder: z.enum(['dayFirst', 'monthFirst']).describe('How to read a date such as 03/04/2026.'),
+      .describe(
+        'A JSON array with a field or null for each column. By default the suggested mapping.',
+      ),
+    dateOrder: z
+      .enum(['dayFirst', 'monthFirst'])
+      .describe('How to read a date such as 03/04/2026.'),
     decimalSeparator: z.enum(['period', 'comma']).describe('How to read a number such as 1.234.'),
-    duplicates: z.enum(['skip', 'import']).describe('What to do with rows that equal existing records.'),
+    duplicates: z
+      .enum(['skip', 'import'])
+      .describe('What to do with rows that equal existing records.'),
   })
   .partial();
 
@@ -46,7 +52,9 @@ export const importResultSchema = z
         choiceLabels: z.array(z.string()),
       }),
     ),
-    columns: z.array(z.object({heading: z.string(), sample: z.string(), field: z.string().nullable()})),
+    columns: z.array(
+      z.object({heading: z.string(), sample: z.string(), field: z.string().nullable()}),
+    ),
     questions: z.array(
       z.object({
         name: z.enum(['dateOrder', 'decimalSeparator']),

@@ -20,7 +20,9 @@ function buildKey(row, fields) {
 export async function listStoredRows(transaction, table, rows, fields) {
   const keys = new Map();
   await forEachInBatches(rows, row => keys.set(row, buildKey(row, fields)));
-  const columns = fields.map(field => `coalesce(${toColumnName(field)}::text, '') collate "default"`).join(', ');
+  const columns = fields
+    .map(field => `coalesce(${toColumnName(field)}::text, '') collate "default"`)
+    .join(', ');
   const matches = await transaction.queryRows(sql`
     select key, count(*) from (
       select json_array_elements_text(${JSON.stringify([...keys.values()].map(key => key.toWellFormed()))}) collate "C" as key

@@ -1,13 +1,15 @@
 const FILE_HAS_CHANGED = 'Your records changed after this file was checked. Review it again.';
 
 export const IMPORT_MESSAGES = {
+  ambiguous_account: 'More than one customer has this name. Rename one of them first.',
   ambiguous_person: 'More than one person has this name. Use their e-mail address.',
   column_not_permitted: "Your role can't import this column.",
   column_required: 'Choose the column that holds this.',
-  converted_lead: 'A lead is converted in the app. Change its status or remove the row.',
+  converted_lead: 'A converted lead needs both this status and its customer under “Converted to”.',
   file_has_no_rows: 'This file needs a row of headings with at least one row below it.',
   file_not_utf8:
     "This file isn't an Excel workbook or UTF-8 text. Save it as .xlsx or as “CSV UTF-8”.",
+  formula_error: 'The formula in this cell has no result. Correct it or type the value.',
   import_ambiguous: FILE_HAS_CHANGED,
   import_has_duplicates: FILE_HAS_CHANGED,
   import_in_progress:
