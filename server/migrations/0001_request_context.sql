@@ -114,6 +114,12 @@ begin
   -- Default privileges would name the owner in the backup.
   grant select on all tables in schema public to pg_database_owner;
   grant select on all sequences in schema public to pg_database_owner;
+
+  -- All tenants share a statement's generic plan. The average tenant is so small that any index seems
+  -- to do, so the planner is told to expect a tenant with a tenth of the rows.
+  if exists (select from pg_attribute where attrelid = table_name and attname = 'tenant_id') then
+    execute format('alter table %s alter tenant_id set (n_distinct = 10)', table_name);
+  end if;
 end
 $$;
 

@@ -21,6 +21,7 @@ create table accounts (
 create index on accounts (tenant_id, name, id);
 create unique index on accounts (tenant_id, created_from_lead_id);
 create index on accounts using gin (tenant_id, search_text gin_trgm_ops);
+create index on accounts using gin (tenant_id, name_search_text gin_trgm_ops);
 
 call app.protect_table('accounts');
 call app.audit_table('accounts');

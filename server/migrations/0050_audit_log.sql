@@ -26,33 +26,27 @@ return array(
   where app.has_permission(module || ':view') and app.has_full_scope(module)
 );
 
--- For scope 'own' or 'team'. It runs with the caller's rights, so the subject's own policies decide.
+-- For scope 'own' or 'team', the subject's own policies decide. The sub-selects are not in a function,
+-- which would evaluate those policies' settings again for each audit record.
 -- Payslips are absent on purpose: their audit records hold the figures of drafts.
-create function app.is_audit_subject_visible(table_name text, subject_id uuid) returns boolean
-language plpgsql stable as $$
-begin
-  case table_name
-    when 'assets' then return exists (select from assets where id = subject_id);
-    when 'attendance_records' then return exists (select from attendance_records where id = subject_id);
-    when 'documents' then return exists (select from documents where id = subject_id);
-    when 'employee_pay' then return exists (select from employee_pay where id = subject_id);
-    when 'employees' then return exists (select from employees where id = subject_id);
-    when 'leads', 'lead_activities' then return exists (select from leads where id = subject_id);
-    when 'leave_balance_entries' then return exists (select from leave_employees where id = subject_id);
-    when 'leave_requests' then return exists (select from leave_requests where id = subject_id);
-    when 'projects', 'project_members' then return exists (select from projects where id = subject_id);
-    when 'tasks' then return exists (select from tasks where id = subject_id);
-    when 'tickets', 'ticket_comments' then return exists (select from tickets where id = subject_id);
-    else return false;
-  end case;
-end
-$$;
-
 create policy audit_view on audit_records for select to firmstead_app
   using (
     tenant_id = (select app.get_permitted_tenant_id('audit:view'))
     and (
       table_name = any ((select app.list_unscoped_audit_tables())::text[])
-      or app.is_audit_subject_visible(table_name, subject_id)
+      or case
+        when table_name = 'assets' then exists (select from assets where id = subject_id)
+        when table_name = 'attendance_records' then exists (select from attendance_records where id = subject_id)
+        when table_name = 'documents' then exists (select from documents where id = subject_id)
+        when table_name = 'employee_pay' then exists (select from employee_pay where id = subject_id)
+        when table_name = 'employees' then exists (select from employees where id = subject_id)
+        when table_name in ('leads', 'lead_activities') then exists (select from leads where id = subject_id)
+        when table_name = 'leave_balance_entries' then exists (select from leave_employees where id = subject_id)
+        when table_name = 'leave_requests' then exists (select from leave_requests where id = subject_id)
+        when table_name in ('projects', 'project_members') then exists (select from projects where id = subject_id)
+        when table_name = 'tasks' then exists (select from tasks where id = subject_id)
+        when table_name in ('tickets', 'ticket_comments') then exists (select from tickets where id = subject_id)
+        else false
+      end
     )
   );

@@ -1,4 +1,5 @@
 import sql, {join, raw} from 'sql-template-tag';
+import {getScope} from '../permissions.js';
 import {toColumnName} from './columnNames.js';
 import {decodeCursor, encodeCursor} from './cursor.js';
 import {buildAccessCondition} from './scope.js';
@@ -27,11 +28,12 @@ export function buildFilterConditions(table, filters) {
 /** The table needs a `search_text` column with a trigram index. */
 export async function buildSearchCondition(transaction, table, search) {
   const {patterns, matchIds} = await transaction.queryRow(sql`
-    select patterns, app.find_search_match_ids(${table.name}, ${table.module}, patterns) as "matchIds"
+    select patterns, app.find_search_match_ids(${table.name}, ${table.module}, patterns)::text as "matchIds"
     from app.build_search_patterns(${search}) as patterns`);
+  // The planner expects LIKE ALL to match nothing and would sort every row. COALESCE hides it.
   return matchIds
-    ? sql`${raw(table.name)}.id = any(${matchIds})`
-    : sql`${raw(table.name)}.search_text like all(${patterns})`;
+    ? sql`${raw(table.name)}.id = any(${matchIds}::uuid[])`
+    : sql`coalesce(${raw(table.name)}.search_text like all(${patterns}::text[]), false)`;
 }
 
 function buildCursorCondition(orderColumns, direction, cursor) {
@@ -57,11 +59,16 @@ export async function listRecords(
     allConditions.push(buildCursorCondition(orderColumns, order.direction, cursor));
   }
 
-  const rows = await transaction.queryRows(sql`
+  // The best index for a filter or a scope depends on how many rows its value matches.
+  const isPrepared =
+    conditions.length === 0 && getScope(transaction.member, table.module) === 'all';
+  // The limit is a literal, because a generic plan takes a parameter for a tenth of the rows.
+  const statement = sql`
     select ${table.columns} from ${raw(table.name)}
     where (${join(allConditions, ') and (')})
     order by ${raw(orderColumns.map(column => `${column} ${order.direction}`).join(', '))}
-    limit ${limit + 1}`);
+    limit ${raw(String(limit + 1))}`;
+  const rows = await transaction.queryRows(statement, {isPrepared});
 
   const items = rows.slice(0, limit);
   const nextCursor = rows.length > limit ? encodeCursor(order.getCursorValues(items.at(-1))) : null;

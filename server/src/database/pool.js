@@ -1,4 +1,5 @@
 import pg from 'pg';
+import {BatchingSocket} from './BatchingSocket.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
@@ -25,6 +26,7 @@ export function createPool(settings, logger) {
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     pipeline: true,
+    stream: () => new BatchingSocket(),
     types,
   });
   // An "error" event without a listener ends the process. A checked-out client emits it on itself,

@@ -12,9 +12,18 @@ import {buildAccessCondition} from './scope.js';
  *   The rows that scope "own" or "team" reaches. Absent in a module without scopes.
  */
 
+// No rule computes with these, and a Date for each would be half the cost of a list in this process.
+const FORMATTED_INSTANT_FIELDS = ['createdAt', 'updatedAt'];
+
+function selectField(tableName, field) {
+  const column = `${tableName}.${toColumnName(field)}`;
+  const value = FORMATTED_INSTANT_FIELDS.includes(field) ? `app.format_instant(${column})` : column;
+  return `${value} as "${field}"`;
+}
+
 /** Builds a select list from API field names, such as `tasks.due_date as "dueDate"`. */
 export function selectFields(tableName, fields) {
-  return raw(fields.map(field => `${tableName}.${toColumnName(field)} as "${field}"`).join(', '));
+  return raw(fields.map(field => selectField(tableName, field)).join(', '));
 }
 
 function listDefinedEntries(values) {

@@ -18,29 +18,39 @@ class Transaction {
   commitCallbacks = [];
   rollbackCallbacks = [];
   #client;
-  #begun;
+  #enqueuedResult;
 
-  constructor(client) {
+  constructor(client, isReadOnly) {
     this.#client = client;
-    // Not awaited here: the pipeline sends BEGIN and the first statement in one round trip.
-    this.#begun = client.query('begin');
-    this.#begun.catch(() => {});
+    this.enqueue({text: isReadOnly ? 'begin read only' : 'begin'});
   }
 
-  async #runStatement({text, values}) {
+  /** Resolves after the enqueued statements, and rejects with the first error among them all. */
+  async #sendStatement({text, values}, {isPrepared = true} = {}) {
+    const [, result] = await Promise.all([
+      this.#enqueuedResult,
+      this.#client.query({name: isPrepared ? getStatementName(text) : undefined, text, values}),
+    ]);
+    return result;
+  }
+
+  async #runStatement(statement, options) {
     try {
-      const [, result] = await Promise.all([
-        this.#begun,
-        this.#client.query({name: getStatementName(text), text, values}),
-      ]);
-      return result;
+      return await this.#sendStatement(statement, options);
     } catch (error) {
       throw translateQueryError(error);
     }
   }
 
-  async queryRows(statement) {
-    const {rows} = await this.#runStatement(statement);
+  /** Sends `statement` in the round trip of the next one, which throws its error. */
+  enqueue(statement) {
+    this.#enqueuedResult = this.#sendStatement(statement);
+    this.#enqueuedResult.catch(() => {});
+  }
+
+  /** With `{isPrepared: false}`, PostgreSQL plans the statement for its values every time. */
+  async queryRows(statement, options) {
+    const {rows} = await this.#runStatement(statement, options);
     // pg's result stays reachable until the next major garbage collection. Emptying its array lets
     // a minor one free the rows, so that a long export does not grow the heap.
     return rows.splice(0);
@@ -79,17 +89,22 @@ class Transaction {
  * Calls `work(transaction)` and commits, or rolls back if it throws.
  * The transaction runs as the database owner and sees every row until `beginMemberRequest` restricts it.
  */
-export async function runTransaction(pool, work) {
+export async function runTransaction(pool, work, {isReadOnly = false} = {}) {
   const client = await pool.connect().catch(error => {
     throw translateConnectionError(error);
   });
-  const transaction = new Transaction(client);
+  const transaction = new Transaction(client, isReadOnly);
   let result;
   let isCommitSent = false;
   try {
     result = await work(transaction);
     isCommitSent = true;
-    await transaction.commit();
+    if (isReadOnly) {
+      // Nothing depends on the answer, so it shares a round trip with the connection's next BEGIN.
+      transaction.enqueue({text: 'commit'});
+    } else {
+      await transaction.commit();
+    }
     client.release();
   } catch (error) {
     // Passing the rollback's own error to release() discards the broken connection.

@@ -61,15 +61,16 @@ export function createRouteHandler(route, dependencies) {
     let isCountedForTenant = false;
 
     function runAuthorizedTransaction(work) {
+      async function authorizeAndWork(transaction) {
+        await authorizeRequest(transaction, route, {session, tenantId, now});
+        if (route.isTenantRoute && !isCountedForTenant) {
+          isCountedForTenant = true;
+          await rateLimiter.consumeForTenant(tenantId);
+        }
+        return work(transaction);
+      }
       return concurrencyLimiter.runWithPermit(concurrencyKey, () =>
-        runTransaction(pool, async transaction => {
-          await authorizeRequest(transaction, route, {session, tenantId, now});
-          if (route.isTenantRoute && !isCountedForTenant) {
-            isCountedForTenant = true;
-            await rateLimiter.consumeForTenant(tenantId);
-          }
-          return work(transaction);
-        }),
+        runTransaction(pool, authorizeAndWork, {isReadOnly: !route.isWrite}),
       );
     }
 

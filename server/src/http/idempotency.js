@@ -45,7 +45,7 @@ export async function runIdempotently(transaction, request, handle) {
   }
 
   const responseBody = await handle();
-  await transaction.execute(sql`
+  transaction.enqueue(sql`
     insert into idempotency_keys (tenant_id, user_id, key, request_hash, response_body)
     values (${tenantId}, app.get_user_id(), ${key}, ${requestHash}, ${JSON.stringify(responseBody)})`);
   return responseBody;

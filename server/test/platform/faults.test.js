@@ -111,6 +111,14 @@ describe('a failed statement', () => {
 
     await expect(result).rejects.toThrow('rolled back');
   });
+
+  test('fails the commit with its own error when it was enqueued', async () => {
+    const result = runTransaction(server.dependencies.pool, transaction =>
+      transaction.enqueue({text: 'select 1 / 0'}),
+    );
+
+    await expect(result).rejects.toThrow('division by zero');
+  });
 });
 
 describe('stopServer', () => {

@@ -16,8 +16,11 @@ export function selectDirectoryName(viewName, column) {
 export function listDirectoryNames(transaction, table, {limit, cursor, search, ...filters}) {
   const conditions = buildFilterConditions(table, filters);
   if (search) {
+    const patterns = sql`app.build_search_patterns(${search})`;
+    // LIKE ALL cannot use the trigram index, so the first word has a condition of its own.
     conditions.push(
-      sql`name_search_text like all((select app.build_search_patterns(${search}))::text[])`,
+      sql`name_search_text like coalesce((${patterns})[1], '%')`,
+      sql`coalesce(name_search_text like all(${patterns}), false)`,
     );
   }
   return listRecords(transaction, table, {limit, cursor, order: BY_NAME, conditions});

@@ -1,4 +1,5 @@
-import {format, parseISO} from 'date-fns';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
 import {getRecord} from '../../database/records.js';
 import {ConflictError} from '../../errors.js';
 import {runTable} from '../payroll/queries.js';

@@ -1,5 +1,8 @@
 import Big from 'big.js';
-import {endOfMonth, format, parseISO, subMonths} from 'date-fns';
+import {endOfMonth} from 'date-fns/endOfMonth';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
+import {subMonths} from 'date-fns/subMonths';
 import sql, {join} from 'sql-template-tag';
 import {selectLabelSpelling} from '../../database/labels.js';
 import {buildSearchCondition} from '../../database/listRecords.js';

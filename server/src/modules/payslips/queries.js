@@ -60,7 +60,11 @@ const LATEST_PERIOD_FIRST = {
 export function listPayslips(transaction, {limit, cursor, search, status, ...filters}) {
   const conditions = [
     ...buildFilterConditions(payslipTable, filters),
-    status && sql`(${isFinalised}) = ${status === 'finalised'}`,
+    // IS TRUE keeps the planner from joining, which would sort every payslip.
+    status === 'finalised' && sql`(${isFinalised}) is true`,
+    // Drafts are few, and their own condition can use the index of runs.
+    status === 'draft' &&
+      sql`payslips.run_id = any(array(select id from payroll_runs where status = 'draft'))`,
     search && buildNameSearchCondition(sql`payslips.search_text`, search),
   ].filter(Boolean);
   const order = filters.runId ? PAYSLIPS_BY_NAME : LATEST_PERIOD_FIRST;

@@ -1,5 +1,6 @@
 import Big from 'big.js';
-import {format, parseISO} from 'date-fns';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
 import PDFDocument from 'pdfkit';
 import {getFontPath, isCoveredByDejaVu} from './fonts.js';
 

@@ -6,7 +6,6 @@ import {lockDraftRun, updateTotalNet} from '../payroll/queries.js';
 import {getTenant} from '../tenants/queries.js';
 import {calculatePayslip} from './calculatePayslip.js';
 import {getRecurringAmounts, listPayslips, payslipTable} from './queries.js';
-import {renderPayslipPdf} from './renderPayslipPdf.js';
 import {payslipListQuerySchema, payslipSchema, payslipUpdateSchema} from './schemas.js';
 
 const EDIT_FLAGS = {allowances: 'isAllowancesEdited', deductions: 'isDeductionsEdited'};
@@ -44,6 +43,8 @@ const downloadPayslip = defineRoute({
     const payslip = await getRecord(transaction, payslipTable, params.id);
     const tenant = await getTenant(transaction, member.tenantId);
     const name = payslip.employeeName.replace(/[^\p{L}\p{M}\p{N}]+/gu, '-');
+    // Loaded on first use, because pdfkit slows start-up and holds memory.
+    const {renderPayslipPdf} = await import('./renderPayslipPdf.js');
     return {
       fileName: `payslip-${payslip.periodEnd}-${name}.pdf`,
       contentType: 'application/pdf',
