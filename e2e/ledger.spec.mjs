@@ -142,3 +142,20 @@ test('starts a new entry in the account whose entries are listed', async ({backe
 
   await expect(page.getByRole('textbox', {name: 'Account', exact: true})).toHaveValue('Cash');
 });
+
+test("changes an account's balance when an entry is edited", async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  await createEntry(admin, {amount: '10'});
+  const page = await openApp(admin.email);
+  await openModule(page, 'Accounting');
+  await findRow(page, /^Sales/).click();
+
+  await tapButton(page, 'Edit');
+  await fillField(page, 'Amount', '99');
+  await tapButton(page, 'Save income');
+
+  await expect(findText(page, 'Entry saved')).toBeVisible();
+  await tapButton(page, 'Back');
+  await openTab(page, 'Balances');
+  await expect(findButton(page, 'Bank $99.00')).toBeVisible();
+});

@@ -146,6 +146,23 @@ test('explains an offline conversion that the server refuses', async ({backend, 
   await expect(findText(page, /This lead has been marked as lost/)).toBeVisible();
 });
 
+test('tells a member with scope own why a list is empty', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  const member = await backend.createMember(admin, {
+    permissions: {projects: ['view'], assets: ['view']},
+    scopes: {projects: 'own', assets: 'own'},
+  });
+  const page = await openApp(member.email);
+
+  for (const [title, expectedMessage] of [
+    ['Projects', /once you are one of its members/],
+    ['Assets', /once it is assigned to you/],
+  ]) {
+    await openModule(page, title);
+    await expect(findText(page, expectedMessage)).toBeVisible();
+  }
+});
+
 test('a member with scope own hands a ticket over', async ({backend, openApp}) => {
   const admin = await backend.createTenant();
   const member = await backend.createMember(admin, {

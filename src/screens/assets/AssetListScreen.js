@@ -24,8 +24,16 @@ const VIEWS = {
   unassigned: {label: 'Unassigned', isAssigned: false, emptyTitle: 'No unassigned assets'},
 };
 
+function getEmptyMessage(canCreate, scope) {
+  if (canCreate) {
+    return 'Add laptops, phones and other equipment to know who has what.';
+  }
+  return scope === 'all' ? undefined : 'Equipment shows here once it is assigned to you.';
+}
+
 export function AssetListScreen({navigation}) {
-  const canCreate = useTenant().hasPermission('assets:create');
+  const {hasPermission, getScope} = useTenant();
+  const canCreate = hasPermission('assets:create');
   const [view, setView] = useState('all');
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState({});
@@ -82,10 +90,7 @@ export function AssetListScreen({navigation}) {
         emptyState={{
           icon: 'laptop',
           title: VIEWS[view].emptyTitle,
-          message:
-            canCreate && view === 'all'
-              ? 'Add laptops, phones and other equipment to know who has what.'
-              : undefined,
+          message: view === 'all' ? getEmptyMessage(canCreate, getScope('assets')) : undefined,
         }}
       />
     </Page>

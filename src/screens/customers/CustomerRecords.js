@@ -25,8 +25,10 @@ function RecordPreview({
   listRoute,
   formRoute,
   createLabel,
-  canCreate,
+  module,
 }) {
+  const {hasPermission, getScope} = useTenant();
+  const isEmptyInScope = list.status === 'ready' && getScope(module) !== 'all';
   const navigation = useNavigation();
   const records = list.data ?? [];
   const showAllAction = {
@@ -39,12 +41,12 @@ function RecordPreview({
       {records.map(renderRow)}
       {records.length === 0 && (
         <ListRow
-          title={PLACEHOLDERS[list.status]}
+          title={isEmptyInScope ? 'None that you can see' : PLACEHOLDERS[list.status]}
           titleTone="muted"
           onPress={list.status === 'failed' ? list.refetch : undefined}
         />
       )}
-      {canCreate && (
+      {hasPermission(`${module}:create`) && (
         <ActionRow
           label={createLabel}
           icon="plus"
@@ -65,7 +67,7 @@ export function CustomerProjects({accountId}) {
       listRoute="Projects"
       formRoute="ProjectForm"
       createLabel="New project"
-      canCreate={useTenant().hasPermission('projects:create')}
+      module="projects"
     />
   );
 }
@@ -80,7 +82,7 @@ export function CustomerTickets({accountId}) {
       listRoute="Tickets"
       formRoute="TicketForm"
       createLabel="New ticket"
-      canCreate={useTenant().hasPermission('tickets:create')}
+      module="tickets"
     />
   );
 }

@@ -23,6 +23,13 @@ const VIEWS = {
   all: {label: 'All', emptyTitle: 'No projects yet'},
 };
 
+function getEmptyMessage(canCreate, scope) {
+  if (canCreate) {
+    return 'Add a project to gather its people, tasks and due date.';
+  }
+  return scope === 'all' ? undefined : 'A project shows here once you are one of its members.';
+}
+
 function renderFilterFields(form) {
   return (
     <>
@@ -40,7 +47,7 @@ function renderFilterFields(form) {
 
 /** With `route.params.accountId` it opens on all projects of that customer. */
 export function ProjectListScreen({navigation, route}) {
-  const {hasPermission, userId} = useTenant();
+  const {hasPermission, getScope, userId} = useTenant();
   const accountId = route.params?.accountId;
   const [view, setView] = useState(accountId ? 'all' : 'open');
   const [search, setSearch] = useState('');
@@ -96,9 +103,7 @@ export function ProjectListScreen({navigation, route}) {
         emptyState={{
           icon: 'folder-outline',
           title: VIEWS[view].emptyTitle,
-          message: canCreate
-            ? 'Add a project to gather its people, tasks and due date.'
-            : undefined,
+          message: getEmptyMessage(canCreate, getScope('projects')),
         }}
       />
     </Page>
