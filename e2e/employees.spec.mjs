@@ -1,3 +1,4 @@
+import {dropNextResponse} from './support/dropNextResponse.mjs';
 import {
   expect,
   fillField,
@@ -75,6 +76,26 @@ test('keeps the salary of a new employee when their allowance changes', async ({
 
   await expect(findText(page, '$2.55')).toBeVisible();
   await expect(findText(page, '$3,000.00')).toBeVisible();
+});
+
+test('adds one employee when a lost response is retried with another salary', async ({
+  backend,
+  openApp,
+}) => {
+  const admin = await backend.createTenant();
+  const page = await openApp(admin.email);
+  await openModule(page, 'Employees');
+  await fillEmployeeForm(page);
+  await fillField(page, 'Base salary', '3000');
+  await dropNextResponse(page, `${backend.apiUrl}/employees`);
+  await tapButton(page, 'Add employee');
+  await expect(findText(page, /^Can't reach Firmstead/)).toBeVisible();
+
+  await fillField(page, 'Base salary', '3100');
+  await tapButton(page, 'Add employee');
+
+  await expect(findText(page, 'This has already been saved.')).toBeVisible();
+  expect((await readBody(admin.get('/employees'))).items).toHaveLength(1);
 });
 
 test('goes on to the check-in after "Add me as an employee"', async ({backend, openApp}) => {

@@ -1,3 +1,4 @@
+import {dropNextResponse} from './support/dropNextResponse.mjs';
 import {
   expect,
   fillField,
@@ -112,6 +113,24 @@ test('does not finalise a run that pays nobody, and shows why', async ({backend,
 
   await expect(findRow(page, 'Rita Silva')).toContainText('No base salary is set');
   await expect(findButton(page, 'Finalise')).toBeDisabled();
+});
+
+test('stops offering to cancel a finalisation whose response was lost', async ({
+  backend,
+  openApp,
+}) => {
+  const admin = await backend.createTenant();
+  await createEmployee(admin);
+  await readBody(admin.post('/payroll', FEBRUARY));
+  const page = await openApp(admin.email);
+  await openRun(page);
+  await dropNextResponse(page, '**/finalise');
+
+  await tapButton(page, 'Finalise');
+  await tapButton(page, 'Finalise run');
+
+  await expect(findText(page, 'Finalised')).toBeVisible();
+  await expect(findButton(page, 'Cancel')).toBeHidden();
 });
 
 test('records a finalised run as an expense once', async ({backend, openApp}) => {

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
+import {v4 as generateUuid} from 'uuid';
 import {AppText, FormPage} from '../../components';
 import {CustomFieldInputs} from '../../components/customFields/CustomFieldInputs';
 import {useIsOnline} from '../../context/ServicesContext';
@@ -39,6 +40,8 @@ export function CreateEmployeeForm({isSelf, onSaved}) {
   // Scope "team" can add direct reports only.
   const managerId = getScope('employees') === 'team' ? employeeId : null;
   const [managerName, setManagerName] = useState(managerId && user.displayName);
+  // A failed save may have committed. With one id, a corrected retry cannot add the person twice.
+  const [id] = useState(() => generateUuid());
 
   function saveEmployee(values) {
     const body = {
@@ -47,9 +50,9 @@ export function CreateEmployeeForm({isSelf, onSaved}) {
       leaveBalance: parseOpeningBalance(values),
     };
     if (PAY_FIELD_NAMES.some(name => values[name])) {
-      return createEmployeeOnline({...body, ...parsePay(values, tenant)});
+      return createEmployeeOnline({id, ...body, ...parsePay(values, tenant)});
     }
-    return isSelf ? createEmployeeOnline(body) : createEmployee(body, {managerName});
+    return isSelf ? createEmployeeOnline({id, ...body}) : createEmployee(body, {managerName});
   }
 
   const form = useRecordForm({
