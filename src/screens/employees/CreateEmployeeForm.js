@@ -45,14 +45,15 @@ export function CreateEmployeeForm({isSelf, onSaved}) {
 
   function saveEmployee(values) {
     const body = {
+      id,
       ...toProfileBody(getProfileValues(values)),
       customFields: values.customFields,
       leaveBalance: parseOpeningBalance(values),
     };
     if (PAY_FIELD_NAMES.some(name => values[name])) {
-      return createEmployeeOnline({id, ...body, ...parsePay(values, tenant)});
+      return createEmployeeOnline({...body, ...parsePay(values, tenant)});
     }
-    return isSelf ? createEmployeeOnline({id, ...body}) : createEmployee(body, {managerName});
+    return isSelf ? createEmployeeOnline(body) : createEmployee(body, {managerName});
   }
 
   const form = useRecordForm({

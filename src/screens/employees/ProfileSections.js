@@ -25,7 +25,7 @@ export function ProfileSection({employee}) {
   const canInvite = hasPermission('members:create');
   const inviteAction = {
     label: 'Invite',
-    onPress: () => navigation.navigate('Members', {isInviting: true}),
+    onPress: () => navigation.navigate('Members', {isInviting: true, inviteEmail: email}),
   };
   return (
     <RowGroup

@@ -11,14 +11,14 @@ import {hasFreeSeat, SeatLimitNote} from './SeatLimitNote';
  * Hides while another screen is on top, and keeps what was typed.
  * `createdRoleId` selects the role that was just created there.
  */
-export function InviteSheet({rolesQuery, createdRoleId, onInvited, onClose}) {
+export function InviteSheet({initialEmail = '', rolesQuery, createdRoleId, onInvited, onClose}) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const {tenant, hasPermission} = useTenant();
   const {createInvite} = useMemberWrites();
   const form = useApiForm({
     schemaName: 'InviteCreate',
-    defaultValues: {email: '', roleId: null},
+    defaultValues: {email: initialEmail, roleId: null},
     saveValues: createInvite,
     errorFields: {invite_exists: 'email', member_exists: 'email', member_deactivated: 'email'},
     onSaved: onInvited,

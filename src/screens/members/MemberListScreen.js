@@ -44,7 +44,10 @@ function SeatSummary() {
   );
 }
 
-/** `route.params.isInviting` opens the invite form. `createdRoleId` is handed back by RoleForm. */
+/**
+ * `route.params.isInviting` opens the invite form, for `inviteEmail` if given.
+ * `createdRoleId` is handed back by RoleForm.
+ */
 export function MemberListScreen({navigation, route}) {
   const {hasPermission, userId} = useTenant();
   const canInvite = hasPermission('members:create');
@@ -57,7 +60,7 @@ export function MemberListScreen({navigation, route}) {
 
   function closeInviteSheet() {
     setIsInviting(false);
-    navigation.setParams({createdRoleId: undefined});
+    navigation.setParams({createdRoleId: undefined, inviteEmail: undefined});
   }
 
   function showCreatedInvite(invite) {
@@ -115,6 +118,7 @@ export function MemberListScreen({navigation, route}) {
       />
       {isInviting && (
         <InviteSheet
+          initialEmail={route.params?.inviteEmail}
           rolesQuery={rolesQuery}
           createdRoleId={route.params?.createdRoleId}
           onInvited={showCreatedInvite}

@@ -4,7 +4,7 @@ const DEPENDENT_NAMES = {
   assets: 'assets',
   attendance_records: 'attendance records',
   documents: 'documents',
-  employees: 'employees',
+  employees: 'direct reports',
   leads: 'leads',
   leave_requests: 'leave requests',
   ledger_entries: 'ledger entries',

@@ -46,7 +46,7 @@ export function useQueuedWrites(collection) {
 
     return {
       createRecord({label, body, file, predictedValues, lateFields}) {
-        const id = generateUuid();
+        const id = body.id ?? generateUuid();
         const createdAt = new Date().toISOString();
         const values = {
           createdAt,
