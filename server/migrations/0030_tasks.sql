@@ -21,11 +21,11 @@ create table tasks (
   foreign key (tenant_id, created_by) references memberships (tenant_id, user_id) on update cascade
 );
 create index on tasks (tenant_id, created_at, id);
-create index on tasks (tenant_id, due_sort_date, id);
+create index on tasks (tenant_id, due_sort_date, created_at, id);
 create index on tasks (tenant_id, due_date) where due_date is not null;
-create index on tasks (tenant_id, is_open, due_sort_date, id);
-create index on tasks (tenant_id, assignee_id, is_open, due_sort_date, id);
-create index on tasks (tenant_id, project_id, is_open, due_sort_date, id);
+create index on tasks (tenant_id, is_open, due_sort_date, created_at, id);
+create index on tasks (tenant_id, assignee_id, is_open, due_sort_date, created_at, id);
+create index on tasks (tenant_id, project_id, is_open, due_sort_date, created_at, id);
 create index on tasks (tenant_id, created_by);
 create index on tasks using gin (tenant_id, search_text gin_trgm_ops);
 

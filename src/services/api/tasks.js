@@ -20,7 +20,7 @@ export const TASKS = defineCollection({
   },
   getComparator: ({sort}) =>
     sort === 'dueDate'
-      ? compareBy(task => `${task.dueDate ?? LAST_DATE} ${task.id}`)
+      ? compareBy(task => `${task.dueDate ?? LAST_DATE} ${task.createdAt} ${task.id}`)
       : compareDescendingBy(task => task.createdAt),
 });
 

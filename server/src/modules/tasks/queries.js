@@ -30,9 +30,9 @@ export const taskTable = {
 export const TASK_ORDERS = {
   newest: NEWEST_FIRST,
   dueDate: {
-    columns: ['due_sort_date', 'id'],
+    columns: ['due_sort_date', 'created_at', 'id'],
     direction: 'asc',
-    getCursorValues: task => [task.dueDate ?? 'infinity', task.id],
+    getCursorValues: task => [task.dueDate ?? 'infinity', task.createdAt, task.id],
   },
 };
 
