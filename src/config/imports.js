@@ -11,7 +11,8 @@ export const IMPORTABLE_COLLECTIONS = {
     singular: 'lead',
     plural: 'leads',
     requiredColumns: 'Name',
-    optionalColumns: 'Company, E-mail, Phone, Source, Status, Value, Follow-up, Owner',
+    optionalColumns:
+      'Company, E-mail, Phone, Source, Status, Value, Follow-up, Owner, Converted to',
   },
   accounts: {
     singular: 'customer',

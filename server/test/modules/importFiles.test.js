@@ -49,6 +49,10 @@ describe('a file as people save it', () => {
       'first and last names apart',
       ['First name,Phone,Surname,Value,Follow-up', '"Lee,",007,Zoë,1234.5,2026-03-25'],
     ],
+    [
+      'a row of dashes, a no-break space and an exponent',
+      ['Name;Phone;Value;Follow-up', 'Lee,\u00A0Zoë;007;1.2345E+03;2026-03-25', '-----'],
+    ],
   ])('is read with %s', async (description, lines) => {
     expect(await listPreviewValues(lines)).toEqual(expectedValues);
   });
@@ -101,6 +105,12 @@ describe('a file as people save it', () => {
     const lines = ['Name,Company', 'Ann,#N/A', 'Ben,="#N/A"'];
 
     expect(await listProblems(admin, 'leads', lines)).toEqual([[2, 'Company', 'formula_error']]);
+  });
+
+  test('has a phone number that Excel rounded named as a problem', async () => {
+    expect(await listProblems(admin, 'leads', ['Name,Phone', 'Ann,4.47701E+11'])).toEqual([
+      [2, 'Phone', 'rounded_number'],
+    ]);
   });
 
   test('has its row of totals named as a problem', async () => {

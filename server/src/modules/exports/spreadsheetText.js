@@ -1,8 +1,8 @@
 // Excel evaluates a CSV cell that starts with one of these characters. Leading apostrophes are part
 // of the pattern so that escaping is reversible.
 const FORMULA_PATTERN = /^'*[=+\-@\t\r＝＋－＠]/;
-// Excel turns such text into a number or a date: "007" into 7, "1-2" into 1 February.
-const NUMERIC_TEXT_PATTERN = /^\d[\d.,:/eE-]{0,254}$/;
+// Excel turns such text into another type: "007" into 7, "(5)" into -5, "1-2" into 1 February.
+const CONVERTED_TEXT_PATTERN = /^([($£€]?\d[\d.,:/e+-]{0,248}[)%]?( [ap]m)?|true|false)$/i;
 const SHORT_INTEGER_PATTERN = /^[1-9]\d{0,10}$/;
 const FORMULA_ERROR_PATTERN =
   /^#(N\/A|NAME\?|DIV\/0!|(NULL|NUM|REF|VALUE|SPILL|CALC|FIELD|ERROR)!)$/;
@@ -16,8 +16,8 @@ export function escapeText(text) {
   if (FORMULA_PATTERN.test(text)) {
     return `'${text}`;
   }
-  const isNumeric = NUMERIC_TEXT_PATTERN.test(text) && !SHORT_INTEGER_PATTERN.test(text);
-  return isNumeric || isFormulaError(text) ? `="${text}"` : text;
+  const isConverted = CONVERTED_TEXT_PATTERN.test(text) && !SHORT_INTEGER_PATTERN.test(text);
+  return isConverted || isFormulaError(text) ? `="${text}"` : text;
 }
 
 /** The inverse of `escapeText`. */

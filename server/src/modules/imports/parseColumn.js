@@ -9,6 +9,17 @@ const BOOLEAN_WORDS = new Map([
   ...['no', 'n', 'false', '0'].map(word => [word, false]),
 ]);
 
+// What Excel saves in a CSV file for a long phone or serial number. The other digits are gone.
+const ROUNDED_NUMBER_PATTERN = /^\d[.,]\d+E\+\d{2}$/;
+
+function parseText(row, field) {
+  const text = String(row.getCell(field));
+  if (ROUNDED_NUMBER_PATTERN.test(text)) {
+    row.addProblem(field, 'rounded_number', `${field} "${text}" is a number that has lost digits`);
+  }
+  row.setValue(field, text);
+}
+
 /** Punctuation is ignored unless it tells two choices apart, as in "A+" and "A-". */
 function buildChoiceWords({choices}) {
   const entries = Object.entries(choices);
@@ -137,7 +148,7 @@ export async function parseColumn(rows, column, context) {
   switch (type) {
     case 'text':
     case 'email':
-      return forEachInBatches(filledRows, row => row.setValue(field, String(row.getCell(field))));
+      return forEachInBatches(filledRows, row => parseText(row, field));
     case 'choice':
       return parseWords(filledRows, column, buildChoiceWords(column));
     case 'boolean':

@@ -24,6 +24,7 @@ const ZIP_SIGNATURE = 'PK\x03\x04';
 // Excel can save every row of a sheet, the empty ones too.
 const EXCEL_ROW_COUNT = 1_048_576;
 const EXCEL_SIGNIFICANT_DIGITS = 15;
+const SEPARATOR_CELL_PATTERN = /^[-=_*`\s]*$/;
 
 function cleanCell(cell) {
   if (cell instanceof Date) {
@@ -32,11 +33,18 @@ function cleanCell(cell) {
   if (typeof cell === 'number') {
     return Number(cell.toPrecision(EXCEL_SIGNIFICANT_DIGITS));
   }
-  return unescapeText(String(cell ?? '').trim());
+  return unescapeText(
+    String(cell ?? '')
+      .replaceAll('\u00A0', ' ')
+      .trim(),
+  );
 }
 
-/** A row has no trailing empty cells, so an empty row has none at all. */
+/** A row has no trailing empty cells, so an empty row or a rule such as "---" has none at all. */
 function buildRow(rawCells, number) {
+  if (rawCells.every(cell => SEPARATOR_CELL_PATTERN.test(cell ?? ''))) {
+    return {number, cells: []};
+  }
   const cells = rawCells.map(cleanCell);
   const row = {number, cells: cells.slice(0, cells.findLastIndex(cell => cell !== '') + 1)};
   return rawCells.some(isFormulaError)

@@ -80,7 +80,8 @@ export function listDateReadings(cell) {
 }
 
 // Groups of two digits are the Indian style: 1,23,456.
-const PERIOD_NUMBER_PATTERN = /^-?(?=\.?\d)(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d+)?$/;
+const PERIOD_NUMBER_PATTERN =
+  /^-?(?=\.?\d)(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d+)?([eE][+-]?\d{1,2})?$/;
 
 function parsePeriodNumber(text) {
   return PERIOD_NUMBER_PATTERN.test(text) ? new Big(text.replaceAll(',', '')).toFixed() : undefined;

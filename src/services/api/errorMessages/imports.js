@@ -22,6 +22,8 @@ export const IMPORT_MESSAGES = {
   invalid_number: "This isn't a number.",
   negative_amount: "An amount can't be negative.",
   repeated_value: 'An earlier row has the same value, and each must be different.',
+  rounded_number:
+    'Your spreadsheet shortened this number. Format the column as text and type it again.',
   too_many_cells: 'This row has more cells than there are headings.',
   too_many_columns: 'This file has more than 200 columns. Remove the ones you don’t need.',
   too_many_rows: 'This file has more than 50,000 rows. Split it into smaller files.',
