@@ -21,6 +21,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     viewport: {width: 390, height: 844},
     locale: 'en-GB',
+    timezoneId: 'UTC',
     screenshot: 'only-on-failure',
     launchOptions: {executablePath: findChromium()},
   },

@@ -90,7 +90,7 @@ test('keeps offline taps across a restart and midnight', async ({backend, openAp
     ]);
 });
 
-test("uses the tenant's time zone, whatever the phone's and the server's", async ({
+test("uses the tenant's time zone, whatever the phone's, server's and database's", async ({
   backend,
   openApp,
 }) => {

@@ -7,18 +7,23 @@ import {startDevServer} from '../../server/dev/startDevServer.js';
 import {getIdentity} from '../../server/dev/testLogins.js';
 import {createTestDatabase} from '../../server/test/support/testDatabase.js';
 
+// No tenant or phone of a test uses these, so a result that depends on either of them fails.
+const SERVER_TIME_ZONE = 'Asia/Kathmandu';
+const DATABASE_TIME_ZONE = 'America/St_Johns';
+
 /**
  * Starts the real server with the demo data on a database of its own. A second instance on the same
  * database and clock gives tests API clients with which to arrange and check data.
  */
 export async function startBackend() {
+  process.env.TZ = SERVER_TIME_ZONE;
   const {url, dropTestDatabase} = await createTestDatabase();
   const documentDirectory = await mkdtemp(path.join(tmpdir(), 'firmstead-documents-'));
   // The demo data is seeded before the scripted server, which owns the settable clock, can start.
   const clock = {getTime: () => new Date()};
   const {apiUrl, settings, stopDevServer} = await startDevServer({
     environment: {
-      DATABASE_URL: url,
+      DATABASE_URL: `${url}?options=${encodeURIComponent(`-c TimeZone=${DATABASE_TIME_ZONE}`)}`,
       DOCUMENT_DIRECTORY: documentDirectory,
       PORT: '0',
       RATE_LIMIT_PER_MINUTE: '100000',
