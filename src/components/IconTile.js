@@ -2,16 +2,20 @@ import {StyleSheet, View} from 'react-native';
 import {usePalette} from '../theme';
 import {Glyph} from './Glyph';
 
-/** An icon on the tint of `tone`, as the `leading` of a row. */
-export function IconTile({icon, tone = 'neutral'}) {
-  const {tint, text} = usePalette().tones[tone];
+/** An icon on a rounded square, which takes the tint of `tone` if there is one. */
+export function IconTile({icon, tone, size = 36}) {
+  const {tones, track} = usePalette();
+  const shape = {
+    width: size,
+    height: size,
+    borderRadius: size * 0.28,
+    backgroundColor: tone ? tones[tone].tint : track,
+  };
   return (
-    <View style={[styles.tile, {backgroundColor: tint}]}>
-      <Glyph name={icon} size={20} color={text} />
+    <View style={[styles.tile, shape]}>
+      <Glyph name={icon} size={size * 0.56} tone={tone} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  tile: {width: 36, height: 36, borderRadius: 10, alignItems: 'center', justifyContent: 'center'},
-});
+const styles = StyleSheet.create({tile: {alignItems: 'center', justifyContent: 'center'}});

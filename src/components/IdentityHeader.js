@@ -3,11 +3,11 @@ import {SPACING} from '../theme';
 import {AppText} from './AppText';
 import {InitialsAvatar} from './InitialsAvatar';
 
-/** The top of a detail screen: initials, name and subtitle, with a status as `children`. */
-export function IdentityHeader({name, subtitle, isOrganisation = false, children}) {
+/** The top of a detail screen: initials or another `picture`, name and subtitle, with a status as `children`. */
+export function IdentityHeader({name, subtitle, picture, isOrganisation = false, children}) {
   return (
     <View style={styles.header}>
-      <InitialsAvatar name={name} size={64} isSquare={isOrganisation} />
+      {picture ?? <InitialsAvatar name={name} size={64} isSquare={isOrganisation} />}
       <AppText role="heading" variant="subheading" style={[styles.text, styles.name]}>
         {name}
       </AppText>

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {SPACING} from '../theme';
+import {isBlank} from '../utils/blankValues';
 import {AppText} from './AppText';
 import {Glyph} from './Glyph';
 import {Touchable} from './Touchable';
@@ -15,7 +16,7 @@ export function ValueRow({
   children,
 }) {
   const Container = onPress ? Touchable : View;
-  const hasValue = ![undefined, null, ''].includes(value);
+  const hasValue = !isBlank(value);
   return (
     <Container {...(onPress && {onPress: () => onPress()})} style={styles.row}>
       <AppText

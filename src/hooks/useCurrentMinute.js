@@ -1,7 +1,6 @@
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
-
-const MINUTE_MS = 60 * 1000;
+import {MINUTE_MS} from '../utils/dates';
 
 /** Returns the current time, renewed at the start of each minute and on return from the background. */
 export function useCurrentMinute() {

@@ -1,8 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Glyph} from '../components';
-import {renderScreenBoundary} from '../components/layout/renderScreenBoundary';
+import {Glyph, renderScreenBoundary} from '../components';
 import {BrowseScreen} from '../screens/browse/BrowseScreen';
 import {DashboardScreen} from '../screens/dashboard/DashboardScreen';
 import {InboxScreen} from '../screens/inbox/InboxScreen';

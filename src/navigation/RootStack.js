@@ -1,8 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTheme} from 'react-native-paper';
-import {NoAccessState, Page} from '../components';
-import {renderScreenBoundary} from '../components/layout/renderScreenBoundary';
+import {NoAccessState, Page, renderScreenBoundary} from '../components';
 import {useOptionalTenant} from '../context/TenantContext';
 
 const Stack = createNativeStackNavigator();

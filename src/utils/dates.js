@@ -6,7 +6,7 @@ import {endOfMonth} from 'date-fns/endOfMonth';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 
-const MINUTE_MS = 60 * 1000;
+export const MINUTE_MS = 60 * 1000;
 
 /** The tenant's wall clock at `instant` as "YYYY-MM-DDTHH:mm", whatever the phone's time zone. */
 function toWallClock(tenant, instant) {
@@ -60,4 +60,23 @@ export function formatInstant(tenant, instant, today) {
   const date = getTenantDate(tenant, instant);
   const time = getTenantTime(tenant, instant);
   return date === today ? time : `${formatRelativeDate(date, today)}, ${time}`;
+}
+
+/** Returns "18–22 Jan", or "Mon 18 – Fri 22 Jan" with `hasWeekdays`. The year shows unless it is `today`'s. */
+export function formatDateRange({start, end}, today, {hasWeekdays = false} = {}) {
+  const dayPattern = hasWeekdays ? 'EEE d' : 'd';
+  const isSameYear = start.slice(0, 4) === end.slice(0, 4);
+  const isThisYear = isSameYear && end.slice(0, 4) === today.slice(0, 4);
+  const endText = formatDate(end, `${dayPattern} MMM${isThisYear ? '' : ' yyyy'}`);
+  if (start === end) {
+    return endText;
+  }
+  if (start.slice(0, 7) === end.slice(0, 7)) {
+    return `${formatDate(start, dayPattern)}${hasWeekdays ? ' – ' : '–'}${endText}`;
+  }
+  return `${formatDate(start, `${dayPattern} MMM${isSameYear ? '' : ' yyyy'}`)} – ${endText}`;
+}
+
+export function formatTimeZone(timeZone) {
+  return timeZone.replace(/_/g, ' ');
 }

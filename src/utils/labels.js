@@ -1,5 +1,5 @@
 /** Accounts and categories are the same label when they differ only in case and outer spaces. */
-export function getLabelKey(label = '') {
+function getLabelKey(label = '') {
   return label.trim().toLowerCase();
 }
 

@@ -7,3 +7,8 @@ export function hasRolePermission(role, permission) {
 export function getRoleScope(role, module) {
   return role.scopes[module] ?? 'all';
 }
+
+/** Whether the role holds `permission` with scope "all". */
+export function hasFullAccess({hasPermission, getScope}, permission) {
+  return hasPermission(permission) && getScope(permission.split(':')[0]) === 'all';
+}

@@ -13,7 +13,7 @@ function hasElement(props) {
   return screen.UNSAFE_queryAllByProps(props).length > 0;
 }
 
-export function waitUntilLoaded() {
+function waitUntilLoaded() {
   return waitFor(
     () => {
       const isLoading =

@@ -1,12 +1,13 @@
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
+import {isBlank} from '../../utils/blankValues';
 import {ActionButton} from '../ActionButton';
 import {ButtonRow} from '../ButtonRow';
 import {IconAction} from '../IconAction';
 import {BottomSheet} from '../sheets/BottomSheet';
 
 export function hasActiveFilter(filters) {
-  return Object.values(filters).some(value => ![undefined, null, ''].includes(value));
+  return Object.values(filters).some(value => !isBlank(value));
 }
 
 function FilterSheet({filters, renderFields, onApply, onClose}) {

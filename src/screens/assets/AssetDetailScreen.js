@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {
   AppText,
+  CustomValueGroup,
   EditAction,
   FallbackPage,
   OverflowMenu,
@@ -12,19 +13,20 @@ import {
   TextBlock,
   ValueRow,
 } from '../../components';
-import {CustomValueGroup} from '../../components/customFields/CustomValueGroup';
+import {ASSET_CONDITIONS} from '../../config/assetConditions';
 import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
 import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useAssetQuery, useAssetWrites} from '../../services/api/assets';
 import {SPACING} from '../../theme';
-import {ASSET_CONDITIONS} from './assetConditions';
+import {hasFullAccess} from '../../utils/permissions';
 import {AssetHistory} from './AssetHistory';
 import {AssetIcon} from './AssetIcon';
 import {HolderActions} from './HolderActions';
 
 export function AssetDetailScreen({navigation, route}) {
-  const {hasPermission, getScope} = useTenant();
+  const tenantContext = useTenant();
+  const {hasPermission} = tenantContext;
   const query = useAssetQuery(route.params.id);
   const {deleteAsset} = useAssetWrites();
   const asset = query.data;
@@ -41,8 +43,7 @@ export function AssetDetailScreen({navigation, route}) {
 
   const holderId = asset.assignedEmployeeId;
   const canEdit = hasPermission('assets:edit');
-  const canOpenHolder =
-    holderId && hasPermission('employees:view') && getScope('employees') === 'all';
+  const canOpenHolder = holderId && hasFullAccess(tenantContext, 'employees:view');
   const disabledReason = holderId ? 'It has to be returned first.' : undefined;
 
   return (

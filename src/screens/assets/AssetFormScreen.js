@@ -1,10 +1,15 @@
-import {FallbackPage, FormPage, SegmentField, TextInputField} from '../../components';
-import {CustomFieldInputs} from '../../components/customFields/CustomFieldInputs';
-import {SuggestionField} from '../../components/forms/SuggestionField';
+import {
+  CustomFieldInputs,
+  FallbackPage,
+  FormPage,
+  SegmentField,
+  SuggestionField,
+  TextInputField,
+} from '../../components';
+import {ASSET_CONDITIONS} from '../../config/assetConditions';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useAssetCategories, useAssetQuery, useAssetWrites} from '../../services/api/assets';
 import {listOptions} from '../../utils/options';
-import {ASSET_CONDITIONS} from './assetConditions';
 
 function AssetForm({asset, onSaved}) {
   const {createAsset, updateAsset} = useAssetWrites();

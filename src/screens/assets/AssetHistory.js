@@ -1,10 +1,10 @@
 import {ListRow, PENDING_LABEL, RowGroup} from '../../components';
+import {ASSET_CONDITIONS} from '../../config/assetConditions';
 import {useIsOnline} from '../../context/ServicesContext';
 import {useTenant} from '../../context/TenantContext';
 import {useMemberNameLookup} from '../../services/api/directory';
 import {formatInstant} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
-import {ASSET_CONDITIONS} from './assetConditions';
 
 function describeEvent({action, employeeName, condition}) {
   if (action === 'conditionChanged') {

@@ -1,6 +1,4 @@
-import {View} from 'react-native';
-import {Glyph} from '../../components';
-import {createStylesHook} from '../../theme';
+import {IconTile} from '../../components';
 
 /** Categories are free text, so the first matching pattern decides. */
 const CATEGORY_ICONS = [
@@ -16,16 +14,7 @@ const CATEGORY_ICONS = [
   [/tool/i, 'tools'],
 ];
 
-export function AssetIcon({category = '', size = 36}) {
-  const styles = useStyles();
+export function AssetIcon({category = '', size}) {
   const icon = CATEGORY_ICONS.find(([pattern]) => pattern.test(category))?.[1] ?? 'cube-outline';
-  return (
-    <View style={[styles.ground, {width: size, height: size, borderRadius: size * 0.28}]}>
-      <Glyph name={icon} size={size * 0.56} />
-    </View>
-  );
+  return <IconTile icon={icon} size={size} />;
 }
-
-const useStyles = createStylesHook(palette => ({
-  ground: {alignItems: 'center', justifyContent: 'center', backgroundColor: palette.track},
-}));

@@ -8,14 +8,14 @@ import {
   SearchInput,
   SegmentedTabs,
   SegmentField,
+  TransferMenu,
   WriteButton,
 } from '../../components';
-import {TransferMenu} from '../../components/lists/TransferMenu';
+import {ASSET_CONDITIONS} from '../../config/assetConditions';
 import {useTenant} from '../../context/TenantContext';
 import {useAssetCategories, useAssetsQuery} from '../../services/api/assets';
 import {listLabelOptions} from '../../utils/labels';
 import {ANY_OPTION, listOptions} from '../../utils/options';
-import {ASSET_CONDITIONS} from './assetConditions';
 import {AssetRow} from './AssetRow';
 
 const VIEWS = {

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {ListRow, PENDING_LABEL, StatusIndicator, SyncMarker} from '../../components';
+import {ASSET_CONDITIONS} from '../../config/assetConditions';
 import {joinDetails} from '../../utils/text';
-import {ASSET_CONDITIONS} from './assetConditions';
 import {AssetIcon} from './AssetIcon';
 
 function AssetRowContent({asset, showsHolder = true, isPressable = true}) {

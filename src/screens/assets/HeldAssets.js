@@ -1,4 +1,4 @@
-import {InlineNote, ListRow, RowGroup} from '../../components';
+import {InlineNote, RowGroup, ShowMoreRow} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useAssetsQuery} from '../../services/api/assets';
 import {AssetRow} from './AssetRow';
@@ -22,14 +22,7 @@ export function HeldAssets({employeeId, title = 'Assets', footnote, isPressable 
       {list.data?.map(asset => (
         <AssetRow key={asset.id} asset={asset} showsHolder={false} isPressable={isPressable} />
       ))}
-      {list.hasNextPage && (
-        <ListRow
-          title="Show more"
-          titleTone="accent"
-          hasChevron={false}
-          onPress={list.loadNextPage}
-        />
-      )}
+      {list.hasNextPage && <ShowMoreRow onPress={list.loadNextPage} />}
     </RowGroup>
   );
 }

@@ -1,10 +1,9 @@
 import {useState} from 'react';
-import {Page, ScrollBody, SegmentedTabs} from '../../components';
+import {NoEmployeeRecordCard, Page, ScrollBody, SegmentedTabs} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {HistoryPage} from './HistoryPage';
 import {RosterPage} from './RosterPage';
 import {TodayCard} from './TodayCard';
-import {UnlinkedCard} from './UnlinkedCard';
 
 const VIEW_OPTIONS = [
   {value: 'own', label: 'Me'},
@@ -25,7 +24,7 @@ export function AttendanceScreen({route}) {
     return (
       <Page title="Attendance" toolbar={tabs}>
         <ScrollBody>
-          <UnlinkedCard purpose="check in" />
+          <NoEmployeeRecordCard purpose="check in" />
         </ScrollBody>
       </Page>
     );

@@ -6,11 +6,11 @@ import {
   InlineNote,
   ListRow,
   PendingNote,
+  PersonHeading,
   RowGroup,
   StatusIndicator,
   ValueRow,
 } from '../../components';
-import {PersonHeading} from '../../components/sheets/PersonHeading';
 import {useTenant} from '../../context/TenantContext';
 import {useAttendanceWrites} from '../../services/api/attendance';
 import {formatDate} from '../../utils/dates';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTheme} from 'react-native-paper';
-import {PeriodStepper} from '../../components/PeriodStepper';
+import {PeriodStepper} from '../../components';
 import {usePlatformAdapters} from '../../context/ServicesContext';
 import {useTenant} from '../../context/TenantContext';
 import {countDaysBetween, formatDate, formatRelativeDate, shiftDate} from '../../utils/dates';

@@ -1,8 +1,13 @@
 import {useState} from 'react';
-import {FigureStrip, ListRow, Page, RecordList} from '../../components';
-import {TransferMenu} from '../../components/lists/TransferMenu';
-import {DateTile} from '../../components/DateTile';
-import {PeriodStepper} from '../../components/PeriodStepper';
+import {
+  DateTile,
+  FigureStrip,
+  ListRow,
+  Page,
+  PeriodStepper,
+  RecordList,
+  TransferMenu,
+} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useAttendanceHistoryQuery} from '../../services/api/attendance';
 import {formatDate, getMonthRange} from '../../utils/dates';

@@ -9,8 +9,8 @@ import {
   Page,
   RecordList,
   SearchInput,
+  TransferMenu,
 } from '../../components';
-import {TransferMenu} from '../../components/lists/TransferMenu';
 import {useTenant} from '../../context/TenantContext';
 import {useRosterQuery} from '../../services/api/attendance';
 import {formatCount, joinDetails} from '../../utils/text';

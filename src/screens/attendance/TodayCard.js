@@ -4,6 +4,7 @@ import {
   AppText,
   Glyph,
   InlineNote,
+  NoEmployeeRecordCard,
   PENDING_LABEL,
   SkeletonRows,
   Surface,
@@ -17,7 +18,6 @@ import {countWorkedMinutes} from '../../services/api/attendanceDays';
 import {SPACING} from '../../theme';
 import {getTenantTime} from '../../utils/dates';
 import {formatDuration} from './attendanceText';
-import {UnlinkedCard} from './UnlinkedCard';
 import {useCheckInAction} from './useCheckInAction';
 
 function describeToday({status, records, openRecord, tenant, now}) {
@@ -111,7 +111,7 @@ export function TodayCard() {
   if (!hasPermission('attendance:create')) {
     return null;
   }
-  return employeeId ? <CheckInCard /> : <UnlinkedCard purpose="check in" />;
+  return employeeId ? <CheckInCard /> : <NoEmployeeRecordCard purpose="check in" />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,4 @@
-import {getTenantDate, getTenantTime} from '../../utils/dates';
-
-const MINUTE_MS = 60 * 1000;
+import {getTenantDate, getTenantTime, MINUTE_MS} from '../../utils/dates';
 
 /**
  * Returns the instant at which the tenant's clocks show `time` ("HH:mm") on `date`: the earlier one

@@ -2,12 +2,12 @@ import {useState} from 'react';
 import {
   AppText,
   ChoiceField,
+  DateRangeFields,
   FilterAction,
   hasActiveFilter,
   Page,
   RecordList,
 } from '../../components';
-import {DateRangeFields} from '../../components/forms/DateRangeFields';
 import {useTenant} from '../../context/TenantContext';
 import {listPermittedModules} from '../../navigation/modules';
 import {useAuditEntriesQuery} from '../../services/api/audit';

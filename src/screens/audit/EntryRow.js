@@ -1,5 +1,4 @@
-import {AppText, ListRow} from '../../components';
-import {IconTile} from '../../components/IconTile';
+import {AppText, IconTile, ListRow} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {getTenantTime} from '../../utils/dates';
 import {formatCount, joinDetails} from '../../utils/text';

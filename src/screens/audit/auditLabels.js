@@ -1,12 +1,12 @@
+import {ASSET_CONDITIONS} from '../../config/assetConditions';
+import {EMPLOYEE_STATUSES} from '../../config/employeeStatuses';
+import {LEAD_STATUSES} from '../../config/leadStatuses';
+import {LEAVE_STATUSES, LEAVE_TYPES} from '../../config/leave';
 import {PLANS} from '../../config/plans';
 import {PRIORITIES} from '../../config/priorities';
-import {ASSET_CONDITIONS} from '../assets/assetConditions';
-import {EMPLOYEE_STATUSES} from '../employees/employeeStatuses';
-import {LEAD_STATUSES} from '../leads/leadStatuses';
-import {LEAVE_STATUSES, LEAVE_TYPES} from '../leave/leaveText';
-import {PROJECT_STATUSES} from '../projects/projectStatuses';
-import {TASK_STATUSES} from '../tasks/taskStatuses';
-import {TICKET_STATUSES} from '../tickets/ticketStatuses';
+import {PROJECT_STATUSES} from '../../config/projectStatuses';
+import {TASK_STATUSES} from '../../config/taskStatuses';
+import {TICKET_STATUSES} from '../../config/ticketStatuses';
 
 export const AUDIT_ACTIONS = {
   insert: {label: 'Added', icon: 'plus', tone: 'success'},

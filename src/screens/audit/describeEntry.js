@@ -1,8 +1,8 @@
+import {SCOPE_LABELS} from '../../config/grantLabels';
 import {getModule} from '../../navigation/modules';
 import {formatAmount} from '../../utils/amounts';
 import {formatDate, getTenantDate, getTenantTime} from '../../utils/dates';
-import {SCOPE_LABELS} from '../roles/grantLabels';
-import {formatWorkWeek} from '../settings/workWeek';
+import {formatWorkWeek} from '../../utils/workWeek';
 import {AUDIT_ACTIONS, FIELD_LABELS, RECORD_TYPES} from './auditLabels';
 
 const NO_VALUE = 'None';

@@ -6,6 +6,7 @@ import {
   ListRow,
   MessageState,
   Page,
+  PENDING_LABEL,
   RowGroup,
   ScrollBody,
   TextAction,
@@ -24,7 +25,7 @@ function describeField({type, choices, isRequired, isPending}) {
   return joinDetails(
     type === 'choice' ? formatCount(choiceCount, 'choice') : FIELD_TYPES[type].label,
     isRequired && 'Required',
-    isPending && 'Waiting to sync',
+    isPending && PENDING_LABEL,
   );
 }
 

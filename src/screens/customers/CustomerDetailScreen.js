@@ -1,4 +1,6 @@
 import {
+  ContactButtons,
+  CustomValueGroup,
   EditAction,
   FallbackPage,
   IdentityHeader,
@@ -9,13 +11,11 @@ import {
   ScrollBody,
   ValueRow,
 } from '../../components';
-import {CustomValueGroup} from '../../components/customFields/CustomValueGroup';
 import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
 import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useAccountQuery, useAccountWrites} from '../../services/api/accounts';
 import {formatDate, getTenantDate} from '../../utils/dates';
-import {ContactButtons} from './ContactButtons';
 import {CustomerLeads, CustomerProjects, CustomerTickets} from './CustomerRecords';
 
 export function CustomerDetailScreen({navigation, route}) {

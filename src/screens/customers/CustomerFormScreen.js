@@ -1,5 +1,4 @@
-import {FallbackPage, FormPage, TextInputField} from '../../components';
-import {CustomFieldInputs} from '../../components/customFields/CustomFieldInputs';
+import {CustomFieldInputs, FallbackPage, FormPage, TextInputField} from '../../components';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useAccountQuery, useAccountWrites} from '../../services/api/accounts';
 

@@ -1,6 +1,5 @@
 import {useState} from 'react';
-import {Page, RecordList, SearchInput, WriteButton} from '../../components';
-import {TransferMenu} from '../../components/lists/TransferMenu';
+import {Page, RecordList, SearchInput, TransferMenu, WriteButton} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useAccountsQuery} from '../../services/api/accounts';
 import {CustomerRow} from './CustomerRow';

@@ -1,9 +1,15 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {MessageState, Page, QueryFallback, ScrollBody, TenantHeader} from '../../components';
+import {
+  MessageState,
+  Page,
+  PendingTotalsNote,
+  QueryFallback,
+  ScrollBody,
+  TenantHeader,
+} from '../../components';
 import {useDashboardQuery, useNextTasks} from '../../services/api/dashboard';
 import {useListPrefetch} from '../../services/api/prefetch';
 import {TodayCard} from '../attendance/TodayCard';
-import {PendingTotalsNote} from '../ledger/PendingTotalsNote';
 import {Greeting} from './Greeting';
 import {LeadFunnel} from './LeadFunnel';
 import {MoneyChart} from './MoneyChart';

@@ -3,10 +3,10 @@ import {memo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Rect} from 'react-native-svg';
 import {AppText, SectionTitle, Surface, Touchable} from '../../components';
+import {LEAD_STATUSES} from '../../config/leadStatuses';
 import {MIN_TARGET_SIZE, SPACING, usePalette} from '../../theme';
 import {groupDigits} from '../../utils/amounts';
 import {formatCount} from '../../utils/text';
-import {LEAD_STATUSES} from '../leads/leadStatuses';
 import {BAR_RADIUS, BarPlot} from './BarPlot';
 
 const FUNNEL_STATUSES = ['new', 'contacted', 'qualified', 'converted'];

@@ -3,8 +3,8 @@ import {memo} from 'react';
 import {ListRow, RowGroup, StatusIndicator} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {formatRelativeDate} from '../../utils/dates';
+import {isOverdue} from '../../utils/dueDates';
 import {joinDetails} from '../../utils/text';
-import {isTaskOverdue} from '../tasks/taskStatuses';
 
 function NextTasksContent({tasks}) {
   const navigation = useNavigation();
@@ -21,7 +21,7 @@ function NextTasksContent({tasks}) {
             task.projectName,
             task.dueDate && formatRelativeDate(task.dueDate, today),
           )}
-          trailing={isTaskOverdue(task, today) && <StatusIndicator label="Overdue" tone="danger" />}
+          trailing={isOverdue(task, today) && <StatusIndicator label="Overdue" tone="danger" />}
           onPress={() => navigation.navigate('TaskDetail', {id: task.id})}
         />
       ))}

@@ -1,8 +1,7 @@
-import {StyleSheet, View} from 'react-native';
 import {
-  AppText,
   EditAction,
   FallbackPage,
+  IdentityHeader,
   MemberName,
   OverflowMenu,
   Page,
@@ -17,7 +16,6 @@ import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
 import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useDocumentQuery, useDocumentWrites, useUploadFraction} from '../../services/api/documents';
-import {SPACING} from '../../theme';
 import {formatDate, getTenantDate} from '../../utils/dates';
 import {describeExpiry} from './describeExpiry';
 import {describeFile} from './documentFiles';
@@ -70,16 +68,12 @@ export function DocumentDetailScreen({navigation, route}) {
         />
       }>
       <ScrollBody onRefresh={query.refetch}>
-        <View style={styles.header}>
-          <FileTypeIcon mimeType={document.contentType} size={64} />
-          <AppText role="heading" variant="subheading" style={styles.name}>
-            {document.fileName}
-          </AppText>
-          <AppText variant="detail" tone="secondary">
-            {describeFile(document.contentType, document.sizeBytes)}
-          </AppText>
+        <IdentityHeader
+          name={document.fileName}
+          subtitle={describeFile(document.contentType, document.sizeBytes)}
+          picture={<FileTypeIcon mimeType={document.contentType} size={64} />}>
           {expiry && <StatusIndicator {...expiry} />}
-        </View>
+        </IdentityHeader>
         {uploadFraction === null && <PendingNote record={document} />}
         <UploadProgress fraction={uploadFraction} />
         <RowGroup>
@@ -103,8 +97,3 @@ export function DocumentDetailScreen({navigation, route}) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {alignItems: 'center', gap: 2},
-  name: {marginTop: SPACING.tiny, maxWidth: '100%', textAlign: 'center'},
-});

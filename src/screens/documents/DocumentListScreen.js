@@ -9,9 +9,9 @@ import {
   SearchInput,
   SegmentedTabs,
   SheetField,
+  TransferMenu,
   WriteButton,
 } from '../../components';
-import {TransferMenu} from '../../components/lists/TransferMenu';
 import {useTenant} from '../../context/TenantContext';
 import {
   EXPIRY_WARNING_DAY_COUNT,

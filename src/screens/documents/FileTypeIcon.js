@@ -1,17 +1,6 @@
-import {View} from 'react-native';
-import {Glyph} from '../../components';
-import {createStylesHook} from '../../theme';
+import {IconTile} from '../../components';
 
-export function FileTypeIcon({mimeType, size = 36}) {
-  const styles = useStyles();
+export function FileTypeIcon({mimeType, size}) {
   const icon = mimeType.startsWith('image/') ? 'image-outline' : 'file-document-outline';
-  return (
-    <View style={[styles.ground, {width: size, height: size, borderRadius: size * 0.28}]}>
-      <Glyph name={icon} size={size * 0.56} />
-    </View>
-  );
+  return <IconTile icon={icon} size={size} />;
 }
-
-const useStyles = createStylesHook(palette => ({
-  ground: {alignItems: 'center', justifyContent: 'center', backgroundColor: palette.track},
-}));

@@ -1,10 +1,9 @@
-import {View} from 'react-native';
-import {AppText} from '../../components';
-import {createStylesHook, SPACING} from '../../theme';
+import {StyleSheet, View} from 'react-native';
+import {AppText, ProgressBar} from '../../components';
+import {SPACING} from '../../theme';
 
 /** Renders nothing when `fraction` is null. */
 export function UploadProgress({fraction}) {
-  const styles = useStyles();
   if (fraction === null) {
     return null;
   }
@@ -18,9 +17,7 @@ export function UploadProgress({fraction}) {
       aria-valuemax={100}
       aria-valuenow={percentage}
       style={styles.row}>
-      <View style={styles.track}>
-        <View style={[styles.bar, {width: `${percentage}%`}]} />
-      </View>
+      <ProgressBar fraction={fraction} height={4} style={styles.bar} />
       <AppText variant="detail" tone="secondary" style={styles.percentage}>
         {percentage}%
       </AppText>
@@ -28,9 +25,8 @@ export function UploadProgress({fraction}) {
   );
 }
 
-const useStyles = createStylesHook(palette => ({
+const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.small},
-  track: {flex: 1, height: 4, borderRadius: 2, backgroundColor: palette.track, overflow: 'hidden'},
-  bar: {height: 4, backgroundColor: palette.tones.accent.marker},
+  bar: {flex: 1},
   percentage: {minWidth: 36, textAlign: 'right', fontVariant: ['tabular-nums']},
-}));
+});

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {ListRow, RowGroup} from '../../components';
-import {DateTile} from '../../components/DateTile';
+import {DateTile, ListRow, RowGroup} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useAttendanceHistoryQuery} from '../../services/api/attendance';
 import {shiftDate} from '../../utils/dates';

@@ -2,15 +2,14 @@ import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import {v4 as generateUuid} from 'uuid';
-import {AppText, FormPage} from '../../components';
-import {CustomFieldInputs} from '../../components/customFields/CustomFieldInputs';
+import {AppText, CustomFieldInputs, FormPage} from '../../components';
 import {useIsOnline} from '../../context/ServicesContext';
 import {useTenant} from '../../context/TenantContext';
 import {useProfile} from '../../context/UserSessionContext';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useEmployeeWrites} from '../../services/api/employees';
 import {SPACING} from '../../theme';
-import {hasFullAccess} from './employeeAccess';
+import {hasFullAccess} from '../../utils/permissions';
 import {OpeningBalanceFields, parseOpeningBalance} from './OpeningBalanceFields';
 import {EMPTY_PAY, parsePay, PAY_FIELD_NAMES, PayFields} from './PayFields';
 import {

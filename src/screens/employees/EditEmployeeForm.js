@@ -1,12 +1,12 @@
 import {useState} from 'react';
-import {DateField, FormPage, SegmentField} from '../../components';
-import {CustomFieldInputs} from '../../components/customFields/CustomFieldInputs';
+import {CustomFieldInputs, DateField, FormPage, SegmentField} from '../../components';
+import {EMPLOYEE_STATUSES} from '../../config/employeeStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useEmployeeWrites} from '../../services/api/employees';
 import {listOptions} from '../../utils/options';
-import {hasFullAccess} from './employeeAccess';
-import {EMPLOYEE_STATUSES, findLastDayProblem} from './employeeStatuses';
+import {hasFullAccess} from '../../utils/permissions';
+import {findLastDayProblem} from './findLastDayProblem';
 import {
   getProfileValues,
   PROFILE_ERROR_FIELDS,

@@ -1,4 +1,5 @@
 import {
+  CustomValueGroup,
   EditAction,
   FallbackPage,
   IdentityHeader,
@@ -8,17 +9,16 @@ import {
   ScrollBody,
   StatusIndicator,
 } from '../../components';
-import {CustomValueGroup} from '../../components/customFields/CustomValueGroup';
 import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
 import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useEmployeeQuery, useEmployeeWrites} from '../../services/api/employees';
 import {HeldAssets} from '../assets/HeldAssets';
 import {AttendanceSection} from './AttendanceSection';
+import {describeEmployeeStatus} from './describeEmployeeStatus';
 import {DocumentsSection} from './DocumentsSection';
-import {hasAccessToEmployee} from './employeeAccess';
-import {describeEmployeeStatus} from './employeeStatuses';
 import {EmploymentActions} from './EmploymentActions';
+import {hasAccessToEmployee} from './hasAccessToEmployee';
 import {LeaveSection} from './LeaveSection';
 import {PaySection} from './PaySection';
 import {EmploymentSection, ProfileSection} from './ProfileSections';

@@ -9,14 +9,14 @@ import {
   RowGroup,
   SearchInput,
   SegmentedTabs,
+  TransferMenu,
   WriteButton,
 } from '../../components';
-import {TransferMenu} from '../../components/lists/TransferMenu';
+import {EMPLOYEE_STATUSES} from '../../config/employeeStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useDepartmentsQuery, useEmployeesQuery} from '../../services/api/employees';
 import {listOptions} from '../../utils/options';
 import {EmployeeRow} from './EmployeeRow';
-import {EMPLOYEE_STATUSES} from './employeeStatuses';
 
 const STATUS_OPTIONS = [
   {value: null, label: 'All'},

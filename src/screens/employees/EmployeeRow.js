@@ -8,9 +8,10 @@ import {
   StatusIndicator,
   SyncMarker,
 } from '../../components';
+import {EMPLOYEE_STATUSES} from '../../config/employeeStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {joinDetails} from '../../utils/text';
-import {describeEmployeeStatus, EMPLOYEE_STATUSES} from './employeeStatuses';
+import {describeEmployeeStatus} from './describeEmployeeStatus';
 
 function EmployeeDetails({employee}) {
   const status = describeEmployeeStatus(employee, useTenant().today);

@@ -2,7 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {FigureStrip, SectionTitle} from '../../components';
 import {useTenant} from '../../context/TenantContext';
-import {hasAccessToEmployee} from './employeeAccess';
+import {formatSignedNumber} from '../../utils/dayCounts';
+import {hasAccessToEmployee} from './hasAccessToEmployee';
 
 /** The balance is null outside the member's leave scope. */
 export function LeaveSection({employee}) {
@@ -17,7 +18,7 @@ export function LeaveSection({employee}) {
     navigation.navigate('LeaveBalance', {employeeId: employee.id, employeeName: employee.fullName});
   const buildFigure = (label, dayCount) => ({
     label,
-    value: String(dayCount).replace('-', '−'),
+    value: formatSignedNumber(dayCount),
     tone: dayCount < 0 ? 'danger' : undefined,
     onPress: canOpen ? openBalance : undefined,
   });

@@ -1,4 +1,5 @@
-import {DayCountField, parseDayCount} from '../leave/DayCountField';
+import {DayCountField} from '../../components';
+import {parseDayCount} from '../../utils/dayCounts';
 
 export function parseOpeningBalance({annualDays, sickDays}) {
   return {annual: parseDayCount(annualDays || '0'), sick: parseDayCount(sickDays || '0')};

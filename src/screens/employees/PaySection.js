@@ -4,7 +4,7 @@ import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useEmployeeWrites} from '../../services/api/employees';
 import {formatAmount} from '../../utils/amounts';
-import {hasFullAccess} from './employeeAccess';
+import {hasFullAccess} from '../../utils/permissions';
 import {parsePay, PAY_FIELD_NAMES, PayFields} from './PayFields';
 
 function PaySheet({employee, onClose}) {

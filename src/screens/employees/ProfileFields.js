@@ -1,5 +1,10 @@
-import {DateField, EmployeeSheet, SheetField, TextInputField} from '../../components';
-import {SuggestionField} from '../../components/forms/SuggestionField';
+import {
+  DateField,
+  EmployeeSheet,
+  SheetField,
+  SuggestionField,
+  TextInputField,
+} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useDepartmentsQuery} from '../../services/api/employees';
 

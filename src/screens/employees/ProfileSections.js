@@ -3,7 +3,7 @@ import {MemberName, RowGroup, StatusIndicator, ValueRow} from '../../components'
 import {useTenant} from '../../context/TenantContext';
 import {openMailApp} from '../../utils/contactLinks';
 import {formatDate} from '../../utils/dates';
-import {hasAccessToEmployee} from './employeeAccess';
+import {hasAccessToEmployee} from './hasAccessToEmployee';
 
 const INACTIVE_MEMBERSHIP_STATUSES = {
   invited: {label: 'Invited', tone: 'warning'},

@@ -8,7 +8,7 @@ import {describeError} from '../../services/api/describeError';
 import {useEmployeeWrites} from '../../services/api/employees';
 import {notifyProblem, notifyWriteOutcome} from '../../utils/notifications';
 import {HeldAssets} from '../assets/HeldAssets';
-import {findLastDayProblem} from './employeeStatuses';
+import {findLastDayProblem} from './findLastDayProblem';
 import {useAccessRemoval} from './useAccessRemoval';
 
 export function TerminateSheet({employee, onClose}) {

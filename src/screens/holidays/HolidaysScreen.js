@@ -1,7 +1,13 @@
 import {useState} from 'react';
-import {ListRow, Page, RecordList, SyncMarker, WriteButton} from '../../components';
-import {DateTile} from '../../components/DateTile';
-import {PeriodStepper} from '../../components/PeriodStepper';
+import {
+  DateTile,
+  ListRow,
+  Page,
+  PeriodStepper,
+  RecordList,
+  SyncMarker,
+  WriteButton,
+} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useHolidaysQuery} from '../../services/api/holidays';
 import {formatDate} from '../../utils/dates';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {AppText, ListRow, RowGroup} from '../../components';
+import {AppText, ListRow, RowGroup, ShowMoreRow} from '../../components';
 import {describeError} from '../../services/api/describeError';
 import {groupDigits} from '../../utils/amounts';
 import {joinDetails} from '../../utils/text';
@@ -54,12 +54,7 @@ export function ProblemList({result: {problems, problemCount, fields}}) {
         />
       ))}
       {shownCount < problems.length && (
-        <ListRow
-          title="Show more"
-          titleTone="accent"
-          hasChevron={false}
-          onPress={() => setShownCount(shownCount + PAGE_SIZE)}
-        />
+        <ShowMoreRow onPress={() => setShownCount(shownCount + PAGE_SIZE)} />
       )}
     </RowGroup>
   );

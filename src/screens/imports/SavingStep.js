@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {AppText, MessageState, ScrollBody} from '../../components';
+import {AppText, MessageState, ProgressBar, ScrollBody} from '../../components';
 import {useImportProgress} from '../../services/api/imports';
 import {createStylesHook, SPACING} from '../../theme';
 import {groupDigits} from '../../utils/amounts';
@@ -31,15 +31,16 @@ export function SavingStep({flow, definition}) {
           message="Either every row is saved or none is."
         />
         <View style={styles.progress}>
-          <View
+          <ProgressBar
             role="progressbar"
             aria-label="Import progress"
             aria-valuemin={0}
             aria-valuemax={100}
             aria-valuenow={percentage}
-            style={styles.track}>
-            <View style={[styles.fill, {width: `${percentage}%`}]} />
-          </View>
+            fraction={percentage / 100}
+            height={8}
+            style={styles.bar}
+          />
           <AppText variant="detail" tone="secondary" style={styles.count}>
             {savedRowCount > 0
               ? `${groupDigits(savedRowCount)} of ${groupDigits(newRowCount)}`
@@ -53,7 +54,6 @@ export function SavingStep({flow, definition}) {
 
 const useStyles = createStylesHook(palette => ({
   progress: {gap: SPACING.small, marginTop: -SPACING.page, paddingHorizontal: SPACING.section},
-  track: {height: 8, borderRadius: 4, overflow: 'hidden', backgroundColor: palette.controlBorder},
-  fill: {height: '100%', borderRadius: 4, backgroundColor: palette.tones.accent.marker},
+  bar: {backgroundColor: palette.controlBorder},
   count: {textAlign: 'center', fontVariant: ['tabular-nums']},
 }));

@@ -1,6 +1,5 @@
 import {View} from 'react-native';
-import {AppText, InitialsAvatar, ListRow} from '../../components';
-import {IconTile} from '../../components/IconTile';
+import {AppText, IconTile, InitialsAvatar, ListRow} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {getModule} from '../../navigation/modules';
 import {useMemberNameLookup} from '../../services/api/directory';

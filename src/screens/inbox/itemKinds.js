@@ -1,7 +1,8 @@
-import {formatRelativeDate} from '../../utils/dates';
+import {LEAVE_TYPES} from '../../config/leave';
+import {formatDateRange, formatRelativeDate} from '../../utils/dates';
+import {formatDays} from '../../utils/dayCounts';
+import {formatPeriod} from '../../utils/payPeriods';
 import {compareDescendingBy, joinDetails} from '../../utils/text';
-import {formatDateRange, formatDays, LEAVE_TYPES} from '../leave/leaveText';
-import {formatPeriod} from '../payroll/periods';
 
 const APPROVALS = 'To approve';
 const REMINDERS = 'Reminders';

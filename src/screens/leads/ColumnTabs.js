@@ -1,10 +1,10 @@
 import {useEffect, useRef} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {AppText, StatusIndicator, Touchable} from '../../components';
+import {LEAD_STATUSES} from '../../config/leadStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {createStylesHook, SPACING} from '../../theme';
 import {formatAmount, groupDigits} from '../../utils/amounts';
-import {LEAD_STATUSES} from './leadStatuses';
 
 /** The heading of each board column, with its count and total value. A total that did not load is a dash. */
 export function ColumnTabs({totals, selectedStatus, onSelect}) {

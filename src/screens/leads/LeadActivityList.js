@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText, Glyph, PENDING_LABEL, RecordList} from '../../components';
+import {LEAD_STATUSES} from '../../config/leadStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useMemberNameLookup} from '../../services/api/directory';
 import {useLeadActivityQuery} from '../../services/api/leadActivity';
 import {SPACING} from '../../theme';
 import {formatInstant} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
-import {LEAD_STATUSES} from './leadStatuses';
 
 const getSectionTitle = () => 'Activity';
 

@@ -4,13 +4,13 @@ import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {AppText, hasActiveFilter, MessageState, QueryFallback} from '../../components';
+import {LEAD_STATUSES} from '../../config/leadStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useLeadsQuery} from '../../services/api/leads';
 import {SPACING} from '../../theme';
 import {ColumnTabs} from './ColumnTabs';
 import {LeadCard} from './LeadCard';
-import {LEAD_STATUSES} from './leadStatuses';
 
 function ColumnFooter({list, status}) {
   const {hasPermission, isReadOnly} = useTenant();

@@ -10,11 +10,12 @@ import {
   ToneBadge,
   Touchable,
 } from '../../components';
+import {LEAD_STATUSES} from '../../config/leadStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useMemberNameLookup} from '../../services/api/directory';
 import {MIN_TARGET_SIZE, SPACING, usePalette} from '../../theme';
 import {formatAmount} from '../../utils/amounts';
-import {getFollowUpBadge, LEAD_STATUSES} from './leadStatuses';
+import {getFollowUpBadge} from './getFollowUpBadge';
 import {MoveLeadSheet} from './MoveLeadSheet';
 import {SwipeActions} from './SwipeActions';
 import {useLeadMoves} from './useLeadMoves';

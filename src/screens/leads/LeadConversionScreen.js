@@ -1,5 +1,6 @@
 import {useWatch} from 'react-hook-form';
 import {
+  CustomerField,
   FallbackPage,
   FormPage,
   InitialsAvatar,
@@ -16,7 +17,6 @@ import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useAccountNameLookup, useAccountNamesQuery} from '../../services/api/accounts';
 import {useLeadQuery, useLeadWrites} from '../../services/api/leads';
 import {joinDetails} from '../../utils/text';
-import {CustomerField} from '../customers/CustomerField';
 
 const MAX_SEARCH_LENGTH = 100;
 const CUSTOMER_OPTIONS = [

@@ -1,13 +1,13 @@
 import {useWatch} from 'react-hook-form';
 import {
   AmountField,
+  CustomFieldInputs,
   DateField,
   FallbackPage,
   FormPage,
   MemberField,
   TextInputField,
 } from '../../components';
-import {CustomFieldInputs} from '../../components/customFields/CustomFieldInputs';
 import {useTenant} from '../../context/TenantContext';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useHandover} from '../../hooks/useHandover';

@@ -9,15 +9,15 @@ import {
   SearchInput,
   SegmentedTabs,
   SegmentField,
+  TransferMenu,
   WriteButton,
 } from '../../components';
-import {TransferMenu} from '../../components/lists/TransferMenu';
+import {LEAD_STATUSES} from '../../config/leadStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useLeadsQuery, useLeadTotalsQuery} from '../../services/api/leads';
 import {ANY_OPTION, listOptions} from '../../utils/options';
 import {LeadBoard} from './LeadBoard';
 import {LeadRow} from './LeadRow';
-import {LEAD_STATUSES} from './leadStatuses';
 
 const VIEWS = {list: {label: 'List'}, board: {label: 'Board'}};
 const FOLLOW_UP_OPTIONS = [ANY_OPTION, {value: true, label: 'Due'}];

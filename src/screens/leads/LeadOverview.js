@@ -1,6 +1,9 @@
 import {useState} from 'react';
 import {
   ActionButton,
+  ContactButtons,
+  CustomerValueRow,
+  CustomValueGroup,
   IdentityHeader,
   MemberName,
   PendingNote,
@@ -9,15 +12,13 @@ import {
   ToneBadge,
   ValueRow,
 } from '../../components';
-import {CustomValueGroup} from '../../components/customFields/CustomValueGroup';
+import {LEAD_STATUSES} from '../../config/leadStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {isLeadOpen} from '../../services/api/leadRules';
 import {formatAmount} from '../../utils/amounts';
-import {ContactButtons} from '../customers/ContactButtons';
-import {CustomerValueRow} from '../customers/CustomerValueRow';
 import {DuplicateHint} from './DuplicateHint';
+import {getFollowUpBadge} from './getFollowUpBadge';
 import {LeadNoteSheet} from './LeadNoteSheet';
-import {getFollowUpBadge, LEAD_STATUSES} from './leadStatuses';
 import {MoveLeadSheet} from './MoveLeadSheet';
 import {useLeadMoves} from './useLeadMoves';
 

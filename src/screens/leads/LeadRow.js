@@ -2,11 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText, InitialsAvatar, ListRow, PENDING_LABEL, StatusIndicator} from '../../components';
+import {LEAD_STATUSES} from '../../config/leadStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {isFollowUpDue} from '../../services/api/leadRules';
 import {formatAmount} from '../../utils/amounts';
 import {joinDetails} from '../../utils/text';
-import {getFollowUpBadge, LEAD_STATUSES} from './leadStatuses';
+import {getFollowUpBadge} from './getFollowUpBadge';
 
 function LeadRowContent({lead}) {
   const navigation = useNavigation();

@@ -1,5 +1,5 @@
 import {BottomSheet, Glyph, ListRow, RowGroup} from '../../components';
-import {LEAD_STATUSES} from './leadStatuses';
+import {LEAD_STATUSES} from '../../config/leadStatuses';
 
 /** `moves` is the result of `useLeadMoves`. */
 export function MoveLeadSheet({lead, moves, onClose}) {

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
+import {LEAD_STATUSES} from '../../config/leadStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {isLeadOpen} from '../../services/api/leadRules';
 import {useLeadWrites} from '../../services/api/leads';
 import {notifyError, notifyWriteOutcome} from '../../utils/notifications';
-import {LEAD_STATUSES} from './leadStatuses';
 
 /** Returns the statuses to which the user can move `lead`, and `moveLead(status)`. */
 export function useLeadMoves(lead) {

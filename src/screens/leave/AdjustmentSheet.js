@@ -1,10 +1,10 @@
 import {useWatch} from 'react-hook-form';
-import {FormSheet, SegmentField, TextInputField} from '../../components';
+import {DayCountField, FormSheet, SegmentField, TextInputField} from '../../components';
+import {BALANCE_TYPES, LEAVE_TYPES} from '../../config/leave';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useLeaveBalanceWrites} from '../../services/api/leaveBalances';
+import {formatBalanceChange, formatDays, parseDayCount} from '../../utils/dayCounts';
 import {listOptions} from '../../utils/options';
-import {DayCountField, parseDayCount} from './DayCountField';
-import {BALANCE_TYPES, formatBalanceChange, formatDays, LEAVE_TYPES} from './leaveText';
 
 const SIGN_OPTIONS = [
   {value: 1, label: 'Add days'},

@@ -1,12 +1,12 @@
 import {FigureStrip} from '../../components';
-import {formatNumber} from './leaveText';
+import {formatSignedNumber} from '../../utils/dayCounts';
 
 /** `employeeBalance` is undefined until it has loaded. */
 export function BalanceFigures({employeeBalance}) {
   const {balance, pendingDays} = employeeBalance ?? {};
   const createFigure = (label, days) => ({
     label,
-    value: days === undefined ? undefined : formatNumber(days),
+    value: days === undefined ? undefined : formatSignedNumber(days),
     tone: days < 0 ? 'danger' : undefined,
   });
   return (

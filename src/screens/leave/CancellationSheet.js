@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {AppText, FormSheet, TextInputField} from '../../components';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useLeaveWrites} from '../../services/api/leave';
-import {formatDays} from './leaveText';
+import {formatDays} from '../../utils/dayCounts';
 
 export function CancellationSheet({request, onClose}) {
   const {cancelRequest} = useLeaveWrites();

@@ -1,14 +1,22 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText, ListRow, Page, RecordList, SyncMarker, WriteButton} from '../../components';
-import {DateTile} from '../../components/DateTile';
+import {
+  AppText,
+  DateTile,
+  ListRow,
+  Page,
+  RecordList,
+  SyncMarker,
+  WriteButton,
+} from '../../components';
+import {LEAVE_TYPES} from '../../config/leave';
 import {useTenant} from '../../context/TenantContext';
 import {useBalanceEntriesQuery, useLeaveBalanceQuery} from '../../services/api/leaveBalances';
-import {getTenantDate} from '../../utils/dates';
+import {formatDateRange, getTenantDate} from '../../utils/dates';
+import {formatSignedNumber} from '../../utils/dayCounts';
 import {joinDetails} from '../../utils/text';
 import {AdjustmentSheet} from './AdjustmentSheet';
 import {BalanceFigures} from './BalanceFigures';
-import {formatDateRange, formatNumber, LEAVE_TYPES} from './leaveText';
 
 const ENTRY_TITLES = {
   opening: 'Opening balance',
@@ -39,12 +47,12 @@ function EntryRow({entry, onOpenRequest}) {
       trailing={
         <View style={styles.amounts}>
           <AppText variant="emphasis" tone={days > 0 ? 'success' : 'primary'}>
-            {`${days > 0 ? '+' : ''}${formatNumber(days)}`}
+            {`${days > 0 ? '+' : ''}${formatSignedNumber(days)}`}
           </AppText>
           {entry.isPending && <SyncMarker />}
           {entry.balanceAfter !== undefined && (
             <AppText variant="caption" tone="secondary">
-              {formatNumber(entry.balanceAfter)} left
+              {formatSignedNumber(entry.balanceAfter)} left
             </AppText>
           )}
         </View>

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {InitialsAvatar, ListRow, Page, RecordList, SearchInput} from '../../components';
 import {useLeaveBalancesQuery} from '../../services/api/leaveBalances';
+import {formatDays, formatSignedNumber} from '../../utils/dayCounts';
 import {joinDetails} from '../../utils/text';
-import {formatDays, formatNumber} from './leaveText';
 
 export function LeaveBalancesScreen({navigation}) {
   const [search, setSearch] = useState('');
@@ -13,7 +13,7 @@ export function LeaveBalancesScreen({navigation}) {
       leading={<InitialsAvatar name={employeeName} />}
       title={employeeName}
       subtitle={joinDetails(
-        `${formatNumber(balance.sick)} sick`,
+        `${formatSignedNumber(balance.sick)} sick`,
         pendingDays.annual > 0 && `${pendingDays.annual} annual pending`,
       )}
       trailing={formatDays(balance.annual)}

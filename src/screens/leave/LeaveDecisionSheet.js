@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import {
   ActionButton,
-  BottomSheet,
   ButtonRow,
+  FallbackSheet,
   FormSheet,
   InlineNote,
-  QueryFallback,
+  PersonHeading,
   TextInputField,
 } from '../../components';
-import {PersonHeading} from '../../components/sheets/PersonHeading';
+import {LEAVE_TYPES} from '../../config/leave';
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useWriteBlockReason} from '../../hooks/useWriteBlockReason';
@@ -16,7 +16,6 @@ import {describeError} from '../../services/api/describeError';
 import {useLeaveRequestQuery, useLeaveWrites} from '../../services/api/leave';
 import {countDaysBetween, formatRelativeDate, getTenantDate} from '../../utils/dates';
 import {notifyWriteOutcome} from '../../utils/notifications';
-import {LEAVE_TYPES} from './leaveText';
 import {OthersAwayNote, RequestFacts} from './RequestFacts';
 
 /** Returns the refusal that keeps the member from approving `request`, if there is one. */
@@ -117,11 +116,7 @@ function DecisionForm({currentRequest, onClose}) {
 export function LeaveDecisionSheet({requestId, onClose}) {
   const query = useLeaveRequestQuery(requestId);
   if (!query.data) {
-    return (
-      <BottomSheet title="Leave request" onClose={onClose}>
-        <QueryFallback query={query} />
-      </BottomSheet>
-    );
+    return <FallbackSheet title="Leave request" query={query} onClose={onClose} />;
   }
   return <DecisionForm currentRequest={query.data} onClose={onClose} />;
 }

@@ -15,6 +15,7 @@ import {
   ValueRow,
   WriteButton,
 } from '../../components';
+import {LEAVE_STATUSES, LEAVE_TYPES} from '../../config/leave';
 import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
 import {useHistoryAction} from '../../hooks/useHistoryAction';
@@ -23,7 +24,6 @@ import {useLeaveRequestQuery, useLeaveWrites} from '../../services/api/leave';
 import {formatInstant} from '../../utils/dates';
 import {CancellationSheet} from './CancellationSheet';
 import {LeaveDecisionSheet} from './LeaveDecisionSheet';
-import {LEAVE_STATUSES, LEAVE_TYPES} from './leaveText';
 import {RequestFacts} from './RequestFacts';
 
 function RequestHistory({request}) {

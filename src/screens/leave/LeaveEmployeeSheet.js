@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {InitialsAvatar, SearchSheet} from '../../components';
 import {useLeaveBalancesQuery} from '../../services/api/leaveBalances';
-import {formatDays} from './leaveText';
+import {formatDays} from '../../utils/dayCounts';
 
 /** Picks an employee within the member's leave scope. Takes the props of SearchSheet. */
 export function LeaveEmployeeSheet(props) {

@@ -9,6 +9,7 @@ import {
   SwitchField,
   TextInputField,
 } from '../../components';
+import {LEAVE_TYPES} from '../../config/leave';
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useHolidaysQuery} from '../../services/api/holidays';
@@ -16,7 +17,6 @@ import {useLeaveRequestQuery, useLeaveWrites} from '../../services/api/leave';
 import {useLeaveBalanceQuery} from '../../services/api/leaveBalances';
 import {listOptions} from '../../utils/options';
 import {LeaveEmployeeSheet} from './LeaveEmployeeSheet';
-import {LEAVE_TYPES} from './leaveText';
 import {previewRequest} from './previewRequest';
 import {RequestPreview} from './RequestPreview';
 

@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {TransferMenu} from '../../components/lists/TransferMenu';
+import {TransferMenu} from '../../components';
 import {useTenant} from '../../context/TenantContext';
+import {hasFullAccess} from '../../utils/permissions';
 
 /** `filters` select the requests to export. */
 export function LeaveMenu({filters}) {
   const navigation = useNavigation();
-  const {getScope, hasPermission} = useTenant();
+  const tenantContext = useTenant();
   const createLink = (label, icon, routeName) => ({
     label,
     icon,
@@ -17,10 +18,10 @@ export function LeaveMenu({filters}) {
       collection="leave"
       filters={filters}
       actions={[
-        getScope('leave') !== 'own' && createLink('Balances', 'scale-balance', 'LeaveBalances'),
+        tenantContext.getScope('leave') !== 'own' &&
+          createLink('Balances', 'scale-balance', 'LeaveBalances'),
         createLink('Holidays', 'calendar-star', 'Holidays'),
-        hasPermission('leave:approve') &&
-          getScope('leave') === 'all' &&
+        hasFullAccess(tenantContext, 'leave:approve') &&
           createLink('New leave year', 'calendar-refresh-outline', 'LeaveYear'),
       ]}
     />

@@ -1,10 +1,18 @@
 import {StyleSheet, View} from 'react-native';
-import {AppText, InitialsAvatar, ListRow, StatusIndicator, SyncMarker} from '../../components';
-import {DateTile} from '../../components/DateTile';
+import {
+  AppText,
+  DateTile,
+  InitialsAvatar,
+  ListRow,
+  StatusIndicator,
+  SyncMarker,
+} from '../../components';
+import {LEAVE_STATUSES, LEAVE_TYPES} from '../../config/leave';
 import {useTenant} from '../../context/TenantContext';
 import {SPACING} from '../../theme';
+import {formatDateRange} from '../../utils/dates';
+import {formatDays} from '../../utils/dayCounts';
 import {joinDetails} from '../../utils/text';
-import {formatDateRange, formatDays, LEAVE_STATUSES, LEAVE_TYPES} from './leaveText';
 
 /** `variant` is "own" (no name), "queue" (no status, as all are pending) or "full". */
 export function LeaveRow({request, variant, onPress}) {

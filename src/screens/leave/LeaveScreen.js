@@ -3,6 +3,7 @@ import {
   ChoiceField,
   FilterAction,
   hasActiveFilter,
+  NoEmployeeRecordCard,
   Page,
   ScrollBody,
   SearchInput,
@@ -10,14 +11,13 @@ import {
   SegmentField,
   WriteButton,
 } from '../../components';
+import {LEAVE_STATUSES, LEAVE_TYPES} from '../../config/leave';
 import {useTenant} from '../../context/TenantContext';
 import {useLeaveRequestsQuery, useLeaveSummaryQuery} from '../../services/api/leave';
 import {formatDate} from '../../utils/dates';
 import {ANY_OPTION, listOptions} from '../../utils/options';
 import {joinDetails} from '../../utils/text';
-import {UnlinkedCard} from '../attendance/UnlinkedCard';
 import {LeaveMenu} from './LeaveMenu';
-import {LEAVE_STATUSES, LEAVE_TYPES} from './leaveText';
 import {OwnLeaveList} from './OwnLeaveList';
 import {RequestList} from './RequestList';
 
@@ -146,7 +146,7 @@ function LeaveTabs({navigation, initialView}) {
         <OwnLeaveList />
       ) : (
         <ScrollBody>
-          <UnlinkedCard purpose="request leave" />
+          <NoEmployeeRecordCard purpose="request leave" />
         </ScrollBody>
       )}
     </Page>

@@ -11,9 +11,9 @@ import {
   WriteButton,
 } from '../../components';
 import {useLeaveBalanceWrites} from '../../services/api/leaveBalances';
+import {formatBalanceChange, formatDays, formatSignedNumber} from '../../utils/dayCounts';
 import {notifySuccess} from '../../utils/notifications';
 import {formatCount, joinDetails} from '../../utils/text';
-import {formatBalanceChange, formatDays, formatNumber} from './leaveText';
 
 const renderRow = ({employeeName, balance, balanceAfter, expiredDays}) => (
   <ListRow
@@ -22,7 +22,7 @@ const renderRow = ({employeeName, balance, balanceAfter, expiredDays}) => (
     subtitle={joinDetails(
       expiredDays > 0 && `Loses ${formatDays(expiredDays)}`,
       balance.sick !== balanceAfter.sick &&
-        `Sick ${formatNumber(balance.sick)} → ${balanceAfter.sick}`,
+        `Sick ${formatSignedNumber(balance.sick)} → ${balanceAfter.sick}`,
     )}
     trailing={formatBalanceChange(balance.annual, balanceAfter.annual)}
   />

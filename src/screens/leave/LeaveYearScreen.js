@@ -10,8 +10,8 @@ import {
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useLeaveYearsQuery} from '../../services/api/leaveBalances';
+import {formatDays} from '../../utils/dayCounts';
 import {joinDetails} from '../../utils/text';
-import {formatDays} from './leaveText';
 import {LeaveYearPreviewFooter, LeaveYearPreviewList} from './LeaveYearPreview';
 import {LeaveYearSheet} from './LeaveYearSheet';
 

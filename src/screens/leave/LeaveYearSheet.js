@@ -1,7 +1,7 @@
-import {FormSheet, SegmentField} from '../../components';
+import {DayCountField, FormSheet, SegmentField} from '../../components';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useLeaveBalanceWrites} from '../../services/api/leaveBalances';
-import {DayCountField, parseDayCount} from './DayCountField';
+import {parseDayCount} from '../../utils/dayCounts';
 
 /** Takes the terms of one of `years`, starting from `initialTerms`. `onPreviewed` receives `{terms, preview}`. */
 export function LeaveYearSheet({years, initialTerms, onPreviewed, onClose}) {

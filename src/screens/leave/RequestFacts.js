@@ -1,9 +1,10 @@
-import {InlineNote, ValueRow, RowGroup} from '../../components';
+import {InlineNote, RowGroup, ValueRow} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useOthersAwayQuery} from '../../services/api/leave';
 import {useLeaveBalanceQuery} from '../../services/api/leaveBalances';
+import {formatDateRange} from '../../utils/dates';
+import {formatBalanceChange} from '../../utils/dayCounts';
 import {formatCount} from '../../utils/text';
-import {formatBalanceChange, formatDateRange} from './leaveText';
 
 const MAX_NAMED_COLLEAGUE_COUNT = 3;
 

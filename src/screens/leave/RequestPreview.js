@@ -1,6 +1,6 @@
 import {InlineNote, RowGroup, ValueRow} from '../../components';
 import {describeError} from '../../services/api/describeError';
-import {formatBalanceChange, formatDays} from './leaveText';
+import {formatBalanceChange, formatDays} from '../../utils/dayCounts';
 
 /** Shows the result of `previewRequest` under the form's dates. */
 export function RequestPreview({preview, type, hasHolidayList}) {

@@ -1,8 +1,8 @@
-import {View} from 'react-native';
-import {hasActiveFilter, RecordList} from '../../components';
+import {StyleSheet} from 'react-native';
+import {hasActiveFilter, ProgressBar, RecordList} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useCategoryTotalsQuery} from '../../services/api/ledger';
-import {createStylesHook, SPACING} from '../../theme';
+import {SPACING} from '../../theme';
 import {formatAmount} from '../../utils/amounts';
 import {AmountRow} from './AmountRow';
 import {ENTRY_KINDS} from './entryKinds';
@@ -19,13 +19,14 @@ function listRows(totals) {
 }
 
 function CategoryRow({row: {kind, category, total, share}, onPress}) {
-  const styles = useStyles();
   const {tenant} = useTenant();
   return (
     <AmountRow title={category} amountText={formatAmount(total, tenant)} onPress={onPress}>
-      <View style={styles.track}>
-        <View style={[styles.bar, styles[kind], {width: `${share * 100}%`}]} />
-      </View>
+      <ProgressBar
+        fraction={share}
+        tone={kind === 'income' ? 'accent' : 'neutral'}
+        style={styles.bar}
+      />
     </AmountRow>
   );
 }
@@ -49,9 +50,4 @@ export function CategoryTotalList({filters, onOpenEntries, emptyState}) {
   );
 }
 
-const useStyles = createStylesHook(palette => ({
-  track: {marginVertical: SPACING.tiny, borderRadius: 3, backgroundColor: palette.track},
-  bar: {minWidth: 6, height: 6, borderRadius: 3},
-  income: {backgroundColor: palette.tones.accent.marker},
-  expense: {backgroundColor: palette.tones.neutral.marker},
-}));
+const styles = StyleSheet.create({bar: {marginVertical: SPACING.tiny}});

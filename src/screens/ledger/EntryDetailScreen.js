@@ -15,11 +15,13 @@ import {useDeleteAction} from '../../hooks/useDeleteAction';
 import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useLedgerEntryQuery, useLedgerWrites} from '../../services/api/ledger';
 import {formatDate} from '../../utils/dates';
+import {hasFullAccess} from '../../utils/permissions';
 import {AmountCard} from './AmountCard';
 import {ENTRY_KINDS, formatSignedAmount} from './entryKinds';
 
 export function EntryDetailScreen({navigation, route}) {
-  const {tenant, hasPermission, getScope} = useTenant();
+  const tenantContext = useTenant();
+  const {tenant, hasPermission} = tenantContext;
   const query = useLedgerEntryQuery(route.params.id);
   const {deleteEntry} = useLedgerWrites();
   const entry = query.data;
@@ -35,7 +37,7 @@ export function EntryDetailScreen({navigation, route}) {
   }
 
   const {kind, account, category, payrollRunId} = entry;
-  const canOpenRun = hasPermission('payroll:view') && getScope('payroll') === 'all';
+  const canOpenRun = hasFullAccess(tenantContext, 'payroll:view');
   const openRun = () => navigation.navigate('PayrollRun', {id: payrollRunId});
 
   return (

@@ -5,9 +5,9 @@ import {
   FallbackPage,
   FormPage,
   SegmentField,
+  SuggestionField,
   TextInputField,
 } from '../../components';
-import {SuggestionField} from '../../components/forms/SuggestionField';
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {

@@ -1,5 +1,4 @@
-import {ChoiceField, FilterAction, SegmentField} from '../../components';
-import {DateRangeFields} from '../../components/forms/DateRangeFields';
+import {ChoiceField, DateRangeFields, FilterAction, SegmentField} from '../../components';
 import {useLedgerSuggestions} from '../../services/api/ledger';
 import {listDistinctLabels, listLabelOptions} from '../../utils/labels';
 import {ANY_OPTION, listOptions} from '../../utils/options';

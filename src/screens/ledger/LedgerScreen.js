@@ -1,6 +1,12 @@
 import {useState} from 'react';
-import {InlineNote, Page, SearchInput, SegmentedTabs} from '../../components';
-import {TransferMenu} from '../../components/lists/TransferMenu';
+import {
+  InlineNote,
+  Page,
+  PendingTotalsNote,
+  SearchInput,
+  SegmentedTabs,
+  TransferMenu,
+} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useBalancesQuery} from '../../services/api/ledger';
 import {listOptions} from '../../utils/options';
@@ -12,7 +18,6 @@ import {LedgerFilterAction} from './LedgerFilterAction';
 import {MonthTotalList} from './MonthTotalList';
 import {NewEntryButtons} from './NewEntryButtons';
 import {normalizeAmountSearch} from './normalizeAmountSearch';
-import {PendingTotalsNote} from './PendingTotalsNote';
 
 const VIEWS = {
   entries: {label: 'Entries', List: EntryList},

@@ -2,11 +2,11 @@ import {
   ActionButton,
   BottomSheet,
   InlineNote,
+  PersonHeading,
   RowGroup,
   StatusIndicator,
   ValueRow,
 } from '../../components';
-import {PersonHeading} from '../../components/sheets/PersonHeading';
 import {usePlatformAdapters} from '../../context/ServicesContext';
 import {useTenant} from '../../context/TenantContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';

@@ -8,9 +8,9 @@ import {
   SearchInput,
   SegmentedTabs,
   StatusIndicator,
+  TransferMenu,
   WriteButton,
 } from '../../components';
-import {TransferMenu} from '../../components/lists/TransferMenu';
 import {useTenant} from '../../context/TenantContext';
 import {useAssignableRolesQuery, useMembersQuery} from '../../services/api/members';
 import {joinDetails} from '../../utils/text';

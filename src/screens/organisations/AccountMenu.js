@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {OverflowMenu} from '../../components';
+import {OverflowMenu, SignOutSheet} from '../../components';
 import {useOptionalTenant} from '../../context/TenantContext';
-import {SignOutSheet} from '../auth/SignOutSheet';
 
 /** Stands in for Settings while the user has no active tenant. */
 export function AccountMenu() {

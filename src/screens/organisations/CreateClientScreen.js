@@ -1,9 +1,15 @@
-import {AppText, ChoiceField, FormPage, TextInputField} from '../../components';
+import {
+  AppText,
+  ChoiceField,
+  CurrencyField,
+  FormPage,
+  TextInputField,
+  TimeZoneField,
+} from '../../components';
 import {useOptionalTenant} from '../../context/TenantContext';
 import {useProfile} from '../../context/UserSessionContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useTenantOverviewQuery, useTenantWrites} from '../../services/api/tenants';
-import {CurrencyField, TimeZoneField} from './LocaleFields';
 import {listProviderTenants} from './tenantGroups';
 
 export function CreateClientScreen({navigation}) {

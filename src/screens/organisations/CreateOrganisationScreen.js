@@ -1,9 +1,8 @@
-import {AppText, FormPage, TextInputField} from '../../components';
+import {AppText, CurrencyField, FormPage, TextInputField, TimeZoneField} from '../../components';
 import {useProfile, useUserSession} from '../../context/UserSessionContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useTenantWrites} from '../../services/api/tenants';
 import {AccountMenu} from './AccountMenu';
-import {CurrencyField, TimeZoneField} from './LocaleFields';
 
 export function CreateOrganisationScreen() {
   const {user, memberships} = useProfile();

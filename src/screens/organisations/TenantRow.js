@@ -9,8 +9,8 @@ import {
 } from '../../components';
 import {PLANS} from '../../config/plans';
 import {SPACING} from '../../theme';
+import {describePlanStatus, describeSeats} from '../../utils/planStatus';
 import {formatCount, joinDetails} from '../../utils/text';
-import {describePlanStatus, describeSeats} from '../subscription/planStatus';
 
 /** In a narrower window, or with larger text, the plan badge moves under the details. */
 const MIN_WIDTH_FOR_TRAILING_BADGE = 360;

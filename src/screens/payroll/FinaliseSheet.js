@@ -15,7 +15,7 @@ import {describeError} from '../../services/api/describeError';
 import {usePayrollWrites} from '../../services/api/payroll';
 import {formatAmount, groupDigits} from '../../utils/amounts';
 import {notifySuccess} from '../../utils/notifications';
-import {formatPeriod} from './periods';
+import {formatPeriod} from '../../utils/payPeriods';
 import {describeMissingSalaries, describeOutdatedRun, describePendingLeave} from './runChecks';
 
 function OutdatedRunSheet({outdated, onRecalculate, onClose}) {

@@ -1,11 +1,11 @@
 import {useEffect, useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {BottomSheet, ConfirmSheet, DateField, FormSheet, QueryFallback} from '../../components';
+import {ConfirmSheet, DateField, FallbackSheet, FormSheet} from '../../components';
 import {useApiForm} from '../../hooks/useApiForm';
 import {usePayrollWrites} from '../../services/api/payroll';
 import {countDaysBetween} from '../../utils/dates';
+import {formatPeriod, getMonthPeriodEnd, isOneMonthLong} from '../../utils/payPeriods';
 import {formatCount} from '../../utils/text';
-import {formatPeriod, getMonthPeriodEnd, isOneMonthLong} from './periods';
 
 const TITLE = 'New payroll run';
 
@@ -62,11 +62,7 @@ function NewRunForm({proposal: {periodStart, periodEnd}, onCreated, onClose}) {
 
 export function NewRunSheet({nextPeriodQuery, onCreated, onClose}) {
   if (!nextPeriodQuery.data) {
-    return (
-      <BottomSheet title={TITLE} onClose={onClose}>
-        <QueryFallback query={nextPeriodQuery} />
-      </BottomSheet>
-    );
+    return <FallbackSheet title={TITLE} query={nextPeriodQuery} onClose={onClose} />;
   }
   return <NewRunForm proposal={nextPeriodQuery.data} onCreated={onCreated} onClose={onClose} />;
 }

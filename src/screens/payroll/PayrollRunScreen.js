@@ -1,6 +1,12 @@
 import {useState} from 'react';
-import {FallbackPage, Page, SearchInput, SegmentedTabs, WriteButton} from '../../components';
-import {TransferMenu} from '../../components/lists/TransferMenu';
+import {
+  FallbackPage,
+  Page,
+  SearchInput,
+  SegmentedTabs,
+  TransferMenu,
+  WriteButton,
+} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
 import {useHistoryAction} from '../../hooks/useHistoryAction';
@@ -12,9 +18,9 @@ import {
 } from '../../services/api/payroll';
 import {groupDigits} from '../../utils/amounts';
 import {notifySuccess} from '../../utils/notifications';
+import {formatPeriod} from '../../utils/payPeriods';
 import {joinDetails} from '../../utils/text';
 import {FinaliseSheet} from './FinaliseSheet';
-import {formatPeriod} from './periods';
 import {RecordExpenseSheet} from './RecordExpenseSheet';
 import {RunOmissionList, RunPayslipList} from './RunLists';
 import {RunSummary} from './RunSummary';

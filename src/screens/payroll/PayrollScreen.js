@@ -5,19 +5,19 @@ import {
   RecordList,
   SegmentedTabs,
   StatusIndicator,
+  TransferMenu,
   WriteButton,
 } from '../../components';
-import {TransferMenu} from '../../components/lists/TransferMenu';
 import {useTenant} from '../../context/TenantContext';
 import {
   useNextPeriodQuery,
   usePayrollRunsQuery,
   usePayslipsQuery,
 } from '../../services/api/payroll';
+import {formatPeriod, getPeriodYear} from '../../utils/payPeriods';
 import {describePartPay} from './describePayslip';
 import {NewRunSheet} from './NewRunSheet';
 import {PayRow} from './PayRow';
-import {formatPeriod, getPeriodYear} from './periods';
 import {RUN_STATUSES} from './runStatuses';
 
 const VIEW_OPTIONS = [

@@ -3,8 +3,8 @@ import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {usePayrollWrites} from '../../services/api/payroll';
 import {parseTypedAmount} from '../../utils/amounts';
+import {formatPeriod} from '../../utils/payPeriods';
 import {joinDetails} from '../../utils/text';
-import {formatPeriod} from './periods';
 
 export function PayslipEditSheet({payslip, onClose}) {
   const {currencyDecimals} = useTenant().tenant;

@@ -15,12 +15,12 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {getPayslipFile, usePayrollWrites, usePayslipQuery} from '../../services/api/payroll';
 import {notifySuccess} from '../../utils/notifications';
+import {formatPeriod} from '../../utils/payPeriods';
 import {joinDetails} from '../../utils/text';
 import {isPayslipEdited} from './describePayslip';
 import {PayHeadline} from './PayHeadline';
 import {PayslipEditSheet} from './PayslipEditSheet';
 import {PayslipLines} from './PayslipLines';
-import {formatPeriod} from './periods';
 
 export function PayslipScreen({navigation, route}) {
   const {hasPermission} = useTenant();

@@ -1,12 +1,11 @@
-import {DateField, FormSheet} from '../../components';
-import {SuggestionField} from '../../components/forms/SuggestionField';
+import {DateField, FormSheet, SuggestionField} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useLedgerSuggestions} from '../../services/api/ledger';
 import {usePayrollWrites} from '../../services/api/payroll';
 import {formatAmount} from '../../utils/amounts';
+import {formatPeriod} from '../../utils/payPeriods';
 import {joinDetails} from '../../utils/text';
-import {formatPeriod} from './periods';
 
 export function RecordExpenseSheet({run, onClose}) {
   const {tenant} = useTenant();

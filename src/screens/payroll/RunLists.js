@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {InitialsAvatar, ListRow, RecordList} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useOmissionsQuery, usePayslipsQuery} from '../../services/api/payroll';
+import {hasFullAccess} from '../../utils/permissions';
 import {joinDetails} from '../../utils/text';
 import {describePartPay, isPayslipEdited} from './describePayslip';
 import {PayRow} from './PayRow';
@@ -52,9 +53,8 @@ export function RunPayslipList({run, isPartPaid, search, header}) {
 
 export function RunOmissionList({run, search, header}) {
   const navigation = useNavigation();
-  const {hasPermission, getScope} = useTenant();
   const list = useOmissionsQuery(run.id, {search});
-  const canOpenEmployee = hasPermission('employees:view') && getScope('employees') === 'all';
+  const canOpenEmployee = hasFullAccess(useTenant(), 'employees:view');
   return (
     <RecordList
       list={list}

@@ -4,9 +4,9 @@ import {useTenant} from '../../context/TenantContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useWriteBlockReason} from '../../hooks/useWriteBlockReason';
 import {formatDate} from '../../utils/dates';
+import {formatPeriod} from '../../utils/payPeriods';
 import {formatCount} from '../../utils/text';
 import {PayHeadline} from './PayHeadline';
-import {formatPeriod} from './periods';
 import {describeMissingSalaries, describePendingLeave} from './runChecks';
 
 /** The run's total, what needs attention in a draft, and the `expense` of a recorded run. */

@@ -1,13 +1,19 @@
-import {DateField, FallbackPage, FormPage, SegmentField, TextInputField} from '../../components';
-import {CustomFieldInputs} from '../../components/customFields/CustomFieldInputs';
+import {
+  CustomerField,
+  CustomFieldInputs,
+  DateField,
+  FallbackPage,
+  FormPage,
+  SegmentField,
+  TextInputField,
+} from '../../components';
+import {PROJECT_STATUSES} from '../../config/projectStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useAccountNamePrediction} from '../../services/api/accounts';
 import {useProjectQuery, useProjectWrites} from '../../services/api/projects';
 import {listOptions} from '../../utils/options';
-import {CustomerField} from '../customers/CustomerField';
 import {ProjectMembersField} from './ProjectMembersField';
-import {PROJECT_STATUSES} from './projectStatuses';
 
 function ProjectForm({project, accountId = null, onSaved}) {
   const {userId} = useTenant();

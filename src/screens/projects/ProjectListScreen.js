@@ -1,21 +1,21 @@
 import {useState} from 'react';
 import {
   ChoiceField,
+  CustomerField,
   FilterAction,
   hasActiveFilter,
   Page,
   RecordList,
   SearchInput,
   SegmentedTabs,
+  TransferMenu,
   WriteButton,
 } from '../../components';
-import {TransferMenu} from '../../components/lists/TransferMenu';
+import {PROJECT_STATUSES} from '../../config/projectStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useProjectsQuery} from '../../services/api/projects';
 import {listOptions} from '../../utils/options';
-import {CustomerField} from '../customers/CustomerField';
 import {ProjectRow} from './ProjectRow';
-import {PROJECT_STATUSES} from './projectStatuses';
 
 const VIEWS = {
   open: {label: 'Open', emptyTitle: 'No open projects'},

@@ -4,6 +4,9 @@ import {
   AppText,
   BottomSheet,
   ChoiceSheet,
+  CustomerValueRow,
+  CustomValueGroup,
+  DueValueRow,
   InitialsAvatar,
   ListRow,
   PendingNote,
@@ -12,17 +15,14 @@ import {
   TextBlock,
   ValueRow,
 } from '../../components';
-import {CustomValueGroup} from '../../components/customFields/CustomValueGroup';
+import {PROJECT_STATUSES} from '../../config/projectStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useMemberNameLookup} from '../../services/api/directory';
 import {useProjectWrites} from '../../services/api/projects';
 import {SPACING} from '../../theme';
 import {notifyError} from '../../utils/notifications';
 import {listOptions} from '../../utils/options';
-import {CustomerValueRow} from '../customers/CustomerValueRow';
-import {DueValueRow} from '../tasks/DueDetails';
 import {ProgressCard} from './ProjectProgress';
-import {PROJECT_STATUSES} from './projectStatuses';
 
 const MAX_AVATAR_COUNT = 4;
 

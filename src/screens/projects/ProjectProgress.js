@@ -1,8 +1,8 @@
-import {View} from 'react-native';
-import {AppText, Surface} from '../../components';
+import {StyleSheet, View} from 'react-native';
+import {AppText, ProgressBar, Surface} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useProjectProgress} from '../../services/api/projects';
-import {createStylesHook, SPACING} from '../../theme';
+import {SPACING} from '../../theme';
 import {formatCount} from '../../utils/text';
 
 // The counts cover only the tasks in the member's scope, which is not the whole project's progress.
@@ -16,24 +16,14 @@ function getDonePercentage({taskCount, doneTaskCount}) {
   return Math.floor((100 * doneTaskCount) / taskCount);
 }
 
-function ProgressTrack({progress, style}) {
-  const styles = useStyles();
-  return (
-    <View style={[styles.track, style]}>
-      <View style={[styles.fill, {width: `${getDonePercentage(progress)}%`}]} />
-    </View>
-  );
-}
-
 /** For a list row. Renders nothing without tasks. */
 export function ProgressLine({project}) {
-  const styles = useStyles();
   const progress = useProjectProgress(project);
   const scopePrefix = useScopePrefix();
   return (
     progress.taskCount > 0 && (
       <View style={styles.line}>
-        <ProgressTrack progress={progress} style={styles.shortTrack} />
+        <ProgressBar fraction={getDonePercentage(progress) / 100} style={styles.shortBar} />
         <AppText variant="caption" tone="secondary">
           {scopePrefix}
           {progress.doneTaskCount} of {progress.taskCount} done
@@ -45,7 +35,6 @@ export function ProgressLine({project}) {
 
 /** For the detail screen. Renders nothing without tasks. */
 export function ProgressCard({project}) {
-  const styles = useStyles();
   const progress = useProjectProgress(project);
   const scopePrefix = useScopePrefix();
   return (
@@ -58,17 +47,15 @@ export function ProgressCard({project}) {
             {progress.doneTaskCount} of {formatCount(progress.taskCount, 'task')} done
           </AppText>
         </View>
-        <ProgressTrack progress={progress} />
+        <ProgressBar fraction={getDonePercentage(progress) / 100} />
       </Surface>
     )
   );
 }
 
-const useStyles = createStylesHook(palette => ({
-  track: {height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: palette.track},
-  shortTrack: {width: 72},
-  fill: {height: '100%', borderRadius: 3, backgroundColor: palette.tones.accent.marker},
+const styles = StyleSheet.create({
+  shortBar: {width: 72},
   line: {flexDirection: 'row', alignItems: 'center', gap: SPACING.small, marginTop: SPACING.tiny},
   card: {gap: SPACING.small},
   figures: {flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between'},
-}));
+});

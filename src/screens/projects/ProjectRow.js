@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {ListRow, PENDING_LABEL, StatusIndicator} from '../../components';
+import {DueDetails, ListRow, PENDING_LABEL, StatusIndicator} from '../../components';
+import {PROJECT_STATUSES} from '../../config/projectStatuses';
 import {joinDetails} from '../../utils/text';
-import {DueDetails} from '../tasks/DueDetails';
 import {ProgressLine} from './ProjectProgress';
-import {PROJECT_STATUSES} from './projectStatuses';
 
 function ProjectRowContent({project, showsCustomer = true}) {
   const navigation = useNavigation();

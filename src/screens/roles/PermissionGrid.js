@@ -1,11 +1,11 @@
 import {Fragment, useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {AppText, RowSeparator, SectionTitle, Surface, useField} from '../../components';
+import {ACTION_LABELS, SCOPE_LABELS} from '../../config/grantLabels';
 import {useTenant} from '../../context/TenantContext';
 import {MODULES} from '../../navigation/modules';
 import {createStylesHook, SPACING} from '../../theme';
 import {notifySuccess} from '../../utils/notifications';
-import {ACTION_LABELS, SCOPE_LABELS} from './grantLabels';
 import {grantAction, revokeAction, setScope} from './grants';
 import {ActionColumns, PermissionRow} from './PermissionRow';
 import {ScopeSheet} from './ScopeSheet';

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText, CheckControl, Glyph, Touchable} from '../../components';
+import {ACTION_LABELS, SCOPE_LABELS} from '../../config/grantLabels';
 import {useTenant} from '../../context/TenantContext';
 import {MIN_TARGET_SIZE, RADII, SPACING} from '../../theme';
-import {ACTION_LABELS, SCOPE_LABELS} from './grantLabels';
 import {listGrantedActions} from './grants';
 
 function ModuleLabel({module, grants, isStacked, isDisabled, onPressScope}) {

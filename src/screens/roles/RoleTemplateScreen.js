@@ -1,7 +1,7 @@
 import {FallbackPage, ListRow, Page, RowGroup, ScrollBody} from '../../components';
+import {EXCEEDS_OWN_ACCESS} from '../../config/grantLabels';
 import {useTenant} from '../../context/TenantContext';
 import {useRoleOptionsQuery} from '../../services/api/roles';
-import {EXCEEDS_OWN_ACCESS} from './grantLabels';
 import {holdsGrants} from './grants';
 
 const TEMPLATE_ICONS = {

@@ -1,6 +1,6 @@
 import {BottomSheet, ListRow, OptionRow, RowGroup} from '../../components';
+import {ACTION_LABELS, EXCEEDS_OWN_ACCESS, SCOPE_LABELS} from '../../config/grantLabels';
 import {useTenant} from '../../context/TenantContext';
-import {ACTION_LABELS, EXCEEDS_OWN_ACCESS, SCOPE_LABELS} from './grantLabels';
 import {holdsScope, listExcludedActions} from './grants';
 
 const OWN_SCOPE_DESCRIPTIONS = {

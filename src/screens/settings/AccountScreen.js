@@ -7,11 +7,11 @@ import {
   PendingNote,
   RowGroup,
   ScrollBody,
+  SignOutSheet,
   ValueRow,
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useOwnUser} from '../../services/api/account';
-import {SignOutSheet} from '../auth/SignOutSheet';
 import {DisplayNameSheet} from './DisplayNameSheet';
 import {LeaveOrganisationSheet} from './LeaveOrganisationSheet';
 

@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
-import {SwitchRow} from '../../components';
-import {LOCK_MESSAGES} from '../../components/lock/lockMessages';
+import {LOCK_MESSAGES, SwitchRow} from '../../components';
 import {useAppLock} from '../../context/AppLockContext';
 import {usePlatformAdapters} from '../../context/ServicesContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';

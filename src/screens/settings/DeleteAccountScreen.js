@@ -8,9 +8,9 @@ import {
   ScrollBody,
   WriteButton,
 } from '../../components';
-import {useProfile, useUserSession} from '../../context/UserSessionContext';
+import {useProfile} from '../../context/UserSessionContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useStore} from '../../hooks/useStore';
+import {useQueueLength} from '../../hooks/useQueueLength';
 import {useAccountWrites, useSolelyAdministeredTenantsQuery} from '../../services/api/account';
 import {useTenantWrites} from '../../services/api/tenants';
 import {notifyError, notifySuccess} from '../../utils/notifications';
@@ -19,7 +19,7 @@ import {LastAdminGroup} from './LastAdminGroup';
 
 export function DeleteAccountScreen() {
   const {user} = useProfile();
-  const entryCount = useStore(useUserSession().writeQueue.store, state => state.entries.length);
+  const entryCount = useQueueLength();
   const query = useSolelyAdministeredTenantsQuery();
   const {deleteTenant, leaveTenant} = useTenantWrites();
   const {deleteAccount} = useAccountWrites();

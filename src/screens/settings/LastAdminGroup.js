@@ -7,7 +7,7 @@ import {
   StatusIndicator,
   TextAction,
 } from '../../components';
-import {DeleteOrganisationSheet} from '../organisations/DeleteOrganisationSheet';
+import {DeleteOrganisationSheet} from './DeleteOrganisationSheet';
 import {HandoverSheet} from './HandoverSheet';
 
 function describeDecision(decision) {

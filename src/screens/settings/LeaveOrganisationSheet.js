@@ -1,4 +1,4 @@
-import {BottomSheet, ConfirmSheet, QueryFallback} from '../../components';
+import {ConfirmSheet, FallbackSheet} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useSolelyAdministeredTenantsQuery} from '../../services/api/account';
 import {useTenantWrites} from '../../services/api/tenants';
@@ -20,11 +20,7 @@ export function LeaveOrganisationSheet({onClose}) {
   }
 
   if (query.status !== 'ready') {
-    return (
-      <BottomSheet title={TITLE} onClose={onClose}>
-        <QueryFallback query={query} />
-      </BottomSheet>
-    );
+    return <FallbackSheet title={TITLE} query={query} onClose={onClose} />;
   }
   if (query.data.items.some(({id}) => id === tenant.id)) {
     return (

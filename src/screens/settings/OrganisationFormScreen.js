@@ -1,7 +1,6 @@
-import {DateField, FormPage, TextInputField} from '../../components';
+import {CurrencyField, DateField, FormPage, TextInputField, TimeZoneField} from '../../components';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useCurrencyLockQuery, useTenantSettings, useTenantUpdate} from '../../services/api/tenants';
-import {CurrencyField, TimeZoneField} from '../organisations/LocaleFields';
 import {WorkWeekField} from './WorkWeekField';
 
 export function OrganisationFormScreen({navigation}) {

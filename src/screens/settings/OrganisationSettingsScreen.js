@@ -22,12 +22,12 @@ import {
   useTenantUpdate,
   useTenantWrites,
 } from '../../services/api/tenants';
+import {formatTimeZone} from '../../utils/dates';
 import {notifyWriteOutcome} from '../../utils/notifications';
+import {describeSeats} from '../../utils/planStatus';
 import {joinDetails} from '../../utils/text';
-import {DeleteOrganisationSheet} from '../organisations/DeleteOrganisationSheet';
-import {formatTimeZone} from '../organisations/LocaleFields';
-import {describeSeats} from '../subscription/planStatus';
-import {formatWorkWeek} from './workWeek';
+import {formatWorkWeek} from '../../utils/workWeek';
+import {DeleteOrganisationSheet} from './DeleteOrganisationSheet';
 
 function ClientSettings({managesClients, onOpenClients}) {
   const {hasPermission} = useTenant();

@@ -1,17 +1,23 @@
 import {useState} from 'react';
-import {InitialsAvatar, ListRow, Page, RowGroup, ScrollBody, ToneBadge} from '../../components';
+import {
+  InitialsAvatar,
+  ListRow,
+  Page,
+  RowGroup,
+  ScrollBody,
+  SignOutSheet,
+  ToneBadge,
+} from '../../components';
 import {PLANS} from '../../config/plans';
 import {useTenant} from '../../context/TenantContext';
-import {useUserSession} from '../../context/UserSessionContext';
-import {useStore} from '../../hooks/useStore';
+import {useQueueLength} from '../../hooks/useQueueLength';
 import {useOwnUser} from '../../services/api/account';
-import {SignOutSheet} from '../auth/SignOutSheet';
 import {BiometricLockRow} from './BiometricLockRow';
 
 export function SettingsScreen({navigation}) {
   const user = useOwnUser();
   const {tenant, role, hasPermission} = useTenant();
-  const entryCount = useStore(useUserSession().writeQueue.store, state => state.entries.length);
+  const entryCount = useQueueLength();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   return (

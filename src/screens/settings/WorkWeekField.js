@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {AppText, FieldFrame, Touchable, useField} from '../../components';
 import {createStylesHook, MIN_TARGET_SIZE, RADII, SPACING} from '../../theme';
-import {abbreviateWeekday, WEEKDAY_NAMES} from './workWeek';
+import {abbreviateWeekday, WEEKDAY_NAMES} from '../../utils/workWeek';
 
 export function WorkWeekField({form}) {
   const styles = useStyles();

@@ -1,27 +1,19 @@
-import {View} from 'react-native';
-import {AppText, RowSeparator, StatusIndicator, Surface, ValueRow} from '../../components';
+import {StyleSheet, View} from 'react-native';
+import {
+  AppText,
+  ProgressBar,
+  RowSeparator,
+  StatusIndicator,
+  Surface,
+  ValueRow,
+} from '../../components';
 import {PLANS} from '../../config/plans';
-import {createStylesHook, SPACING, usePalette} from '../../theme';
+import {SPACING} from '../../theme';
 import {formatDate} from '../../utils/dates';
-import {describePlanStatus, describeSeats} from './planStatus';
-
-function SeatMeter({seatsUsed, seatLimit}) {
-  const styles = useStyles();
-  const {tones} = usePalette();
-  const fill = {
-    width: `${Math.min(seatsUsed / seatLimit, 1) * 100}%`,
-    backgroundColor: tones[seatsUsed < seatLimit ? 'accent' : 'warning'].marker,
-  };
-  return (
-    <View aria-hidden style={styles.track}>
-      <View style={[styles.fill, fill]} />
-    </View>
-  );
-}
+import {describePlanStatus, describeSeats} from '../../utils/planStatus';
 
 export function PlanSummary({subscription}) {
-  const styles = useStyles();
-  const {plan, planStatus, planExpiresOn} = subscription;
+  const {plan, planStatus, planExpiresOn, seatsUsed, seatLimit} = subscription;
   return (
     <Surface>
       <View style={styles.summary}>
@@ -31,7 +23,11 @@ export function PlanSummary({subscription}) {
           </AppText>
           <StatusIndicator {...describePlanStatus(subscription)} />
         </View>
-        <SeatMeter {...subscription} />
+        <ProgressBar
+          aria-hidden
+          fraction={seatsUsed / seatLimit}
+          tone={seatsUsed < seatLimit ? 'accent' : 'warning'}
+        />
         <AppText variant="detail" tone="secondary">
           {describeSeats(subscription)} used, invites included
         </AppText>
@@ -45,7 +41,7 @@ export function PlanSummary({subscription}) {
   );
 }
 
-const useStyles = createStylesHook(palette => ({
+const styles = StyleSheet.create({
   summary: {gap: SPACING.small, padding: SPACING.large},
   titleRow: {
     flexDirection: 'row',
@@ -55,6 +51,4 @@ const useStyles = createStylesHook(palette => ({
     columnGap: SPACING.medium,
     marginBottom: SPACING.tiny,
   },
-  track: {height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: palette.track},
-  fill: {height: 6, minWidth: 6, borderRadius: 3},
-}));
+});

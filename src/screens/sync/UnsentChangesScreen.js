@@ -1,5 +1,13 @@
 import {useState} from 'react';
-import {ActionButton, Glyph, InlineNote, ListRow, Page, RecordList} from '../../components';
+import {
+  ActionButton,
+  Glyph,
+  InlineNote,
+  ListRow,
+  Page,
+  PENDING_LABEL,
+  RecordList,
+} from '../../components';
 import {useIsOnline} from '../../context/ServicesContext';
 import {useProfile, useUserSession} from '../../context/UserSessionContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -14,7 +22,7 @@ const EMPTY_STATE = {
   title: 'Everything is sent',
   message: 'Changes you make offline wait here until they sync.',
 };
-const getSectionTitle = entry => (entry.state === 'unsent' ? 'Not sent' : 'Waiting to sync');
+const getSectionTitle = entry => (entry.state === 'unsent' ? 'Not sent' : PENDING_LABEL);
 
 export function UnsentChangesScreen() {
   const {writeQueue} = useUserSession();

@@ -3,18 +3,18 @@ import {
   FallbackPage,
   FormPage,
   MemberField,
+  ProjectField,
   SegmentField,
   TextInputField,
 } from '../../components';
 import {PRIORITIES} from '../../config/priorities';
+import {TASK_STATUSES} from '../../config/taskStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useHandover} from '../../hooks/useHandover';
 import {useProjectNamePrediction} from '../../services/api/projects';
 import {useTaskQuery, useTaskWrites} from '../../services/api/tasks';
 import {listOptions} from '../../utils/options';
-import {ProjectField} from '../projects/ProjectField';
-import {TASK_STATUSES} from './taskStatuses';
 
 function TaskForm({task, projectId = null}) {
   const {userId} = useTenant();

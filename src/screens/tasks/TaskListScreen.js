@@ -4,18 +4,18 @@ import {
   hasActiveFilter,
   MemberField,
   Page,
+  ProjectField,
   RecordList,
   SearchInput,
   SegmentedTabs,
   SegmentField,
+  TransferMenu,
   WriteButton,
 } from '../../components';
-import {TransferMenu} from '../../components/lists/TransferMenu';
 import {PRIORITIES} from '../../config/priorities';
 import {useTenant} from '../../context/TenantContext';
 import {useTasksQuery} from '../../services/api/tasks';
 import {ANY_OPTION, listOptions} from '../../utils/options';
-import {ProjectField} from '../projects/ProjectField';
 import {TaskRow} from './TaskRow';
 
 const VIEWS = {

@@ -1,20 +1,20 @@
 import {useState} from 'react';
 import {
   ChoiceSheet,
+  DueValueRow,
   MemberName,
+  ProjectValueRow,
   RowGroup,
   StatusIndicator,
   ToneBadge,
   ValueRow,
 } from '../../components';
 import {PRIORITIES} from '../../config/priorities';
+import {TASK_STATUSES} from '../../config/taskStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useTaskWrites} from '../../services/api/tasks';
 import {notifyError} from '../../utils/notifications';
 import {listOptions} from '../../utils/options';
-import {ProjectValueRow} from '../projects/ProjectValueRow';
-import {DueValueRow} from './DueDetails';
-import {TASK_STATUSES} from './taskStatuses';
 
 const CHOICE_SHEETS = {
   status: {title: 'Status', options: listOptions(TASK_STATUSES)},

@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   CheckControl,
+  DueDetails,
   ListRow,
   PENDING_LABEL,
   StatusIndicator,
@@ -10,13 +11,12 @@ import {
   ToneBadge,
 } from '../../components';
 import {PRIORITIES} from '../../config/priorities';
+import {TASK_STATUSES} from '../../config/taskStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useMemberNameLookup} from '../../services/api/directory';
 import {useTaskWrites} from '../../services/api/tasks';
 import {notifyError, notifySuccess} from '../../utils/notifications';
 import {joinDetails} from '../../utils/text';
-import {DueDetails} from './DueDetails';
-import {TASK_STATUSES} from './taskStatuses';
 
 function TaskMarker({task}) {
   if (task.isPending) {

@@ -1,6 +1,7 @@
 import {useRef} from 'react';
 import {
   AppText,
+  CustomValueGroup,
   EditAction,
   FallbackPage,
   InlineNote,
@@ -10,7 +11,6 @@ import {
   ScrollBody,
   TextBlock,
 } from '../../components';
-import {CustomValueGroup} from '../../components/customFields/CustomValueGroup';
 import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
 import {useHistoryAction} from '../../hooks/useHistoryAction';

@@ -1,12 +1,18 @@
-import {FallbackPage, FormPage, MemberField, SegmentField, TextInputField} from '../../components';
-import {CustomFieldInputs} from '../../components/customFields/CustomFieldInputs';
+import {
+  CustomerField,
+  CustomFieldInputs,
+  FallbackPage,
+  FormPage,
+  MemberField,
+  SegmentField,
+  TextInputField,
+} from '../../components';
 import {PRIORITIES} from '../../config/priorities';
 import {useHandover} from '../../hooks/useHandover';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useAccountNamePrediction} from '../../services/api/accounts';
 import {useTicketQuery, useTicketWrites} from '../../services/api/tickets';
 import {listOptions} from '../../utils/options';
-import {CustomerField} from '../customers/CustomerField';
 
 function TicketForm({ticket, accountId = null}) {
   const {createTicket, updateTicket} = useTicketWrites();

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {
   ChoiceField,
+  CustomerField,
   FilterAction,
   hasActiveFilter,
   MemberField,
@@ -9,16 +10,15 @@ import {
   SearchInput,
   SegmentedTabs,
   SegmentField,
+  TransferMenu,
   WriteButton,
 } from '../../components';
-import {TransferMenu} from '../../components/lists/TransferMenu';
 import {PRIORITIES} from '../../config/priorities';
+import {TICKET_STATUSES} from '../../config/ticketStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useTicketsQuery} from '../../services/api/tickets';
 import {ANY_OPTION, listOptions} from '../../utils/options';
-import {CustomerField} from '../customers/CustomerField';
 import {TicketRow} from './TicketRow';
-import {TICKET_STATUSES} from './ticketStatuses';
 
 const VIEWS = {
   open: {label: 'Open', emptyTitle: 'No open tickets'},

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {
   ChoiceSheet,
   ConfirmSheet,
+  CustomerValueRow,
   MemberName,
   MemberSheet,
   RowGroup,
@@ -11,14 +12,13 @@ import {
   ValueRow,
 } from '../../components';
 import {PRIORITIES} from '../../config/priorities';
+import {TICKET_STATUSES} from '../../config/ticketStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useHandover} from '../../hooks/useHandover';
 import {useTicketWrites} from '../../services/api/tickets';
 import {formatInstant} from '../../utils/dates';
 import {notifyError, notifyWriteOutcome} from '../../utils/notifications';
 import {listOptions} from '../../utils/options';
-import {CustomerValueRow} from '../customers/CustomerValueRow';
-import {TICKET_STATUSES} from './ticketStatuses';
 
 /** The ticket's status, assignee and priority, each changed in place when `isEditable`. */
 export function TicketProperties({ticket, isEditable}) {

@@ -3,10 +3,10 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ListRow, PENDING_LABEL, StatusIndicator, SyncMarker, ToneBadge} from '../../components';
 import {PRIORITIES} from '../../config/priorities';
+import {TICKET_STATUSES} from '../../config/ticketStatuses';
 import {useMemberNameLookup} from '../../services/api/directory';
 import {SPACING} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {TICKET_STATUSES} from './ticketStatuses';
 
 function TicketRowContent({ticket, showsCustomer = true}) {
   const navigation = useNavigation();

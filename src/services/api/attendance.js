@@ -16,7 +16,7 @@ import {useWriteEffects} from './hooks/useWriteEffects';
 const ROSTER_ORDER = ['late', 'absent', 'incomplete', 'present', 'expected', 'onLeave', 'dayOff'];
 const DAY_DEPENDENCIES = ['attendance', 'directory', 'holidays', 'tenant'];
 
-export const ATTENDANCE = defineCollection({
+const ATTENDANCE = defineCollection({
   name: 'attendance',
   getSearchText: record => record.employeeName ?? '',
   getComparator: () => compareDescendingBy(record => Date.parse(record.checkIn)),

@@ -1,8 +1,8 @@
+import {MINUTE_MS} from '../../utils/dates';
+import {haveSameItems} from '../../utils/haveSameItems';
 import {compareBy} from '../../utils/text';
 import {isInWorkWeek} from '../../utils/workingDates';
 import {applyEffectsToList} from '../offline/applyEffects';
-
-const MINUTE_MS = 60 * 1000;
 
 export const compareByCheckIn = compareBy(record => Date.parse(record.checkIn));
 
@@ -42,10 +42,7 @@ export function applyEffectsToDay(day, effects, tenantContext) {
     compareRecords: compareByCheckIn,
     findCachedRecord: () => undefined,
   });
-  const isUnchanged =
-    records.length === day.records.length &&
-    records.every((record, index) => record === day.records[index]);
-  if (isUnchanged) {
+  if (haveSameItems(records, day.records)) {
     return day;
   }
   return {

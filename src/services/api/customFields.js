@@ -5,7 +5,7 @@ import {useQueuedWrites} from './hooks/useQueuedWrites';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-export const CUSTOM_FIELDS = defineCollection({name: 'custom-fields'});
+const CUSTOM_FIELDS = defineCollection({name: 'custom-fields'});
 
 const comparePositions = compareBy(field => field.position);
 

@@ -8,7 +8,7 @@ import {useQueuedWrites} from './hooks/useQueuedWrites';
 
 const MAX_PAGE_SIZE = 200;
 
-export const HOLIDAYS = defineCollection({
+const HOLIDAYS = defineCollection({
   name: 'holidays',
   getComparator: () => compareBy(holiday => holiday.date),
 });

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {useTenant} from '../../context/TenantContext';
+import {omitBlankValues} from '../../utils/blankValues';
 import {ACCOUNTS} from './accounts';
 import {defineCollection} from './hooks/defineCollection';
 import {buildChangeEffect, useRecordChanges} from './hooks/recordChanges';
@@ -27,10 +28,6 @@ export const LEADS = defineCollection({
   filterMatchers: {isFollowUpDue: (lead, isDue, {today}) => isFollowUpDue(lead, today) === isDue},
 });
 
-function omitEmptyValues(values) {
-  return Object.fromEntries(Object.entries(values).filter(([, value]) => value));
-}
-
 /**
  * @param {import('./schema').operations['listLeads']['parameters']['query']} filters
  * @returns {{data?: Schemas['Lead'][]}}
@@ -51,7 +48,7 @@ export function useLeadQuery(id) {
  */
 export function useLeadTotalsQuery(filters) {
   const tenantContext = useTenant();
-  const query = omitEmptyValues(filters);
+  const query = omitBlankValues(filters);
   const summary = useResourceQuery({
     path: '/leads/summary',
     query,
@@ -72,7 +69,7 @@ export function useDuplicateLeads({email, phone, excludeId}) {
   const listKnownLeads = useKnownRecords(LEADS);
   const duplicates = useResourceQuery({
     path: '/leads/duplicates',
-    query: omitEmptyValues({email, phone, excludeId}),
+    query: omitBlankValues({email, phone, excludeId}),
     dependsOn: ['leads'],
     isPersisted: false,
     isEnabled: Boolean(email || phone),

@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {omitBlankValues} from '../../utils/blankValues';
 import {isSameLabel, listDistinctLabels} from '../../utils/labels';
 import {compareDescendingBy} from '../../utils/text';
 import {defineCollection} from './hooks/defineCollection';
@@ -39,7 +40,7 @@ export function useLedgerEntryQuery(id) {
 function useTotalsQuery(path, filters = {}) {
   return useResourceQuery({
     path,
-    query: Object.fromEntries(Object.entries(filters).filter(([, value]) => value)),
+    query: omitBlankValues(filters),
     dependsOn: [LEDGER.name],
     isPersisted: !filters.search,
   });

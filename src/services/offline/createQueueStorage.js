@@ -2,7 +2,7 @@ import {serializeForStorage} from './serializeForStorage';
 import {readRowsWithPrefix, removeRows} from './storageRows';
 
 /** Stored with each entry. A release that changes the entry's format must migrate older entries. */
-export const QUEUE_FORMAT_VERSION = 1;
+const QUEUE_FORMAT_VERSION = 1;
 
 /** Keeps one user's queue entries, one row each, and the files that they upload. */
 export function createQueueStorage({storage, userId, fileStorage}) {

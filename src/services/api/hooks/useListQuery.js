@@ -1,6 +1,7 @@
 import {hashKey, useInfiniteQuery, useQueryClient} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useTenant} from '../../../context/TenantContext';
+import {omitBlankValues} from '../../../utils/blankValues';
 import {applyEffectsToList} from '../../offline/applyEffects';
 import {collectCachedRecords} from '../../offline/cachedRecords';
 import {buildCacheOptions, buildQueryState, isRefused} from './queryState';
@@ -10,10 +11,7 @@ import {useWriteEffects} from './useWriteEffects';
 
 /** Drops unset filters, and keeps the object's identity while its contents stay the same. */
 function useActiveFilters(filters) {
-  const activeEntries = Object.entries(filters).filter(
-    ([, value]) => ![undefined, null, ''].includes(value),
-  );
-  const filtersHash = hashKey([Object.fromEntries(activeEntries)]);
+  const filtersHash = hashKey([omitBlankValues(filters)]);
   return useMemo(() => JSON.parse(filtersHash)[0], [filtersHash]);
 }
 

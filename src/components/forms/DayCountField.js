@@ -1,14 +1,7 @@
-import {TextInputField} from '../../components';
-import {parseTypedAmount} from '../../utils/amounts';
+import {parseDayCount} from '../../utils/dayCounts';
+import {TextInputField} from './TextInputField';
 
 const MAX_DAY_COUNT = 999;
-const DAY_STEP = 0.25;
-
-/** Returns the typed number of days, or null unless it is a whole number of quarter days. */
-export function parseDayCount(text) {
-  const amount = parseTypedAmount(text, 2);
-  return amount !== null && Number(amount) % DAY_STEP === 0 ? Number(amount) : null;
-}
 
 /** Holds the typed text. Convert it with `parseDayCount` when saving. */
 export function DayCountField({isZeroAllowed = true, ...fieldProps}) {

@@ -1,11 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Surface, WriteButton} from '../../components';
-import {useTenant} from '../../context/TenantContext';
-import {SPACING} from '../../theme';
+import {useTenant} from '../context/TenantContext';
+import {SPACING} from '../theme';
+import {AppText} from './AppText';
+import {Surface} from './Surface';
+import {WriteButton} from './WriteButton';
 
 /** For a member without an employee record. `purpose` completes "To …", as "check in" does. */
-export function UnlinkedCard({purpose}) {
+export function NoEmployeeRecordCard({purpose}) {
   const navigation = useNavigation();
   const canAddSelf = useTenant().hasPermission('employees:create');
   return (

@@ -1,11 +1,5 @@
-import {describeError} from '../../services/api/describeError';
+import {EMPLOYEE_STATUSES} from '../../config/employeeStatuses';
 import {formatDate} from '../../utils/dates';
-
-export const EMPLOYEE_STATUSES = {
-  active: {label: 'Active', tone: 'success'},
-  onLeave: {label: 'On leave', tone: 'info'},
-  terminated: {label: 'Terminated', tone: 'neutral'},
-};
 
 /** Returns `{label, tone}`. The dates come first, because attendance and payroll follow them. */
 export function describeEmployeeStatus({status, hireDate, terminationDate}, today) {
@@ -24,8 +18,4 @@ export function describeEmployeeStatus({status, hireDate, terminationDate}, toda
     return {label: `Starts ${formatShortDate(hireDate)}`, tone: 'info'};
   }
   return EMPLOYEE_STATUSES[status];
-}
-
-export function findLastDayProblem(terminationDate, hireDate) {
-  return terminationDate < hireDate ? describeError({code: 'termination_before_hire'}) : undefined;
 }

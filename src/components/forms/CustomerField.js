@@ -1,6 +1,9 @@
 import {useState} from 'react';
-import {InitialsAvatar, PENDING_LABEL, SearchSheet, SheetField} from '../../components';
 import {useAccountNameLookup, useAccountNamesQuery} from '../../services/api/accounts';
+import {InitialsAvatar} from '../InitialsAvatar';
+import {SearchSheet} from '../sheets/SearchSheet';
+import {PENDING_LABEL} from '../SyncMarker';
+import {SheetField} from './SheetField';
 
 function CustomerSheet(props) {
   const [search, setSearch] = useState('');

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {ValueRow} from '../../components';
-import {useTenant} from '../../context/TenantContext';
-import {useProjectQuery} from '../../services/api/projects';
+import {useTenant} from '../context/TenantContext';
+import {useProjectQuery} from '../services/api/projects';
+import {ValueRow} from './ValueRow';
 
 /** Names a task's project, and opens it when it is within the member's scope. */
 export function ProjectValueRow({projectId, projectName}) {

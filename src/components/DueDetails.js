@@ -1,7 +1,8 @@
-import {AppText, ValueRow} from '../../components';
-import {useTenant} from '../../context/TenantContext';
-import {formatRelativeDate} from '../../utils/dates';
-import {isTaskOverdue} from './taskStatuses';
+import {useTenant} from '../context/TenantContext';
+import {formatRelativeDate} from '../utils/dates';
+import {isOverdue} from '../utils/dueDates';
+import {AppText} from './AppText';
+import {ValueRow} from './ValueRow';
 
 /** The subtitle of a task's or a project's row: `details`, then the due date, in red when overdue. */
 export function DueDetails({record, details}) {
@@ -14,7 +15,7 @@ export function DueDetails({record, details}) {
       {details}
       {details && record.dueDate ? ' · ' : ''}
       {Boolean(record.dueDate) && (
-        <AppText variant="detail" tone={isTaskOverdue(record, today) ? 'danger' : 'secondary'}>
+        <AppText variant="detail" tone={isOverdue(record, today) ? 'danger' : 'secondary'}>
           {formatRelativeDate(record.dueDate, today)}
         </AppText>
       )}
@@ -28,7 +29,7 @@ export function DueValueRow({record}) {
     <ValueRow
       label="Due"
       value={record.dueDate && formatRelativeDate(record.dueDate, today)}
-      tone={isTaskOverdue(record, today) ? 'danger' : 'primary'}
+      tone={isOverdue(record, today) ? 'danger' : 'primary'}
     />
   );
 }

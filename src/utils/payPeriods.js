@@ -1,7 +1,7 @@
 import {addMonths} from 'date-fns/addMonths';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
-import {formatDate, shiftDate} from '../../utils/dates';
+import {formatDate, shiftDate} from './dates';
 
 /** Returns the last day of the month-long period that begins on `periodStart`. */
 export function getMonthPeriodEnd(periodStart) {

@@ -1,5 +1,6 @@
-import {ActionButton, ButtonRow} from '../../components';
-import {openMailApp, openPhoneApp} from '../../utils/contactLinks';
+import {openMailApp, openPhoneApp} from '../utils/contactLinks';
+import {ActionButton} from './ActionButton';
+import {ButtonRow} from './ButtonRow';
 
 /** Call and E-mail for the details that exist, followed by the buttons in `children`. */
 export function ContactButtons({phone, email, children}) {

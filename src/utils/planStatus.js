@@ -1,4 +1,4 @@
-import {formatCount, joinDetails} from '../../utils/text';
+import {formatCount, joinDetails} from './text';
 
 /** Returns the props of a StatusIndicator for a tenant or a subscription. */
 export function describePlanStatus({planStatus, planDaysLeft}) {

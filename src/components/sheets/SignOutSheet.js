@@ -1,14 +1,14 @@
-import {ConfirmSheet} from '../../components';
 import {useUserSession} from '../../context/UserSessionContext';
-import {useStore} from '../../hooks/useStore';
+import {useQueueLength} from '../../hooks/useQueueLength';
 import {useAccountWrites} from '../../services/api/account';
 import {formatCount} from '../../utils/text';
+import {ConfirmSheet} from './ConfirmSheet';
 
 /** `isEverywhere` ends the user's sessions on every device. */
 export function SignOutSheet({isEverywhere = false, onClose}) {
   const {signOutEverywhere} = useAccountWrites();
-  const {signOut, writeQueue} = useUserSession();
-  const entryCount = useStore(writeQueue.store, state => state.entries.length);
+  const {signOut} = useUserSession();
+  const entryCount = useQueueLength();
   const hasEntries = entryCount > 0;
   const question = isEverywhere ? 'Sign out everywhere' : 'Sign out';
   const consequence = isEverywhere

@@ -1,4 +1,4 @@
-import {describeEmployeeStatus} from './employeeStatuses';
+import {describeEmployeeStatus} from './describeEmployeeStatus';
 
 test.each([
   [{status: 'active'}, 'Active'],

@@ -1,6 +1,6 @@
-import {InlineNote} from '../../components';
-import {usePendingLedgerWriteCount} from '../../services/api/ledger';
-import {formatCount} from '../../utils/text';
+import {usePendingLedgerWriteCount} from '../services/api/ledger';
+import {formatCount} from '../utils/text';
+import {InlineNote} from './InlineNote';
 
 export function PendingTotalsNote() {
   const pendingCount = usePendingLedgerWriteCount();

@@ -1,8 +1,3 @@
-/** Whether the role holds `permission` with scope "all". */
-export function hasFullAccess({hasPermission, getScope}, permission) {
-  return hasPermission(permission) && getScope(permission.split(':')[0]) === 'all';
-}
-
 /** Whether the role holds `permission` with a scope that reaches `employee`. */
 export function hasAccessToEmployee({hasPermission, getScope, employeeId}, permission, employee) {
   const scope = getScope(permission.split(':')[0]);

@@ -1,13 +1,11 @@
 import {useState} from 'react';
-import {SearchSheet, SheetField} from '../../components';
 import {useLocaleOptionsQuery} from '../../services/api/tenants';
+import {formatTimeZone} from '../../utils/dates';
 import {matchesSearch} from '../../utils/text';
+import {SearchSheet} from '../sheets/SearchSheet';
+import {SheetField} from './SheetField';
 
 const COMMON_CURRENCY_CODES = ['GBP', 'EUR', 'USD'];
-
-export function formatTimeZone(timeZone) {
-  return timeZone.replace(/_/g, ' ');
-}
 
 function listCurrencyOptions({currencies}) {
   const isCommon = currency => Number(COMMON_CURRENCY_CODES.includes(currency.code));

@@ -1,4 +1,4 @@
-import {formatPeriod, isOneMonthLong} from './periods';
+import {formatPeriod, isOneMonthLong} from './payPeriods';
 
 test.each([
   ['2026-02-01', '2026-02-28', true],

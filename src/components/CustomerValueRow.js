@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {ValueRow} from '../../components';
-import {useTenant} from '../../context/TenantContext';
+import {useTenant} from '../context/TenantContext';
+import {ValueRow} from './ValueRow';
 
 /** Names a record's customer, and opens it for a member who may view customers. */
 export function CustomerValueRow({accountId, accountName}) {

@@ -1,6 +1,8 @@
 import {useState} from 'react';
-import {PENDING_LABEL, SearchSheet, SheetField} from '../../components';
 import {useProjectNameLookup, useProjectNamesQuery} from '../../services/api/projects';
+import {SearchSheet} from '../sheets/SearchSheet';
+import {PENDING_LABEL} from '../SyncMarker';
+import {SheetField} from './SheetField';
 
 function ProjectSheet(props) {
   const [search, setSearch] = useState('');

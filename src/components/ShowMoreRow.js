@@ -1,0 +1,5 @@
+import {ListRow} from './ListRow';
+
+export function ShowMoreRow({onPress}) {
+  return <ListRow title="Show more" titleTone="accent" hasChevron={false} onPress={onPress} />;
+}
