@@ -26,3 +26,12 @@ body {
 #root {
   display: flex;
 }
+
+/* Replaces the browser's font and arrow, so that a picker matches the fields around it. */
+select {
+  appearance: none;
+  padding: 0 28px 0 4px;
+  font-family: -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif !important;
+  background: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24'%3E%3Cpath d='m7 9.5 5 5 5-5' fill='none' stroke='%237a8497' stroke-width='2'/%3E%3C/svg%3E")
+    no-repeat right 4px center / 20px;
+}

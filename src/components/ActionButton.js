@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {Button} from 'react-native-paper';
 import {MIN_TARGET_SIZE, RADII, SPACING, TYPOGRAPHY, usePalette} from '../theme';
+import {Glyph} from './Glyph';
 
 const MAX_FONT_SCALE = 1.4;
 
@@ -38,7 +39,7 @@ export function ActionButton({
       accessibilityLabel={accessibilityLabel ?? label}
       compact={isCompact}
       disabled={isDisabled}
-      icon={icon}
+      icon={icon && (({color}) => <Glyph name={icon} size={isCompact ? 18 : 20} color={color} />)}
       loading={isLoading}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       onPress={() => !isLoading && onPress()}

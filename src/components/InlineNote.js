@@ -12,11 +12,11 @@ const DEFAULT_ICONS = {
 
 /** A sentence on a tint. `action` is an optional `{label, onPress}`. */
 export function InlineNote({message, tone = 'info', icon, action}) {
-  const {tones} = usePalette();
+  const {tint, border} = usePalette().tones[tone];
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      style={[styles.note, {backgroundColor: tones[tone].tint}]}>
+      style={[styles.note, {backgroundColor: tint, borderColor: border}]}>
       <Glyph name={icon ?? DEFAULT_ICONS[tone] ?? 'information-outline'} size={18} tone={tone} />
       <AppText variant="detail" tone={tone} style={styles.message}>
         {message}
@@ -32,9 +32,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.small,
     paddingHorizontal: SPACING.medium,
-    paddingVertical: 10,
+    paddingVertical: 9,
+    borderWidth: 1,
     borderRadius: RADII.control,
   },
   message: {flex: 1},
-  action: {marginVertical: -10, marginRight: -SPACING.medium},
+  action: {marginVertical: -9, marginRight: -SPACING.medium},
 });

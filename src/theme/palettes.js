@@ -1,4 +1,5 @@
-// Each tone has a text colour, a tint behind that text, and a brighter marker for dots and bars.
+// Each tone has a text colour, a tint behind that text, a border for the tint, and a brighter marker
+// for dots and bars.
 
 export const LIGHT_PALETTE = {
   page: '#F4F5F7',
@@ -19,12 +20,12 @@ export const LIGHT_PALETTE = {
   bannerFill: '#344054',
   onFill: '#FFFFFF',
   tones: {
-    accent: {text: '#4F46E5', tint: '#EEF2FF', marker: '#4F46E5'},
-    success: {text: '#067647', tint: '#ECFDF3', marker: '#17B26A'},
-    warning: {text: '#B54708', tint: '#FFFAEB', marker: '#F79009'},
-    danger: {text: '#B42318', tint: '#FEF3F2', marker: '#F04438'},
-    info: {text: '#175CD3', tint: '#EFF8FF', marker: '#2E90FA'},
-    neutral: {text: '#475467', tint: '#F2F4F7', marker: '#98A2B3'},
+    accent: {text: '#4F46E5', tint: '#EEF2FF', border: '#C7D2FE', marker: '#4F46E5'},
+    success: {text: '#067647', tint: '#ECFDF3', border: '#ABEFC6', marker: '#17B26A'},
+    warning: {text: '#B54708', tint: '#FFFAEB', border: '#FEDF89', marker: '#F79009'},
+    danger: {text: '#B42318', tint: '#FEF3F2', border: '#FECDCA', marker: '#F04438'},
+    info: {text: '#175CD3', tint: '#EFF8FF', border: '#B2DDFF', marker: '#2E90FA'},
+    neutral: {text: '#475467', tint: '#F2F4F7', border: '#D0D5DD', marker: '#98A2B3'},
   },
   avatars: [
     {text: '#4338CA', tint: '#E0E7FF'},
@@ -57,12 +58,12 @@ export const DARK_PALETTE = {
   bannerFill: '#344054',
   onFill: '#FFFFFF',
   tones: {
-    accent: {text: '#A5B4FC', tint: '#25264F', marker: '#818CF8'},
-    success: {text: '#75E0A7', tint: '#0B2E21', marker: '#17B26A'},
-    warning: {text: '#FEC84B', tint: '#38260D', marker: '#F79009'},
-    danger: {text: '#FDA29B', tint: '#3D1917', marker: '#F04438'},
-    info: {text: '#84CAFF', tint: '#112A4A', marker: '#2E90FA'},
-    neutral: {text: '#B9C0CC', tint: '#262C3A', marker: '#7A8497'},
+    accent: {text: '#A5B4FC', tint: '#25264F', border: '#373A80', marker: '#818CF8'},
+    success: {text: '#75E0A7', tint: '#0B2E21', border: '#124A34', marker: '#17B26A'},
+    warning: {text: '#FEC84B', tint: '#38260D', border: '#573A12', marker: '#F79009'},
+    danger: {text: '#FDA29B', tint: '#3D1917', border: '#5E2622', marker: '#F04438'},
+    info: {text: '#84CAFF', tint: '#112A4A', border: '#1B406F', marker: '#2E90FA'},
+    neutral: {text: '#B9C0CC', tint: '#262C3A', border: '#363D4D', marker: '#7A8497'},
   },
   avatars: [
     {text: '#C7D2FE', tint: '#2D2F6B'},

@@ -41,13 +41,15 @@ export function ChoiceField({
       mode="dropdown"
       dropdownIconColor={palette.secondaryText}
       itemStyle={styles.wheelItem}
-      style={Platform.OS === 'ios' ? undefined : styles.dropdown}>
+      style={
+        Platform.OS === 'ios' ? undefined : [styles.dropdown, !selectedOption && styles.placeholder]
+      }>
       {[...noneOptions, ...options].map(option => (
         <Picker.Item
           key={option.value}
           value={option.value}
           label={option.label}
-          style={styles.dropdownItem}
+          style={option.value === NO_VALUE ? styles.noneItem : styles.dropdownItem}
         />
       ))}
     </Picker>
@@ -90,5 +92,7 @@ const useStyles = createStylesHook(palette => ({
     backgroundColor: palette.card,
   },
   dropdownItem: {fontSize: TYPOGRAPHY.body.fontSize, color: palette.text},
+  noneItem: {fontSize: TYPOGRAPHY.body.fontSize, color: palette.mutedText},
+  placeholder: {color: palette.mutedText},
   wheelItem: {fontSize: TYPOGRAPHY.title.fontSize, color: palette.text},
 }));

@@ -37,10 +37,13 @@ export function PickerBox({
         isDisabled={isDisabled}
         onPress={openPicker}
         style={styles.target}>
-        <AppText tone={text ? 'primary' : 'muted'} numberOfLines={1} style={styles.text}>
+        <AppText
+          tone={text && !isDisabled ? 'primary' : 'muted'}
+          numberOfLines={1}
+          style={styles.text}>
           {text || placeholder}
         </AppText>
-        {!canClear && <Glyph name={icon} size={20} />}
+        {!canClear && <Glyph name={isDisabled ? 'lock-outline' : icon} size={20} />}
       </Touchable>
       {canClear && (
         <IconAction

@@ -22,7 +22,7 @@ export function PageHeader({title, actions, canGoBack}) {
         variant="title"
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
-        style={styles.title}>
+        style={[styles.title, actions && styles.titleBesideActions]}>
         {title}
       </AppText>
       <View style={[styles.side, styles.actions]}>{actions}</View>
@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
   },
   side: {flex: 1, flexDirection: 'row', alignItems: 'center', minWidth: MIN_TARGET_SIZE},
   actions: {justifyContent: 'flex-end'},
+  title: {maxWidth: '70%', textAlign: 'center'},
   // Leaves room for two actions on a 320 dp screen.
-  title: {maxWidth: '44%', textAlign: 'center'},
+  titleBesideActions: {maxWidth: '44%'},
 });

@@ -18,7 +18,7 @@ function describePlanStatus({planStatus, planDaysLeft}) {
     return {
       icon: 'lock-outline',
       tone: 'danger',
-      message: 'The plan has expired, so everything is read-only.',
+      message: 'Read-only: the plan has expired.',
     };
   }
   return {

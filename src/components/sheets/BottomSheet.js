@@ -90,10 +90,7 @@ export function BottomSheet({
             {hasOwnList ? (
               children
             ) : (
-              <FormScrollView
-                contentContainerStyle={styles.content}
-
-                bounces={false}>
+              <FormScrollView contentContainerStyle={styles.content} bounces={false}>
                 {children}
               </FormScrollView>
             )}
@@ -131,7 +128,7 @@ const useStyles = createStylesHook(palette => ({
     paddingRight: SPACING.small,
     paddingTop: SPACING.medium,
   },
-  heading: {flex: 1},
+  heading: {flex: 1, paddingVertical: SPACING.tiny},
   content: {gap: SPACING.large, paddingHorizontal: SPACING.large, paddingVertical: SPACING.small},
   footer: {gap: SPACING.small, paddingHorizontal: SPACING.large, paddingTop: SPACING.small},
 }));
