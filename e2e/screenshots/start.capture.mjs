@@ -1,3 +1,4 @@
+import {nextMonday} from 'date-fns/nextMonday';
 import {captureScreen} from '../support/captureScreen.mjs';
 import {
   expect,
@@ -9,6 +10,8 @@ import {
   test,
   TEST_LOGINS,
 } from '../support/fixtures.mjs';
+
+const WORKING_TIME = new Date(nextMonday(new Date()).setUTCHours(8, 52)).toISOString();
 
 test('first sign-in', async ({backend, openApp}) => {
   const page = await openApp(null);
@@ -22,7 +25,7 @@ test('first sign-in', async ({backend, openApp}) => {
 
 for (const login of ['admin', 'employee', 'accountant']) {
   test(`dashboard and browse of the ${login}`, async ({openApp}) => {
-    const page = await openApp(TEST_LOGINS[login].email);
+    const page = await openApp(TEST_LOGINS[login].email, {time: WORKING_TIME});
     await expect(findText(page, /^Good /)).toBeVisible();
     await captureScreen(page, `dashboard-${login}`);
     await openTab(page, 'Browse');

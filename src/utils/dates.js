@@ -55,11 +55,11 @@ export function formatRelativeDate(date, today) {
   );
 }
 
-/** Returns "08:14" for today, and "Thu 14 Jan, 08:14" for another day. */
+/** Returns "Today, 08:14" or "Thu 14 Jan, 08:14". */
 export function formatInstant(tenant, instant, today) {
   const date = getTenantDate(tenant, instant);
   const time = getTenantTime(tenant, instant);
-  return date === today ? time : `${formatRelativeDate(date, today)}, ${time}`;
+  return `${formatRelativeDate(date, today)}, ${time}`;
 }
 
 /** Returns "18–22 Jan", or "Mon 18 – Fri 22 Jan" with `hasWeekdays`. The year shows unless it is `today`'s. */

@@ -59,8 +59,8 @@ test.each([
 });
 
 test.each([
-  ['2027-01-10T18:30:00Z', '00:00'],
+  ['2027-01-10T18:30:00Z', 'Today, 00:00'],
   ['2027-01-10T18:29:00Z', 'Yesterday, 23:59'],
-])("names the day of %s only when it is not the tenant's today", (instant, expectedText) => {
+])("names the day of %s in the tenant's time zone", (instant, expectedText) => {
   expect(formatInstant(buildTenant(330), instant, '2027-01-11')).toBe(expectedText);
 });

@@ -22,7 +22,7 @@ export function AssetHistory({asset}) {
   const getMemberName = useMemberNameLookup();
   const isOnline = useIsOnline();
   const describeOrigin = (instant, userId) =>
-    joinDetails(formatInstant(tenant, instant, today), getMemberName(userId));
+    joinDetails(getMemberName(userId), formatInstant(tenant, instant, today));
 
   return (
     <RowGroup

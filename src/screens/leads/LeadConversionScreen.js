@@ -16,7 +16,6 @@ import {useApiForm} from '../../hooks/useApiForm';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useAccountNameLookup, useAccountNamesQuery} from '../../services/api/accounts';
 import {useLeadQuery, useLeadWrites} from '../../services/api/leads';
-import {joinDetails} from '../../utils/text';
 
 const MAX_SEARCH_LENGTH = 100;
 const CUSTOMER_OPTIONS = [
@@ -80,7 +79,7 @@ function ConversionForm({lead, onSaved}) {
       <RowGroup footnote="Converting can't be undone. The lead keeps its notes and activity.">
         <ListRow
           title={lead.name}
-          subtitle={joinDetails(lead.email, lead.phone)}
+          subtitle={[lead.email, lead.phone].filter(Boolean).join('\n')}
           leading={<InitialsAvatar name={lead.name} />}
         />
       </RowGroup>

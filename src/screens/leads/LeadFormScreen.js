@@ -77,7 +77,7 @@ function LeadForm({lead}) {
       <DateField
         form={form}
         name="followUpDate"
-        label="Follow up"
+        label="Follow-up"
         placeholder="No follow-up"
         isClearable
       />

@@ -61,7 +61,7 @@ export function LeadOverview({lead}) {
         )}
         <ValueRow label="Value" value={lead.value && formatAmount(lead.value, tenant)} />
         {isLeadOpen(lead) && (
-          <ValueRow label="Follow up">{followUpBadge && <ToneBadge {...followUpBadge} />}</ValueRow>
+          <ValueRow label="Follow-up">{followUpBadge && <ToneBadge {...followUpBadge} />}</ValueRow>
         )}
         <ValueRow label="Owner">
           <MemberName userId={lead.ownerId} />

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   },
   title: {flexShrink: 1},
   scope: {flexDirection: 'row', alignItems: 'center'},
-  columns: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.tiny},
+  columns: {flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.small},
   cell: {width: MIN_TARGET_SIZE, alignItems: 'center'},
   stackedCell: {flexGrow: 1},
 });

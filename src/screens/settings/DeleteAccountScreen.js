@@ -4,7 +4,9 @@ import {
   ConfirmSheet,
   FallbackPage,
   InlineNote,
+  ListRow,
   Page,
+  RowGroup,
   ScrollBody,
   WriteButton,
 } from '../../components';
@@ -73,10 +75,18 @@ export function DeleteAccountScreen() {
         <AppText role="heading" variant="heading">
           Before you go
         </AppText>
-        <AppText tone="secondary">
-          Your name and sign-in address are removed, and you are signed out everywhere. Your
-          organisations keep their business records, including your employee record and payslips.
-        </AppText>
+        <RowGroup>
+          <ListRow
+            icon="account-remove-outline"
+            title="Your name and sign-in address are removed"
+          />
+          <ListRow icon="logout" title="You are signed out everywhere" />
+          <ListRow
+            icon="domain"
+            title="Your organisations keep their business records"
+            subtitle="Including your employee record and payslips"
+          />
+        </RowGroup>
         {entryCount > 0 && (
           <InlineNote
             tone="warning"

@@ -17,7 +17,7 @@ export function OrganisationFormScreen({navigation}) {
   });
 
   return (
-    <FormPage form={form} title="Edit details" submit={{label: 'Save'}}>
+    <FormPage form={form} title="Edit organisation" submit={{label: 'Save'}}>
       <TextInputField form={form} name="name" label="Name" kind="name" isRequired />
       <CurrencyField
         form={form}
