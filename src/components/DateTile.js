@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {createStylesHook, RADII} from '../theme';
-import {formatDate} from '../utils/dates';
+import {formatCalendarDate} from '../utils/dates';
 import {AppText} from './AppText';
 
 /** The day of the month under its month, or under another date-fns `captionPattern`. Leads a row. */
@@ -9,10 +9,10 @@ export function DateTile({date, captionPattern = 'MMM'}) {
   return (
     <View style={styles.tile}>
       <AppText variant="caption" tone="secondary" allowFontScaling={false}>
-        {formatDate(date, captionPattern)}
+        {formatCalendarDate(date, captionPattern)}
       </AppText>
       <AppText variant="title" allowFontScaling={false} style={styles.day}>
-        {formatDate(date, 'd')}
+        {formatCalendarDate(date, 'd')}
       </AppText>
     </View>
   );

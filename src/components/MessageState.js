@@ -9,7 +9,7 @@ export function MessageState({icon, title, message, action}) {
   const styles = useStyles();
   return (
     <View style={styles.state}>
-      <View style={styles.iconGround}>
+      <View style={styles.iconCircle}>
         <Glyph name={icon} size={28} />
       </View>
       <AppText role="heading" variant="title" style={styles.text}>
@@ -32,7 +32,7 @@ const useStyles = createStylesHook(palette => ({
     paddingHorizontal: SPACING.section,
     paddingVertical: 48,
   },
-  iconGround: {
+  iconCircle: {
     width: 60,
     height: 60,
     borderRadius: 30,

@@ -7,7 +7,7 @@ import {Glyph} from './Glyph';
 import {IconAction} from './IconAction';
 
 const SEARCH_DELAY_MS = 250;
-const MAX_SEARCH_LENGTH = 100;
+export const MAX_SEARCH_LENGTH = 100;
 
 /** Holds its own text, so typing renders nothing else. `onSearch` must keep its identity, as a state setter does. */
 export function SearchInput({label, onSearch, autoFocus = false}) {

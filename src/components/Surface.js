@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {createStylesHook, RADII, SPACING} from '../theme';
 
-/** The white, rounded ground of a group, a figure strip or a chart. */
+/** The white, rounded background of a group, a figure strip or a chart. */
 export function Surface({isPadded = false, style, ...props}) {
   const styles = useStyles();
   return <View style={[styles.surface, isPadded && styles.padded, style]} {...props} />;

@@ -1,4 +1,4 @@
-export const PRIORITIES = {
+export const PRIORITY_LEVELS = {
   low: {label: 'Low', tone: 'neutral'},
   med: {label: 'Medium', tone: 'warning'},
   high: {label: 'High', tone: 'danger'},

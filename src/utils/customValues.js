@@ -1,4 +1,4 @@
-import {formatDate} from './dates';
+import {formatCalendarDate} from './dates';
 
 const NUMBER_PATTERN = /^-?(?=[.,]?\d)\d{0,11}([.,]\d{0,4})?$/;
 // "1,250" is 1250 to some people and 1.25 to others.
@@ -54,7 +54,7 @@ export function formatCustomValue(field, value) {
     case 'boolean':
       return value ? 'Yes' : 'No';
     case 'date':
-      return formatDate(value);
+      return formatCalendarDate(value);
     case 'choice':
       return field.choices.find(choice => choice.id === value)?.label;
     default:

@@ -26,7 +26,7 @@ export function getTenantTime(tenant, instant) {
 }
 
 /** `pattern` is a date-fns format. */
-export function formatDate(date, pattern = 'd MMM yyyy') {
+export function formatCalendarDate(date, pattern = 'd MMM yyyy') {
   return format(parseISO(date), pattern);
 }
 
@@ -51,7 +51,7 @@ export function formatRelativeDate(date, today) {
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
   return (
     RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ??
-    formatDate(date, isThisYear ? 'EEE d MMM' : undefined)
+    formatCalendarDate(date, isThisYear ? 'EEE d MMM' : undefined)
   );
 }
 
@@ -67,14 +67,14 @@ export function formatDateRange({start, end}, today, {hasWeekdays = false} = {})
   const dayPattern = hasWeekdays ? 'EEE d' : 'd';
   const isSameYear = start.slice(0, 4) === end.slice(0, 4);
   const isThisYear = isSameYear && end.slice(0, 4) === today.slice(0, 4);
-  const endText = formatDate(end, `${dayPattern} MMM${isThisYear ? '' : ' yyyy'}`);
+  const endText = formatCalendarDate(end, `${dayPattern} MMM${isThisYear ? '' : ' yyyy'}`);
   if (start === end) {
     return endText;
   }
   if (start.slice(0, 7) === end.slice(0, 7)) {
-    return `${formatDate(start, dayPattern)}${hasWeekdays ? ' – ' : '–'}${endText}`;
+    return `${formatCalendarDate(start, dayPattern)}${hasWeekdays ? ' – ' : '–'}${endText}`;
   }
-  return `${formatDate(start, `${dayPattern} MMM${isSameYear ? '' : ' yyyy'}`)} – ${endText}`;
+  return `${formatCalendarDate(start, `${dayPattern} MMM${isSameYear ? '' : ' yyyy'}`)} – ${endText}`;
 }
 
 export function formatTimeZone(timeZone) {

@@ -13,11 +13,11 @@ export function formatSignedNumber(number) {
 }
 
 /** Returns "1 day", "0.5 days" or "−2 days". */
-export function formatDays(dayCount) {
+export function formatDayCount(dayCount) {
   return `${formatSignedNumber(dayCount)} ${Math.abs(dayCount) === 1 ? 'day' : 'days'}`;
 }
 
 /** Returns "10 → 5 days". */
 export function formatBalanceChange(balance, balanceAfter) {
-  return `${formatSignedNumber(balance)} → ${formatDays(balanceAfter)}`;
+  return `${formatSignedNumber(balance)} → ${formatDayCount(balanceAfter)}`;
 }

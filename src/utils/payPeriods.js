@@ -1,7 +1,7 @@
 import {addMonths} from 'date-fns/addMonths';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
-import {formatDate, shiftDate} from './dates';
+import {formatCalendarDate, shiftDate} from './dates';
 
 /** Returns the last day of the month-long period that begins on `periodStart`. */
 export function getMonthPeriodEnd(periodStart) {
@@ -13,13 +13,13 @@ export function isOneMonthLong({periodStart, periodEnd}) {
 }
 
 /** Returns "February 2026" for a calendar month, and "15 Feb – 14 Mar 2026" for any other period. */
-export function formatPeriod(period) {
+export function formatPayPeriod(period) {
   const {periodStart, periodEnd} = period;
   if (periodStart.endsWith('-01') && isOneMonthLong(period)) {
-    return formatDate(periodStart, 'MMMM yyyy');
+    return formatCalendarDate(periodStart, 'MMMM yyyy');
   }
   const isWithinOneYear = getPeriodYear(period) === periodEnd.slice(0, 4);
-  return `${formatDate(periodStart, isWithinOneYear ? 'd MMM' : undefined)} – ${formatDate(periodEnd)}`;
+  return `${formatCalendarDate(periodStart, isWithinOneYear ? 'd MMM' : undefined)} – ${formatCalendarDate(periodEnd)}`;
 }
 
 export function getPeriodYear({periodStart}) {

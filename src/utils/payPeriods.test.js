@@ -1,4 +1,4 @@
-import {formatPeriod, isOneMonthLong} from './payPeriods';
+import {formatPayPeriod, isOneMonthLong} from './payPeriods';
 
 test.each([
   ['2026-02-01', '2026-02-28', true],
@@ -15,5 +15,5 @@ test.each([
   ['2026-02-15', '2026-03-14', '15 Feb – 14 Mar 2026'],
   ['2025-12-15', '2026-01-14', '15 Dec 2025 – 14 Jan 2026'],
 ])('formats %s to %s as %s', (periodStart, periodEnd, expected) => {
-  expect(formatPeriod({periodStart, periodEnd})).toBe(expected);
+  expect(formatPayPeriod({periodStart, periodEnd})).toBe(expected);
 });

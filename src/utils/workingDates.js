@@ -1,8 +1,8 @@
-import {countDaysBetween, formatDate, shiftDate} from './dates';
+import {countDaysBetween, formatCalendarDate, shiftDate} from './dates';
 
 /** `workWeek` holds ISO weekdays, where 1 is Monday. */
 export function isInWorkWeek(date, workWeek) {
-  return workWeek.includes(Number(formatDate(date, 'i')));
+  return workWeek.includes(Number(formatCalendarDate(date, 'i')));
 }
 
 /** The dates from `start` to `end` inclusive that are in `workWeek` and not among `holidays`. */

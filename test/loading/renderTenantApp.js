@@ -62,7 +62,7 @@ const MEMBERSHIP = {
   },
 };
 
-export const settleApp = (durationMs = 500) => act(() => advanceTime(durationMs));
+export const advanceAppTime = (durationMs = 500) => act(() => advanceTime(durationMs));
 
 export function buildTask(id) {
   return {
@@ -133,17 +133,17 @@ export async function createTenantApp() {
         </UserSessionContext>
       </PaperProvider>,
     );
-    await settleApp(0);
+    await advanceAppTime(0);
   }
 
   async function emitSocketEvent(event, payload) {
     await act(async () => mockSocketListeners[event](payload));
-    await settleApp();
+    await advanceAppTime();
   }
 
   async function openScreen(name, params) {
     await act(async () => navigation.navigate(name, params));
-    await settleApp();
+    await advanceAppTime();
   }
 
   /** Returns the screens in which React committed during `runAction`, and each text that it rendered. */

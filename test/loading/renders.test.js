@@ -1,4 +1,4 @@
-import {createTenantApp, buildTask, settleApp} from './renderTenantApp';
+import {createTenantApp, buildTask, advanceAppTime} from './renderTenantApp';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildCreate, buildUpdate, queueWrites} from '../support/taskWrites';
 
@@ -13,7 +13,7 @@ beforeEach(async () => {
   await app.renderApp();
   await app.emitSocketEvent('connect');
   await app.openScreen('Tasks');
-  await settleApp(3000);
+  await advanceAppTime(3000);
 });
 afterEach(() => jest.clearAllTimers());
 
@@ -29,7 +29,7 @@ test('typing in a form renders that field alone', async () => {
   await app.openScreen('TaskForm');
   const typeTitle = async text => {
     fireEvent.changeText(screen.getByPlaceholderText('What needs doing?'), text);
-    await settleApp();
+    await advanceAppTime();
   };
   await typeTitle('O');
 

@@ -1,4 +1,4 @@
-import {createTenantApp, settleApp} from './renderTenantApp';
+import {createTenantApp, advanceAppTime} from './renderTenantApp';
 import {onlineManager} from '@tanstack/react-query';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildResponse} from '../support/createFakeApi';
@@ -25,7 +25,7 @@ async function restartApp({isOnline = true, afterMs = 0} = {}) {
   await app.phone.restartApp();
   app.api.requests.length = 0;
   await (isOnline ? startConnected() : app.renderApp());
-  await settleApp(3000);
+  await advanceAppTime(3000);
 }
 
 beforeEach(async () => {
@@ -44,14 +44,14 @@ describe('start-up', () => {
 
   test('loads the Dashboard without a live connection', async () => {
     await app.renderApp();
-    await settleApp(1500);
+    await advanceAppTime(1500);
 
     expect(screen.getByText('Task next')).toBeTruthy();
   });
 
   test('repeats a request that was sent before a late connection', async () => {
     await app.renderApp();
-    await settleApp(1500);
+    await advanceAppTime(1500);
     app.dashboard.tasks.nextTasks = [];
 
     await app.emitSocketEvent('connect');
@@ -63,7 +63,7 @@ describe('start-up', () => {
 describe('prefetch', () => {
   beforeEach(async () => {
     await startConnected();
-    await settleApp(3000);
+    await advanceAppTime(3000);
   });
 
   test('requests the pickers and the permitted modules alone', () => {
@@ -90,7 +90,7 @@ describe('prefetch', () => {
     app.api.requests.length = 0;
 
     await app.emitSocketEvent('change', {collections: ['tasks']});
-    await settleApp(3000);
+    await advanceAppTime(3000);
 
     expect(listReadPaths()).toEqual(['/dashboard']);
   });
@@ -139,12 +139,12 @@ describe('a check-in that waits for the position', () => {
     app.location.getPosition = () => new Promise(resolve => (resolvePosition = resolve));
     await startConnected();
     fireEvent.press(screen.getByText('Check in'));
-    await settleApp();
+    await advanceAppTime();
   });
 
   test('is sent once, with coordinates of 0', async () => {
     await act(async () => resolvePosition({status: 'granted', latitude: 0, longitude: 0}));
-    await settleApp();
+    await advanceAppTime();
     await act(() => app.phone.restartApp());
 
     expect(listCheckIns()).toMatchObject([{checkInLat: 0, checkInLng: 0}]);

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTheme} from 'react-native-paper';
 import {usePlatformAdapters} from '../../context/ServicesContext';
 import {useTenant} from '../../context/TenantContext';
-import {formatDate, getTenantTime} from '../../utils/dates';
+import {formatCalendarDate, getTenantTime} from '../../utils/dates';
 import {FieldFrame} from './FieldFrame';
 import {PickerBox} from './PickerBox';
 import {useField} from './useField';
@@ -40,7 +40,7 @@ export function DateField({
     <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
       <PickerBox
         label={label}
-        text={value && isDate ? formatDate(value, 'EEE d MMM yyyy') : value}
+        text={value && isDate ? formatCalendarDate(value, 'EEE d MMM yyyy') : value}
         placeholder={placeholder}
         icon={isDate ? 'calendar-blank-outline' : 'clock-outline'}
         isInvalid={Boolean(errorMessage)}

@@ -1,10 +1,10 @@
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useKeyboardOverlap} from '../../hooks/useKeyboardOverlap';
+import {useKeyboardInset} from '../../hooks/useKeyboardInset';
 import {createStylesHook, SPACING} from '../../theme';
-import {PageHeader} from './PageHeader';
 import {PlanBanner} from './PlanBanner';
 import {SyncBanner} from './SyncBanner';
+import {TitleHeader} from './TitleHeader';
 
 /**
  * The frame of every screen: header, banners, a fixed `toolbar`, the body and a fixed `footer`.
@@ -13,14 +13,14 @@ import {SyncBanner} from './SyncBanner';
 export function Page({title, actions, header, toolbar, footer, isTab = false, children}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [keyboardOverlap, handleLayout] = useKeyboardOverlap();
-  const bottomInset = isTab || keyboardOverlap > 0 ? 0 : insets.bottom;
+  const [keyboardInset, handleLayout] = useKeyboardInset();
+  const bottomInset = isTab || keyboardInset > 0 ? 0 : insets.bottom;
 
   // Android draws edge to edge, so its window does not resize for the keyboard either.
   return (
-    <View onLayout={handleLayout} style={[styles.page, {paddingBottom: keyboardOverlap}]}>
+    <View onLayout={handleLayout} style={[styles.page, {paddingBottom: keyboardInset}]}>
       <View style={[styles.top, {paddingTop: insets.top}]}>
-        {header ?? <PageHeader title={title} actions={actions} canGoBack={!isTab} />}
+        {header ?? <TitleHeader title={title} actions={actions} canGoBack={!isTab} />}
         <SyncBanner />
         <PlanBanner />
         {toolbar && <View style={styles.toolbar}>{toolbar}</View>}

@@ -13,7 +13,7 @@ const ROUTES_WITHOUT_BANNER = [
   'DeleteAccount',
 ];
 
-function describePlanStatus({planStatus, planDaysLeft}) {
+function describePlanBanner({planStatus, planDaysLeft}) {
   if (planStatus === 'expired') {
     return {
       icon: 'lock-outline',
@@ -37,7 +37,7 @@ export function PlanBanner() {
   if (!tenant || tenant.planStatus === 'active' || ROUTES_WITHOUT_BANNER.includes(route.name)) {
     return null;
   }
-  const content = describePlanStatus(tenant);
+  const content = describePlanBanner(tenant);
   const action = hasPermission('subscription:view')
     ? {label: 'View plan', onPress: () => navigation.navigate('Subscription')}
     : undefined;

@@ -11,7 +11,7 @@ import {IconAction} from '../IconAction';
 import {InitialsAvatar} from '../InitialsAvatar';
 import {ToneBadge} from '../ToneBadge';
 import {Touchable} from '../Touchable';
-import {HEADER_HEIGHT} from './PageHeader';
+import {HEADER_HEIGHT} from './TitleHeader';
 
 /** The top bar of a tab. It names the tenant, and opens the Tenant Picker and Search. */
 export function TenantHeader() {

@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {Animated, Easing, Pressable, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsContentHidden} from '../../context/AppLockContext';
-import {useKeyboardOverlap} from '../../hooks/useKeyboardOverlap';
+import {useKeyboardInset} from '../../hooks/useKeyboardInset';
 import {createStylesHook, RADII, SPACING} from '../../theme';
 import {AppText} from '../AppText';
 import {FormScrollView} from '../forms/FormScrollView';
@@ -46,20 +46,20 @@ export function BottomSheet({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [keyboardOverlap, handleLayout] = useKeyboardOverlap();
+  const [keyboardInset, handleLayout] = useKeyboardInset();
   const isHidden = useIsContentHidden();
   const progress = useEntranceProgress();
   const translateY = progress.interpolate({
     inputRange: [0, 1],
     outputRange: [ENTRANCE_DISTANCE, 0],
   });
-  const paddingBottom = (keyboardOverlap > 0 ? 0 : insets.bottom) + SPACING.medium;
+  const paddingBottom = (keyboardInset > 0 ? 0 : insets.bottom) + SPACING.medium;
 
   return (
     <SheetWindow label={isHidden ? 'Locked' : title} onRequestClose={() => !isHidden && onClose()}>
       <LockCover>
         <Animated.View style={[styles.scrim, {opacity: progress}]} />
-        <View onLayout={handleLayout} style={[styles.container, {paddingBottom: keyboardOverlap}]}>
+        <View onLayout={handleLayout} style={[styles.container, {paddingBottom: keyboardInset}]}>
           <Pressable
             accessible={false}
             focusable={false}

@@ -1,8 +1,7 @@
 import {Glyph} from '../Glyph';
 import {ListRow} from '../ListRow';
 
-/** @typedef {{value: unknown, label: string, description?: string, leading?: import('react').ReactNode}} Option */
-
+/** @param {{option: {value: unknown, label: string, description?: string, leading?: import('react').ReactNode}}} props */
 export function OptionRow({option, isSelected, onSelect}) {
   return (
     <ListRow

@@ -1,12 +1,12 @@
 import {useUserSession} from '../../context/UserSessionContext';
 import {useQueueLength} from '../../hooks/useQueueLength';
-import {useAccountWrites} from '../../services/api/account';
+import {useOwnUserWrites} from '../../services/api/ownUser';
 import {formatCount} from '../../utils/text';
 import {ConfirmSheet} from './ConfirmSheet';
 
 /** `isEverywhere` ends the user's sessions on every device. */
 export function SignOutSheet({isEverywhere = false, onClose}) {
-  const {signOutEverywhere} = useAccountWrites();
+  const {signOutEverywhere} = useOwnUserWrites();
   const {signOut} = useUserSession();
   const entryCount = useQueueLength();
   const hasEntries = entryCount > 0;

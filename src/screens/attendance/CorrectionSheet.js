@@ -3,7 +3,7 @@ import {DateField, FormSheet, SwitchField, TextInputField} from '../../component
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useAttendanceWrites} from '../../services/api/attendance';
-import {formatDate, getTenantDate, getTenantTime, shiftDate} from '../../utils/dates';
+import {formatCalendarDate, getTenantDate, getTenantTime, shiftDate} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 import {findTenantInstant} from './findTenantInstant';
 
@@ -66,7 +66,7 @@ export function CorrectionSheet({day, record, onClose}) {
     <FormSheet
       form={form}
       title={record ? 'Correct times' : 'Add a missing record'}
-      subtitle={joinDetails(day.employeeName, formatDate(day.date, 'EEE d MMM'))}
+      subtitle={joinDetails(day.employeeName, formatCalendarDate(day.date, 'EEE d MMM'))}
       submit={{label: record ? 'Save correction' : 'Add record'}}
       onClose={onClose}>
       <DateField

@@ -13,9 +13,9 @@ import {
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useAttendanceWrites} from '../../services/api/attendance';
-import {formatDate} from '../../utils/dates';
+import {formatCalendarDate} from '../../utils/dates';
 import {notifyWriteOutcome} from '../../utils/notifications';
-import {DAY_STATUSES, formatDuration} from './attendanceText';
+import {DAY_STATUSES, formatMinuteCount} from './attendanceText';
 import {CorrectionSheet} from './CorrectionSheet';
 import {RecordGroup} from './RecordGroup';
 
@@ -34,7 +34,7 @@ export function DaySheet({day, onOpenHistory, onClose}) {
       header={
         <PersonHeading
           name={day.employeeName}
-          subtitle={formatDate(day.date, 'EEEE, d MMMM yyyy')}
+          subtitle={formatCalendarDate(day.date, 'EEEE, d MMMM yyyy')}
         />
       }
       onClose={onClose}>
@@ -45,7 +45,7 @@ export function DaySheet({day, onOpenHistory, onClose}) {
           {day.status === 'incomplete' && day.isLate && <StatusIndicator {...DAY_STATUSES.late} />}
         </ValueRow>
         {day.workedMinutes > 0 && (
-          <ValueRow label="Worked" value={formatDuration(day.workedMinutes)} />
+          <ValueRow label="Worked" value={formatMinuteCount(day.workedMinutes)} />
         )}
         {day.leaveDays > 0 && (
           <ValueRow label="Leave" value={day.leaveDays < 1 ? 'Half day' : 'Whole day'} />

@@ -3,7 +3,12 @@ import {useTheme} from 'react-native-paper';
 import {PeriodStepper} from '../../components';
 import {usePlatformAdapters} from '../../context/ServicesContext';
 import {useTenant} from '../../context/TenantContext';
-import {countDaysBetween, formatDate, formatRelativeDate, shiftDate} from '../../utils/dates';
+import {
+  countDaysBetween,
+  formatCalendarDate,
+  formatRelativeDate,
+  shiftDate,
+} from '../../utils/dates';
 
 /** Steps through the days up to today. Its title opens the date picker. */
 export function DayStepper({date, onChange}) {
@@ -17,8 +22,8 @@ export function DayStepper({date, onChange}) {
     <>
       <PeriodStepper
         unit="day"
-        title={isRecent ? formatRelativeDate(date, today) : formatDate(date, 'EEEE')}
-        subtitle={formatDate(date, isRecent ? 'EEEE, d MMMM' : 'd MMMM yyyy')}
+        title={isRecent ? formatRelativeDate(date, today) : formatCalendarDate(date, 'EEEE')}
+        subtitle={formatCalendarDate(date, isRecent ? 'EEEE, d MMMM' : 'd MMMM yyyy')}
         hasNext={date < today}
         onStep={step => onChange(shiftDate(date, step))}
         onPressTitle={() => setIsPicking(!isPicking)}

@@ -10,13 +10,13 @@ import {
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useAttendanceHistoryQuery} from '../../services/api/attendance';
-import {formatDate, getMonthRange} from '../../utils/dates';
+import {formatCalendarDate, getMonthRange} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 import {
   DAY_STATUSES,
   describeDayMarkers,
   describeDayTimes,
-  formatDuration,
+  formatMinuteCount,
   listStatusFigures,
 } from './attendanceText';
 import {DaySheet} from './DaySheet';
@@ -54,7 +54,7 @@ export function HistoryPage({employeeId, employeeName, tabs, children}) {
       leading={<DateTile date={day.date} captionPattern="EEE" />}
       title={describeDayTimes(day, tenant)}
       subtitle={joinDetails(
-        day.workedMinutes > 0 && formatDuration(day.workedMinutes),
+        day.workedMinutes > 0 && formatMinuteCount(day.workedMinutes),
         describeDayMarkers(day),
       )}
       trailing={<DayStatus day={day} />}
@@ -78,10 +78,10 @@ export function HistoryPage({employeeId, employeeName, tabs, children}) {
           {tabs}
           <PeriodStepper
             unit="month"
-            title={formatDate(from, 'MMMM yyyy')}
+            title={formatCalendarDate(from, 'MMMM yyyy')}
             subtitle={joinDetails(
               employeeName,
-              workedMinutes > 0 && `${formatDuration(workedMinutes)} worked`,
+              workedMinutes > 0 && `${formatMinuteCount(workedMinutes)} worked`,
             )}
             hasNext={monthOffset < 0}
             onStep={step => setMonthOffset(monthOffset + step)}

@@ -1,7 +1,7 @@
 import {ActionRow, ListRow, RowGroup} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useMemberNameLookup} from '../../services/api/directory';
-import {formatDate, getTenantDate, getTenantTime} from '../../utils/dates';
+import {formatCalendarDate, getTenantDate, getTenantTime} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 import {formatCoordinates} from './attendanceText';
 
@@ -10,23 +10,23 @@ export function RecordGroup({record, title, onCorrect, onDelete}) {
   const {hasPermission, tenant} = useTenant();
   const correctorName = useMemberNameLookup()(record.correctedBy);
 
-  function formatTime(instant) {
+  function formatRecordTime(instant) {
     const date = getTenantDate(tenant, instant);
     const time = getTenantTime(tenant, instant);
-    return date === record.date ? time : `${formatDate(date, 'd MMM')}, ${time}`;
+    return date === record.date ? time : `${formatCalendarDate(date, 'd MMM')}, ${time}`;
   }
 
   const renderOfflineRow = (tapTime, receivedAt) => (
     <ListRow
       icon="cloud-off-outline"
       title="Recorded offline"
-      subtitle={`Tapped ${formatTime(tapTime)} · received ${formatTime(receivedAt)}`}
+      subtitle={`Tapped ${formatRecordTime(tapTime)} · received ${formatRecordTime(receivedAt)}`}
     />
   );
 
   const originalTimes =
     record.originalCheckIn &&
-    `Was ${formatTime(record.originalCheckIn)} – ${record.originalCheckOut ? formatTime(record.originalCheckOut) : 'no check-out'}`;
+    `Was ${formatRecordTime(record.originalCheckIn)} – ${record.originalCheckOut ? formatRecordTime(record.originalCheckOut) : 'no check-out'}`;
   const correctionNote =
     record.correctionReason &&
     joinDetails(
@@ -40,7 +40,7 @@ export function RecordGroup({record, title, onCorrect, onDelete}) {
         icon="login"
         title="Check-in"
         subtitle={formatCoordinates(record.checkInLat, record.checkInLng)}
-        trailing={formatTime(record.checkIn)}
+        trailing={formatRecordTime(record.checkIn)}
       />
       {record.isRecordedOffline &&
         renderOfflineRow(record.originalCheckIn ?? record.checkIn, record.checkInReceivedAt)}
@@ -48,7 +48,7 @@ export function RecordGroup({record, title, onCorrect, onDelete}) {
         icon="logout"
         title="Check-out"
         subtitle={record.checkOut && formatCoordinates(record.checkOutLat, record.checkOutLng)}
-        trailing={record.checkOut ? formatTime(record.checkOut) : 'None'}
+        trailing={record.checkOut ? formatRecordTime(record.checkOut) : 'None'}
       />
       {record.isCheckOutRecordedOffline &&
         Boolean(record.originalCheckOut ?? record.checkOut) &&

@@ -77,7 +77,7 @@ export function RosterPage({tabs}) {
 
   function openHistory({employeeId, employeeName}) {
     setOpenDayId(null);
-    navigation.navigate('AttendanceHistory', {employeeId, employeeName});
+    navigation.navigate('EmployeeAttendance', {employeeId, employeeName});
   }
 
   const renderRow = day => (

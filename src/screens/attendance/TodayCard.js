@@ -17,7 +17,7 @@ import {useOwnRecordsTodayQuery} from '../../services/api/attendance';
 import {countWorkedMinutes} from '../../services/api/attendanceDays';
 import {SPACING} from '../../theme';
 import {getTenantTime} from '../../utils/dates';
-import {formatDuration} from './attendanceText';
+import {formatMinuteCount} from './attendanceText';
 import {useCheckInAction} from './useCheckInAction';
 
 function describeToday({status, records, openRecord, tenant, now}) {
@@ -36,7 +36,7 @@ function describeToday({status, records, openRecord, tenant, now}) {
   }
   const record = openRecord ?? records[records.length - 1];
   const {isLate} = records[0];
-  const duration = formatDuration(countWorkedMinutes(records, now));
+  const duration = formatMinuteCount(countWorkedMinutes(records, now));
   const badges = [
     isLate && {label: 'Late', tone: 'warning'},
     !record.hasLocation && {label: 'No location'},

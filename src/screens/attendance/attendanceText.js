@@ -12,7 +12,7 @@ export const DAY_STATUSES = {
 };
 
 /** Returns "49 min", "8 h" or "7 h 30 min". */
-export function formatDuration(minuteCount) {
+export function formatMinuteCount(minuteCount) {
   const hours = Math.floor(minuteCount / 60);
   const minutes = minuteCount % 60;
   if (hours === 0) {

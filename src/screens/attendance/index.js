@@ -1,7 +1,7 @@
-import {AttendanceHistoryScreen} from './AttendanceHistoryScreen';
 import {AttendanceScreen} from './AttendanceScreen';
+import {EmployeeAttendanceScreen} from './EmployeeAttendanceScreen';
 
 export const ATTENDANCE_SCREENS = [
   {name: 'Attendance', component: AttendanceScreen, permission: 'attendance:view'},
-  {name: 'AttendanceHistory', component: AttendanceHistoryScreen, permission: 'attendance:view'},
+  {name: 'EmployeeAttendance', component: EmployeeAttendanceScreen, permission: 'attendance:view'},
 ];

@@ -14,9 +14,9 @@ import {useAuditEntriesQuery} from '../../services/api/audit';
 import {useMemberDirectoryQuery} from '../../services/api/directory';
 import {formatRelativeDate, getTenantDate} from '../../utils/dates';
 import {listOptions} from '../../utils/options';
+import {AuditEntryRow} from './AuditEntryRow';
+import {AuditEntrySheet} from './AuditEntrySheet';
 import {AUDIT_ACTIONS} from './auditLabels';
-import {EntryRow} from './EntryRow';
-import {EntrySheet} from './EntrySheet';
 
 const MODULES_WITHOUT_RECORDS = ['audit', 'clients'];
 
@@ -91,12 +91,12 @@ export function AuditLogScreen({route}) {
             </AppText>
           )
         }
-        renderRow={entry => <EntryRow entry={entry} onPress={() => setOpenEntry(entry)} />}
+        renderRow={entry => <AuditEntryRow entry={entry} onPress={() => setOpenEntry(entry)} />}
         getSectionTitle={entry => formatRelativeDate(getTenantDate(tenant, entry.at), today)}
         isFiltered={hasActiveFilter(filters)}
         emptyState={EMPTY_STATE}
       />
-      {openEntry && <EntrySheet entry={openEntry} onClose={() => setOpenEntry(null)} />}
+      {openEntry && <AuditEntrySheet entry={openEntry} onClose={() => setOpenEntry(null)} />}
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import {EMPLOYEE_STATUSES} from '../../config/employeeStatuses';
 import {LEAD_STATUSES} from '../../config/leadStatuses';
 import {LEAVE_STATUSES, LEAVE_TYPES} from '../../config/leave';
 import {PLANS} from '../../config/plans';
-import {PRIORITIES} from '../../config/priorities';
+import {PRIORITY_LEVELS} from '../../config/priorities';
 import {PROJECT_STATUSES} from '../../config/projectStatuses';
 import {TASK_STATUSES} from '../../config/taskStatuses';
 import {TICKET_STATUSES} from '../../config/ticketStatuses';
@@ -37,9 +37,9 @@ export const RECORD_TYPES = {
   project: {noun: 'project', choices: PROJECT_STATUSES},
   projectMember: {noun: 'a member of project'},
   role: {noun: 'role'},
-  task: {noun: 'task', choices: {...TASK_STATUSES, ...PRIORITIES}},
+  task: {noun: 'task', choices: {...TASK_STATUSES, ...PRIORITY_LEVELS}},
   tenant: {noun: 'organisation', choices: PLANS},
-  ticket: {noun: 'ticket', choices: {...TICKET_STATUSES, ...PRIORITIES}},
+  ticket: {noun: 'ticket', choices: {...TICKET_STATUSES, ...PRIORITY_LEVELS}},
   ticketComment: {noun: 'a comment on ticket'},
 };
 

@@ -15,7 +15,7 @@ import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
 import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useAccountQuery, useAccountWrites} from '../../services/api/accounts';
-import {formatDate, getTenantDate} from '../../utils/dates';
+import {formatCalendarDate, getTenantDate} from '../../utils/dates';
 import {CustomerLeads, CustomerProjects, CustomerTickets} from './CustomerRecords';
 
 export function CustomerDetailScreen({navigation, route}) {
@@ -51,7 +51,7 @@ export function CustomerDetailScreen({navigation, route}) {
       <ScrollBody onRefresh={query.refetch}>
         <IdentityHeader
           name={account.name}
-          subtitle={`Customer since ${formatDate(getTenantDate(tenant, account.createdAt))}`}
+          subtitle={`Customer since ${formatCalendarDate(getTenantDate(tenant, account.createdAt))}`}
           isOrganisation
         />
         <PendingNote record={account} />

@@ -5,7 +5,7 @@ import {useLeadQuery, useLeadsQuery} from '../../services/api/leads';
 import {useProjectsQuery} from '../../services/api/projects';
 import {useTicketsQuery} from '../../services/api/tickets';
 import {LeadRow} from '../leads/LeadRow';
-import {ProjectRow} from '../projects/ProjectRow';
+import {ProjectListRow} from '../projects/ProjectListRow';
 import {TicketRow} from '../tickets/TicketRow';
 
 const PREVIEW_ROW_COUNT = 5;
@@ -63,7 +63,9 @@ export function CustomerProjects({accountId}) {
       title="Projects"
       accountId={accountId}
       list={useProjectsQuery({accountId, limit: PREVIEW_ROW_COUNT})}
-      renderRow={project => <ProjectRow key={project.id} project={project} showsCustomer={false} />}
+      renderRow={project => (
+        <ProjectListRow key={project.id} project={project} showsCustomer={false} />
+      )}
       listRoute="Projects"
       formRoute="ProjectForm"
       createLabel="New project"

@@ -5,7 +5,7 @@ import {useTenant} from '../../context/TenantContext';
 import {useProfile} from '../../context/UserSessionContext';
 import {useCurrentMinute} from '../../hooks/useCurrentMinute';
 import {SPACING} from '../../theme';
-import {formatDate, getTenantTime} from '../../utils/dates';
+import {formatCalendarDate, getTenantTime} from '../../utils/dates';
 
 function getPartOfDay(time) {
   if (time < '12:00') {
@@ -24,7 +24,7 @@ function GreetingContent() {
         Good {partOfDay}, {firstName}
       </AppText>
       <AppText variant="detail" tone="secondary">
-        {formatDate(today, 'EEEE, d MMMM')}
+        {formatCalendarDate(today, 'EEEE, d MMMM')}
       </AppText>
     </View>
   );

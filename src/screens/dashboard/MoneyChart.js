@@ -5,7 +5,7 @@ import {AppText, SectionTitle, StatusIndicator, Surface, Touchable} from '../../
 import {useTenant} from '../../context/TenantContext';
 import {createStylesHook, MIN_TARGET_SIZE, RADII, SPACING, usePalette} from '../../theme';
 import {formatAmount} from '../../utils/amounts';
-import {formatDate} from '../../utils/dates';
+import {formatCalendarDate} from '../../utils/dates';
 import {BarPlot} from './BarPlot';
 
 const PLOT_HEIGHT = 84;
@@ -15,7 +15,7 @@ function MonthLegend({month}) {
   const navigation = useNavigation();
   const styles = useStyles();
   const {tenant} = useTenant();
-  const monthName = formatDate(month.from, 'MMMM');
+  const monthName = formatCalendarDate(month.from, 'MMMM');
 
   function renderTotal({kind, direction, tone}) {
     const label = `${formatAmount(month[kind], tenant, {isRounded: true})} ${direction}`;
@@ -54,7 +54,7 @@ function MoneyChartContent({months}) {
     expense: Number(expense),
   }));
   const describeMonth = ({from, income, expense}) =>
-    `${formatDate(from, 'MMMM yyyy')}: ${formatAmount(income, tenant)} in, ${formatAmount(expense, tenant)} out`;
+    `${formatCalendarDate(from, 'MMMM yyyy')}: ${formatAmount(income, tenant)} in, ${formatAmount(expense, tenant)} out`;
 
   return (
     <View>
@@ -84,7 +84,7 @@ function MoneyChartContent({months}) {
               onPress={() => navigation.navigate('Ledger', {from: month.from, to: month.to})}
               style={styles.column}>
               <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={1.4}>
-                {formatDate(month.from, 'MMM')}
+                {formatCalendarDate(month.from, 'MMM')}
               </AppText>
             </Touchable>
           ))}

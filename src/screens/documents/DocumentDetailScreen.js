@@ -16,7 +16,7 @@ import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
 import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useDocumentQuery, useDocumentWrites, useUploadFraction} from '../../services/api/documents';
-import {formatDate, getTenantDate} from '../../utils/dates';
+import {formatCalendarDate, getTenantDate} from '../../utils/dates';
 import {describeExpiry} from './describeExpiry';
 import {describeFile} from './documentFiles';
 import {FileTypeIcon} from './FileTypeIcon';
@@ -86,9 +86,12 @@ export function DocumentDetailScreen({navigation, route}) {
           <ValueRow label="Category" value={document.category} />
           <ValueRow
             label="Expiry date"
-            value={document.expiresOn && formatDate(document.expiresOn)}
+            value={document.expiresOn && formatCalendarDate(document.expiresOn)}
           />
-          <ValueRow label="Added" value={formatDate(getTenantDate(tenant, document.createdAt))} />
+          <ValueRow
+            label="Added"
+            value={formatCalendarDate(getTenantDate(tenant, document.createdAt))}
+          />
           <ValueRow label="Added by">
             <MemberName userId={document.uploadedBy} />
           </ValueRow>

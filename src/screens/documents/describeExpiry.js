@@ -1,5 +1,5 @@
 import {getExpiryStatus} from '../../services/api/documents';
-import {countDaysBetween, formatDate} from '../../utils/dates';
+import {countDaysBetween, formatCalendarDate} from '../../utils/dates';
 import {formatCount} from '../../utils/text';
 
 /** Returns the `{label, tone}` of an expired or expiring document, and null for any other. */
@@ -9,7 +9,7 @@ export function describeExpiry(document, today) {
     return null;
   }
   if (status === 'expired') {
-    return {label: `Expired ${formatDate(document.expiresOn)}`, tone: 'danger'};
+    return {label: `Expired ${formatCalendarDate(document.expiresOn)}`, tone: 'danger'};
   }
   const dayCount = countDaysBetween(today, document.expiresOn);
   const label = dayCount === 0 ? 'Expires today' : `Expires in ${formatCount(dayCount, 'day')}`;

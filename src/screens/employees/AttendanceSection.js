@@ -25,7 +25,7 @@ export function AttendanceSection({employee}) {
 
   const days = history.data.filter(day => day.status !== 'dayOff').slice(0, SHOWN_DAY_COUNT);
   const openHistory = () =>
-    navigation.navigate('AttendanceHistory', {
+    navigation.navigate('EmployeeAttendance', {
       employeeId: employee.id,
       employeeName: employee.fullName,
     });

@@ -18,7 +18,7 @@ import {useDepartmentsQuery, useEmployeesQuery} from '../../services/api/employe
 import {listOptions} from '../../utils/options';
 import {EmployeeRow} from './EmployeeRow';
 
-const STATUS_OPTIONS = [
+const STATUS_FILTER_OPTIONS = [
   {value: null, label: 'All'},
   ...listOptions(EMPLOYEE_STATUSES, ['active', 'onLeave']),
   {value: 'terminated', label: 'Former'},
@@ -63,7 +63,7 @@ export function EmployeeListScreen({navigation}) {
       toolbar={
         <>
           <SearchInput label="Search employees" onSearch={setSearch} />
-          <SegmentedTabs options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+          <SegmentedTabs options={STATUS_FILTER_OPTIONS} value={status} onChange={setStatus} />
         </>
       }
       footer={

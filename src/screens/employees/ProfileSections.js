@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {MemberName, RowGroup, StatusIndicator, ValueRow} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {openMailApp} from '../../utils/contactLinks';
-import {formatDate} from '../../utils/dates';
+import {formatCalendarDate} from '../../utils/dates';
 import {hasAccessToEmployee} from './hasAccessToEmployee';
 
 const INACTIVE_MEMBERSHIP_STATUSES = {
@@ -63,8 +63,10 @@ export function EmploymentSection({employee}) {
         value={employee.managerName}
         onPress={managerId && canOpenManager ? openManager : undefined}
       />
-      <ValueRow label="Hire date" value={formatDate(employee.hireDate)} />
-      {terminationDate ? <ValueRow label="Last day" value={formatDate(terminationDate)} /> : null}
+      <ValueRow label="Hire date" value={formatCalendarDate(employee.hireDate)} />
+      {terminationDate ? (
+        <ValueRow label="Last day" value={formatCalendarDate(terminationDate)} />
+      ) : null}
     </RowGroup>
   );
 }

@@ -90,7 +90,7 @@ export function ColumnsStep({flow}) {
             icon="file-table-outline"
             title={file.name}
             subtitle={joinDetails(
-              result.sheetName,
+              result.openSheet,
               formatCount(result.rowCount, 'row'),
               `headings on row ${result.headerRow}`,
             )}

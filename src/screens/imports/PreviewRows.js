@@ -1,7 +1,7 @@
 import {RowGroup, ValueRow} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {formatAmount} from '../../utils/amounts';
-import {formatDate} from '../../utils/dates';
+import {formatCalendarDate} from '../../utils/dates';
 
 const PREVIEW_ROW_COUNT = 3;
 
@@ -9,7 +9,7 @@ function formatValue(value, type, tenant) {
   if (type === 'amount') {
     return formatAmount(value, tenant);
   }
-  return type === 'date' ? formatDate(value) : value;
+  return type === 'date' ? formatCalendarDate(value) : value;
 }
 
 /** The first rows as they will be saved. */

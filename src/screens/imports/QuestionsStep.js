@@ -6,7 +6,7 @@ import {
   ScrollBody,
   WriteButton,
 } from '../../components';
-import {formatDate} from '../../utils/dates';
+import {formatCalendarDate} from '../../utils/dates';
 import {StepHeading, StepPage} from './StepPage';
 
 const CONVENTION_DESCRIPTIONS = {
@@ -18,7 +18,7 @@ const CONVENTION_DESCRIPTIONS = {
 
 function formatReading({name}, reading) {
   if (name === 'dateOrder') {
-    return formatDate(reading, 'd MMMM yyyy');
+    return formatCalendarDate(reading, 'd MMMM yyyy');
   }
   const isWholeNumber = !reading.includes('.') && Number(reading) >= 1000;
   return `${reading} (${isWholeNumber ? 'in the thousands' : 'with decimals'})`;

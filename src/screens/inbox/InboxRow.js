@@ -4,12 +4,12 @@ import {useTenant} from '../../context/TenantContext';
 import {getModule} from '../../navigation/modules';
 import {useMemberNameLookup} from '../../services/api/directory';
 import {createStylesHook, SPACING} from '../../theme';
-import {formatDate, getTenantDate, getTenantTime} from '../../utils/dates';
+import {formatCalendarDate, getTenantDate, getTenantTime} from '../../utils/dates';
 import {ITEM_KINDS} from './itemKinds';
 
 function formatArrival(instant, {tenant, today}) {
   const date = getTenantDate(tenant, instant);
-  return date === today ? getTenantTime(tenant, instant) : formatDate(date, 'd MMM');
+  return date === today ? getTenantTime(tenant, instant) : formatCalendarDate(date, 'd MMM');
 }
 
 export function InboxRow({item, onPress}) {

@@ -1,7 +1,7 @@
 import {LEAVE_TYPES} from '../../config/leave';
 import {formatDateRange, formatRelativeDate} from '../../utils/dates';
-import {formatDays} from '../../utils/dayCounts';
-import {formatPeriod} from '../../utils/payPeriods';
+import {formatDayCount} from '../../utils/dayCounts';
+import {formatPayPeriod} from '../../utils/payPeriods';
 import {compareDescendingBy, joinDetails} from '../../utils/text';
 
 const APPROVALS = 'To approve';
@@ -12,7 +12,7 @@ function describeLeave(item, today) {
   return joinDetails(
     LEAVE_TYPES[item.leaveType].label,
     formatDateRange(item, today),
-    formatDays(item.days),
+    formatDayCount(item.days),
   );
 }
 
@@ -116,10 +116,10 @@ export const ITEM_KINDS = {
   payslipReady: {
     section: UPDATES,
     module: 'payroll',
-    detailRoute: 'Payslip',
+    detailRoute: 'PayslipDetail',
     describeItem: ({start, end}) => ({
       title: 'Your payslip is ready',
-      subtitle: formatPeriod({periodStart: start, periodEnd: end}),
+      subtitle: formatPayPeriod({periodStart: start, periodEnd: end}),
     }),
   },
 };

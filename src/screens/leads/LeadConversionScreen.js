@@ -6,6 +6,7 @@ import {
   InitialsAvatar,
   InlineNote,
   ListRow,
+  MAX_SEARCH_LENGTH,
   RowGroup,
   SegmentField,
   SwitchField,
@@ -17,7 +18,6 @@ import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useAccountNameLookup, useAccountNamesQuery} from '../../services/api/accounts';
 import {useLeadQuery, useLeadWrites} from '../../services/api/leads';
 
-const MAX_SEARCH_LENGTH = 100;
 const CUSTOMER_OPTIONS = [
   {value: false, label: 'New customer'},
   {value: true, label: 'Existing customer'},

@@ -10,7 +10,7 @@ import {
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
-import {useHandover} from '../../hooks/useHandover';
+import {useReassignment} from '../../hooks/useReassignment';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useLeadQuery, useLeadWrites} from '../../services/api/leads';
 import {parseTypedAmount} from '../../utils/amounts';
@@ -34,7 +34,7 @@ function buildBody(values, tenant) {
 function LeadForm({lead}) {
   const {tenant, userId} = useTenant();
   const {createLead, updateLead} = useLeadWrites();
-  const handover = useHandover('leads', lead);
+  const reassignment = useReassignment('leads', lead);
   const form = useRecordForm({
     collection: 'leads',
     record: lead,
@@ -54,7 +54,7 @@ function LeadForm({lead}) {
         ? updateLead(lead, buildBody(changedValues, tenant))
         : createLead(buildBody(values, tenant)),
     successMessage: lead ? 'Lead saved' : 'Lead added',
-    onSaved: () => handover.closeForm(form.getValues('ownerId')),
+    onSaved: () => reassignment.closeForm(form.getValues('ownerId')),
   });
 
   return (
@@ -81,7 +81,7 @@ function LeadForm({lead}) {
         placeholder="No follow-up"
         isClearable
       />
-      <MemberField form={form} name="ownerId" label="Owner" hint={handover.warning} />
+      <MemberField form={form} name="ownerId" label="Owner" hint={reassignment.warning} />
       <TextInputField
         form={form}
         name="source"

@@ -3,7 +3,7 @@ import {DayCountField, FormSheet, SegmentField, TextInputField} from '../../comp
 import {BALANCE_TYPES, LEAVE_TYPES} from '../../config/leave';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useLeaveBalanceWrites} from '../../services/api/leaveBalances';
-import {formatBalanceChange, formatDays, parseDayCount} from '../../utils/dayCounts';
+import {formatBalanceChange, formatDayCount, parseDayCount} from '../../utils/dayCounts';
 import {listOptions} from '../../utils/options';
 
 const SIGN_OPTIONS = [
@@ -45,7 +45,7 @@ export function AdjustmentSheet({employeeBalance, onClose}) {
         name="days"
         label="Days"
         isZeroAllowed={false}
-        hint={`Balance: ${dayCount ? formatBalanceChange(balance, balance + values.sign * dayCount) : formatDays(balance)}`}
+        hint={`Balance: ${dayCount ? formatBalanceChange(balance, balance + values.sign * dayCount) : formatDayCount(balance)}`}
       />
       <TextInputField
         form={form}

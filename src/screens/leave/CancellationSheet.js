@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {AppText, FormSheet, TextInputField} from '../../components';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useLeaveWrites} from '../../services/api/leave';
-import {formatDays} from '../../utils/dayCounts';
+import {formatDayCount} from '../../utils/dayCounts';
 
 export function CancellationSheet({request, onClose}) {
   const {cancelRequest} = useLeaveWrites();
@@ -21,7 +21,7 @@ export function CancellationSheet({request, onClose}) {
       submit={{label: 'Cancel leave', variant: 'destructive'}}
       onClose={onClose}>
       <AppText tone="secondary">
-        {isRefunded && `${formatDays(request.days)} will go back to the balance. `}
+        {isRefunded && `${formatDayCount(request.days)} will go back to the balance. `}
         To take these days after all, make a new request.
       </AppText>
       <TextInputField form={form} name="comment" label="Comment" placeholder="Optional" />

@@ -27,7 +27,7 @@ const ENTRY_TITLES = {
   allowance: 'Yearly allowance',
 };
 
-function EntryRow({entry, onOpenRequest}) {
+function BalanceEntryRow({entry, onOpenRequest}) {
   const {tenant, today} = useTenant();
   const {days, requestId, requestStart: start, requestEnd: end} = entry;
   return (
@@ -94,7 +94,10 @@ export function LeaveBalanceScreen({navigation, route}) {
         }
         getSectionTitle={entry => getTenantDate(tenant, entry.createdAt).slice(0, 4)}
         renderRow={entry => (
-          <EntryRow entry={entry} onOpenRequest={id => navigation.push('LeaveDetail', {id})} />
+          <BalanceEntryRow
+            entry={entry}
+            onOpenRequest={id => navigation.push('LeaveDetail', {id})}
+          />
         )}
         emptyState={{
           icon: 'scale-balance',

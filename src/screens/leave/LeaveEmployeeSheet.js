@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {InitialsAvatar, SearchSheet} from '../../components';
 import {useLeaveBalancesQuery} from '../../services/api/leaveBalances';
-import {formatDays} from '../../utils/dayCounts';
+import {formatDayCount} from '../../utils/dayCounts';
 
 /** Picks an employee within the member's leave scope. Takes the props of SearchSheet. */
 export function LeaveEmployeeSheet(props) {
@@ -10,7 +10,7 @@ export function LeaveEmployeeSheet(props) {
   const options = balances.data?.map(({employeeId, employeeName, balance}) => ({
     value: employeeId,
     label: employeeName,
-    description: `${formatDays(balance.annual)} of annual leave`,
+    description: `${formatDayCount(balance.annual)} of annual leave`,
     leading: <InitialsAvatar name={employeeName} />,
   }));
   return (

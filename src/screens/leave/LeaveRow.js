@@ -11,7 +11,7 @@ import {LEAVE_STATUSES, LEAVE_TYPES} from '../../config/leave';
 import {useTenant} from '../../context/TenantContext';
 import {SPACING} from '../../theme';
 import {formatDateRange} from '../../utils/dates';
-import {formatDays} from '../../utils/dayCounts';
+import {formatDayCount} from '../../utils/dayCounts';
 import {joinDetails} from '../../utils/text';
 
 /** `variant` is "own" (no name), "queue" (no status, as all are pending) or "full". */
@@ -19,7 +19,7 @@ export function LeaveRow({request, variant, onPress}) {
   const {today} = useTenant();
   const {label, title} = LEAVE_TYPES[request.type];
   const dates = formatDateRange(request, today);
-  const duration = request.isHalfDay ? 'Half day' : formatDays(request.days);
+  const duration = request.isHalfDay ? 'Half day' : formatDayCount(request.days);
   const showsStatus = variant !== 'queue' || request.isPending;
 
   const identity =

@@ -14,14 +14,14 @@ import {
 import {LEAVE_STATUSES, LEAVE_TYPES} from '../../config/leave';
 import {useTenant} from '../../context/TenantContext';
 import {useLeaveRequestsQuery, useLeaveSummaryQuery} from '../../services/api/leave';
-import {formatDate} from '../../utils/dates';
+import {formatCalendarDate} from '../../utils/dates';
 import {ANY_OPTION, listOptions} from '../../utils/options';
 import {joinDetails} from '../../utils/text';
 import {LeaveMenu} from './LeaveMenu';
 import {OwnLeaveList} from './OwnLeaveList';
 import {RequestList} from './RequestList';
 
-const getMonthTitle = request => formatDate(request.start, 'MMMM yyyy');
+const getMonthTitle = request => formatCalendarDate(request.start, 'MMMM yyyy');
 
 const renderFilterFields = form => (
   <>

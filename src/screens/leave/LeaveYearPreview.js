@@ -11,7 +11,7 @@ import {
   WriteButton,
 } from '../../components';
 import {useLeaveBalanceWrites} from '../../services/api/leaveBalances';
-import {formatBalanceChange, formatDays, formatSignedNumber} from '../../utils/dayCounts';
+import {formatBalanceChange, formatDayCount, formatSignedNumber} from '../../utils/dayCounts';
 import {notifySuccess} from '../../utils/notifications';
 import {formatCount, joinDetails} from '../../utils/text';
 
@@ -20,7 +20,7 @@ const renderRow = ({employeeName, balance, balanceAfter, expiredDays}) => (
     leading={<InitialsAvatar name={employeeName} />}
     title={employeeName}
     subtitle={joinDetails(
-      expiredDays > 0 && `Loses ${formatDays(expiredDays)}`,
+      expiredDays > 0 && `Loses ${formatDayCount(expiredDays)}`,
       balance.sick !== balanceAfter.sick &&
         `Sick ${formatSignedNumber(balance.sick)} → ${balanceAfter.sick}`,
     )}

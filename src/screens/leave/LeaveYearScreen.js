@@ -10,7 +10,7 @@ import {
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useLeaveYearsQuery} from '../../services/api/leaveBalances';
-import {formatDays} from '../../utils/dayCounts';
+import {formatDayCount} from '../../utils/dayCounts';
 import {joinDetails} from '../../utils/text';
 import {LeaveYearPreviewFooter, LeaveYearPreviewList} from './LeaveYearPreview';
 import {LeaveYearSheet} from './LeaveYearSheet';
@@ -26,7 +26,7 @@ function StartedYears({leaveYears}) {
             `Carry-over cap ${carryOverCap}`,
             sickAllowance !== null && `${sickAllowance} sick`,
           )}
-          trailing={formatDays(annualAllowance)}
+          trailing={formatDayCount(annualAllowance)}
         />
       ))}
     </RowGroup>

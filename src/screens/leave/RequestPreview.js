@@ -1,6 +1,6 @@
 import {InlineNote, RowGroup, ValueRow} from '../../components';
 import {describeError} from '../../services/api/describeError';
-import {formatBalanceChange, formatDays} from '../../utils/dayCounts';
+import {formatBalanceChange, formatDayCount} from '../../utils/dayCounts';
 
 /** Shows the result of `previewRequest` under the form's dates. */
 export function RequestPreview({preview, type, hasHolidayList}) {
@@ -8,7 +8,7 @@ export function RequestPreview({preview, type, hasHolidayList}) {
   const footnote = [
     holidays.length > 0 && `Not counted: ${holidays.map(holiday => holiday.name).join(', ')}.`,
     otherPendingDays > 0 &&
-      `The balance allows for ${formatDays(otherPendingDays)} already pending.`,
+      `The balance allows for ${formatDayCount(otherPendingDays)} already pending.`,
     type === 'unpaid' && 'Unpaid days are deducted from pay.',
     !hasHolidayList && "Holidays haven't loaded, so the final count may be lower.",
   ]

@@ -1,5 +1,5 @@
+import {LeaveBalanceListScreen} from './LeaveBalanceListScreen';
 import {LeaveBalanceScreen} from './LeaveBalanceScreen';
-import {LeaveBalancesScreen} from './LeaveBalancesScreen';
 import {LeaveDetailScreen} from './LeaveDetailScreen';
 import {LeaveFormScreen} from './LeaveFormScreen';
 import {LeaveScreen} from './LeaveScreen';
@@ -10,6 +10,6 @@ export const LEAVE_SCREENS = [
   {name: 'LeaveDetail', component: LeaveDetailScreen, permission: 'leave:view'},
   {name: 'LeaveForm', component: LeaveFormScreen, permission: 'leave:view'},
   {name: 'LeaveBalance', component: LeaveBalanceScreen, permission: 'leave:view'},
-  {name: 'LeaveBalances', component: LeaveBalancesScreen, permission: 'leave:view'},
+  {name: 'LeaveBalances', component: LeaveBalanceListScreen, permission: 'leave:view'},
   {name: 'LeaveYear', component: LeaveYearScreen, permission: 'leave:approve'},
 ];

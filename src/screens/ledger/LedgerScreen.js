@@ -13,14 +13,14 @@ import {listOptions} from '../../utils/options';
 import {BalanceList} from './BalanceList';
 import {CategoryTotalList} from './CategoryTotalList';
 import {describeFilters} from './describeFilters';
-import {EntryList} from './EntryList';
+import {LedgerEntryList} from './LedgerEntryList';
 import {LedgerFilterAction} from './LedgerFilterAction';
 import {MonthTotalList} from './MonthTotalList';
 import {NewEntryButtons} from './NewEntryButtons';
 import {normalizeAmountSearch} from './normalizeAmountSearch';
 
 const VIEWS = {
-  entries: {label: 'Entries', List: EntryList},
+  entries: {label: 'Entries', List: LedgerEntryList},
   balances: {label: 'Balances', List: BalanceList},
   months: {label: 'Monthly', List: MonthTotalList},
   categories: {label: 'Category', List: CategoryTotalList},

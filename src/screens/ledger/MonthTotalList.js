@@ -2,7 +2,7 @@ import {hasActiveFilter, RecordList} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useMonthlyTotalsQuery} from '../../services/api/ledger';
 import {formatAmount} from '../../utils/amounts';
-import {formatDate} from '../../utils/dates';
+import {formatCalendarDate} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 import {AmountRow} from './AmountRow';
 
@@ -18,7 +18,7 @@ function MonthRow({month, onPress}) {
   const isProfit = Number(month.net) > 0;
   return (
     <AmountRow
-      title={formatDate(month.from, 'MMMM')}
+      title={formatCalendarDate(month.from, 'MMMM')}
       details={joinDetails(
         `${formatAmount(month.income, tenant)}\u00A0in`,
         `${formatAmount(month.expense, tenant)}\u00A0out`,

@@ -1,4 +1,4 @@
-import {formatDate, shiftDate} from '../../utils/dates';
+import {formatCalendarDate, shiftDate} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 import {ENTRY_KINDS} from './entryKinds';
 
@@ -9,13 +9,13 @@ function isWholeMonth(from, to) {
 function describePeriod(from, to) {
   if (from && to) {
     return isWholeMonth(from, to)
-      ? formatDate(from, 'MMMM yyyy')
-      : `${formatDate(from)} to ${formatDate(to)}`;
+      ? formatCalendarDate(from, 'MMMM yyyy')
+      : `${formatCalendarDate(from)} to ${formatCalendarDate(to)}`;
   }
   if (from) {
-    return `From ${formatDate(from)}`;
+    return `From ${formatCalendarDate(from)}`;
   }
-  return to && `Until ${formatDate(to)}`;
+  return to && `Until ${formatCalendarDate(to)}`;
 }
 
 /** Returns "Expenses · Rent · May 2026", or an empty string without filters. */

@@ -1,9 +1,9 @@
-import {EntryDetailScreen} from './EntryDetailScreen';
-import {EntryFormScreen} from './EntryFormScreen';
+import {LedgerEntryDetailScreen} from './LedgerEntryDetailScreen';
+import {LedgerEntryFormScreen} from './LedgerEntryFormScreen';
 import {LedgerScreen} from './LedgerScreen';
 
 export const LEDGER_SCREENS = [
   {name: 'Ledger', component: LedgerScreen, permission: 'ledger:view'},
-  {name: 'LedgerEntryDetail', component: EntryDetailScreen, permission: 'ledger:view'},
-  {name: 'LedgerEntryForm', component: EntryFormScreen, permission: 'ledger:view'},
+  {name: 'LedgerEntryDetail', component: LedgerEntryDetailScreen, permission: 'ledger:view'},
+  {name: 'LedgerEntryForm', component: LedgerEntryFormScreen, permission: 'ledger:view'},
 ];

@@ -20,7 +20,9 @@ export function MemberActions({member, rolesQuery, onChanged}) {
     notifySuccess(successMessage);
     onChanged();
   }
-  const [reactivate] = useAsyncAction(() => applyWrite(reactivateMember, 'Member reactivated'));
+  const [runReactivation] = useAsyncAction(() =>
+    applyWrite(reactivateMember, 'Member reactivated'),
+  );
 
   const canEdit = hasPermission('members:edit');
   const exceedsOwnRole = rolesQuery.data?.items.every(role => role.id !== member.roleId);
@@ -54,7 +56,7 @@ export function MemberActions({member, rolesQuery, onChanged}) {
             label="Reactivate"
             icon="account-check-outline"
             disabledReason={hasFreeSeat(tenant) ? disabledReason : 'This needs a free seat.'}
-            onPress={reactivate}
+            onPress={runReactivation}
           />
         )}
         {hasPermission('members:delete') && member.status === 'invited' && (

@@ -19,7 +19,7 @@ import {MemberDetailSheet} from './MemberDetailSheet';
 import {getMemberName, MEMBER_STATUSES} from './memberStatuses';
 import {SeatLimitNote} from './SeatLimitNote';
 
-const STATUS_OPTIONS = [
+const STATUS_FILTER_OPTIONS = [
   {value: null, label: 'Everyone'},
   {value: 'invited', label: 'Invited'},
   {value: 'deactivated', label: 'Deactivated'},
@@ -86,7 +86,7 @@ export function MemberListScreen({navigation, route}) {
       toolbar={
         <>
           <SearchInput label="Search by name or e-mail" onSearch={setSearch} />
-          <SegmentedTabs options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+          <SegmentedTabs options={STATUS_FILTER_OPTIONS} value={status} onChange={setStatus} />
         </>
       }
       footer={

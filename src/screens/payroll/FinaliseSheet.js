@@ -15,12 +15,12 @@ import {describeError} from '../../services/api/describeError';
 import {usePayrollWrites} from '../../services/api/payroll';
 import {formatAmount, groupDigits} from '../../utils/amounts';
 import {notifySuccess} from '../../utils/notifications';
-import {formatPeriod} from '../../utils/payPeriods';
+import {formatPayPeriod} from '../../utils/payPeriods';
 import {describeMissingSalaries, describeOutdatedRun, describePendingLeave} from './runChecks';
 
 function OutdatedRunSheet({outdated, onRecalculate, onClose}) {
   const {hasPermission} = useTenant();
-  const [recalculate, isRecalculating] = useAsyncAction(async () => {
+  const [runRecalculation, isRecalculating] = useAsyncAction(async () => {
     await onRecalculate();
     onClose();
   });
@@ -35,7 +35,7 @@ function OutdatedRunSheet({outdated, onRecalculate, onClose}) {
           disabledReason={
             !hasPermission('payroll:edit') && 'Ask someone who can edit payroll to do this.'
           }
-          onPress={recalculate}
+          onPress={runRecalculation}
         />
       }
       onClose={onClose}>
@@ -53,7 +53,7 @@ export function FinaliseSheet({run, checks, onRecalculate, onClose}) {
   const {tenant} = useTenant();
   const {finaliseRun} = usePayrollWrites();
   const [error, setError] = useState(null);
-  const [finalise, isFinalising] = useAsyncAction(async () => {
+  const [confirmFinalisation, isFinalising] = useAsyncAction(async () => {
     await finaliseRun(run);
     notifySuccess('Payroll finalised');
     onClose();
@@ -66,7 +66,7 @@ export function FinaliseSheet({run, checks, onRecalculate, onClose}) {
 
   return (
     <BottomSheet
-      title={`Finalise ${formatPeriod(run)}?`}
+      title={`Finalise ${formatPayPeriod(run)}?`}
       footer={
         <>
           {error && <InlineNote tone="danger" message={describeError(error)} />}
@@ -76,7 +76,7 @@ export function FinaliseSheet({run, checks, onRecalculate, onClose}) {
               label="Finalise run"
               isOnlineOnly
               isLoading={isFinalising}
-              onPress={finalise}
+              onPress={confirmFinalisation}
             />
           </ButtonRow>
         </>

@@ -4,7 +4,7 @@ import {ConfirmSheet, DateField, FallbackSheet, FormSheet} from '../../component
 import {useApiForm} from '../../hooks/useApiForm';
 import {usePayrollWrites} from '../../services/api/payroll';
 import {countDaysBetween} from '../../utils/dates';
-import {formatPeriod, getMonthPeriodEnd, isOneMonthLong} from '../../utils/payPeriods';
+import {formatPayPeriod, getMonthPeriodEnd, isOneMonthLong} from '../../utils/payPeriods';
 import {formatCount} from '../../utils/text';
 
 const TITLE = 'New payroll run';
@@ -34,7 +34,7 @@ function NewRunForm({proposal: {periodStart, periodEnd}, onCreated, onClose}) {
     <FormSheet
       form={{...form, submitForm}}
       title={TITLE}
-      subtitle={isOrdered ? formatPeriod(period) : 'Choose the period to pay'}
+      subtitle={isOrdered ? formatPayPeriod(period) : 'Choose the period to pay'}
       submit={{label: 'Create draft', isOnlineOnly: true}}
       onClose={onClose}>
       <DateField form={form} name="periodStart" label="First day" />

@@ -18,7 +18,7 @@ import {
 } from '../../services/api/payroll';
 import {groupDigits} from '../../utils/amounts';
 import {notifySuccess} from '../../utils/notifications';
-import {formatPeriod} from '../../utils/payPeriods';
+import {formatPayPeriod} from '../../utils/payPeriods';
 import {joinDetails} from '../../utils/text';
 import {FinaliseSheet} from './FinaliseSheet';
 import {RecordExpenseSheet} from './RecordExpenseSheet';
@@ -41,7 +41,7 @@ function RunMenu({run, filters, onRecalculate}) {
   const isDraft = run.status === 'draft';
   const {hasPermission} = useTenant();
   const {deleteRun} = usePayrollWrites();
-  const historyAction = useHistoryAction(run.id, formatPeriod(run));
+  const historyAction = useHistoryAction(run.id, formatPayPeriod(run));
   const deleteAction = useDeleteAction({
     noun: 'draft',
     message: 'Its payslips and any edits to them will be deleted. You can start the period again.',
@@ -84,7 +84,7 @@ function PayrollRun({run}) {
   const canRecordExpense =
     expenses?.length === 0 && hasPermission('ledger:create') && Number(run.totalNet) > 0;
 
-  async function recalculate() {
+  async function recalculateDraft() {
     await recalculateRun(run);
     notifySuccess('Draft recalculated');
   }
@@ -97,7 +97,7 @@ function PayrollRun({run}) {
         run={run}
         checks={checks}
         expense={expenses?.[0]}
-        onRecalculate={recalculate}
+        onRecalculate={recalculateDraft}
         onShowLeftOut={view !== 'leftOut' && (() => setView('leftOut'))}
       />
     ),
@@ -105,8 +105,10 @@ function PayrollRun({run}) {
 
   return (
     <Page
-      title={formatPeriod(run)}
-      actions={<RunMenu run={run} filters={{search, isPartPaid}} onRecalculate={recalculate} />}
+      title={formatPayPeriod(run)}
+      actions={
+        <RunMenu run={run} filters={{search, isPartPaid}} onRecalculate={recalculateDraft} />
+      }
       toolbar={
         <>
           <SearchInput label="Search employees" onSearch={setSearch} />
@@ -138,7 +140,12 @@ function PayrollRun({run}) {
         <RunPayslipList key={view} {...listProps} isPartPaid={isPartPaid} />
       )}
       {openSheet === 'finalise' && isDraft && (
-        <FinaliseSheet run={run} checks={checks} onRecalculate={recalculate} onClose={closeSheet} />
+        <FinaliseSheet
+          run={run}
+          checks={checks}
+          onRecalculate={recalculateDraft}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === 'expense' && <RecordExpenseSheet run={run} onClose={closeSheet} />}
     </Page>

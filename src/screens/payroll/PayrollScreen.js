@@ -14,7 +14,7 @@ import {
   usePayrollRunsQuery,
   usePayslipsQuery,
 } from '../../services/api/payroll';
-import {formatPeriod, getPeriodYear} from '../../utils/payPeriods';
+import {formatPayPeriod, getPeriodYear} from '../../utils/payPeriods';
 import {describePartPay} from './describePayslip';
 import {NewRunSheet} from './NewRunSheet';
 import {PayRow} from './PayRow';
@@ -32,7 +32,7 @@ function RunList({canCreate, onOpenRun}) {
       getSectionTitle={getPeriodYear}
       renderRow={run => (
         <PayRow
-          title={formatPeriod(run)}
+          title={formatPayPeriod(run)}
           subtitle={<StatusIndicator {...RUN_STATUSES[run.status]} />}
           amount={run.totalNet}
           onPress={() => onOpenRun(run)}
@@ -69,7 +69,7 @@ function OwnPayslipList({onOpenPayslip}) {
       getSectionTitle={getPeriodYear}
       renderRow={payslip => (
         <PayRow
-          title={formatPeriod(payslip)}
+          title={formatPayPeriod(payslip)}
           subtitle={describePartPay(payslip)}
           amount={payslip.net}
           onPress={() => onOpenPayslip(payslip)}
@@ -130,7 +130,7 @@ export function PayrollScreen({navigation}) {
       {showsRuns ? (
         <RunList canCreate={canCreate} onOpenRun={openRun} />
       ) : (
-        <OwnPayslipList onOpenPayslip={({id}) => navigation.navigate('Payslip', {id})} />
+        <OwnPayslipList onOpenPayslip={({id}) => navigation.navigate('PayslipDetail', {id})} />
       )}
       {isCreating && (
         <NewRunSheet

@@ -3,7 +3,7 @@ import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {usePayrollWrites} from '../../services/api/payroll';
 import {parseTypedAmount} from '../../utils/amounts';
-import {formatPeriod} from '../../utils/payPeriods';
+import {formatPayPeriod} from '../../utils/payPeriods';
 import {joinDetails} from '../../utils/text';
 
 export function PayslipEditSheet({payslip, onClose}) {
@@ -33,7 +33,7 @@ export function PayslipEditSheet({payslip, onClose}) {
     <FormSheet
       form={form}
       title="Edit payslip"
-      subtitle={joinDetails(payslip.employeeName, formatPeriod(payslip))}
+      subtitle={joinDetails(payslip.employeeName, formatPayPeriod(payslip))}
       submit={{label: 'Save payslip', isOnlineOnly: true}}
       onClose={onClose}>
       <AmountField form={form} name="allowances" label="Allowances" />

@@ -4,7 +4,7 @@ import {useApiForm} from '../../hooks/useApiForm';
 import {useLedgerSuggestions} from '../../services/api/ledger';
 import {usePayrollWrites} from '../../services/api/payroll';
 import {formatAmount} from '../../utils/amounts';
-import {formatPeriod} from '../../utils/payPeriods';
+import {formatPayPeriod} from '../../utils/payPeriods';
 import {joinDetails} from '../../utils/text';
 
 export function RecordExpenseSheet({run, onClose}) {
@@ -23,7 +23,7 @@ export function RecordExpenseSheet({run, onClose}) {
     <FormSheet
       form={form}
       title="Record as an expense"
-      subtitle={joinDetails(formatPeriod(run), formatAmount(run.totalNet, tenant))}
+      subtitle={joinDetails(formatPayPeriod(run), formatAmount(run.totalNet, tenant))}
       submit={{label: 'Record expense', isOnlineOnly: true}}
       onClose={onClose}>
       <SuggestionField

@@ -44,7 +44,7 @@ export function RunPayslipList({run, isPartPaid, search, header}) {
           leading={<InitialsAvatar name={payslip.employeeName} />}
           amount={payslip.net}
           hasChevron={false}
-          onPress={() => navigation.navigate('Payslip', {id: payslip.id})}
+          onPress={() => navigation.navigate('PayslipDetail', {id: payslip.id})}
         />
       )}
     />

@@ -3,8 +3,8 @@ import {InlineNote} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useWriteBlockReason} from '../../hooks/useWriteBlockReason';
-import {formatDate} from '../../utils/dates';
-import {formatPeriod} from '../../utils/payPeriods';
+import {formatCalendarDate} from '../../utils/dates';
+import {formatPayPeriod} from '../../utils/payPeriods';
 import {formatCount} from '../../utils/text';
 import {PayHeadline} from './PayHeadline';
 import {describeMissingSalaries, describePendingLeave} from './runChecks';
@@ -13,13 +13,13 @@ import {describeMissingSalaries, describePendingLeave} from './runChecks';
 export function RunSummary({run, checks, expense, onRecalculate, onShowLeftOut}) {
   const navigation = useNavigation();
   const {hasPermission} = useTenant();
-  const [recalculate, isRecalculating] = useAsyncAction(onRecalculate);
+  const [runRecalculation, isRecalculating] = useAsyncAction(onRecalculate);
   const isBlocked = Boolean(useWriteBlockReason({isOnlineOnly: true}));
 
   return (
     <>
       <PayHeadline
-        caption={`Total net pay for ${formatPeriod(run)}`}
+        caption={`Total net pay for ${formatPayPeriod(run)}`}
         amount={run.totalNet}
         status={run.status}
       />
@@ -31,7 +31,7 @@ export function RunSummary({run, checks, expense, onRecalculate, onShowLeftOut})
             hasPermission('payroll:edit') && {
               label: 'Recalculate',
               isDisabled: isBlocked || isRecalculating,
-              onPress: recalculate,
+              onPress: runRecalculation,
             }
           }
         />
@@ -58,7 +58,7 @@ export function RunSummary({run, checks, expense, onRecalculate, onShowLeftOut})
       {expense && (
         <InlineNote
           tone="success"
-          message={`Recorded as an expense in ${expense.account} on ${formatDate(expense.date)}.`}
+          message={`Recorded as an expense in ${expense.account} on ${formatCalendarDate(expense.date)}.`}
           action={{
             label: 'View',
             onPress: () => navigation.navigate('LedgerEntryDetail', {id: expense.id}),

@@ -1,4 +1,4 @@
-import {formatDate} from '../../utils/dates';
+import {formatCalendarDate} from '../../utils/dates';
 import {formatCount, joinDetails} from '../../utils/text';
 
 export function isPayslipEdited(payslip) {
@@ -8,8 +8,8 @@ export function isPayslipEdited(payslip) {
 /** Returns "Joined 16 Feb", "Left 20 Feb", both, or "" for someone employed throughout. */
 export function describeEmployment({hireDate, terminationDate}) {
   return joinDetails(
-    hireDate && `Joined ${formatDate(hireDate, 'd MMM')}`,
-    terminationDate && `Left ${formatDate(terminationDate, 'd MMM')}`,
+    hireDate && `Joined ${formatCalendarDate(hireDate, 'd MMM')}`,
+    terminationDate && `Left ${formatCalendarDate(terminationDate, 'd MMM')}`,
   );
 }
 

@@ -15,7 +15,7 @@ import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useProjectQuery, useProjectWrites} from '../../services/api/projects';
 import {useTasksQuery} from '../../services/api/tasks';
 import {listOptions} from '../../utils/options';
-import {TaskRow} from '../tasks/TaskRow';
+import {TaskListRow} from '../tasks/TaskListRow';
 import {ProjectOverview} from './ProjectOverview';
 
 const TASK_VIEWS = {
@@ -39,7 +39,7 @@ function ProjectWithTasks({project, onRefresh}) {
           <SegmentedTabs options={listOptions(TASK_VIEWS)} value={view} onChange={setView} />
         </>
       }
-      renderRow={task => <TaskRow task={task} showsProject={false} />}
+      renderRow={task => <TaskListRow task={task} showsProject={false} />}
       emptyState={{icon: 'checkbox-marked-circle-outline', title: TASK_VIEWS[view].emptyTitle}}
     />
   );

@@ -15,7 +15,7 @@ import {PROJECT_STATUSES} from '../../config/projectStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useProjectsQuery} from '../../services/api/projects';
 import {listOptions} from '../../utils/options';
-import {ProjectRow} from './ProjectRow';
+import {ProjectListRow} from './ProjectListRow';
 
 const VIEWS = {
   open: {label: 'Open', emptyTitle: 'No open projects'},
@@ -98,7 +98,7 @@ export function ProjectListScreen({navigation, route}) {
       <RecordList
         key={view}
         list={list}
-        renderRow={project => <ProjectRow project={project} />}
+        renderRow={project => <ProjectListRow project={project} />}
         isFiltered={hasActiveFilter({...filters, search})}
         emptyState={{
           icon: 'folder-outline',

@@ -2,16 +2,16 @@ import {AssetRow} from '../assets/AssetRow';
 import {CustomerRow} from '../customers/CustomerRow';
 import {EmployeeRow} from '../employees/EmployeeRow';
 import {LeadRow} from '../leads/LeadRow';
-import {ProjectRow} from '../projects/ProjectRow';
-import {TaskRow} from '../tasks/TaskRow';
+import {ProjectListRow} from '../projects/ProjectListRow';
+import {TaskListRow} from '../tasks/TaskListRow';
 import {TicketRow} from '../tickets/TicketRow';
 
 const ROW_RENDERERS = {
   employees: employee => <EmployeeRow employee={employee} />,
   leads: lead => <LeadRow lead={lead} />,
   accounts: account => <CustomerRow account={account} />,
-  projects: project => <ProjectRow project={project} />,
-  tasks: task => <TaskRow task={task} />,
+  projects: project => <ProjectListRow project={project} />,
+  tasks: task => <TaskListRow task={task} />,
   tickets: ticket => <TicketRow ticket={ticket} />,
   assets: asset => <AssetRow asset={asset} />,
 };

@@ -11,7 +11,7 @@ import {
   ValueRow,
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
-import {useOwnUser} from '../../services/api/account';
+import {useOwnUser} from '../../services/api/ownUser';
 import {DisplayNameSheet} from './DisplayNameSheet';
 import {LeaveOrganisationSheet} from './LeaveOrganisationSheet';
 
@@ -20,8 +20,8 @@ const ONLINE_ACTION = {isOnlineOnly: true, allowsExpiredPlan: true};
 export function AccountScreen({navigation}) {
   const user = useOwnUser();
   const {tenant, role} = useTenant();
-  const [sheetName, setSheetName] = useState(null);
-  const closeSheet = () => setSheetName(null);
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
 
   return (
     <Page title="Account">
@@ -32,7 +32,7 @@ export function AccountScreen({navigation}) {
           <ValueRow
             label="Display name"
             value={user.displayName}
-            onPress={() => setSheetName('name')}
+            onPress={() => setOpenSheet('name')}
           />
         </RowGroup>
         <RowGroup title={tenant.name}>
@@ -41,7 +41,7 @@ export function AccountScreen({navigation}) {
             {...ONLINE_ACTION}
             label="Leave organisation"
             icon="exit-run"
-            onPress={() => setSheetName('leave')}
+            onPress={() => setOpenSheet('leave')}
           />
         </RowGroup>
         <RowGroup title="Your account">
@@ -54,7 +54,7 @@ export function AccountScreen({navigation}) {
             {...ONLINE_ACTION}
             label="Sign out everywhere"
             icon="devices"
-            onPress={() => setSheetName('signOut')}
+            onPress={() => setOpenSheet('signOut')}
           />
           <ListRow
             title="Delete account"
@@ -64,9 +64,9 @@ export function AccountScreen({navigation}) {
           />
         </RowGroup>
       </ScrollBody>
-      {sheetName === 'name' && <DisplayNameSheet onClose={closeSheet} />}
-      {sheetName === 'leave' && <LeaveOrganisationSheet onClose={closeSheet} />}
-      {sheetName === 'signOut' && <SignOutSheet isEverywhere onClose={closeSheet} />}
+      {openSheet === 'name' && <DisplayNameSheet onClose={closeSheet} />}
+      {openSheet === 'leave' && <LeaveOrganisationSheet onClose={closeSheet} />}
+      {openSheet === 'signOut' && <SignOutSheet isEverywhere onClose={closeSheet} />}
     </Page>
   );
 }

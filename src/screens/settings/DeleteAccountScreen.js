@@ -13,7 +13,7 @@ import {
 import {useProfile} from '../../context/UserSessionContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useQueueLength} from '../../hooks/useQueueLength';
-import {useAccountWrites, useSolelyAdministeredTenantsQuery} from '../../services/api/account';
+import {useOwnUserWrites, useSolelyAdministeredTenantsQuery} from '../../services/api/ownUser';
 import {useTenantWrites} from '../../services/api/tenants';
 import {notifyError, notifySuccess} from '../../utils/notifications';
 import {formatCount} from '../../utils/text';
@@ -24,7 +24,7 @@ export function DeleteAccountScreen() {
   const entryCount = useQueueLength();
   const query = useSolelyAdministeredTenantsQuery();
   const {deleteTenant, leaveTenant} = useTenantWrites();
-  const {deleteAccount} = useAccountWrites();
+  const {deleteAccount} = useOwnUserWrites();
   const [decisionsById, setDecisionsById] = useState({});
   const [isConfirming, setIsConfirming] = useState(false);
   const tenants = query.data?.items ?? [];

@@ -1,6 +1,6 @@
 import {FormSheet, TextInputField} from '../../components';
 import {useApiForm} from '../../hooks/useApiForm';
-import {useOwnUser, useOwnUserUpdate} from '../../services/api/account';
+import {useOwnUser, useOwnUserUpdate} from '../../services/api/ownUser';
 
 export function DisplayNameSheet({onClose}) {
   const {displayName} = useOwnUser();

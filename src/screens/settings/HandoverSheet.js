@@ -10,15 +10,15 @@ import {
   WriteButton,
 } from '../../components';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useOtherMembersQuery} from '../../services/api/account';
 import {describeError} from '../../services/api/describeError';
+import {useOtherMembersQuery} from '../../services/api/ownUser';
 
 /** Calls `onConfirm(member)` with the member who is to take over `tenant` as its Tenant Admin. */
 export function HandoverSheet({tenant, message, confirmLabel, onConfirm, onClose}) {
   const query = useOtherMembersQuery(tenant.id);
   const [successor, setSuccessor] = useState(null);
   const [error, setError] = useState(null);
-  const [handOver, isHandingOver] = useAsyncAction(async () => {
+  const [confirmHandover, isHandingOver] = useAsyncAction(async () => {
     await onConfirm(successor);
     onClose();
   }, setError);
@@ -32,7 +32,7 @@ export function HandoverSheet({tenant, message, confirmLabel, onConfirm, onClose
         allowsExpiredPlan
         isDisabled={!successor}
         isLoading={isHandingOver}
-        onPress={handOver}
+        onPress={confirmHandover}
       />
     </>
   );

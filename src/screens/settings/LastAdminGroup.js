@@ -24,8 +24,8 @@ function describeDecision(decision) {
  * `decision` is `{successor}`, whose value is null for deletion, and is undefined until they choose.
  */
 export function LastAdminGroup({tenant, decision, onDecide}) {
-  const [sheetName, setSheetName] = useState(null);
-  const closeSheet = () => setSheetName(null);
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
 
   return (
     <>
@@ -42,7 +42,7 @@ export function LastAdminGroup({tenant, decision, onDecide}) {
             icon="account-switch-outline"
             isOnlineOnly
             allowsExpiredPlan
-            onPress={() => setSheetName('handover')}
+            onPress={() => setOpenSheet('handover')}
           />
         )}
         {!decision && (
@@ -52,11 +52,11 @@ export function LastAdminGroup({tenant, decision, onDecide}) {
             isDestructive
             isOnlineOnly
             allowsExpiredPlan
-            onPress={() => setSheetName('delete')}
+            onPress={() => setOpenSheet('delete')}
           />
         )}
       </RowGroup>
-      {sheetName === 'handover' && (
+      {openSheet === 'handover' && (
         <HandoverSheet
           tenant={tenant}
           message="Who becomes its Tenant Admin when your account is deleted?"
@@ -65,7 +65,7 @@ export function LastAdminGroup({tenant, decision, onDecide}) {
           onClose={closeSheet}
         />
       )}
-      {sheetName === 'delete' && (
+      {openSheet === 'delete' && (
         <DeleteOrganisationSheet
           tenant={tenant}
           confirmLabel="Delete with my account"

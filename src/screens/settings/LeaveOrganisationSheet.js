@@ -1,6 +1,6 @@
 import {ConfirmSheet, FallbackSheet} from '../../components';
 import {useTenant} from '../../context/TenantContext';
-import {useSolelyAdministeredTenantsQuery} from '../../services/api/account';
+import {useSolelyAdministeredTenantsQuery} from '../../services/api/ownUser';
 import {useTenantWrites} from '../../services/api/tenants';
 import {notifySuccess} from '../../utils/notifications';
 import {HandoverSheet} from './HandoverSheet';

@@ -11,7 +11,7 @@ import {
 import {PLANS} from '../../config/plans';
 import {useTenant} from '../../context/TenantContext';
 import {useQueueLength} from '../../hooks/useQueueLength';
-import {useOwnUser} from '../../services/api/account';
+import {useOwnUser} from '../../services/api/ownUser';
 import {BiometricLockRow} from './BiometricLockRow';
 
 export function SettingsScreen({navigation}) {

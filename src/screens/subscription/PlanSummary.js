@@ -9,7 +9,7 @@ import {
 } from '../../components';
 import {PLANS} from '../../config/plans';
 import {SPACING} from '../../theme';
-import {formatDate} from '../../utils/dates';
+import {formatCalendarDate} from '../../utils/dates';
 import {describePlanStatus, describeSeats} from '../../utils/planStatus';
 
 export function PlanSummary({subscription}) {
@@ -35,7 +35,7 @@ export function PlanSummary({subscription}) {
       <RowSeparator />
       <ValueRow
         label={planStatus === 'active' ? 'Ends' : 'Ended'}
-        value={planExpiresOn ? formatDate(planExpiresOn) : 'Never'}
+        value={planExpiresOn ? formatCalendarDate(planExpiresOn) : 'Never'}
       />
     </Surface>
   );

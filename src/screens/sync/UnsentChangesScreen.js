@@ -14,8 +14,8 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useStore} from '../../hooks/useStore';
 import {describeError} from '../../services/api/describeError';
 import {joinDetails} from '../../utils/text';
-import {describeEntry} from './describeEntry';
-import {EntrySheet} from './EntrySheet';
+import {describeUnsentReason} from './describeUnsentReason';
+import {QueueEntrySheet} from './QueueEntrySheet';
 
 const EMPTY_STATE = {
   icon: 'cloud-check-outline',
@@ -67,7 +67,7 @@ export function UnsentChangesScreen() {
             title={entry.label}
             subtitle={joinDetails(
               memberships.length > 1 && getTenantName(entry),
-              entry.state === 'unsent' && describeEntry(entry),
+              entry.state === 'unsent' && describeUnsentReason(entry),
             )}
             leading={
               entry.state === 'unsent' ? (
@@ -81,7 +81,7 @@ export function UnsentChangesScreen() {
         )}
       />
       {selectedEntry && (
-        <EntrySheet
+        <QueueEntrySheet
           entry={selectedEntry}
           tenantName={getTenantName(selectedEntry)}
           onClose={() => setSelectedId(null)}

@@ -7,11 +7,11 @@ import {
   SegmentField,
   TextInputField,
 } from '../../components';
-import {PRIORITIES} from '../../config/priorities';
+import {PRIORITY_LEVELS} from '../../config/priorities';
 import {TASK_STATUSES} from '../../config/taskStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
-import {useHandover} from '../../hooks/useHandover';
+import {useReassignment} from '../../hooks/useReassignment';
 import {useProjectNamePrediction} from '../../services/api/projects';
 import {useTaskQuery, useTaskWrites} from '../../services/api/tasks';
 import {listOptions} from '../../utils/options';
@@ -19,7 +19,7 @@ import {listOptions} from '../../utils/options';
 function TaskForm({task, projectId = null}) {
   const {userId} = useTenant();
   const {createTask, updateTask} = useTaskWrites();
-  const handover = useHandover('tasks', task);
+  const reassignment = useReassignment('tasks', task);
   const predictNames = useProjectNamePrediction();
   const form = useApiForm({
     schemaName: 'TaskCreate',
@@ -37,7 +37,7 @@ function TaskForm({task, projectId = null}) {
         ? updateTask(task, changedValues, predictNames(changedValues))
         : createTask(values, predictNames(values)),
     successMessage: task ? 'Task saved' : 'Task added',
-    onSaved: () => handover.closeForm(form.getValues('assigneeId')),
+    onSaved: () => reassignment.closeForm(form.getValues('assigneeId')),
   });
 
   return (
@@ -58,7 +58,7 @@ function TaskForm({task, projectId = null}) {
         name="assigneeId"
         label="Assignee"
         noneLabel="Unassigned"
-        hint={handover.warning}
+        hint={reassignment.warning}
       />
       <DateField
         form={form}
@@ -71,7 +71,7 @@ function TaskForm({task, projectId = null}) {
         form={form}
         name="priority"
         label="Priority"
-        options={listOptions(PRIORITIES)}
+        options={listOptions(PRIORITY_LEVELS)}
       />
       {task && (
         <SegmentField

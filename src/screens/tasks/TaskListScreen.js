@@ -12,11 +12,11 @@ import {
   TransferMenu,
   WriteButton,
 } from '../../components';
-import {PRIORITIES} from '../../config/priorities';
+import {PRIORITY_LEVELS} from '../../config/priorities';
 import {useTenant} from '../../context/TenantContext';
 import {useTasksQuery} from '../../services/api/tasks';
 import {ANY_OPTION, listOptions} from '../../utils/options';
-import {TaskRow} from './TaskRow';
+import {TaskListRow} from './TaskListRow';
 
 const VIEWS = {
   own: {label: 'My tasks', emptyTitle: 'Nothing assigned to you'},
@@ -56,7 +56,7 @@ export function TaskListScreen({navigation, route}) {
         form={form}
         name="priority"
         label="Priority"
-        options={[ANY_OPTION, ...listOptions(PRIORITIES)]}
+        options={[ANY_OPTION, ...listOptions(PRIORITY_LEVELS)]}
       />
       <ProjectField form={form} noneLabel="Any" />
       {view !== 'own' && (
@@ -92,7 +92,7 @@ export function TaskListScreen({navigation, route}) {
       <RecordList
         key={view}
         list={list}
-        renderRow={task => <TaskRow task={task} />}
+        renderRow={task => <TaskListRow task={task} />}
         getSectionTitle={isOpen ? task => getDueSection(task, today) : undefined}
         isFiltered={hasActiveFilter({...filters, search})}
         emptyState={{

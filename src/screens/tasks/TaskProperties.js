@@ -9,7 +9,7 @@ import {
   ToneBadge,
   ValueRow,
 } from '../../components';
-import {PRIORITIES} from '../../config/priorities';
+import {PRIORITY_LEVELS} from '../../config/priorities';
 import {TASK_STATUSES} from '../../config/taskStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useTaskWrites} from '../../services/api/tasks';
@@ -18,7 +18,7 @@ import {listOptions} from '../../utils/options';
 
 const CHOICE_SHEETS = {
   status: {title: 'Status', options: listOptions(TASK_STATUSES)},
-  priority: {title: 'Priority', options: listOptions(PRIORITIES)},
+  priority: {title: 'Priority', options: listOptions(PRIORITY_LEVELS)},
 };
 
 /** The task's fields. An editor changes its status and priority in place. */
@@ -47,7 +47,7 @@ export function TaskProperties({task}) {
         <ProjectValueRow projectId={task.projectId} projectName={task.projectName} />
         <DueValueRow record={task} />
         <ValueRow label="Priority" onPress={buildOpener('priority')}>
-          <ToneBadge {...PRIORITIES[task.priority]} />
+          <ToneBadge {...PRIORITY_LEVELS[task.priority]} />
         </ValueRow>
       </RowGroup>
       {editedField && (

@@ -7,7 +7,7 @@ import {SPACING} from '../../theme';
 import {formatInstant} from '../../utils/dates';
 import {formatCount} from '../../utils/text';
 
-function Comment({comment}) {
+function CommentBubble({comment}) {
   const {tenant, today} = useTenant();
   const authorName = useMemberNameLookup()(comment.authorId) ?? 'A member';
   return (
@@ -43,7 +43,7 @@ export function CommentThread({ticket: {comments = [], commentCount}}) {
           </AppText>
         )}
         {comments.map(comment => (
-          <Comment key={comment.id} comment={comment} />
+          <CommentBubble key={comment.id} comment={comment} />
         ))}
       </View>
     </View>

@@ -7,8 +7,8 @@ import {
   SegmentField,
   TextInputField,
 } from '../../components';
-import {PRIORITIES} from '../../config/priorities';
-import {useHandover} from '../../hooks/useHandover';
+import {PRIORITY_LEVELS} from '../../config/priorities';
+import {useReassignment} from '../../hooks/useReassignment';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useAccountNamePrediction} from '../../services/api/accounts';
 import {useTicketQuery, useTicketWrites} from '../../services/api/tickets';
@@ -16,7 +16,7 @@ import {listOptions} from '../../utils/options';
 
 function TicketForm({ticket, accountId = null}) {
   const {createTicket, updateTicket} = useTicketWrites();
-  const handover = useHandover('tickets', ticket);
+  const reassignment = useReassignment('tickets', ticket);
   const predictNames = useAccountNamePrediction();
   const form = useRecordForm({
     collection: 'tickets',
@@ -34,7 +34,7 @@ function TicketForm({ticket, accountId = null}) {
         ? updateTicket(ticket, changedValues, predictNames(changedValues))
         : createTicket(values, predictNames(values)),
     successMessage: ticket ? 'Ticket saved' : 'Ticket added',
-    onSaved: () => handover.closeForm(form.getValues('assigneeId')),
+    onSaved: () => reassignment.closeForm(form.getValues('assigneeId')),
   });
 
   return (
@@ -62,13 +62,13 @@ function TicketForm({ticket, accountId = null}) {
         name="assigneeId"
         label="Assignee"
         noneLabel="Unassigned"
-        hint={handover.warning}
+        hint={reassignment.warning}
       />
       <SegmentField
         form={form}
         name="priority"
         label="Priority"
-        options={listOptions(PRIORITIES)}
+        options={listOptions(PRIORITY_LEVELS)}
       />
       <CustomFieldInputs form={form} />
     </FormPage>

@@ -13,7 +13,7 @@ import {
   TransferMenu,
   WriteButton,
 } from '../../components';
-import {PRIORITIES} from '../../config/priorities';
+import {PRIORITY_LEVELS} from '../../config/priorities';
 import {TICKET_STATUSES} from '../../config/ticketStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useTicketsQuery} from '../../services/api/tickets';
@@ -61,7 +61,7 @@ export function TicketListScreen({navigation, route}) {
         form={form}
         name="priority"
         label="Priority"
-        options={[ANY_OPTION, ...listOptions(PRIORITIES)]}
+        options={[ANY_OPTION, ...listOptions(PRIORITY_LEVELS)]}
       />
       <CustomerField form={form} noneLabel="Any" />
       <MemberField form={form} name="assigneeId" label="Assignee" noneLabel="Anyone" />

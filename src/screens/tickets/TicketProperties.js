@@ -11,10 +11,10 @@ import {
   ToneBadge,
   ValueRow,
 } from '../../components';
-import {PRIORITIES} from '../../config/priorities';
+import {PRIORITY_LEVELS} from '../../config/priorities';
 import {TICKET_STATUSES} from '../../config/ticketStatuses';
 import {useTenant} from '../../context/TenantContext';
-import {useHandover} from '../../hooks/useHandover';
+import {useReassignment} from '../../hooks/useReassignment';
 import {useTicketWrites} from '../../services/api/tickets';
 import {formatInstant} from '../../utils/dates';
 import {notifyError, notifyWriteOutcome} from '../../utils/notifications';
@@ -23,7 +23,7 @@ import {listOptions} from '../../utils/options';
 /** The ticket's status, assignee and priority, each changed in place when `isEditable`. */
 export function TicketProperties({ticket, isEditable}) {
   const navigation = useNavigation();
-  const handover = useHandover('tickets', ticket);
+  const reassignment = useReassignment('tickets', ticket);
   const [newAssignee, setNewAssignee] = useState(null);
   const {tenant, today} = useTenant();
   const {updateTicket} = useTicketWrites();
@@ -44,7 +44,7 @@ export function TicketProperties({ticket, isEditable}) {
     const {value} = option;
     if (field === 'status' && value === 'closed') {
       setOpenSheet('closing');
-    } else if (field === 'assigneeId' && handover.leavesScope(value)) {
+    } else if (field === 'assigneeId' && reassignment.leavesScope(value)) {
       setNewAssignee(option);
     } else if (value !== ticket[field]) {
       updateTicket(ticket, {[field]: value}).catch(notifyError);
@@ -72,7 +72,7 @@ export function TicketProperties({ticket, isEditable}) {
         </ValueRow>
         <CustomerValueRow accountId={ticket.accountId} accountName={ticket.accountName} />
         <ValueRow label="Priority" onPress={buildOpener('priority')}>
-          <ToneBadge {...PRIORITIES[ticket.priority]} />
+          <ToneBadge {...PRIORITY_LEVELS[ticket.priority]} />
         </ValueRow>
         <ValueRow label="Opened" value={formatInstant(tenant, ticket.createdAt, today)} />
       </RowGroup>
@@ -85,7 +85,7 @@ export function TicketProperties({ticket, isEditable}) {
       {openSheet === 'priority' && (
         <ChoiceSheet
           title="Priority"
-          options={listOptions(PRIORITIES)}
+          options={listOptions(PRIORITY_LEVELS)}
           {...buildSheetProps('priority')}
         />
       )}

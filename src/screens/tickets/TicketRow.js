@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ListRow, PENDING_LABEL, StatusIndicator, SyncMarker, ToneBadge} from '../../components';
-import {PRIORITIES} from '../../config/priorities';
+import {PRIORITY_LEVELS} from '../../config/priorities';
 import {TICKET_STATUSES} from '../../config/ticketStatuses';
 import {useMemberNameLookup} from '../../services/api/directory';
 import {SPACING} from '../../theme';
@@ -26,7 +26,7 @@ function TicketRowContent({ticket, showsCustomer = true}) {
           {ticket.isPending ? (
             <SyncMarker />
           ) : (
-            ticket.priority === 'high' && <ToneBadge {...PRIORITIES.high} />
+            ticket.priority === 'high' && <ToneBadge {...PRIORITY_LEVELS.high} />
           )}
         </View>
       }

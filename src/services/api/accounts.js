@@ -33,8 +33,8 @@ export const ACCOUNT_NAMES = defineNameDirectory(ACCOUNTS);
  * @param {import('./schema').operations['listAccounts']['parameters']['query']} filters
  * @returns {{data?: Schemas['Account'][]}}
  */
-export function useAccountsQuery(filters, options) {
-  return useListQuery(ACCOUNTS, filters, options);
+export function useAccountsQuery(filters) {
+  return useListQuery(ACCOUNTS, filters);
 }
 
 /** @returns {{data?: Schemas['Account']}} */

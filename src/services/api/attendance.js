@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useTenant} from '../../context/TenantContext';
-import {formatDate, getTenantDate, getTenantTime} from '../../utils/dates';
+import {formatCalendarDate, getTenantDate, getTenantTime} from '../../utils/dates';
 import {compareBy, compareDescendingBy} from '../../utils/text';
 import {applyEffectsToList} from '../offline/applyEffects';
 import {applyEffectsToDay, applyEffectsToHistory, compareByCheckIn} from './attendanceDays';
@@ -52,7 +52,6 @@ export function useOwnRecordsTodayQuery() {
     {
       belongsInList: isOwnRecordToday,
       compareRecords: compareByCheckIn,
-      findCachedRecord: () => undefined,
     },
   );
   return {status: records.length > 0 ? 'ready' : status, records};
@@ -74,7 +73,7 @@ export function useRosterQuery(filters) {
   return {...list, data};
 }
 
-export function describeHistoryResource(query) {
+export function buildHistoryResource(query) {
   return {path: '/attendance/history', query, dependsOn: DAY_DEPENDENCIES};
 }
 
@@ -84,7 +83,7 @@ export function describeHistoryResource(query) {
  */
 export function useAttendanceHistoryQuery(query) {
   const tenantContext = useTenant();
-  const history = useResourceQuery(describeHistoryResource(query));
+  const history = useResourceQuery(buildHistoryResource(query));
   const effects = useWriteEffects(ATTENDANCE.name, history.requestedAt);
   const data = useMemo(
     () => history.data && applyEffectsToHistory(history.data, effects, tenantContext),
@@ -99,8 +98,8 @@ export function useAttendanceWrites() {
   const missingRecordWrites = useQueuedWrites(MISSING_RECORDS);
 
   const describeTap = instant =>
-    `${formatDate(getTenantDate(tenant, instant), 'd MMM')} at ${getTenantTime(tenant, instant)}`;
-  const describeDay = day => `${day.employeeName}, ${formatDate(day.date, 'd MMM')}`;
+    `${formatCalendarDate(getTenantDate(tenant, instant), 'd MMM')} at ${getTenantTime(tenant, instant)}`;
+  const describeDay = day => `${day.employeeName}, ${formatCalendarDate(day.date, 'd MMM')}`;
   const predictCheckIn = checkIn => ({
     date: getTenantDate(tenant, checkIn),
     isLate: getTenantTime(tenant, checkIn) > tenant.lateThreshold,

@@ -1,6 +1,6 @@
 import {MINUTE_MS} from '../../utils/dates';
 import {haveSameItems} from '../../utils/haveSameItems';
-import {compareBy} from '../../utils/text';
+import {compareBy, compareDescendingBy} from '../../utils/text';
 import {isInWorkWeek} from '../../utils/workingDates';
 import {applyEffectsToList} from '../offline/applyEffects';
 
@@ -40,7 +40,6 @@ export function applyEffectsToDay(day, effects, tenantContext) {
   const records = applyEffectsToList(day.records, effects, {
     belongsInList: record => isRecordOfDay(record, day),
     compareRecords: compareByCheckIn,
-    findCachedRecord: () => undefined,
   });
   if (haveSameItems(records, day.records)) {
     return day;
@@ -69,5 +68,5 @@ export function applyEffectsToHistory(history, effects, tenantContext) {
   return [...daysByDate.values()]
     .map(day => applyEffectsToDay(day, effects, tenantContext))
     .filter(day => day.status)
-    .sort((first, second) => (first.date < second.date ? 1 : -1));
+    .sort(compareDescendingBy(day => day.date));
 }

@@ -2,8 +2,9 @@ import {useTenant} from '../../context/TenantContext';
 import {useUserSession} from '../../context/UserSessionContext';
 import {useStore} from '../../hooks/useStore';
 import {shiftDate} from '../../utils/dates';
+import {compareByDueDate} from '../../utils/dueDates';
 import {isSameLabel} from '../../utils/labels';
-import {compareBy, compareDescendingBy} from '../../utils/text';
+import {compareDescendingBy} from '../../utils/text';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
 import {useQueuedWrites} from './hooks/useQueuedWrites';
@@ -13,7 +14,6 @@ import {useResourceQuery} from './hooks/useResourceQuery';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 export const EXPIRY_WARNING_DAY_COUNT = 30;
-const LAST_DATE = '9999-12-31';
 
 /** Derived on the phone, because a cached `expiryStatus` goes out of date and a queued write has none. */
 export function getExpiryStatus({expiresOn}, today) {
@@ -34,7 +34,7 @@ export const DOCUMENTS = defineCollection({
   },
   getComparator: ({sort}) =>
     sort === 'expiresOn'
-      ? compareBy(document => `${document.expiresOn ?? LAST_DATE} ${document.id}`)
+      ? compareByDueDate('expiresOn')
       : compareDescendingBy(document => document.createdAt),
 });
 
@@ -46,8 +46,8 @@ export function getDocumentContentPath(document) {
  * @param {import('./schema').operations['listDocuments']['parameters']['query']} filters
  * @returns {{data?: Schemas['Document'][]}}
  */
-export function useDocumentsQuery(filters, options) {
-  return useListQuery(DOCUMENTS, filters, options);
+export function useDocumentsQuery(filters) {
+  return useListQuery(DOCUMENTS, filters);
 }
 
 /** @returns {{data?: Schemas['Document']}} */

@@ -20,8 +20,8 @@ export const EMPLOYEES = defineCollection({
  * @param {import('./schema').operations['listEmployees']['parameters']['query']} filters
  * @returns {{data?: Schemas['Employee'][]}}
  */
-export function useEmployeesQuery(filters, options) {
-  return useListQuery(EMPLOYEES, filters, options);
+export function useEmployeesQuery(filters) {
+  return useListQuery(EMPLOYEES, filters);
 }
 
 /** @returns {{data?: Schemas['Employee']}} */

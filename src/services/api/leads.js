@@ -4,7 +4,7 @@ import {omitBlankValues} from '../../utils/blankValues';
 import {ACCOUNTS} from './accounts';
 import {defineCollection} from './hooks/defineCollection';
 import {buildChangeEffect, useRecordChanges} from './hooks/recordChanges';
-import {useKnownRecords} from './hooks/useKnownRecords';
+import {useCachedRecords} from './hooks/useCachedRecords';
 import {useListQuery} from './hooks/useListQuery';
 import {useQueuedWrites} from './hooks/useQueuedWrites';
 import {useRecordQuery} from './hooks/useRecordQuery';
@@ -32,8 +32,8 @@ export const LEADS = defineCollection({
  * @param {import('./schema').operations['listLeads']['parameters']['query']} filters
  * @returns {{data?: Schemas['Lead'][]}}
  */
-export function useLeadsQuery(filters, options) {
-  return useListQuery(LEADS, filters, options);
+export function useLeadsQuery(filters) {
+  return useListQuery(LEADS, filters);
 }
 
 /** @returns {{data?: Schemas['Lead']}} */
@@ -66,7 +66,7 @@ export function useLeadTotalsQuery(filters) {
  * @returns {Schemas['DuplicateLead'][]}
  */
 export function useDuplicateLeads({email, phone, excludeId}) {
-  const listKnownLeads = useKnownRecords(LEADS);
+  const listCachedLeads = useCachedRecords(LEADS);
   const duplicates = useResourceQuery({
     path: '/leads/duplicates',
     query: omitBlankValues({email, phone, excludeId}),
@@ -74,7 +74,7 @@ export function useDuplicateLeads({email, phone, excludeId}) {
     isPersisted: false,
     isEnabled: Boolean(email || phone),
   });
-  return duplicates.data?.items ?? findDuplicateLeads(listKnownLeads(), {email, phone, excludeId});
+  return duplicates.data?.items ?? findDuplicateLeads(listCachedLeads(), {email, phone, excludeId});
 }
 
 function buildCreationEffect(collection, id, values) {

@@ -1,5 +1,5 @@
 import {useTenant} from '../../context/TenantContext';
-import {formatDate} from '../../utils/dates';
+import {formatCalendarDate} from '../../utils/dates';
 import {compareBy, compareDescendingBy} from '../../utils/text';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
@@ -52,7 +52,7 @@ export function useOthersAwayQuery(request) {
 }
 
 function describeRequest({employeeName, start}) {
-  return `${employeeName ? `${employeeName}, ` : ''}from ${formatDate(start, 'd MMM')}`;
+  return `${employeeName ? `${employeeName}, ` : ''}from ${formatCalendarDate(start, 'd MMM')}`;
 }
 
 /** `preview` holds the `days` and `employeeName` that the form shows, which the server decides. */

@@ -28,8 +28,8 @@ export const LEDGER = defineCollection({
  * @param {LedgerFilters} filters
  * @returns {{data?: Schemas['LedgerEntry'][]}}
  */
-export function useLedgerQuery(filters, options) {
-  return useListQuery(LEDGER, filters, options);
+export function useLedgerQuery(filters) {
+  return useListQuery(LEDGER, filters);
 }
 
 /** @returns {{data?: Schemas['LedgerEntry']}} */

@@ -20,8 +20,8 @@ export const MEMBERS = defineCollection({
  * @param {import('./schema').operations['listMembers']['parameters']['query']} filters
  * @returns {{data?: Schemas['Member'][]}}
  */
-export function useMembersQuery(filters, options) {
-  return useListQuery(MEMBERS, filters, options);
+export function useMembersQuery(filters) {
+  return useListQuery(MEMBERS, filters);
 }
 
 /** @returns {{data?: Schemas['AssignableRoles']}} */

@@ -9,7 +9,7 @@ import {useResourceQuery} from './hooks/useResourceQuery';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /** The collections from which a draft is calculated. */
-const RUN_INPUTS = ['payroll', 'employees', 'leave', 'holidays', 'tenant'];
+const RUN_DEPENDENCIES = ['payroll', 'employees', 'leave', 'holidays', 'tenant'];
 
 const compareByEmployeeName = compareBy(record => record.employeeName);
 const compareLatestPeriodFirst = compareDescendingBy(record => record.periodStart);
@@ -53,7 +53,7 @@ export function useRunChecksQuery(run) {
   const isDraft = run.status === 'draft';
   const query = useResourceQuery({
     path: `/payroll/${run.id}/checks`,
-    dependsOn: RUN_INPUTS,
+    dependsOn: RUN_DEPENDENCIES,
     isPersisted: false,
     isEnabled: isDraft,
   });

@@ -6,7 +6,7 @@ import {useTenant} from '../../context/TenantContext';
 import {getMonthRange} from '../../utils/dates';
 import {ACCOUNT_NAMES, ACCOUNTS} from './accounts';
 import {ASSETS} from './assets';
-import {describeHistoryResource, ROSTER} from './attendance';
+import {buildHistoryResource, ROSTER} from './attendance';
 import {EMPLOYEE_NAMES} from './directory';
 import {DOCUMENTS} from './documents';
 import {EMPLOYEES} from './employees';
@@ -30,7 +30,7 @@ function listPrefetchedQueries({employeeId, getScope, hasPermission, today, user
   const canView = module => hasPermission(`${module}:view`);
   const canViewOthers = module => canView(module) && getScope(module) !== 'own';
   const buildList = (collection, filters = {}) => buildListOptions(collection, filters, sendRead);
-  const ownHistory = describeHistoryResource({employeeId, ...getMonthRange(today)});
+  const ownHistory = buildHistoryResource({employeeId, ...getMonthRange(today)});
   return [
     canView('tasks') && buildList(TASKS, {assigneeId: userId, isOpen: true, sort: 'dueDate'}),
     canView('tasks') && buildList(TASKS, {isOpen: true, sort: 'dueDate'}),

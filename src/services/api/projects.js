@@ -36,8 +36,8 @@ export const PROJECT_NAMES = defineNameDirectory(PROJECTS, {isOpen: matchesIsOpe
  * @param {import('./schema').operations['listProjects']['parameters']['query']} filters
  * @returns {{data?: Schemas['Project'][]}}
  */
-export function useProjectsQuery(filters, options) {
-  return useListQuery(PROJECTS, filters, options);
+export function useProjectsQuery(filters) {
+  return useListQuery(PROJECTS, filters);
 }
 
 /** @returns {{data?: Schemas['Project']}} */

@@ -3,7 +3,7 @@ import {useTenant} from '../../context/TenantContext';
 import {ACCOUNTS} from './accounts';
 import {ASSETS} from './assets';
 import {EMPLOYEES} from './employees';
-import {useKnownRecords} from './hooks/useKnownRecords';
+import {useCachedRecords} from './hooks/useCachedRecords';
 import {useListQuery} from './hooks/useListQuery';
 import {useResourceQuery} from './hooks/useResourceQuery';
 import {LEADS} from './leads';
@@ -34,13 +34,13 @@ export function listSearchableModules({hasPermission}) {
 /** Returns a function that finds a module's group among the records on the phone. */
 function useCachedSearch(search) {
   const recordListers = {
-    employees: useKnownRecords(EMPLOYEES),
-    leads: useKnownRecords(LEADS),
-    accounts: useKnownRecords(ACCOUNTS),
-    projects: useKnownRecords(PROJECTS),
-    tasks: useKnownRecords(TASKS),
-    tickets: useKnownRecords(TICKETS),
-    assets: useKnownRecords(ASSETS),
+    employees: useCachedRecords(EMPLOYEES),
+    leads: useCachedRecords(LEADS),
+    accounts: useCachedRecords(ACCOUNTS),
+    projects: useCachedRecords(PROJECTS),
+    tasks: useCachedRecords(TASKS),
+    tickets: useCachedRecords(TICKETS),
+    assets: useCachedRecords(ASSETS),
   };
   return function findCachedGroup(module) {
     const {matchesFilters, getComparator} = COLLECTIONS[module];

@@ -28,8 +28,8 @@ export const TASKS = defineCollection({
  * @param {import('./schema').operations['listTasks']['parameters']['query']} filters
  * @returns {{data?: Schemas['Task'][]}}
  */
-export function useTasksQuery(filters, options) {
-  return useListQuery(TASKS, filters, options);
+export function useTasksQuery(filters) {
+  return useListQuery(TASKS, filters);
 }
 
 /** @returns {{data?: Schemas['Task']}} */

@@ -22,8 +22,8 @@ export const TICKETS = defineCollection({
  * @param {import('./schema').operations['listTickets']['parameters']['query']} filters
  * @returns {{data?: Schemas['TicketListItem'][]}}
  */
-export function useTicketsQuery(filters, options) {
-  return useListQuery(TICKETS, filters, options);
+export function useTicketsQuery(filters) {
+  return useListQuery(TICKETS, filters);
 }
 
 /** @returns {{data?: Schemas['Ticket']}} */

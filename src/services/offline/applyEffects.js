@@ -60,7 +60,7 @@ function mergeSortedRows(rows, newRows, compareRecords) {
 export function applyEffectsToList(
   rows,
   effects,
-  {belongsInList, compareRecords, findCachedRecord},
+  {belongsInList, compareRecords, findCachedRecord = () => undefined},
 ) {
   if (effects.length === 0) {
     return rows;

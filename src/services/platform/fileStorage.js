@@ -1,6 +1,6 @@
 import {Platform} from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
-import {v4 as createUuid} from 'uuid';
+import {v4 as generateUuid} from 'uuid';
 import {toFilePath, toFileUri, toSafeFileName} from './filePaths';
 
 const {fs} = ReactNativeBlobUtil;
@@ -31,7 +31,7 @@ async function deletePath(path) {
 
 /** The result holds a key and no path, because an iOS app's container moves when it is updated. */
 async function copyToAppStorage(file) {
-  const storageKey = createUuid();
+  const storageKey = generateUuid();
   const path = getStoredFilePath(storageKey);
   try {
     await fs.cp(getFilePath(file), path);
@@ -73,7 +73,7 @@ function getMimeType(responseHeaders) {
 /** A rejection has the HTTP `status`, or none after a network failure, and leaves no file. */
 async function downloadFile({url, headers, fileName}) {
   // One directory per download lets the file keep its name in the share sheet.
-  const directory = `${getDownloadDirectory()}/${createUuid()}`;
+  const directory = `${getDownloadDirectory()}/${generateUuid()}`;
   const path = `${directory}/${toSafeFileName(fileName)}`;
   try {
     const {status, headers: responseHeaders} = await fetchToPath({url, headers, path});

@@ -8,7 +8,7 @@ import {
   RESULTS,
 } from 'react-native-permissions';
 
-const MAXIMUM_POSITION_AGE_MS = 30_000;
+const MAX_POSITION_AGE_MS = 30_000;
 
 async function requestIosPermission() {
   const result = await request(PERMISSIONS.IOS.LOCATION_WHEN_IN_USE);
@@ -55,7 +55,7 @@ function readPosition({timeoutMs, isPrecise}) {
         // A finer iOS accuracy waits for a GPS fix, which rarely arrives indoors.
         accuracy: {android: isPrecise ? 'high' : 'balanced', ios: 'hundredMeters'},
         timeout: timeoutMs,
-        maximumAge: MAXIMUM_POSITION_AGE_MS,
+        maximumAge: MAX_POSITION_AGE_MS,
         showLocationDialog: false,
         forceRequestLocation: true,
       },

@@ -1,8 +1,8 @@
 // A name directory lists the names of a collection's records, also to members who cannot open them.
-import {applyEffectsToList} from '../../offline/applyEffects';
 import {compareBy} from '../../../utils/text';
+import {applyEffectsToList} from '../../offline/applyEffects';
 import {defineCollection} from './defineCollection';
-import {useKnownRecords} from './useKnownRecords';
+import {useCachedRecords} from './useCachedRecords';
 import {useListQuery} from './useListQuery';
 import {useWriteEffects} from './useWriteEffects';
 
@@ -25,13 +25,13 @@ export function defineNameDirectory(source, filterMatchers) {
 export function useNameDirectoryQuery(directory, filters) {
   const list = useListQuery(directory, filters);
   const effects = useWriteEffects(directory.source.name, list.firstPage?.requestedAt);
-  const listKnownRecords = useKnownRecords(directory.source);
+  const listCachedRecords = useCachedRecords(directory.source);
   const belongsInList = record => directory.matchesFilters(record, list.filters);
 
   let rows = list.data;
   if (list.isFromCache) {
-    const knownRows = [...(rows ?? []), ...listKnownRecords()];
-    const rowsById = new Map(knownRows.map(row => [row.id, row]));
+    const cachedRows = [...(rows ?? []), ...listCachedRecords()];
+    const rowsById = new Map(cachedRows.map(row => [row.id, row]));
     if (rowsById.size > 0) {
       rows = [...rowsById.values()].filter(belongsInList).sort(compareByName);
     }
@@ -42,16 +42,16 @@ export function useNameDirectoryQuery(directory, filters) {
   const data = applyEffectsToList(rows, effects, {
     belongsInList,
     compareRecords: compareByName,
-    findCachedRecord: () => undefined,
   });
   return {...list, status: 'ready', data};
 }
 
 /** Returns a function from an id to the name that the phone knows for it, if any. */
 export function useNameLookup(directory) {
-  const listKnownRecords = useKnownRecords(directory.source);
-  const listKnownNames = useKnownRecords(directory);
-  return id => [...listKnownRecords(), ...listKnownNames()].find(record => record.id === id)?.name;
+  const listCachedRecords = useCachedRecords(directory.source);
+  const listCachedNames = useCachedRecords(directory);
+  return id =>
+    [...listCachedRecords(), ...listCachedNames()].find(record => record.id === id)?.name;
 }
 
 /** Returns a function from a write's body to the `nameField` that the server will give its `idField`. */

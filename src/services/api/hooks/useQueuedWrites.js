@@ -106,10 +106,10 @@ export function useQueuedWrites(collection) {
         );
       },
 
-      /** Posts to `/{collection}/{id}/{subpath}`, and shows the new item in the record's array `field`. */
-      appendItem({label, id, field, subpath = field, body, predictedValues}) {
+      /** Posts to `/{collection}/{id}/{field}`, and shows the new item in the record's array `field`. */
+      appendItem({label, id, field, body, predictedValues}) {
         const item = {id: generateUuid(), ...body};
-        const request = {method: 'post', path: `${getRecordPath(id)}/${subpath}`, body: item};
+        const request = {method: 'post', path: `${getRecordPath(id)}/${field}`, body: item};
         return submitWrite(label, request, {
           type: 'append',
           recordId: id,

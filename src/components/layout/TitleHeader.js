@@ -6,7 +6,7 @@ import {IconAction} from '../IconAction';
 
 export const HEADER_HEIGHT = 52;
 
-export function PageHeader({title, actions, canGoBack}) {
+export function TitleHeader({title, actions, canGoBack}) {
   const navigation = useNavigation();
   const route = useRoute();
   const isFirstScreen = useNavigationState(state => state.routes[0].key === route.key);

@@ -51,7 +51,7 @@ export function useOtherMembersQuery(tenantId) {
   );
 }
 
-export function useAccountWrites() {
+export function useOwnUserWrites() {
   const {api, signOut} = useUserSession();
   return {
     signOutEverywhere: () =>

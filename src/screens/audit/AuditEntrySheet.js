@@ -3,7 +3,7 @@ import {AppText, BottomSheet, InlineNote, RowGroup, ValueRow} from '../../compon
 import {useTenant} from '../../context/TenantContext';
 import {SPACING} from '../../theme';
 import {joinDetails} from '../../utils/text';
-import {describeAction, describeChanges, formatFullInstant} from './describeEntry';
+import {describeAction, describeChanges, formatFullInstant} from './describeAuditEntry';
 import {useActorName} from './useActorName';
 
 function UpdateRow({label, from, to}) {
@@ -19,7 +19,7 @@ function UpdateRow({label, from, to}) {
 }
 
 /** Every value of one audit entry. */
-export function EntrySheet({entry, onClose}) {
+export function AuditEntrySheet({entry, onClose}) {
   const {tenant} = useTenant();
   const actorName = useActorName(entry);
   const changes = describeChanges(entry, tenant);

@@ -5,7 +5,7 @@ import {PROJECT_STATUSES} from '../../config/projectStatuses';
 import {joinDetails} from '../../utils/text';
 import {ProgressLine} from './ProjectProgress';
 
-function ProjectRowContent({project, showsCustomer = true}) {
+function ProjectListRowContent({project, showsCustomer = true}) {
   const navigation = useNavigation();
   const details = joinDetails(
     showsCustomer && project.accountName,
@@ -27,4 +27,4 @@ function ProjectRowContent({project, showsCustomer = true}) {
   );
 }
 
-export const ProjectRow = memo(ProjectRowContent);
+export const ProjectListRow = memo(ProjectListRowContent);

@@ -10,7 +10,7 @@ import {
   SyncMarker,
   ToneBadge,
 } from '../../components';
-import {PRIORITIES} from '../../config/priorities';
+import {PRIORITY_LEVELS} from '../../config/priorities';
 import {TASK_STATUSES} from '../../config/taskStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useMemberNameLookup} from '../../services/api/directory';
@@ -26,7 +26,7 @@ function TaskMarker({task}) {
     return <StatusIndicator {...TASK_STATUSES.doing} />;
   }
   return task.status === 'todo' && task.priority === 'high' ? (
-    <ToneBadge {...PRIORITIES.high} />
+    <ToneBadge {...PRIORITY_LEVELS.high} />
   ) : null;
 }
 
@@ -41,7 +41,7 @@ function TaskDetails({task, showsProject}) {
   return <DueDetails record={task} details={details} />;
 }
 
-function TaskRowContent({task, showsProject = true}) {
+function TaskListRowContent({task, showsProject = true}) {
   const navigation = useNavigation();
   const {hasPermission, isReadOnly} = useTenant();
   const {updateTask} = useTaskWrites();
@@ -83,6 +83,6 @@ function TaskRowContent({task, showsProject = true}) {
   );
 }
 
-export const TaskRow = memo(TaskRowContent);
+export const TaskListRow = memo(TaskListRowContent);
 
 const styles = StyleSheet.create({doneTitle: {textDecorationLine: 'line-through'}});

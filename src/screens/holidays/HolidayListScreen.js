@@ -10,14 +10,14 @@ import {
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useHolidaysQuery} from '../../services/api/holidays';
-import {formatDate} from '../../utils/dates';
+import {formatCalendarDate} from '../../utils/dates';
 import {formatCount, joinDetails} from '../../utils/text';
 import {isInWorkWeek} from '../../utils/workingDates';
 import {HolidaySheet} from './HolidaySheet';
 
 const getYear = date => Number(date.slice(0, 4));
 
-export function HolidaysScreen() {
+export function HolidayListScreen() {
   const {hasPermission, tenant, today} = useTenant();
   const [year, setYear] = useState(getYear(today));
   const [editing, setEditing] = useState(null);
@@ -35,7 +35,7 @@ export function HolidaysScreen() {
       leading={<DateTile date={holiday.date} />}
       title={holiday.name}
       subtitle={joinDetails(
-        formatDate(holiday.date, 'EEEE'),
+        formatCalendarDate(holiday.date, 'EEEE'),
         !isInWorkWeek(holiday.date, tenant.workWeek) && 'Outside the work week',
       )}
       trailing={holiday.isPending && <SyncMarker />}

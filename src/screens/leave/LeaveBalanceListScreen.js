@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {InitialsAvatar, ListRow, Page, RecordList, SearchInput} from '../../components';
 import {useLeaveBalancesQuery} from '../../services/api/leaveBalances';
-import {formatDays, formatSignedNumber} from '../../utils/dayCounts';
+import {formatDayCount, formatSignedNumber} from '../../utils/dayCounts';
 import {joinDetails} from '../../utils/text';
 
-export function LeaveBalancesScreen({navigation}) {
+export function LeaveBalanceListScreen({navigation}) {
   const [search, setSearch] = useState('');
   const list = useLeaveBalancesQuery({search});
 
@@ -16,7 +16,7 @@ export function LeaveBalancesScreen({navigation}) {
         `${formatSignedNumber(balance.sick)} sick`,
         pendingDays.annual > 0 && `${pendingDays.annual} annual pending`,
       )}
-      trailing={formatDays(balance.annual)}
+      trailing={formatDayCount(balance.annual)}
       onPress={() => navigation.navigate('LeaveBalance', {employeeId, employeeName})}
     />
   );

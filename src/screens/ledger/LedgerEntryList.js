@@ -1,12 +1,12 @@
 import {hasActiveFilter, RecordList} from '../../components';
 import {useLedgerQuery} from '../../services/api/ledger';
-import {formatDate} from '../../utils/dates';
-import {EntryRow} from './EntryRow';
+import {formatCalendarDate} from '../../utils/dates';
+import {LedgerEntryRow} from './LedgerEntryRow';
 import {TotalFigures} from './TotalFigures';
 
-const getMonthTitle = entry => formatDate(entry.date, 'MMMM yyyy');
+const getMonthTitle = entry => formatCalendarDate(entry.date, 'MMMM yyyy');
 
-export function EntryList({filters, onSelectKind, emptyState}) {
+export function LedgerEntryList({filters, onSelectKind, emptyState}) {
   const list = useLedgerQuery(filters);
   return (
     <RecordList
@@ -15,7 +15,7 @@ export function EntryList({filters, onSelectKind, emptyState}) {
         list.data?.length > 0 && <TotalFigures filters={filters} onSelectKind={onSelectKind} />
       }
       getSectionTitle={getMonthTitle}
-      renderRow={entry => <EntryRow entry={entry} />}
+      renderRow={entry => <LedgerEntryRow entry={entry} />}
       isFiltered={hasActiveFilter(filters)}
       emptyState={emptyState}
     />

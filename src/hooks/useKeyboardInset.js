@@ -2,11 +2,11 @@ import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 
 /**
- * Returns `[overlap, onLayout]`: the height that the keyboard covers of the view with `onLayout`,
+ * Returns `[inset, onLayout]`: the height that the keyboard covers of the view with `onLayout`,
  * which must start at the top of the window. Unlike KeyboardAvoidingView, it also counts a keyboard
  * that was open before the view mounted.
  */
-export function useKeyboardOverlap() {
+export function useKeyboardInset() {
   const [viewHeight, setViewHeight] = useState(0);
   const [keyboardTop, setKeyboardTop] = useState(() =>
     Keyboard.isVisible() ? Keyboard.metrics().screenY : null,
@@ -26,6 +26,6 @@ export function useKeyboardOverlap() {
   }, []);
 
   // With "Prefer Cross-Fade Transitions", iOS reports a top of 0 for a keyboard that is off screen.
-  const overlap = keyboardTop ? Math.max(0, viewHeight - keyboardTop) : 0;
-  return [overlap, event => setViewHeight(event.nativeEvent.layout.height)];
+  const inset = keyboardTop ? Math.max(0, viewHeight - keyboardTop) : 0;
+  return [inset, event => setViewHeight(event.nativeEvent.layout.height)];
 }

@@ -14,12 +14,12 @@ import {useTenant} from '../../context/TenantContext';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
 import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useLedgerEntryQuery, useLedgerWrites} from '../../services/api/ledger';
-import {formatDate} from '../../utils/dates';
+import {formatCalendarDate} from '../../utils/dates';
 import {hasFullAccess} from '../../utils/permissions';
 import {AmountCard} from './AmountCard';
 import {ENTRY_KINDS, formatSignedAmount} from './entryKinds';
 
-export function EntryDetailScreen({navigation, route}) {
+export function LedgerEntryDetailScreen({navigation, route}) {
   const tenantContext = useTenant();
   const {tenant, hasPermission} = tenantContext;
   const query = useLedgerEntryQuery(route.params.id);
@@ -53,7 +53,7 @@ export function EntryDetailScreen({navigation, route}) {
       }>
       <ScrollBody onRefresh={query.refetch}>
         <AmountCard
-          label={formatDate(entry.date, 'EEEE, d MMMM yyyy')}
+          label={formatCalendarDate(entry.date, 'EEEE, d MMMM yyyy')}
           amountText={formatSignedAmount(entry, tenant)}
           tone={ENTRY_KINDS[kind].tone}
         />

@@ -3,12 +3,12 @@ import {useTenant} from '../../context/TenantContext';
 import {getTenantTime} from '../../utils/dates';
 import {formatCount, joinDetails} from '../../utils/text';
 import {AUDIT_ACTIONS} from './auditLabels';
-import {describeAction, describeChanges} from './describeEntry';
+import {describeAction, describeChanges} from './describeAuditEntry';
 import {useActorName} from './useActorName';
 
 const MAX_PREVIEW_COUNT = 2;
 
-export function EntryRow({entry, onPress}) {
+export function AuditEntryRow({entry, onPress}) {
   const {tenant} = useTenant();
   const actorName = useActorName(entry);
   const {icon, tone} = AUDIT_ACTIONS[entry.action];

@@ -1,7 +1,7 @@
 import {SCOPE_LABELS} from '../../config/grantLabels';
 import {getModule} from '../../navigation/modules';
 import {formatAmount} from '../../utils/amounts';
-import {formatDate, getTenantDate, getTenantTime} from '../../utils/dates';
+import {formatCalendarDate, getTenantDate, getTenantTime} from '../../utils/dates';
 import {formatWorkWeek} from '../../utils/workWeek';
 import {AUDIT_ACTIONS, FIELD_LABELS, RECORD_TYPES} from './auditLabels';
 
@@ -14,7 +14,7 @@ function toSentenceCase(identifier) {
 }
 
 export function formatFullInstant(instant, tenant) {
-  return `${formatDate(getTenantDate(tenant, instant))}, ${getTenantTime(tenant, instant)}`;
+  return `${formatCalendarDate(getTenantDate(tenant, instant))}, ${getTenantTime(tenant, instant)}`;
 }
 
 /** By a change's field, or else by its type. */
@@ -28,7 +28,7 @@ const VALUE_FORMATTERS = {
   reference: name => name || 'No longer here',
   time: value => value.slice(0, 5),
   weekdays: value => formatWorkWeek(JSON.parse(value)),
-  date: value => formatDate(value),
+  date: value => formatCalendarDate(value),
 };
 
 function formatValue(value, {field, type}, context) {
@@ -52,7 +52,7 @@ function getChangeLabel({field, key}) {
 /** Returns a sentence without its subject, such as: Changed lead “Elena Rossi”. */
 export function describeAction({action, recordType, recordName, employeeName}) {
   const {noun = 'record', isNamedByDate} = RECORD_TYPES[recordType] ?? {};
-  const name = recordName && (isNamedByDate ? formatDate(recordName) : `“${recordName}”`);
+  const name = recordName && (isNamedByDate ? formatCalendarDate(recordName) : `“${recordName}”`);
   const owner = employeeName && recordType !== 'member' && `for ${employeeName}`;
   return [AUDIT_ACTIONS[action].label, noun, name, owner].filter(Boolean).join(' ');
 }

@@ -1,14 +1,14 @@
 import {act, renderHook} from '@testing-library/react-native';
 import {DeviceEventEmitter, Keyboard} from 'react-native';
-import {useKeyboardOverlap} from '../../src/hooks/useKeyboardOverlap';
+import {useKeyboardInset} from '../../src/hooks/useKeyboardInset';
 
 function emitKeyboardEvent(eventName, screenY) {
   act(() => DeviceEventEmitter.emit(eventName, {endCoordinates: {screenY}}));
 }
 
-/** Mounts a view 800 high, and returns the function that reads its overlap. */
+/** Mounts a view 800 high, and returns the function that reads its inset. */
 function mountView() {
-  const {result} = renderHook(useKeyboardOverlap);
+  const {result} = renderHook(useKeyboardInset);
   act(() => result.current[1]({nativeEvent: {layout: {height: 800}}}));
   return () => result.current[0];
 }
@@ -20,11 +20,11 @@ beforeAll(() => {
 afterEach(() => emitKeyboardEvent('keyboardDidHide'));
 
 test('is the covered height once the keyboard shows', () => {
-  const getOverlap = mountView();
+  const getInset = mountView();
 
   emitKeyboardEvent('keyboardDidShow', 500);
 
-  expect(getOverlap()).toBe(300);
+  expect(getInset()).toBe(300);
 });
 
 test('counts a keyboard that was open before the view mounted', () => {
@@ -36,9 +36,9 @@ test('counts a keyboard that was open before the view mounted', () => {
 test('is 0 once a keyboard that was closing at mount has closed', () => {
   emitKeyboardEvent('keyboardDidShow', 500);
   emitKeyboardEvent('keyboardWillHide');
-  const getOverlap = mountView();
+  const getInset = mountView();
 
   emitKeyboardEvent('keyboardDidHide');
 
-  expect(getOverlap()).toBe(0);
+  expect(getInset()).toBe(0);
 });

@@ -1,5 +1,5 @@
 import {HistoryPage} from './HistoryPage';
 
-export function AttendanceHistoryScreen({route: {params}}) {
+export function EmployeeAttendanceScreen({route: {params}}) {
   return <HistoryPage employeeId={params.employeeId} employeeName={params.employeeName} />;
 }

@@ -15,14 +15,14 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {getPayslipFile, usePayrollWrites, usePayslipQuery} from '../../services/api/payroll';
 import {notifySuccess} from '../../utils/notifications';
-import {formatPeriod} from '../../utils/payPeriods';
+import {formatPayPeriod} from '../../utils/payPeriods';
 import {joinDetails} from '../../utils/text';
 import {isPayslipEdited} from './describePayslip';
 import {PayHeadline} from './PayHeadline';
 import {PayslipEditSheet} from './PayslipEditSheet';
 import {PayslipLines} from './PayslipLines';
 
-export function PayslipScreen({navigation, route}) {
+export function PayslipDetailScreen({navigation, route}) {
   const {hasPermission} = useTenant();
   const query = usePayslipQuery(route.params.id);
   const payslip = query.data;
@@ -58,7 +58,7 @@ export function PayslipScreen({navigation, route}) {
       }>
       <ScrollBody onRefresh={query.refetch}>
         <PayHeadline
-          caption={joinDetails(formatPeriod(payslip), payslip.employeeName)}
+          caption={joinDetails(formatPayPeriod(payslip), payslip.employeeName)}
           amount={payslip.net}
           status={payslip.status}
         />

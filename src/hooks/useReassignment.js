@@ -7,7 +7,7 @@ const WARNINGS = {
 };
 
 /** For a task, ticket or lead that can leave the user's scope when it gets another assignee or owner. */
-export function useHandover(module, record) {
+export function useReassignment(module, record) {
   const navigation = useNavigation();
   const {getScope, userId} = useTenant();
   const scope = getScope(module);

@@ -1,4 +1,4 @@
-import {describeAction, describeChanges} from './describeEntry';
+import {describeAction, describeChanges} from './describeAuditEntry';
 
 const TENANT = {currency: 'GBP', currencySymbol: '£', currencyDecimals: 2};
 

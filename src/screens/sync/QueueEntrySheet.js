@@ -9,11 +9,11 @@ import {
 } from '../../components';
 import {useUserSession} from '../../context/UserSessionContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {describeEntry} from './describeEntry';
+import {describeUnsentReason} from './describeUnsentReason';
 
 const TYPED_FIELDS = ['text', 'description', 'reason', 'comment', 'memo', 'notes'];
 
-export function EntrySheet({entry, tenantName, onClose}) {
+export function QueueEntrySheet({entry, tenantName, onClose}) {
   const {writeQueue} = useUserSession();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const isWaiting = entry.state === 'waiting';
@@ -41,7 +41,7 @@ export function EntrySheet({entry, tenantName, onClose}) {
         message={
           isWaiting
             ? 'Changes are sent in order. If this one keeps failing, set it aside so that the others can go.'
-            : describeEntry(entry)
+            : describeUnsentReason(entry)
         }
       />
       {entry.newerValues && (

@@ -19,7 +19,7 @@ import {parseTypedAmount} from '../../utils/amounts';
 import {listOptions} from '../../utils/options';
 import {ENTRY_KINDS} from './entryKinds';
 
-function EntryForm({entry, presetValues, onSaved}) {
+function LedgerEntryForm({entry, presetValues, onSaved}) {
   const {tenant, today} = useTenant();
   const {createEntry, updateEntry} = useLedgerWrites();
   const {accounts, incomeCategories, expenseCategories} = useLedgerSuggestions();
@@ -86,13 +86,17 @@ function EntryForm({entry, presetValues, onSaved}) {
 }
 
 /** Edits the entry of `route.params.id`, or creates one with its `kind`, `account` and `category`. */
-export function EntryFormScreen({navigation, route}) {
+export function LedgerEntryFormScreen({navigation, route}) {
   const {id, ...presetValues} = route.params ?? {};
   const query = useLedgerEntryQuery(id);
   if (id && !query.data) {
     return <FallbackPage title="Edit entry" query={query} />;
   }
   return (
-    <EntryForm entry={query.data} presetValues={presetValues} onSaved={() => navigation.goBack()} />
+    <LedgerEntryForm
+      entry={query.data}
+      presetValues={presetValues}
+      onSaved={() => navigation.goBack()}
+    />
   );
 }

@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {PENDING_LABEL} from '../../components';
 import {useTenant} from '../../context/TenantContext';
-import {formatDate} from '../../utils/dates';
+import {formatCalendarDate} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 import {AmountRow} from './AmountRow';
 import {ENTRY_KINDS, formatSignedAmount} from './entryKinds';
 
-function EntryRowContent({entry}) {
+function LedgerEntryRowContent({entry}) {
   const navigation = useNavigation();
   const {tenant} = useTenant();
   return (
@@ -15,7 +15,7 @@ function EntryRowContent({entry}) {
       title={entry.memo || entry.category}
       details={joinDetails(
         entry.isPending && PENDING_LABEL,
-        formatDate(entry.date, 'd MMM'),
+        formatCalendarDate(entry.date, 'd MMM'),
         entry.memo && entry.category,
         entry.account,
       )}
@@ -26,4 +26,4 @@ function EntryRowContent({entry}) {
   );
 }
 
-export const EntryRow = memo(EntryRowContent);
+export const LedgerEntryRow = memo(LedgerEntryRowContent);

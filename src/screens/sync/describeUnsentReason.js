@@ -1,7 +1,7 @@
 import {describeError} from '../../services/api/describeError';
 
 /** Says why a queue entry is among the unsent changes. */
-export function describeEntry({problem, blockedBy}) {
+export function describeUnsentReason({problem, blockedBy}) {
   if (problem) {
     return describeError(problem.errors?.[0] ?? problem);
   }
