@@ -46,3 +46,37 @@ export class TooManyRequestsError extends ApiError {
     super(429, code, detail, {retryAfterSeconds});
   }
 }
+
+/** A request field whose id names no `expectedRecord`, such as "role in this tenant". */
+export class InvalidReferenceError extends InvalidFieldError {
+  constructor(field, id, expectedRecord) {
+    super(field, 'invalid_reference', `${field} "${id}" names no ${expectedRecord}`);
+  }
+}
+
+/** `errors` holds `{field, code, detail}` for each invalid field. */
+export class ValidationError extends ApiError {
+  constructor(errors) {
+    const detail = errors.map(error => `${error.field || 'body'}: ${error.detail}`).join('; ');
+    super(422, 'validation_failed', detail, {errors});
+  }
+}
+
+/** A write that breaks a unique, exclusion or check constraint. See `describeViolation`. */
+export class ConstraintViolationError extends ApiError {
+  constructor(status, code, tableName, extensions) {
+    super(
+      status,
+      code,
+      `the record violates constraint "${code}" of table "${tableName}"`,
+      extensions,
+    );
+  }
+}
+
+export class ServiceUnavailableError extends ApiError {
+  constructor(code, detail, cause) {
+    super(503, code, detail);
+    this.cause = cause;
+  }
+}

@@ -28,3 +28,10 @@ export function decodeCursor(cursor, valueCount) {
 export function translateCursorError(error) {
   return error.code === 'invalid_value' ? createInvalidCursorError() : error;
 }
+
+/** Returns `{items, nextCursor}` from `rows`, which were selected with a limit of `limit + 1`. */
+export function buildPage(rows, limit, getCursorValues) {
+  const items = rows.slice(0, limit);
+  const nextCursor = rows.length > limit ? encodeCursor(getCursorValues(items.at(-1))) : null;
+  return {items, nextCursor};
+}

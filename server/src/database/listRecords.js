@@ -1,22 +1,9 @@
 import sql, {join, raw} from 'sql-template-tag';
 import {getScope} from '../permissions.js';
 import {toColumnName} from './columnNames.js';
-import {decodeCursor, encodeCursor} from './cursor.js';
+import {buildPage, decodeCursor} from './cursor.js';
 import {buildAccessCondition} from './scope.js';
-
-/**
- * @typedef {object} Order
- * @property {string[]} columns Non-null columns that are unique together, matching an index.
- * @property {'asc' | 'desc'} direction
- * @property {(record: object) => unknown[]} getCursorValues The record's values of `columns`.
- */
-
-/** @type {Order} */
-export const NEWEST_FIRST = {
-  columns: ['created_at', 'id'],
-  direction: 'desc',
-  getCursorValues: record => [record.createdAt, record.id],
-};
+import {buildSearchCondition} from './search.js';
 
 /** Builds `column = value` for each defined filter. The keys of `filters` become column names. */
 export function buildFilterConditions(table, filters) {
@@ -25,15 +12,13 @@ export function buildFilterConditions(table, filters) {
     .map(([field, value]) => sql`${raw(`${table.name}.${toColumnName(field)}`)} = ${value}`);
 }
 
-/** The table needs a `search_text` column with a trigram index. */
-export async function buildSearchCondition(transaction, table, search) {
-  const {patterns, matchIds} = await transaction.queryRow(sql`
-    select patterns, app.find_search_match_ids(${table.name}, ${table.module}, patterns)::text as "matchIds"
-    from app.build_search_patterns(${search}) as patterns`);
-  // The planner expects LIKE ALL to match nothing and would sort every row. COALESCE hides it.
-  return matchIds
-    ? sql`${raw(table.name)}.id = any(${matchIds}::uuid[])`
-    : sql`coalesce(${raw(table.name)}.search_text like all(${patterns}::text[]), false)`;
+/** The condition of the rows that the member's list holds for `conditions` and `search`. */
+export async function buildListCondition(transaction, table, conditions, search) {
+  const allConditions = [buildAccessCondition(transaction.member, table), ...conditions];
+  if (search) {
+    allConditions.push(await buildSearchCondition(transaction, table, search));
+  }
+  return sql`(${join(allConditions, ') and (')})`;
 }
 
 function buildCursorCondition(orderColumns, direction, cursor) {
@@ -43,7 +28,7 @@ function buildCursorCondition(orderColumns, direction, cursor) {
 
 /**
  * Returns one keyset page as `{items, nextCursor}`.
- * @param {{limit: number, cursor?: string, search?: string, order: Order, conditions?: object[]}} options
+ * @param {{limit: number, cursor?: string, search?: string, order: import('./orders.js').Order, conditions?: object[]}} options
  */
 export async function listRecords(
   transaction,
@@ -51,10 +36,7 @@ export async function listRecords(
   {limit, cursor, search, order, conditions = []},
 ) {
   const orderColumns = order.columns.map(column => `${table.name}.${column}`);
-  const allConditions = [buildAccessCondition(transaction.member, table), ...conditions];
-  if (search) {
-    allConditions.push(await buildSearchCondition(transaction, table, search));
-  }
+  const allConditions = [await buildListCondition(transaction, table, conditions, search)];
   if (cursor) {
     allConditions.push(buildCursorCondition(orderColumns, order.direction, cursor));
   }
@@ -65,12 +47,10 @@ export async function listRecords(
   // The limit is a literal, because a generic plan takes a parameter for a tenth of the rows.
   const statement = sql`
     select ${table.columns} from ${raw(table.name)}
-    where (${join(allConditions, ') and (')})
+    where ${join(allConditions, ' and ')}
     order by ${raw(orderColumns.map(column => `${column} ${order.direction}`).join(', '))}
     limit ${raw(String(limit + 1))}`;
   const rows = await transaction.queryRows(statement, {isPrepared});
 
-  const items = rows.slice(0, limit);
-  const nextCursor = rows.length > limit ? encodeCursor(order.getCursorValues(items.at(-1))) : null;
-  return {items, nextCursor};
+  return buildPage(rows, limit, order.getCursorValues);
 }

@@ -102,9 +102,3 @@ export async function deleteRecord(transaction, table, id) {
     });
   }
 }
-
-/** Serialises the transactions of the member's tenant that pass the same `lockName`. */
-export function acquireTenantLock(transaction, lockName) {
-  return transaction.execute(sql`
-    select pg_advisory_xact_lock(hashtextextended(${`${transaction.member.tenantId}:${lockName}`}, 0))`);
-}

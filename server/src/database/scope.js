@@ -13,13 +13,13 @@ export function buildAccessCondition(member, table) {
   return sql`${tenantCondition} and (${table.buildScopeCondition(member)})`;
 }
 
-export function listScopedUserIds(member, module) {
+function listScopedUserIds(member, module) {
   return getScope(member, module) === 'team'
     ? [member.userId, ...member.teamUserIds]
     : [member.userId];
 }
 
-export function listScopedEmployeeIds(member, module) {
+function listScopedEmployeeIds(member, module) {
   const ownIds = member.employeeId ? [member.employeeId] : [];
   return getScope(member, module) === 'team' ? [...ownIds, ...member.teamEmployeeIds] : ownIds;
 }

@@ -1,5 +1,12 @@
 import pg from 'pg';
-import {ApiError, ConflictError, ForbiddenError, InvalidFieldError} from '../errors.js';
+import {
+  ApiError,
+  ConflictError,
+  ConstraintViolationError,
+  ForbiddenError,
+  InvalidFieldError,
+  ServiceUnavailableError,
+} from '../errors.js';
 import {toFieldName} from './columnNames.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -13,13 +20,11 @@ const DATA_EXCEPTION_CLASS = '22';
 const TRANSIENT_CLASSES = ['08', '40', '53', '57'];
 
 export function translateConnectionError(error) {
-  const apiError = new ApiError(
-    503,
+  return new ServiceUnavailableError(
     'database_unavailable',
     'the database did not complete the request',
+    error,
   );
-  apiError.cause = error;
-  return apiError;
 }
 
 /** PostgreSQL names a foreign key "<table>_tenant_id_<column>_fkey". */
@@ -45,13 +50,15 @@ export function translateQueryError(error) {
       return translateForeignKeyViolation(error);
     case UNIQUE_VIOLATION:
     case EXCLUSION_VIOLATION:
-    case RAISED_CONFLICT:
-      return new ConflictError(
+      return new ConstraintViolationError(
+        409,
         error.constraint.endsWith('_pkey') ? 'duplicate_id' : error.constraint,
-        error.message,
+        error.table,
       );
+    case RAISED_CONFLICT:
+      return new ConflictError(error.constraint, error.message);
     case CHECK_VIOLATION:
-      return new ApiError(422, error.constraint, error.message, {errors: []});
+      return new ConstraintViolationError(422, error.constraint, error.table, {errors: []});
     case INSUFFICIENT_PRIVILEGE:
       return new ForbiddenError('permission_denied', error.message);
   }

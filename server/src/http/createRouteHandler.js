@@ -3,7 +3,9 @@ import {pipeline} from 'node:stream/promises';
 import {beginMemberRequest, beginUserRequest} from '../database/beginRequest.js';
 import {translateCursorError} from '../database/cursor.js';
 import {runTransaction} from '../database/transaction.js';
+import {ConstraintViolationError} from '../errors.js';
 import {assertPermission, assertPlanAllowsWrites} from '../permissions.js';
+import {describeViolation} from './describeViolation.js';
 import {runIdempotently} from './idempotency.js';
 import {parseRequest, parseTenantId} from './parseRequest.js';
 import {createUploadReader, readJsonBody} from './readBody.js';
@@ -111,6 +113,9 @@ export function createRouteHandler(route, dependencies) {
     try {
       result = await handleRequest(request, response);
     } catch (error) {
+      if (error instanceof ConstraintViolationError) {
+        error.message = describeViolation(error, request);
+      }
       throw request.query.cursor ? translateCursorError(error) : error;
     } finally {
       if (request.file) {

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {ApiError, NotFoundError} from '../errors.js';
+import {NotFoundError, ValidationError} from '../errors.js';
 import {idSchema} from './schemas.js';
 
 const MAX_REPORTED_ERROR_COUNT = 50;
@@ -23,8 +23,7 @@ export function parseValues(schema, values) {
     return result.data;
   }
   const errors = result.error.issues.flatMap(listFieldErrors).slice(0, MAX_REPORTED_ERROR_COUNT);
-  const detail = errors.map(error => `${error.field || 'body'}: ${error.detail}`).join('; ');
-  throw new ApiError(422, 'validation_failed', detail, {errors});
+  throw new ValidationError(errors);
 }
 
 export function isIdParameter(name) {

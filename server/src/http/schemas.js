@@ -19,6 +19,7 @@ export const idSchema = z.guid().toLowerCase();
 export const userIdSchema = createTextSchema(255).min(1);
 export const nameSchema = createTextSchema(200).min(1);
 export const descriptionSchema = createTextSchema(5000);
+export const phoneSchema = createTextSchema(50);
 export const emailSchema = z
   .string()
   .trim()

@@ -1,9 +1,10 @@
 import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
+import {BY_NAME} from '../../database/orders.js';
 import {deleteRecord, getRecord, insertRecord, updateRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createListQuerySchema, createPageSchema} from '../../http/schemas.js';
 import {insertWithCustomValues, mergeCustomValues} from '../customFields/values.js';
-import {BY_NAME, listDirectoryNames} from '../directory/nameDirectories.js';
+import {listDirectoryNames} from '../directory/nameDirectories.js';
 import {accountDirectoryTable, accountTable} from './queries.js';
 import {
   accountCreateSchema,

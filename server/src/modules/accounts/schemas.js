@@ -5,11 +5,10 @@ import {
   emailSchema,
   idSchema,
   nameSchema,
+  phoneSchema,
   recordFields,
 } from '../../http/schemas.js';
 import {customValuesSchema, newCustomValuesSchema} from '../customFields/schemas.js';
-
-export const phoneSchema = createTextSchema(50);
 
 const accountFieldsSchema = z.strictObject({
   name: nameSchema,

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import {selectFields} from '../../database/records.js';
 import {buildEmployeeScopeCondition, buildUserScopeCondition} from '../../database/scope.js';
+import {selectEmployeeName} from '../directory/nameDirectories.js';
 
 export const assetTable = {
   name: 'assets',
@@ -21,7 +22,7 @@ export const assetTable = {
       'createdAt',
       'updatedAt',
     ])},
-    (select full_name from employee_directory where id = assets.assigned_employee_id) as "assignedEmployeeName"`,
+    ${selectEmployeeName('assets.assigned_employee_id')} as "assignedEmployeeName"`,
   buildScopeCondition: member => sql`
     ${buildEmployeeScopeCondition(member, 'assets', 'assets.assigned_employee_id')}
     or ${buildUserScopeCondition(member, 'assets', ['assets.created_by'])}`,
@@ -32,7 +33,7 @@ export const assetEventTable = {
   module: 'assets',
   columns: sql`
     ${selectFields('asset_events', ['id', 'action', 'employeeId', 'condition', 'actorId'])},
-    (select full_name from employee_directory where id = asset_events.employee_id) as "employeeName",
+    ${selectEmployeeName('asset_events.employee_id')} as "employeeName",
     app.format_instant(asset_events.created_at) as at`,
 };
 
@@ -46,10 +47,4 @@ export const assetWithHistoryTable = {
       where (asset_events.tenant_id, asset_events.asset_id) = (assets.tenant_id, assets.id)
       order by asset_events.sequence_number
     )) as history`,
-};
-
-export const ASSETS_BY_NAME = {
-  columns: ['name', 'id'],
-  direction: 'asc',
-  getCursorValues: asset => [asset.name, asset.id],
 };

@@ -1,10 +1,11 @@
 import {buildLabelConditions, listLabels} from '../../database/labels.js';
 import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
+import {BY_NAME} from '../../database/orders.js';
 import {deleteRecord, getRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
 import {insertWithCustomValues, mergeCustomValues} from '../customFields/values.js';
-import {ASSETS_BY_NAME, assetTable, assetWithHistoryTable} from './queries.js';
+import {assetTable, assetWithHistoryTable} from './queries.js';
 import {
   assetAssignSchema,
   assetCreateSchema,
@@ -34,7 +35,7 @@ const listAssetsRoute = defineRoute({
       limit,
       cursor,
       search,
-      order: ASSETS_BY_NAME,
+      order: BY_NAME,
       conditions,
     });
   },

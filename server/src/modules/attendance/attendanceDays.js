@@ -1,9 +1,6 @@
 import {NotFoundError} from '../../errors.js';
-import {
-  assertValidHistoryRange,
-  calculateWorkedMinutes,
-  getOwnEmployeeId,
-} from './attendanceRules.js';
+import {getOwnEmployeeId} from '../employees/employeeRules.js';
+import {assertValidHistoryRange, calculateWorkedMinutes} from './attendanceRules.js';
 import {selectEmployeeDays, selectRosterPage} from './dayQueries.js';
 import {findAttendanceEmployee, listEmployeeRecords} from './queries.js';
 

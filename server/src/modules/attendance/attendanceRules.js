@@ -1,6 +1,5 @@
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
-import {parseISO} from 'date-fns/parseISO';
 import {millisecondsInDay, millisecondsInHour, millisecondsInMinute} from 'date-fns/constants';
+import {countDays} from '../../dates.js';
 import {ConflictError, InvalidFieldError} from '../../errors.js';
 
 const CLOCK_TOLERANCE_MS = 5 * millisecondsInMinute;
@@ -8,13 +7,6 @@ const MAX_TAP_AGE_MS = 7 * millisecondsInDay;
 // The longest local day, on which the clocks go back.
 const MAX_RECORD_DURATION_MS = 25 * millisecondsInHour;
 const MAX_HISTORY_DAY_COUNT = 366;
-
-export function getOwnEmployeeId(member) {
-  if (!member.employeeId) {
-    throw new ConflictError('no_employee_record', `membership ${member.id} has no employeeId`);
-  }
-  return member.employeeId;
-}
 
 export function assertNotInFuture(field, instant, now) {
   if (instant - now > CLOCK_TOLERANCE_MS) {
@@ -89,7 +81,7 @@ export function assertNotWithinRecords(checkIn, records) {
 }
 
 export function assertValidHistoryRange(from, to) {
-  const dayCount = differenceInCalendarDays(parseISO(to), parseISO(from)) + 1;
+  const dayCount = countDays(from, to);
   if (dayCount < 1 || dayCount > MAX_HISTORY_DAY_COUNT) {
     throw new InvalidFieldError(
       'to',

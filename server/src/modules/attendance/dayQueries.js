@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
-import {decodeCursor, encodeCursor} from '../../database/cursor.js';
+import {buildPage, decodeCursor} from '../../database/cursor.js';
 import {buildEmployeeScopeCondition} from '../../database/scope.js';
+import {buildUnindexedSearchCondition} from '../../database/search.js';
 import {getScope} from '../../permissions.js';
 import {DAY_STATUSES} from './schemas.js';
 
@@ -110,7 +111,7 @@ export async function selectRosterPage(transaction, {date, status, search = '', 
         select day from (
           select ${dayColumns} from days
           where status = any (${status ? [status] : DAY_STATUSES})
-            and search_text like all ((select app.build_search_patterns(${search}))::text[])
+            and ${buildUnindexedSearchCondition(sql`search_text`, search)}
             and ${cursor ? sql`(${sortKey}) > (${position}, ${fullName}, ${employeeId})` : sql`true`}
           order by ${sortKey}
           limit ${limit + 1}
@@ -118,11 +119,9 @@ export async function selectRosterPage(transaction, {date, status, search = '', 
       )) as days
     from calendar`);
 
-  const items = days.slice(0, limit);
-  const nextCursor = days.length > limit ? encodeRosterCursor(items.at(-1)) : null;
-  return {...roster, items, nextCursor};
+  return {...roster, ...buildPage(days, limit, getRosterCursorValues)};
 }
 
-function encodeRosterCursor(day) {
-  return encodeCursor([DAY_STATUSES.indexOf(day.status) + 1, day.employeeName, day.employeeId]);
+function getRosterCursorValues(day) {
+  return [DAY_STATUSES.indexOf(day.status) + 1, day.employeeName, day.employeeId];
 }

@@ -2,7 +2,10 @@ import sql from 'sql-template-tag';
 import {buildFilterConditions} from '../../database/listRecords.js';
 import {selectFields} from '../../database/records.js';
 import {buildEmployeeScopeCondition} from '../../database/scope.js';
+import {buildUnindexedSearchCondition} from '../../database/search.js';
 import {getScope} from '../../permissions.js';
+import {selectEmployeeName} from '../directory/nameDirectories.js';
+import {tenantToday} from '../tenants/queries.js';
 import {countRosterDays} from './dayQueries.js';
 
 const isLate = sql`(
@@ -12,9 +15,7 @@ const isLate = sql`(
   order by earliest.check_in
   limit 1)`;
 
-const today = sql`(select app.get_local_date(time_zone) from tenants where id = app.get_tenant_id())`;
-
-const isIncomplete = sql`attendance_records.check_out is null and attendance_records.date < ${today}`;
+const isIncomplete = sql`attendance_records.check_out is null and attendance_records.date < ${tenantToday}`;
 
 const recordStatus = sql`
   case
@@ -51,7 +52,7 @@ export const attendanceTable = {
       'createdAt',
       'updatedAt',
     ])},
-    (select full_name from employee_directory where employee_directory.id = attendance_records.employee_id) as "employeeName",
+    ${selectEmployeeName('attendance_records.employee_id')} as "employeeName",
     attendance_records.check_in_lat is not null as "hasLocation",
     ${isLate} as "isLate",
     ${recordStatus} as status`,
@@ -84,7 +85,7 @@ export function buildAttendanceConditions({
     search &&
       sql`attendance_records.employee_id in (
         select id from attendance_employees
-        where search_text like all ((select app.build_search_patterns(${search}))::text[]))`,
+        where ${buildUnindexedSearchCondition(sql`search_text`, search)})`,
   ].filter(Boolean);
 }
 

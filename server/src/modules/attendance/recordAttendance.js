@@ -1,12 +1,8 @@
 import {max} from 'date-fns/max';
-import {
-  acquireTenantLock,
-  getRecord,
-  insertRecord,
-  lockRecord,
-  updateRecord,
-} from '../../database/records.js';
-import {ConflictError, ForbiddenError, InvalidFieldError} from '../../errors.js';
+import {acquireTenantLock} from '../../database/locks.js';
+import {getRecord, insertRecord, lockRecord, updateRecord} from '../../database/records.js';
+import {ConflictError, ForbiddenError, InvalidReferenceError} from '../../errors.js';
+import {getOwnEmployeeId} from '../employees/employeeRules.js';
 import {
   assertCoordinatePair,
   assertEmployed,
@@ -14,7 +10,6 @@ import {
   assertNotWithinRecords,
   assertValidCheckOut,
   assertValidTapTime,
-  getOwnEmployeeId,
   isDelayed,
 } from './attendanceRules.js';
 import {
@@ -126,11 +121,7 @@ export async function correctRecord(transaction, id, body, now) {
 
 export async function insertMissingRecord(transaction, {id, employeeId, ...body}, now) {
   if (!(await findAttendanceEmployee(transaction, employeeId))) {
-    throw new InvalidFieldError(
-      'employeeId',
-      'invalid_reference',
-      `employeeId "${employeeId}" names no employee in this tenant and scope`,
-    );
+    throw new InvalidReferenceError('employeeId', employeeId, 'employee in this tenant and scope');
   }
   const values = await buildCorrection(transaction, {employeeId}, body, now);
   const record = await insertRecord(transaction, attendanceTable, {id, employeeId, ...values});

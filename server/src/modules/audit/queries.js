@@ -1,5 +1,5 @@
 import sql, {join, raw} from 'sql-template-tag';
-import {decodeCursor, encodeCursor} from '../../database/cursor.js';
+import {buildPage, decodeCursor} from '../../database/cursor.js';
 import {buildAccessCondition} from '../../database/scope.js';
 import {hasFullScope, hasPermission} from '../../permissions.js';
 import {AUDITED_TABLES} from './auditedTables.js';
@@ -76,10 +76,10 @@ function buildCandidateQueries(member, {recordId, module, action, limit, ...filt
   return [unscopedQuery, ...scopedQueries];
 }
 
-/** Returns one keyset page of audit records, newest first, as `{rows, nextCursor}`. */
+/** Returns one keyset page of audit records, newest first, as `{items, nextCursor}`. */
 export async function listAuditRecords(transaction, query) {
   const candidateQueries = buildCandidateQueries(transaction.member, query);
-  const allRows = await transaction.queryRows(sql`
+  const rows = await transaction.queryRows(sql`
     select id, at, actor_id as "actorId", action, table_name as "tableName", subject_id as "subjectId",
       record_name as "recordName", employee_id as "employeeId",
       ${selectTextValues('old_values')} as "oldValues", ${selectTextValues('new_values')} as "newValues"
@@ -87,10 +87,5 @@ export async function listAuditRecords(transaction, query) {
     order by at desc, id desc
     limit ${query.limit + 1}`);
 
-  const rows = allRows.slice(0, query.limit);
-  const lastRow = rows.at(-1);
-  return {
-    rows,
-    nextCursor: allRows.length > rows.length ? encodeCursor([lastRow.at, lastRow.id]) : null,
-  };
+  return buildPage(rows, query.limit, row => [row.at, row.id]);
 }

@@ -13,8 +13,8 @@ const listAuditEntries = defineRoute({
   query: auditListQuerySchema,
   response: createPageSchema(auditEntrySchema),
   async handler({transaction, query}) {
-    const {rows, nextCursor} = await listAuditRecords(transaction, query);
-    return {items: await presentEntries(transaction, rows), nextCursor};
+    const {items, nextCursor} = await listAuditRecords(transaction, query);
+    return {items: await presentEntries(transaction, items), nextCursor};
   },
 });
 

@@ -1,5 +1,5 @@
 import * as oidc from 'openid-client';
-import {ApiError, UnauthorizedError} from '../../errors.js';
+import {ServiceUnavailableError, UnauthorizedError} from '../../errors.js';
 
 const SCOPES = ['openid', 'email', 'profile'];
 const PROVIDER_TIMEOUT_SECONDS = 10;
@@ -13,13 +13,11 @@ function translateProviderError(error) {
       `the identity provider answered "${error.error}"`,
     );
   }
-  const apiError = new ApiError(
-    503,
+  return new ServiceUnavailableError(
     'identity_provider_unavailable',
     'the identity provider gave no usable answer',
+    error,
   );
-  apiError.cause = error;
-  return apiError;
 }
 
 /** Uses client_secret_basic, the standard's default, unless the provider's metadata omits it. */

@@ -1,7 +1,7 @@
 // Validates and stores the `customFields` of a record.
 import sql from 'sql-template-tag';
 import {z} from 'zod';
-import {ApiError} from '../../errors.js';
+import {ValidationError} from '../../errors.js';
 import {dateSchema} from '../../http/schemas.js';
 import {listCustomFields} from './queries.js';
 import {isEmptyValue} from './schemas.js';
@@ -47,8 +47,7 @@ function assertValidValues(fields, values) {
     return problem ? [{field: `customFields.${id}`, ...problem}] : [];
   });
   if (errors.length > 0) {
-    const detail = errors.map(error => `${error.field}: ${error.detail}`).join('; ');
-    throw new ApiError(422, 'validation_failed', detail, {errors});
+    throw new ValidationError(errors);
   }
 }
 

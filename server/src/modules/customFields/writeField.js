@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {acquireTenantLock, getRecord, insertRecord, updateRecord} from '../../database/records.js';
+import {acquireTenantLock} from '../../database/locks.js';
+import {getRecord, insertRecord, updateRecord} from '../../database/records.js';
 import {ConflictError, InvalidFieldError} from '../../errors.js';
 import {BUILT_IN_COLUMNS} from '../exports/columns.js';
 import {buildWordKey} from '../imports/headings.js';

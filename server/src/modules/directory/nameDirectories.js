@@ -1,15 +1,15 @@
 import sql, {raw} from 'sql-template-tag';
 import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
-
-export const BY_NAME = {
-  columns: ['name', 'id'],
-  direction: 'asc',
-  getCursorValues: record => [record.name, record.id],
-};
+import {BY_NAME} from '../../database/orders.js';
 
 /** A sub-select of the name that the names-only view `viewName` holds for the id in `column`. */
 export function selectDirectoryName(viewName, column) {
   return raw(`(select name from ${viewName} where ${viewName}.id = ${column})`);
+}
+
+/** A sub-select of the name of the employee whose id is in `column`. */
+export function selectEmployeeName(column) {
+  return raw(`(select full_name from employee_directory where employee_directory.id = ${column})`);
 }
 
 /** Returns one page of a names-only view, which needs the columns `name` and `name_search_text`. */

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import {selectFields} from '../../database/records.js';
-import {InvalidFieldError} from '../../errors.js';
+import {buildUnindexedSearchCondition} from '../../database/search.js';
+import {InvalidReferenceError} from '../../errors.js';
 
 export function listDirectoryMembers(transaction) {
   return transaction.queryRows(sql`
@@ -19,11 +20,7 @@ export async function assertActiveMembers(transaction, field, userIds) {
     select unnest(${otherUserIds}::text[]) as "userId"
     except select user_id from member_directory where status = 'active'`);
   if (invalidRow) {
-    throw new InvalidFieldError(
-      field,
-      'invalid_reference',
-      `${field} "${invalidRow.userId}" names no active member of this tenant`,
-    );
+    throw new InvalidReferenceError(field, invalidRow.userId, 'active member of this tenant');
   }
 }
 
@@ -40,5 +37,5 @@ export const EMPLOYEES_BY_NAME = {
 };
 
 export function buildEmployeeNameSearchCondition(search) {
-  return sql`app.build_search_text(full_name) like all((select app.build_search_patterns(${search}))::text[])`;
+  return buildUnindexedSearchCondition(sql`app.build_search_text(full_name)`, search);
 }

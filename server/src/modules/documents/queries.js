@@ -1,17 +1,19 @@
 import sql, {raw} from 'sql-template-tag';
 import {buildLabelConditions} from '../../database/labels.js';
-import {buildFilterConditions, NEWEST_FIRST} from '../../database/listRecords.js';
+import {buildFilterConditions} from '../../database/listRecords.js';
+import {NEWEST_FIRST} from '../../database/orders.js';
 import {selectFields} from '../../database/records.js';
 import {buildEmployeeScopeCondition} from '../../database/scope.js';
+import {selectEmployeeName} from '../directory/nameDirectories.js';
+import {tenantToday} from '../tenants/queries.js';
 
 const EXPIRY_WARNING_DAY_COUNT = 30;
 
-const today = sql`(select app.get_local_date(time_zone) from tenants where id = app.get_tenant_id())`;
-const lastFlaggedDate = sql`${today} + ${raw(String(EXPIRY_WARNING_DAY_COUNT))}`;
+const lastFlaggedDate = sql`${tenantToday} + ${raw(String(EXPIRY_WARNING_DAY_COUNT))}`;
 
 const EXPIRY_CONDITIONS = {
-  expired: sql`documents.expiry_sort_date < ${today}`,
-  expiring: sql`documents.expiry_sort_date between ${today} and ${lastFlaggedDate}`,
+  expired: sql`documents.expiry_sort_date < ${tenantToday}`,
+  expiring: sql`documents.expiry_sort_date between ${tenantToday} and ${lastFlaggedDate}`,
   valid: sql`documents.expiry_sort_date > ${lastFlaggedDate}`,
 };
 
@@ -33,7 +35,7 @@ export const documentTable = {
       'updatedAt',
     ])},
     documents.tenant_id || '/' || documents.storage_name as "storagePath",
-    (select full_name from employee_directory where id = documents.employee_id) as "employeeName",
+    ${selectEmployeeName('documents.employee_id')} as "employeeName",
     case
       when ${EXPIRY_CONDITIONS.expired} then 'expired'
       when ${EXPIRY_CONDITIONS.valid} then 'valid'

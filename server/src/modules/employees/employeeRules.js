@@ -1,4 +1,4 @@
-import {InvalidFieldError} from '../../errors.js';
+import {ConflictError, InvalidFieldError} from '../../errors.js';
 
 export function assertValidTermination({status, hireDate, terminationDate}) {
   if (status === 'terminated' && !terminationDate) {
@@ -22,4 +22,11 @@ export function applyReinstatement(employee, changes) {
   const isReinstated =
     employee.status === 'terminated' && ['active', 'onLeave'].includes(changes.status);
   return isReinstated ? {terminationDate: null, ...changes} : changes;
+}
+
+export function getOwnEmployeeId(member) {
+  if (!member.employeeId) {
+    throw new ConflictError('no_employee_record', `membership ${member.id} has no employeeId`);
+  }
+  return member.employeeId;
 }

@@ -1,8 +1,19 @@
 import sql from 'sql-template-tag';
 import {getRecord, selectFields} from '../../database/records.js';
 import {buildAccessCondition, buildEmployeeScopeCondition} from '../../database/scope.js';
+import {selectEmployeeName} from '../directory/nameDirectories.js';
 import {leaveBalanceColumn} from '../leave/balances.js';
 import {payColumn, presentPay} from './pay.js';
+
+// "tenant" makes every app reload its membership, whose link or team may have changed.
+export const EMPLOYEE_COLLECTIONS = [
+  'employees',
+  'directory',
+  'attendance',
+  'leave',
+  'members',
+  'tenant',
+];
 
 /** Pass each row through `presentEmployee`. */
 export const employeeTable = {
@@ -24,7 +35,7 @@ export const employeeTable = {
       'createdAt',
       'updatedAt',
     ])},
-    (select full_name from employee_directory where employee_directory.id = employees.manager_id) as "managerName",
+    ${selectEmployeeName('employees.manager_id')} as "managerName",
     (
       select json_build_object('id', membership_id, 'userId', user_id, 'status', membership_status)
       from employee_links where employee_links.employee_id = employees.id

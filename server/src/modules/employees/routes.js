@@ -10,6 +10,7 @@ import {insertEmployee} from './insertEmployee.js';
 import {extractPay, upsertPay} from './pay.js';
 import {
   countEmployeesByDepartment,
+  EMPLOYEE_COLLECTIONS,
   employeeTable,
   getPresentedEmployee,
   presentEmployee,
@@ -21,9 +22,6 @@ import {
   employeeSchema,
   employeeUpdateSchema,
 } from './schemas.js';
-
-// "tenant" makes every app reload its membership, whose link or team may have changed.
-const EMPLOYEE_COLLECTIONS = ['employees', 'directory', 'attendance', 'leave', 'members', 'tenant'];
 
 const listEmployees = defineRoute({
   operationId: 'listEmployees',

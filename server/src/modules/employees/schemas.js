@@ -13,6 +13,7 @@ import {
 } from '../../http/schemas.js';
 import {customValuesSchema, newCustomValuesSchema} from '../customFields/schemas.js';
 import {leaveBalanceSchema, openingBalanceSchema} from '../leave/balances.js';
+import {membershipStatusSchema} from '../members/schemas.js';
 
 const employeeFieldsSchema = z.strictObject({
   fullName: nameSchema,
@@ -43,7 +44,7 @@ export const employeeSchema = z
       .object({
         id: idSchema,
         userId: userIdSchema.nullable(),
-        status: z.enum(['invited', 'active', 'deactivated']),
+        status: membershipStatusSchema,
       })
       .nullable()
       .meta({description: 'The member or invite that has the same e-mail address.'}),

@@ -1,13 +1,12 @@
 import {tzOffset} from '@date-fns/tz';
+import {millisecondsInMinute} from 'date-fns/constants';
 import {getFieldValue} from './columns.js';
 import {escapeText} from './spreadsheetText.js';
-
-const MINUTE_MS = 60_000;
 
 /** Returns "YYYY-MM-DD HH:mm:ss", which Excel reads as a date and time in every locale. */
 function formatInstant(instant, timeZone) {
   const date = new Date(instant);
-  const wallClock = new Date(date.getTime() + tzOffset(timeZone, date) * MINUTE_MS);
+  const wallClock = new Date(date.getTime() + tzOffset(timeZone, date) * millisecondsInMinute);
   return wallClock.toISOString().slice(0, 19).replace('T', ' ');
 }
 

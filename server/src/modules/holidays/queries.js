@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import {selectFields} from '../../database/records.js';
+import {buildUnindexedSearchCondition} from '../../database/search.js';
 
 export const holidayTable = {
   name: 'holidays',
@@ -16,6 +17,6 @@ export const HOLIDAYS_BY_DATE = {
 export function buildHolidayConditions({from = '-infinity', to = 'infinity', search = ''}) {
   return [
     sql`holidays.date between ${from} and ${to}`,
-    sql`app.build_search_text(holidays.name) like all((select app.build_search_patterns(${search}))::text[])`,
+    buildUnindexedSearchCondition(sql`app.build_search_text(holidays.name)`, search),
   ];
 }

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {assertValidTermination} from '../employees/employeeRules.js';
 import {extractPay} from '../employees/pay.js';
-import {employeeTable} from '../employees/queries.js';
+import {EMPLOYEE_COLLECTIONS, employeeTable} from '../employees/queries.js';
 import {employeeCreateSchema} from '../employees/schemas.js';
 import {dayCountSchema, insertOpeningBalances, openingBalanceSchema} from '../leave/balances.js';
 import {forEachInBatches} from './batches.js';
@@ -77,7 +77,7 @@ export const employeeImporter = {
   table: employeeTable,
   schema: employeeRowSchema,
   identityFields: ['fullName', 'email', 'hireDate'],
-  changes: ['employees', 'directory', 'attendance', 'leave', 'members', 'tenant'],
+  changes: EMPLOYEE_COLLECTIONS,
   // A narrower scope can neither hold a list of colleagues nor see the ones that it would duplicate.
   needsFullScope: true,
   checkRows,

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import {tryAcquireTenantLock} from '../../database/locks.js';
 import {ApiError, ConflictError} from '../../errors.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {assertFullScope} from '../../permissions.js';
@@ -21,9 +22,7 @@ import {
 /** One file at a time: a tenant holds one connection and one thread, and cannot race the duplicate check. */
 async function acquireImportLock(transaction) {
   const {tenantId} = transaction.member;
-  const {isAcquired} = await transaction.queryRow(sql`
-    select pg_try_advisory_xact_lock(hashtextextended(${`${tenantId}:import`}, 0)) as "isAcquired"`);
-  if (!isAcquired) {
+  if (!(await tryAcquireTenantLock(transaction, 'import'))) {
     throw new ConflictError(
       'import_in_progress',
       `tenant ${tenantId} is checking or importing another file`,

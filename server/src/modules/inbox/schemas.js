@@ -6,6 +6,7 @@ import {
   instantSchema,
   userIdSchema,
 } from '../../http/schemas.js';
+import {leaveTypeSchema} from '../leave/schemas.js';
 import {INBOX_SOURCES} from './sources.js';
 
 const MAX_KEY_COUNT = 500;
@@ -17,7 +18,7 @@ const itemDetailsSchema = z.object({
   at: instantSchema,
   employeeName: z.string(),
   comment: z.string(),
-  leaveType: z.enum(['annual', 'sick', 'unpaid']),
+  leaveType: leaveTypeSchema,
   leaveStatus: z.enum(['approved', 'rejected', 'cancelled']),
   days: z.number(),
   start: dateSchema,

@@ -2,8 +2,8 @@
 // member's access to its record. A source's row has a `version`, which is part of the item's key.
 import sql, {empty, raw} from 'sql-template-tag';
 import {buildAccessCondition} from '../../database/scope.js';
+import {selectEmployeeName} from '../directory/nameDirectories.js';
 import {buildDocumentConditions, documentTable} from '../documents/queries.js';
-import {selectEmployeeName} from '../leave/leaveEmployees.js';
 import {listLeaveRequests} from '../leave/queries.js';
 
 const MAX_ITEMS_PER_KIND = 50;
@@ -130,7 +130,7 @@ function listExpiringDocuments(transaction) {
     transaction,
     sql`
       select id as "recordId", file_name as title, expires_on as version, expires_on as "dueDate",
-        ${selectEmployeeName('documents')}
+        ${selectEmployeeName('documents.employee_id')} as "employeeName"
       from documents
       where ${buildAccessCondition(member, documentTable)} and ${flaggedCondition}
         and expiry_sort_date >= ${member.tenant.today}::date - ${RETENTION_DAY_COUNT}

@@ -1,5 +1,5 @@
 import {findRecord, insertRecord, lockRecord, updateRecord} from '../../database/records.js';
-import {InvalidFieldError} from '../../errors.js';
+import {InvalidReferenceError} from '../../errors.js';
 import {assertPermission} from '../../permissions.js';
 import {accountTable} from '../accounts/queries.js';
 import {insertProject} from '../projects/writeProject.js';
@@ -10,11 +10,7 @@ import {recordStatusChange} from './writeLead.js';
 async function getReferencedAccount(transaction, accountId) {
   const account = await findRecord(transaction, accountTable, accountId);
   if (!account) {
-    throw new InvalidFieldError(
-      'accountId',
-      'invalid_reference',
-      `accountId "${accountId}" names no account in this tenant`,
-    );
+    throw new InvalidReferenceError('accountId', accountId, 'account in this tenant');
   }
   return account;
 }

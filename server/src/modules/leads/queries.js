@@ -1,5 +1,5 @@
 import sql, {join} from 'sql-template-tag';
-import {buildFilterConditions, buildSearchCondition} from '../../database/listRecords.js';
+import {buildFilterConditions, buildListCondition} from '../../database/listRecords.js';
 import {selectFields} from '../../database/records.js';
 import {buildAccessCondition, buildUserScopeCondition} from '../../database/scope.js';
 import {formatAmount} from '../../money.js';
@@ -29,12 +29,6 @@ export const activityTable = {
   buildScopeCondition: member => sql`
     select ${leadTable.buildScopeCondition(member)} from leads
     where (leads.tenant_id, leads.id) = (lead_activities.tenant_id, lead_activities.lead_id)`,
-};
-
-export const LATEST_ACTIVITY_FIRST = {
-  columns: ['sequence_number'],
-  direction: 'desc',
-  getCursorValues: activity => [activity.sequenceNumber],
 };
 
 export function buildLeadConditions(member, {isFollowUpDue, ...filters}) {
@@ -75,17 +69,10 @@ function sumStoredTotals(transaction, ownerId) {
 }
 
 async function sumMatchingLeads(transaction, {search, ...filters}) {
-  const {member} = transaction;
-  const conditions = [
-    buildAccessCondition(member, leadTable),
-    ...buildLeadConditions(member, filters),
-  ];
-  if (search) {
-    conditions.push(await buildSearchCondition(transaction, leadTable, search));
-  }
+  const conditions = buildLeadConditions(transaction.member, filters);
   return transaction.queryRows(sql`
     select status, count(*) as count, sum(value) as "totalValue"
-    from leads where (${join(conditions, ') and (')}) group by status`);
+    from leads where ${await buildListCondition(transaction, leadTable, conditions, search)} group by status`);
 }
 
 /**

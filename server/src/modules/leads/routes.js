@@ -1,5 +1,6 @@
 import {z} from 'zod';
-import {buildFilterConditions, listRecords, NEWEST_FIRST} from '../../database/listRecords.js';
+import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
+import {HIGHEST_SEQUENCE_FIRST, NEWEST_FIRST} from '../../database/orders.js';
 import {deleteRecord, getRecord, insertRecord, lockRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
@@ -8,7 +9,6 @@ import {convertLeadRecord} from './convertLeadRecord.js';
 import {
   activityTable,
   buildLeadConditions,
-  LATEST_ACTIVITY_FIRST,
   leadTable,
   listDuplicateLeads,
   summarizeLeads,
@@ -148,7 +148,7 @@ const listLeadActivity = defineRoute({
     const conditions = buildFilterConditions(activityTable, {leadId: lead.id});
     return listRecords(transaction, activityTable, {
       ...query,
-      order: LATEST_ACTIVITY_FIRST,
+      order: HIGHEST_SEQUENCE_FIRST,
       conditions,
     });
   },

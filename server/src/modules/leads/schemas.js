@@ -10,11 +10,11 @@ import {
   idSchema,
   instantSchema,
   nameSchema,
+  phoneSchema,
   recordFields,
   totalSchema,
   userIdSchema,
 } from '../../http/schemas.js';
-import {phoneSchema} from '../accounts/schemas.js';
 import {customValuesSchema, newCustomValuesSchema} from '../customFields/schemas.js';
 
 export const LEAD_STATUSES = ['new', 'contacted', 'qualified', 'converted', 'lost'];

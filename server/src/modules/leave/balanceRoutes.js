@@ -1,10 +1,12 @@
 import sql from 'sql-template-tag';
 import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
+import {HIGHEST_SEQUENCE_FIRST} from '../../database/orders.js';
 import {getRecord, insertRecord, selectFields} from '../../database/records.js';
 import {buildEmployeeScopeCondition} from '../../database/scope.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createListQuerySchema, createPageSchema} from '../../http/schemas.js';
 import {assertFullScope} from '../../permissions.js';
+import {selectEmployeeName} from '../directory/nameDirectories.js';
 import {
   adjustmentSchema,
   balanceEntryListQuerySchema,
@@ -13,12 +15,11 @@ import {
 } from './balanceSchemas.js';
 import {
   acquireLeaveLock,
+  BALANCES_BY_NAME,
   buildEmployeeSearchConditions,
   buildNotLeftCondition,
   employeeBalanceTable,
-  EMPLOYEES_BY_NAME,
   getLeaveEmployee,
-  selectEmployeeName,
 } from './leaveEmployees.js';
 import {createInsufficientBalanceError} from './leaveRules.js';
 
@@ -42,7 +43,7 @@ const balanceEntryTable = {
       'createdBy',
       'createdAt',
     ])},
-    ${selectEmployeeName('leave_balance_entries')},
+    ${selectEmployeeName('leave_balance_entries.employee_id')} as "employeeName",
     leave_balance_entries.days::float8,
     (select start_date ${requestOfEntry}) as "requestStart",
     (select end_date ${requestOfEntry}) as "requestEnd",
@@ -57,12 +58,6 @@ const balanceEntryTable = {
     buildEmployeeScopeCondition(member, 'leave', 'leave_balance_entries.employee_id'),
 };
 
-const LATEST_ENTRY_FIRST = {
-  columns: ['sequence_number'],
-  direction: 'desc',
-  getCursorValues: entry => [entry.sequenceNumber],
-};
-
 const listLeaveBalances = defineRoute({
   operationId: 'listLeaveBalances',
   summary: 'List the balances and pending days of the employees who have not left, by name',
@@ -74,7 +69,7 @@ const listLeaveBalances = defineRoute({
   handler: ({transaction, member, query}) =>
     listRecords(transaction, employeeBalanceTable, {
       ...query,
-      order: EMPLOYEES_BY_NAME,
+      order: BALANCES_BY_NAME,
       conditions: [buildNotLeftCondition(member.tenant.today)],
     }),
 });
@@ -102,7 +97,7 @@ const listLeaveBalanceEntries = defineRoute({
     listRecords(transaction, balanceEntryTable, {
       limit,
       cursor,
-      order: LATEST_ENTRY_FIRST,
+      order: HIGHEST_SEQUENCE_FIRST,
       conditions: [
         ...buildFilterConditions(balanceEntryTable, filters),
         ...buildEmployeeSearchConditions(balanceEntryTable.name, search),

@@ -1,7 +1,8 @@
 import sql, {raw} from 'sql-template-tag';
-import {acquireTenantLock} from '../../database/records.js';
+import {acquireTenantLock} from '../../database/locks.js';
 import {buildEmployeeScopeCondition} from '../../database/scope.js';
-import {InvalidFieldError} from '../../errors.js';
+import {buildUnindexedSearchCondition} from '../../database/search.js';
+import {InvalidReferenceError} from '../../errors.js';
 import {buildBalanceQuery} from './balances.js';
 
 export const employeeBalanceTable = {
@@ -25,7 +26,7 @@ export const employeeBalanceTable = {
   buildScopeCondition: member => buildEmployeeScopeCondition(member, 'leave', 'leave_employees.id'),
 };
 
-export const EMPLOYEES_BY_NAME = {
+export const BALANCES_BY_NAME = {
   columns: ['full_name', 'id'],
   direction: 'asc',
   getCursorValues: employee => [employee.employeeName, employee.employeeId],
@@ -33,19 +34,6 @@ export const EMPLOYEES_BY_NAME = {
 
 export function buildNotLeftCondition(date) {
   return sql`(leave_employees.termination_date is null or leave_employees.termination_date >= ${date})`;
-}
-
-/** The `employeeName` of a table that has an `employee_id`. */
-export function selectEmployeeName(tableName) {
-  return raw(`(
-    select full_name from employee_directory
-    where (tenant_id, id) = (${tableName}.tenant_id, ${tableName}.employee_id)
-  ) as "employeeName"`);
-}
-
-/** Filters rows that other conditions have narrowed, so it needs no trigram index. */
-export function buildNameSearchCondition(searchText, search) {
-  return sql`${searchText} like all ((select app.build_search_patterns(${search}))::text[])`;
 }
 
 /** Matches the rows of a table with an `employee_id` whose employee matches `search`. */
@@ -56,7 +44,7 @@ export function buildEmployeeSearchConditions(tableName, search) {
   return [
     sql`${raw(tableName)}.employee_id in (
       select id from leave_employees
-      where ${buildNameSearchCondition(sql`app.build_search_text(full_name)`, search)})`,
+      where ${buildUnindexedSearchCondition(sql`app.build_search_text(full_name)`, search)})`,
   ];
 }
 
@@ -65,11 +53,7 @@ export async function getLeaveEmployee(transaction, employeeId) {
   const employee = await transaction.queryRow(sql`
     select ${employeeBalanceTable.columns} from leave_employees where id = ${employeeId}`);
   if (!employee) {
-    throw new InvalidFieldError(
-      'employeeId',
-      'invalid_reference',
-      `employeeId ${employeeId} names no employee in this tenant and scope`,
-    );
+    throw new InvalidReferenceError('employeeId', employeeId, 'employee in this tenant and scope');
   }
   return employee;
 }

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import {z} from 'zod';
 import {insertRecord} from '../../database/records.js';
+import {getYear} from '../../dates.js';
 import {ConflictError, InvalidFieldError} from '../../errors.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {assertFullScope} from '../../permissions.js';
@@ -23,7 +24,7 @@ function listLeaveYears(transaction) {
 }
 
 async function resolveYear(transaction, requestedYear) {
-  const currentYear = Number(transaction.member.tenant.today.slice(0, 4));
+  const currentYear = getYear(transaction.member.tenant.today);
   const year = requestedYear ?? currentYear;
   if (year !== currentYear && year !== currentYear + 1) {
     throw new InvalidFieldError(

@@ -3,7 +3,8 @@ import {buildFilterConditions, listRecords} from '../../database/listRecords.js'
 import {getRecord, selectFields} from '../../database/records.js';
 import {buildAccessCondition, buildEmployeeScopeCondition} from '../../database/scope.js';
 import {hasPermission} from '../../permissions.js';
-import {buildEmployeeSearchConditions, selectEmployeeName} from './leaveEmployees.js';
+import {selectEmployeeName} from '../directory/nameDirectories.js';
+import {buildEmployeeSearchConditions} from './leaveEmployees.js';
 import {presentLeaveRequest} from './leaveRules.js';
 
 const MAX_OTHERS_AWAY_COUNT = 20;
@@ -30,7 +31,7 @@ export const leaveTable = {
       'createdAt',
       'updatedAt',
     ])},
-    ${selectEmployeeName('leave_requests')},
+    ${selectEmployeeName('leave_requests.employee_id')} as "employeeName",
     leave_requests.start_date as start,
     leave_requests.end_date as "end",
     leave_requests.days::float8,

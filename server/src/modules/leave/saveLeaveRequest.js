@@ -1,5 +1,6 @@
 import {insertRecord, updateRecord} from '../../database/records.js';
-import {ConflictError, InvalidFieldError} from '../../errors.js';
+import {InvalidFieldError} from '../../errors.js';
+import {getOwnEmployeeId} from '../employees/employeeRules.js';
 import {acquireLeaveLock, getLeaveEmployee} from './leaveEmployees.js';
 import {createInsufficientBalanceError, presentLeaveRequest} from './leaveRules.js';
 import {leaveTable} from './queries.js';
@@ -45,13 +46,7 @@ function assertDaysAreAvailable(request, otherPendingDays) {
 
 export async function createLeaveRequest(transaction, {start, end, isHalfDay, ...fields}) {
   const {member} = transaction;
-  const employeeId = fields.employeeId ?? member.employeeId;
-  if (!employeeId) {
-    throw new ConflictError(
-      'no_employee_record',
-      `employeeId is absent and membership ${member.id} has no employee`,
-    );
-  }
+  const employeeId = fields.employeeId ?? getOwnEmployeeId(member);
   await acquireLeaveLock(transaction);
   const employee = await getLeaveEmployee(transaction, employeeId);
   const dateValues = await buildDateValues(transaction, employee, {start, end, isHalfDay});

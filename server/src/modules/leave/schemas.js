@@ -10,10 +10,11 @@ import {
   userIdSchema,
 } from '../../http/schemas.js';
 
+export const leaveTypeSchema = z.enum(['annual', 'sick', 'unpaid']);
 const leaveStatusSchema = z.enum(['pending', 'approved', 'rejected', 'cancelled']);
 
 const leaveFieldsSchema = z.strictObject({
-  type: z.enum(['annual', 'sick', 'unpaid']),
+  type: leaveTypeSchema,
   start: dateSchema,
   end: dateSchema,
   isHalfDay: z.boolean(),

@@ -1,6 +1,5 @@
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
-import {parseISO} from 'date-fns/parseISO';
 import sql from 'sql-template-tag';
+import {countDays} from '../../dates.js';
 import {InvalidFieldError} from '../../errors.js';
 
 const MAX_RANGE_DAY_COUNT = 366;
@@ -10,7 +9,7 @@ const MAX_RANGE_DAY_COUNT = 366;
  * reversed, too long or without one. `endField` names the request field that an error points at.
  */
 export async function getWorkingDates(transaction, {start, end, endField}) {
-  const dayCount = differenceInCalendarDays(parseISO(end), parseISO(start)) + 1;
+  const dayCount = countDays(start, end);
   if (dayCount < 1) {
     throw new InvalidFieldError(
       endField,

@@ -1,9 +1,10 @@
-import {format} from 'date-fns/format';
-import {parseISO} from 'date-fns/parseISO';
 import {getRecord} from '../../database/records.js';
+import {formatDate} from '../../dates.js';
 import {ConflictError} from '../../errors.js';
 import {runTable} from '../payroll/queries.js';
 import {createLedgerEntry} from './writeEntry.js';
+
+const DATE_PATTERN = 'd MMM yyyy';
 
 function assertRunIsRecordable(run) {
   if (run.status !== 'finalised') {
@@ -17,10 +18,6 @@ function assertRunIsRecordable(run) {
   }
 }
 
-function formatDate(date) {
-  return format(parseISO(date), 'd MMM yyyy');
-}
-
 /** The unique index payroll_already_recorded refuses a second entry for the run. */
 export async function createPayrollExpense(transaction, runId, values) {
   const run = await getRecord(transaction, runTable, runId);
@@ -28,7 +25,7 @@ export async function createPayrollExpense(transaction, runId, values) {
   return createLedgerEntry(transaction, {
     category: 'Payroll',
     date: run.periodEnd,
-    memo: `Payroll, ${formatDate(run.periodStart)} to ${formatDate(run.periodEnd)}`,
+    memo: `Payroll, ${formatDate(run.periodStart, DATE_PATTERN)} to ${formatDate(run.periodEnd, DATE_PATTERN)}`,
     ...values,
     kind: 'expense',
     amount: run.totalNet,

@@ -3,10 +3,9 @@ import {endOfMonth} from 'date-fns/endOfMonth';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
 import {subMonths} from 'date-fns/subMonths';
-import sql, {join} from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import {selectLabelSpelling} from '../../database/labels.js';
-import {buildSearchCondition} from '../../database/listRecords.js';
-import {buildAccessCondition} from '../../database/scope.js';
+import {buildListCondition} from '../../database/listRecords.js';
 import {formatAmount} from '../../money.js';
 import {buildLedgerConditions, ledgerTable} from './queries.js';
 
@@ -14,14 +13,8 @@ const DASHBOARD_MONTH_COUNT = 6;
 
 /** The FROM and WHERE clauses of the entries that GET /ledger lists for the same filters. */
 async function buildEntrySource(transaction, {search, ...filters}) {
-  const conditions = [
-    buildAccessCondition(transaction.member, ledgerTable),
-    ...buildLedgerConditions(filters),
-  ];
-  if (search) {
-    conditions.push(await buildSearchCondition(transaction, ledgerTable, search));
-  }
-  return sql`from ledger_entries where ${join(conditions, ' and ')}`;
+  const conditions = buildLedgerConditions(filters);
+  return sql`from ledger_entries where ${await buildListCondition(transaction, ledgerTable, conditions, search)}`;
 }
 
 function sumField(rows, field) {

@@ -1,4 +1,4 @@
-import {ConflictError, ForbiddenError, InvalidFieldError, NotFoundError} from '../../errors.js';
+import {ConflictError, ForbiddenError, InvalidReferenceError, NotFoundError} from '../../errors.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {COLLECTION_MODULES} from '../../live/collections.js';
 import {MEMBERSHIP_COLLECTIONS} from '../members/queries.js';
@@ -28,10 +28,10 @@ async function handOverTenant(transaction, {userId, tenantId, successorId, role}
     throw new ForbiddenError('permission_denied', 'successorId needs the Tenant Admin role');
   }
   if (!(await promoteSuccessor(transaction, {userId, tenantId, successorId, roleId: role.id}))) {
-    throw new InvalidFieldError(
+    throw new InvalidReferenceError(
       'successorId',
-      'invalid_reference',
-      `successorId ${successorId} names no other active member of tenant ${tenantId}`,
+      successorId,
+      `other active member of tenant ${tenantId}`,
     );
   }
 }

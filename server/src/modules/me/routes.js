@@ -1,4 +1,4 @@
-import {InvalidFieldError} from '../../errors.js';
+import {InvalidReferenceError} from '../../errors.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {accountRoutes} from './accountRoutes.js';
 import {getProfile, updateUser} from './queries.js';
@@ -6,11 +6,7 @@ import {profileSchema, profileUpdateSchema} from './schemas.js';
 
 function assertMemberOfTenant({memberships}, tenantId) {
   if (!memberships.some(membership => membership.tenantId === tenantId)) {
-    throw new InvalidFieldError(
-      'lastTenantId',
-      'invalid_reference',
-      `lastTenantId ${tenantId} names no tenant of the caller`,
-    );
+    throw new InvalidReferenceError('lastTenantId', tenantId, 'tenant of the caller');
   }
 }
 

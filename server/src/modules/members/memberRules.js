@@ -1,5 +1,5 @@
 import {findRecord} from '../../database/records.js';
-import {ConflictError, InvalidFieldError} from '../../errors.js';
+import {ConflictError, InvalidReferenceError} from '../../errors.js';
 import {roleTable} from '../roles/queries.js';
 import {assertHoldsRole} from '../roles/roleRules.js';
 import {findMemberByEmail} from './queries.js';
@@ -8,11 +8,7 @@ import {findMemberByEmail} from './queries.js';
 export async function assertHoldsRoleId(transaction, roleId) {
   const role = await findRecord(transaction, roleTable, roleId);
   if (!role) {
-    throw new InvalidFieldError(
-      'roleId',
-      'invalid_reference',
-      `roleId ${roleId} names no role in this tenant`,
-    );
+    throw new InvalidReferenceError('roleId', roleId, 'role in this tenant');
   }
   assertHoldsRole(transaction.member, role);
 }

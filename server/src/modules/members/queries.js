@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import {selectFields} from '../../database/records.js';
+import {buildUnindexedSearchCondition} from '../../database/search.js';
 
 /** What changes when a member joins, leaves or changes role. */
 export const MEMBERSHIP_COLLECTIONS = ['members', 'roles', 'employees', 'directory', 'tenant'];
@@ -40,7 +41,10 @@ export const MEMBERS_BY_STATUS = {
 };
 
 export function buildMemberSearchCondition(search) {
-  return sql`app.build_search_text(concat_ws(' ', ${displayName}, ${email})) like all(app.build_search_patterns(${search}))`;
+  return buildUnindexedSearchCondition(
+    sql`app.build_search_text(concat_ws(' ', ${displayName}, ${email}))`,
+    search,
+  );
 }
 
 /** Finds a member, active or deactivated, whose account has `emailAddress`. */

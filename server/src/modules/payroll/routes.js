@@ -1,10 +1,10 @@
 import sql from 'sql-template-tag';
 import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
 import {deleteRecord, getRecord, updateRecord} from '../../database/records.js';
+import {buildUnindexedSearchCondition} from '../../database/search.js';
 import {ConflictError} from '../../errors.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createListQuerySchema, createPageSchema} from '../../http/schemas.js';
-import {buildNameSearchCondition} from '../leave/leaveEmployees.js';
 import {createDraftRun, listOutdatedEmployees, recalculateDraftRun} from './draftRuns.js';
 import {
   countEmployeesWithoutSalary,
@@ -85,7 +85,7 @@ const listOmissions = defineRoute({
     const run = await getRecord(transaction, runTable, params.id);
     const conditions = [
       sql`run_id = ${run.id}`,
-      search && buildNameSearchCondition(sql`app.build_search_text(employee_name)`, search),
+      search && buildUnindexedSearchCondition(sql`app.build_search_text(employee_name)`, search),
     ].filter(Boolean);
     return listRecords(transaction, omissionTable, {
       limit,

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
 import {selectFields} from '../../database/records.js';
 import {buildEmployeeScopeCondition} from '../../database/scope.js';
-import {buildNameSearchCondition} from '../leave/leaveEmployees.js';
+import {buildUnindexedSearchCondition} from '../../database/search.js';
 
 const isFinalised = sql`payslips.run_id in (select run_id from finalised_payroll_periods)`;
 
@@ -65,7 +65,7 @@ export function listPayslips(transaction, {limit, cursor, search, status, ...fil
     // Drafts are few, and their own condition can use the index of runs.
     status === 'draft' &&
       sql`payslips.run_id = any(array(select id from payroll_runs where status = 'draft'))`,
-    search && buildNameSearchCondition(sql`payslips.search_text`, search),
+    search && buildUnindexedSearchCondition(sql`payslips.search_text`, search),
   ].filter(Boolean);
   const order = filters.runId ? PAYSLIPS_BY_NAME : LATEST_PERIOD_FIRST;
   return listRecords(transaction, payslipTable, {limit, cursor, order, conditions});

@@ -1,18 +1,14 @@
 import Big from 'big.js';
-import {format} from 'date-fns/format';
-import {parseISO} from 'date-fns/parseISO';
 import PDFDocument from 'pdfkit';
+import {formatDate} from '../../dates.js';
 import {getFontPath, isCoveredByDejaVu} from './fonts.js';
 
+const DATE_PATTERN = 'd MMMM yyyy';
 const MARGIN = 56;
 const CONTENT_WIDTH = 483;
 const LABEL_WIDTH = 300;
 const MAX_ROW_HEIGHT = 36;
 const COLORS = {text: '#111827', muted: '#4B5563', rule: '#D1D5DB', draft: '#B45309'};
-
-function formatDate(date) {
-  return format(parseISO(date), 'd MMMM yyyy');
-}
 
 /** Uses the currency's code where the font lacks its sign. */
 function createMoneyFormatter({currency, currencyDecimals, currencySymbol}) {
@@ -66,7 +62,7 @@ function writeHeader(pdf, payslip, tenant) {
   writeText(pdf, tenant.name, {weight: 'bold', size: 18});
   writeText(
     pdf,
-    `Payslip for ${formatDate(payslip.periodStart)} to ${formatDate(payslip.periodEnd)}`,
+    `Payslip for ${formatDate(payslip.periodStart, DATE_PATTERN)} to ${formatDate(payslip.periodEnd, DATE_PATTERN)}`,
     {
       color: COLORS.muted,
       y: pdf.y + 4,
@@ -100,8 +96,8 @@ export function renderPayslipPdf(payslip, tenant) {
   writeHeader(pdf, payslip, tenant);
   writeSection(pdf, 'Days', [
     ['Working days', String(workingDays)],
-    payslip.hireDate && ['Joined', formatDate(payslip.hireDate)],
-    payslip.terminationDate && ['Left', formatDate(payslip.terminationDate)],
+    payslip.hireDate && ['Joined', formatDate(payslip.hireDate, DATE_PATTERN)],
+    payslip.terminationDate && ['Left', formatDate(payslip.terminationDate, DATE_PATTERN)],
     ['Paid days', String(payslip.paidDays)],
   ]);
   writeSection(pdf, 'Earnings', [

@@ -1,4 +1,5 @@
-import {buildFilterConditions, listRecords, NEWEST_FIRST} from '../../database/listRecords.js';
+import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
+import {NEWEST_FIRST} from '../../database/orders.js';
 import {deleteRecord, getRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {booleanFilterSchema, createListQuerySchema, createPageSchema} from '../../http/schemas.js';

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import {selectFields} from '../../database/records.js';
+import {buildUnindexedSearchCondition} from '../../database/search.js';
 import {PERMISSION_MODULES} from '../../permissions.js';
 import {normalizeGrants} from './normalizeGrants.js';
 
@@ -33,7 +34,7 @@ export const ROLES_BY_NAME = {
 };
 
 export function buildRoleSearchCondition(search) {
-  return sql`app.build_search_text(roles.name) like all(app.build_search_patterns(${search}))`;
+  return buildUnindexedSearchCondition(sql`app.build_search_text(roles.name)`, search);
 }
 
 /** The system role stores no grants, so that it also holds the modules of later releases. */

@@ -1,13 +1,13 @@
 import {z} from 'zod';
-import {listRecords, NEWEST_FIRST} from '../../database/listRecords.js';
+import {listRecords} from '../../database/listRecords.js';
+import {BY_NAME, NEWEST_FIRST} from '../../database/orders.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema, createTextSchema} from '../../http/schemas.js';
 import {hasPermission} from '../../permissions.js';
 import {accountTable} from '../accounts/queries.js';
 import {accountSchema} from '../accounts/schemas.js';
-import {ASSETS_BY_NAME, assetTable} from '../assets/queries.js';
+import {assetTable} from '../assets/queries.js';
 import {assetListItemSchema} from '../assets/schemas.js';
-import {BY_NAME} from '../directory/nameDirectories.js';
 import {EMPLOYEES_BY_NAME} from '../directory/queries.js';
 import {employeeTable, presentEmployee} from '../employees/queries.js';
 import {employeeSchema} from '../employees/schemas.js';
@@ -35,7 +35,7 @@ const SEARCH_SOURCES = [
   {table: projectTable, order: NEWEST_FIRST, schema: projectSchema},
   {table: taskTable, order: NEWEST_FIRST, schema: taskSchema},
   {table: ticketTable, order: TICKETS_BY_NUMBER, schema: ticketListItemSchema},
-  {table: assetTable, order: ASSETS_BY_NAME, schema: assetListItemSchema},
+  {table: assetTable, order: BY_NAME, schema: assetListItemSchema},
 ];
 
 const searchResultsSchema = z

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import {NEWEST_FIRST} from '../../database/listRecords.js';
+import {NEWEST_FIRST} from '../../database/orders.js';
 import {selectFields} from '../../database/records.js';
 import {buildAccessCondition, buildUserScopeCondition} from '../../database/scope.js';
 import {selectDirectoryName} from '../directory/nameDirectories.js';

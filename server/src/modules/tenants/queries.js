@@ -1,7 +1,11 @@
 import sql from 'sql-template-tag';
 import {buildAssignments, selectFields} from '../../database/records.js';
+import {getYear} from '../../dates.js';
 import {getCurrency} from './currencies.js';
 import {listUtcOffsets} from './timeZones.js';
+
+/** A sub-select of the active tenant's date, for a statement that is built before the request. */
+export const tenantToday = sql`(select app.get_local_date(time_zone) from tenants where id = app.get_tenant_id())`;
 
 export const tenantColumns = sql`
   ${selectFields('tenants', [
@@ -29,7 +33,7 @@ export function presentTenant(row) {
   return {
     ...row,
     currencySymbol: getCurrency(row.currency).symbol,
-    utcOffsets: listUtcOffsets(row.timeZone, Number(row.today.slice(0, 4))),
+    utcOffsets: listUtcOffsets(row.timeZone, getYear(row.today)),
   };
 }
 

@@ -1,12 +1,11 @@
 import {tzOffset} from '@date-fns/tz';
+import {millisecondsInMinute, millisecondsInWeek} from 'date-fns/constants';
 import sql from 'sql-template-tag';
 import {InvalidFieldError} from '../../errors.js';
 
 // No abbreviations: PostgreSQL reads one such as CET as a fixed offset.
 const TIME_ZONE_PATTERN =
   '^(UTC$|Etc/GMT[+-][1-9]|(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)/)';
-const MINUTE_MS = 60 * 1000;
-const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
 
 let timeZones;
 const utcOffsetsByKey = new Map();
@@ -56,10 +55,11 @@ export async function resolveTimeZone(transaction, timeZone) {
 
 /** Bisects to the first minute after `startTime` that has the offset of `endTime`. */
 function findTransitionTime(timeZone, startTime, endTime) {
-  if (endTime - startTime <= MINUTE_MS) {
+  if (endTime - startTime <= millisecondsInMinute) {
     return endTime;
   }
-  const middleTime = startTime + Math.floor((endTime - startTime) / MINUTE_MS / 2) * MINUTE_MS;
+  const middleTime =
+    startTime + Math.floor((endTime - startTime) / millisecondsInMinute / 2) * millisecondsInMinute;
   return tzOffset(timeZone, new Date(middleTime)) === tzOffset(timeZone, new Date(endTime))
     ? findTransitionTime(timeZone, startTime, middleTime)
     : findTransitionTime(timeZone, middleTime, endTime);
@@ -69,10 +69,17 @@ function findTransitionTime(timeZone, startTime, endTime) {
 function scanUtcOffsets(timeZone, year) {
   const startTime = Date.UTC(year - 3, 0, 1);
   const offsets = [{from: new Date(startTime), minutes: tzOffset(timeZone, new Date(startTime))}];
-  for (let time = startTime + WEEK_MS; time < Date.UTC(year + 2, 0, 1); time += WEEK_MS) {
+  for (
+    let time = startTime + millisecondsInWeek;
+    time < Date.UTC(year + 2, 0, 1);
+    time += millisecondsInWeek
+  ) {
     const minutes = tzOffset(timeZone, new Date(time));
     if (minutes !== offsets.at(-1).minutes) {
-      offsets.push({from: new Date(findTransitionTime(timeZone, time - WEEK_MS, time)), minutes});
+      offsets.push({
+        from: new Date(findTransitionTime(timeZone, time - millisecondsInWeek, time)),
+        minutes,
+      });
     }
   }
   return offsets;

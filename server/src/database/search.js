@@ -1,0 +1,17 @@
+import sql, {raw} from 'sql-template-tag';
+
+/** The table needs a `search_text` column with a trigram index. */
+export async function buildSearchCondition(transaction, table, search) {
+  const {patterns, matchIds} = await transaction.queryRow(sql`
+    select patterns, app.find_search_match_ids(${table.name}, ${table.module}, patterns)::text as "matchIds"
+    from app.build_search_patterns(${search}) as patterns`);
+  // The planner expects LIKE ALL to match nothing and would sort every row. COALESCE hides it.
+  return matchIds
+    ? sql`${raw(table.name)}.id = any(${matchIds}::uuid[])`
+    : sql`coalesce(${raw(table.name)}.search_text like all(${patterns}::text[]), false)`;
+}
+
+/** Matches the SQL expression `searchText` without an index, for rows that are few or already narrowed. */
+export function buildUnindexedSearchCondition(searchText, search) {
+  return sql`${searchText} like all ((select app.build_search_patterns(${search}))::text[])`;
+}
