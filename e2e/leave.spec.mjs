@@ -42,8 +42,8 @@ test('6. Leave approval', async ({backend, openApp}) => {
   await expect(findAnnualBalance(phone)).toHaveText('5Annual left');
 
   await findRow(phone, 'Annual leave').click();
-  await tapButton(phone, 'Cancel request');
   await tapButton(phone, 'Cancel leave');
+  await findSheet(phone).getByRole('button', {name: 'Cancel leave'}).click();
   await expect(findText(phone, 'Leave cancelled')).toBeVisible();
   await tapButton(phone, 'Back');
   await expect(findAnnualBalance(phone)).toHaveText('10Annual left');

@@ -1,13 +1,16 @@
 import {captureScreen} from '../support/captureScreen.mjs';
 import {
   expect,
+  findButton,
   findRow,
   findText,
   openModule,
   readBody,
+  signIn,
   tapButton,
   test,
 } from '../support/fixtures.mjs';
+import {answerWithProblem} from '../support/problems.mjs';
 
 const FIELDS = [
   {label: 'Tier', type: 'choice', isRequired: true, choices: [{label: 'Gold'}, {label: 'Silver'}]},
@@ -17,6 +20,11 @@ const FIELDS = [
   {label: 'Signed an NDA', type: 'boolean', isRequired: true},
   {label: 'Fax', type: 'text'},
 ];
+
+async function openCustomFields(page) {
+  await openModule(page, 'Organisation');
+  await findRow(page, 'Custom fields').click();
+}
 
 test('defining and filling custom fields', async ({backend, openApp}) => {
   const admin = await backend.createTenant();
@@ -29,8 +37,7 @@ test('defining and filling custom fields', async ({backend, openApp}) => {
   await readBody(admin.post('/accounts', {name: 'Birch Dental', customFields}));
   const page = await openApp(admin.email);
 
-  await openModule(page, 'Organisation');
-  await findRow(page, 'Custom fields').click();
+  await openCustomFields(page);
   await captureScreen(page, 'fields-modules');
   await findRow(page, 'Leads').click();
   await captureScreen(page, 'fields-empty');
@@ -60,4 +67,34 @@ test('defining and filling custom fields', async ({backend, openApp}) => {
   await expect(findText(page, 'This is required.')).toHaveCount(3);
   await findText(page, 'This is required.').last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'fields-form-refused');
+});
+
+test('loading and failed', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  const page = await openApp(null);
+  let releaseRequests;
+  const release = new Promise(resolve => (releaseRequests = resolve));
+  await page.route(`${backend.apiUrl}/custom-fields*`, async route => {
+    await release;
+    await answerWithProblem(route, 503, 'database_unavailable');
+  });
+  await signIn(page, admin.email);
+
+  await openCustomFields(page);
+  await captureScreen(page, 'fields-loading', {isLoading: true});
+  releaseRequests();
+  await expect(findButton(page, 'Try again')).toBeVisible();
+  await captureScreen(page, 'fields-failed');
+});
+
+test('a read-only plan', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  await readBody(admin.post('/custom-fields', {collection: 'accounts', ...FIELDS[0]}));
+  await backend.setPlan(admin.tenantId, 'pro', '2020-01-01');
+  const page = await openApp(admin.email);
+
+  await openCustomFields(page);
+  await findRow(page, 'Customers').click();
+  await expect(findButton(page, 'New field')).toBeDisabled();
+  await captureScreen(page, 'fields-read-only');
 });

@@ -25,7 +25,7 @@ test('an employee', async ({openApp}) => {
   await captureScreen(page, 'leave-own');
   await findRow(page, 'Annual leave').click();
   await captureScreen(page, 'leave-detail');
-  await tapButton(page, 'Cancel request');
+  await tapButton(page, 'Cancel leave');
   await captureScreen(page, 'leave-cancellation');
   await tapButton(page, 'Close');
   await tapButton(page, 'Leave balance');

@@ -93,7 +93,7 @@ export function CorrectionSheet({day, record, onClose}) {
         form={form}
         name="reason"
         label="Reason"
-        placeholder="Such as: forgot to check out"
+        placeholder="Such as Forgot to check out"
       />
     </FormSheet>
   );

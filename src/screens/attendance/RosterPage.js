@@ -110,7 +110,7 @@ export function RosterPage({tabs}) {
       toolbar={
         <>
           {isSearching ? (
-            <SearchInput label="Search people" onSearch={setSearch} autoFocus />
+            <SearchInput label="Search employees" onSearch={setSearch} autoFocus />
           ) : (
             tabs
           )}

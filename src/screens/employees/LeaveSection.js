@@ -33,8 +33,8 @@ export function LeaveSection({employee}) {
       />
       <FigureStrip
         figures={[
-          buildFigure('Annual days', leaveBalance.annual),
-          buildFigure('Sick days', leaveBalance.sick),
+          buildFigure('Annual left', leaveBalance.annual),
+          buildFigure('Sick left', leaveBalance.sick),
         ]}
       />
     </View>

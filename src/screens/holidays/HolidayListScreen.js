@@ -36,7 +36,7 @@ export function HolidayListScreen() {
       title={holiday.name}
       subtitle={joinDetails(
         formatCalendarDate(holiday.date, 'EEEE'),
-        !isInWorkWeek(holiday.date, tenant.workWeek) && 'Outside the work week',
+        !isInWorkWeek(holiday.date, tenant.workWeek) && 'Not a working day',
       )}
       trailing={holiday.isPending && <SyncMarker />}
       onPress={canEdit ? () => setEditing({holiday}) : undefined}
@@ -55,7 +55,7 @@ export function HolidayListScreen() {
         />
       }
       footer={
-        canEdit && <WriteButton label="Add holiday" icon="plus" onPress={() => setEditing({})} />
+        canEdit && <WriteButton label="New holiday" icon="plus" onPress={() => setEditing({})} />
       }>
       <RecordList
         key={year}

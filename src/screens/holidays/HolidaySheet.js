@@ -14,7 +14,7 @@ import {notifyWriteOutcome} from '../../utils/notifications';
 /** Edits `holiday`, or adds one without it. `onSaved` receives the holiday's date. */
 export function HolidaySheet({holiday, onSaved, onClose}) {
   const {createHoliday, updateHoliday, deleteHoliday} = useHolidayWrites();
-  const [isRemoving, setIsRemoving] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
   const form = useApiForm({
     schemaName: 'HolidayCreate',
     defaultValues: {name: holiday?.name ?? '', date: holiday?.date ?? null},
@@ -26,7 +26,7 @@ export function HolidaySheet({holiday, onSaved, onClose}) {
   });
 
   async function removeHoliday() {
-    notifyWriteOutcome(await deleteHoliday(holiday), 'Holiday removed');
+    notifyWriteOutcome(await deleteHoliday(holiday), 'Holiday deleted');
     onClose();
   }
 
@@ -34,9 +34,9 @@ export function HolidaySheet({holiday, onSaved, onClose}) {
     <FormSheet
       form={form}
       title={holiday ? 'Edit holiday' : 'New holiday'}
-      submit={{label: 'Save holiday'}}
+      submit={{label: holiday ? 'Save holiday' : 'Add holiday'}}
       onClose={onClose}>
-      <TextInputField form={form} name="name" label="Name" placeholder="Such as: New Year's Day" />
+      <TextInputField form={form} name="name" label="Name" placeholder="Such as New Year's Day" />
       <DateField
         form={form}
         name="date"
@@ -46,20 +46,20 @@ export function HolidaySheet({holiday, onSaved, onClose}) {
       {holiday && (
         <RowGroup>
           <ActionRow
-            label="Remove holiday"
+            label="Delete holiday"
             icon="trash-can-outline"
             isDestructive
-            onPress={() => setIsRemoving(true)}
+            onPress={() => setIsDeleting(true)}
           />
         </RowGroup>
       )}
-      {isRemoving && (
+      {isDeleting && (
         <ConfirmSheet
-          title={`Remove ${holiday.name}?`}
+          title={`Delete ${holiday.name}?`}
           message="It becomes an ordinary day for attendance, payroll and new leave requests."
-          confirmLabel="Remove"
+          confirmLabel="Delete"
           onConfirm={removeHoliday}
-          onClose={() => setIsRemoving(false)}
+          onClose={() => setIsDeleting(false)}
         />
       )}
     </FormSheet>

@@ -28,7 +28,7 @@ function listFieldOptions(fields) {
     .map(({field, label, isRequired}) => ({
       value: field,
       label,
-      description: isRequired ? 'Needed' : undefined,
+      description: isRequired ? 'Required' : undefined,
     }));
   return [SKIP_OPTION, ...options];
 }

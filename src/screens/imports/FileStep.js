@@ -23,7 +23,7 @@ export function FileStep({flow, definition}) {
         <RowGroup
           title="Columns"
           footnote="Your headings can differ. You match them in the next step.">
-          <ValueRow label="Needed" value={definition.requiredColumns} />
+          <ValueRow label="Required" value={definition.requiredColumns} />
           <ValueRow label="Optional" value={definition.optionalColumns} />
         </RowGroup>
         <RowGroup title="File">

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, Page, RecordList, TenantHeader, TextAction} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useInboxQuery, useMarkItemsRead} from '../../services/api/inbox';
-import {MIN_TARGET_SIZE} from '../../theme';
+import {MIN_TARGET_SIZE, SPACING} from '../../theme';
 import {notifyError} from '../../utils/notifications';
 import {LeaveDecisionSheet} from '../leave/LeaveDecisionSheet';
 import {InboxRow} from './InboxRow';
@@ -23,7 +23,9 @@ function InboxHeading({unreadCount, onMarkAllRead}) {
       <AppText role="heading" variant="heading">
         Inbox
       </AppText>
-      {unreadCount > 0 && <TextAction label="Mark all read" onPress={onMarkAllRead} />}
+      {unreadCount > 0 && (
+        <TextAction label="Mark all read" onPress={onMarkAllRead} style={styles.action} />
+      )}
     </View>
   );
 }
@@ -78,4 +80,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     minHeight: MIN_TARGET_SIZE,
   },
+  action: {marginRight: -SPACING.small},
 });

@@ -12,7 +12,7 @@ function describeLeave(item, today) {
   return joinDetails(
     LEAVE_TYPES[item.leaveType].label,
     formatDateRange(item, today),
-    formatDayCount(item.days),
+    item.days < 1 ? 'Half day' : formatDayCount(item.days),
   );
 }
 
@@ -30,11 +30,11 @@ function defineAssignmentKind(module, noun, detailRoute, getListRoute) {
     getListRoute,
     describeItem: (item, {actorName}) => ({
       title: item.title,
-      subtitle: `${actorName} assigned you this ${noun}`,
+      subtitle: `Assigned by ${actorName}`,
     }),
     describeSummary: ({actorName}) => ({
       title: `Several new ${noun}s`,
-      subtitle: `${actorName} assigned them to you`,
+      subtitle: `Assigned by ${actorName}`,
     }),
   };
 }

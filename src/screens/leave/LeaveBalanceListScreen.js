@@ -22,7 +22,9 @@ export function LeaveBalanceListScreen({navigation}) {
   );
 
   return (
-    <Page title="Balances" toolbar={<SearchInput label="Search people" onSearch={setSearch} />}>
+    <Page
+      title="Leave balances"
+      toolbar={<SearchInput label="Search employees" onSearch={setSearch} />}>
       <RecordList
         list={list}
         renderRow={renderRow}

@@ -101,7 +101,7 @@ export function LeaveDetailScreen({navigation, route}) {
             )}
             {request.canCancel && (
               <WriteButton
-                label="Cancel request"
+                label="Cancel leave"
                 variant="cautious"
                 onPress={() => setOpenSheet('cancellation')}
               />

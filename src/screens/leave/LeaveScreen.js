@@ -67,7 +67,7 @@ function AllRequestsPage({tabs, footer}) {
       toolbar={
         <>
           {tabs}
-          <SearchInput label="Search people" onSearch={setSearch} />
+          <SearchInput label="Search employees" onSearch={setSearch} />
         </>
       }
       footer={footer}>

@@ -105,7 +105,7 @@ function PayrollRun({run}) {
 
   return (
     <Page
-      title={formatPayPeriod(run)}
+      title="Payroll run"
       actions={
         <RunMenu run={run} filters={{search, isPartPaid}} onRecalculate={recalculateDraft} />
       }

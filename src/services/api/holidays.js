@@ -35,6 +35,6 @@ export function useHolidayWrites() {
     updateHoliday: (holiday, body) =>
       writes.updateRecord({label: `Change to holiday: ${holiday.name}`, id: holiday.id, body}),
     deleteHoliday: holiday =>
-      writes.deleteRecord({label: `Remove holiday: ${holiday.name}`, id: holiday.id}),
+      writes.deleteRecord({label: `Delete holiday: ${holiday.name}`, id: holiday.id}),
   };
 }
