@@ -83,7 +83,7 @@ test('3. Seat limit', async ({backend, openApp}) => {
     status: 409,
     body: {code: 'seat_limit_reached'},
   });
-  await tapButton(page, 'See plans');
+  await tapButton(page, 'View plans');
   await expect(page.getByRole('heading', {name: 'Subscription'})).toBeVisible();
 });
 
@@ -175,4 +175,21 @@ test("a role change takes effect on the member's open app", async ({backend, ope
   await selectRole(adminPage, 'Planner');
   await tapButton(adminPage, 'Save role');
   await expect(findText(memberPage, "You don't have access to this")).toBeVisible();
+});
+
+test('tells a member with scope own why a list is empty', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  const member = await backend.createMember(admin, {
+    permissions: {projects: ['view'], assets: ['view']},
+    scopes: {projects: 'own', assets: 'own'},
+  });
+  const page = await openApp(member.email);
+
+  for (const [title, expectedMessage] of [
+    ['Projects', /once you are one of its members/],
+    ['Assets', /once it is assigned to you/],
+  ]) {
+    await openModule(page, title);
+    await expect(findText(page, expectedMessage)).toBeVisible();
+  }
 });

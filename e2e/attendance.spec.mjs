@@ -1,3 +1,4 @@
+import {createTenantWithEmployee} from './support/employeeData.mjs';
 import {
   expect,
   fillField,
@@ -5,22 +6,18 @@ import {
   findRow,
   findSheet,
   findText,
+  listItems,
   openModule,
   pickDate,
-  readBody,
   tapButton,
   test,
 } from './support/fixtures.mjs';
-import {createTenantWithEmployee} from './support/staff.mjs';
+import {blockApi} from './support/network.mjs';
 
 const LOCATION_OPTIONS = {
   permissions: ['geolocation'],
   geolocation: {latitude: 51.5072, longitude: -0.1276},
 };
-
-async function listRecords(client) {
-  return (await readBody(client.get('/attendance'))).items;
-}
 
 test('4. Check-in with location', async ({backend, openApp}) => {
   const {admin, member} = await createTenantWithEmployee(backend);
@@ -44,7 +41,9 @@ test('4. Check-in with location', async ({backend, openApp}) => {
   await expect(findButton(secondDevice, 'Check out')).toBeVisible();
   await secondDevice.context().setOffline(false);
   await expect(findText(secondDevice, /There is already a check-in/)).toBeVisible();
-  expect(await listRecords(admin)).toMatchObject([{status: 'late', checkInLat: 51.5072}]);
+  expect(await listItems(admin, '/attendance')).toMatchObject([
+    {status: 'late', checkInLat: 51.5072},
+  ]);
 });
 
 test('5. Check-in without location', async ({backend, openApp}) => {
@@ -56,7 +55,9 @@ test('5. Check-in without location', async ({backend, openApp}) => {
 
   await expect(findText(page, 'Check-in saved')).toBeVisible();
   await expect(findRow(page, 'In 08:50')).toContainText('No location');
-  expect(await listRecords(admin)).toMatchObject([{checkInLat: null, checkInLng: null}]);
+  expect(await listItems(admin, '/attendance')).toMatchObject([
+    {checkInLat: null, checkInLng: null},
+  ]);
 });
 
 test('keeps offline taps across a restart and midnight', async ({backend, openApp}) => {
@@ -64,8 +65,8 @@ test('keeps offline taps across a restart and midnight', async ({backend, openAp
   const page = await openApp(member.email, {time: '2026-02-02T08:50:00Z', ...LOCATION_OPTIONS});
   await openModule(page, 'Attendance');
   await expect(findButton(page, 'Check in')).toBeVisible();
-  // Going offline would also stop the preview itself from reloading.
-  await page.route(`${backend.apiUrl}/**`, route => route.abort());
+
+  const unblockApi = await blockApi(page, backend);
   await tapButton(page, 'Check in');
   await expect(findButton(page, 'Check out')).toBeVisible();
 
@@ -75,7 +76,7 @@ test('keeps offline taps across a restart and midnight', async ({backend, openAp
   await openModule(page, 'Attendance');
   await tapButton(page, 'Check in');
   await expect(findText(page, 'Checked in at 08:40')).toBeVisible();
-  await page.unrouteAll();
+  await unblockApi();
   await page.reload();
   await openModule(page, 'Attendance');
 
@@ -83,7 +84,7 @@ test('keeps offline taps across a restart and midnight', async ({backend, openAp
   await findRow(page, 'In 08:50').click();
   await expect(findSheet(page)).toContainText('Tapped 08:50 · received 3 Feb, 08:40');
   await expect
-    .poll(() => listRecords(admin))
+    .poll(() => listItems(admin, '/attendance'))
     .toMatchObject([
       {date: '2026-02-03', status: 'present'},
       {date: '2026-02-02', status: 'incomplete'},
@@ -111,7 +112,7 @@ test("uses the tenant's time zone, whatever the phone's, server's and database's
   await tapButton(adminPhone, 'Save correction');
 
   await expect(findText(phone, 'Checked in at 07:30')).toBeVisible();
-  expect(await listRecords(admin)).toMatchObject([
+  expect(await listItems(admin, '/attendance')).toMatchObject([
     {date: '2026-02-03', status: 'present', checkIn: '2026-02-02T21:30:00.000Z'},
   ]);
 });

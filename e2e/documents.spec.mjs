@@ -9,11 +9,12 @@ import {
   pickDate,
   pickOption,
   readBody,
+  selectMenuAction,
   tapButton,
   test,
 } from './support/fixtures.mjs';
 
-async function createTenantWithEmployee(backend) {
+async function createAdminAndEmployee(backend) {
   const admin = await backend.createTenant();
   const employee = await readBody(
     admin.post('/employees', {fullName: 'Zoë Adler', hireDate: '2025-01-06'}),
@@ -23,7 +24,7 @@ async function createTenantWithEmployee(backend) {
 
 async function fillUploadForm(page, file) {
   await openModule(page, 'Documents');
-  await tapButton(page, 'Add document');
+  await tapButton(page, 'New document');
   await pickFile(page, file);
   await pickOption(page, 'Employee', 'Zoë Adler');
   await fillField(page, 'Category', 'Identification');
@@ -33,7 +34,7 @@ test('uploads a document offline, and downloads the same bytes later', async ({
   backend,
   openApp,
 }) => {
-  const {admin} = await createTenantWithEmployee(backend);
+  const {admin} = await createAdminAndEmployee(backend);
   const page = await openApp(admin.email);
   await fillUploadForm(page, PASS_IMAGE);
 
@@ -52,7 +53,7 @@ test('uploads a document offline, and downloads the same bytes later', async ({
 });
 
 test('explains the refusal of a text file that is named like a PDF', async ({backend, openApp}) => {
-  const {admin} = await createTenantWithEmployee(backend);
+  const {admin} = await createAdminAndEmployee(backend);
   const page = await openApp(admin.email);
   const file = {name: 'notes.pdf', mimeType: 'application/pdf', buffer: Buffer.from('Notes')};
   await fillUploadForm(page, file);
@@ -66,7 +67,7 @@ test("flags a document on the employee's page once it expires within 30 days", a
   backend,
   openApp,
 }) => {
-  const {admin, employee} = await createTenantWithEmployee(backend);
+  const {admin, employee} = await createAdminAndEmployee(backend);
   await createDocument(admin, {employeeId: employee.id});
   const page = await openApp(admin.email, {time: '2026-02-02T10:00:00Z'});
   await openModule(page, 'Employees');
@@ -83,7 +84,7 @@ test("flags a document on the employee's page once it expires within 30 days", a
 });
 
 test('filters by employee', async ({backend, openApp}) => {
-  const {admin, employee} = await createTenantWithEmployee(backend);
+  const {admin, employee} = await createAdminAndEmployee(backend);
   const colleague = await readBody(
     admin.post('/employees', {fullName: 'Ben Lee', hireDate: '2025-01-06'}),
   );
@@ -100,14 +101,13 @@ test('filters by employee', async ({backend, openApp}) => {
 });
 
 test('deletes a document', async ({backend, openApp}) => {
-  const {admin, employee} = await createTenantWithEmployee(backend);
+  const {admin, employee} = await createAdminAndEmployee(backend);
   await createDocument(admin, {employeeId: employee.id});
   const page = await openApp(admin.email);
   await openModule(page, 'Documents');
 
   await tapButton(page, `Details of ${PASS_IMAGE.name}`);
-  await tapButton(page, 'More actions');
-  await tapButton(page, 'Delete document');
+  await selectMenuAction(page, 'Delete document');
   await tapButton(page, 'Delete');
 
   await expect(findText(page, 'Document deleted')).toBeVisible();

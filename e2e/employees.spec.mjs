@@ -1,4 +1,3 @@
-import {dropNextResponse} from './support/dropNextResponse.mjs';
 import {
   expect,
   fillField,
@@ -10,9 +9,11 @@ import {
   openTab,
   pickDate,
   readBody,
+  selectMenuAction,
   tapButton,
   test,
 } from './support/fixtures.mjs';
+import {dropNextResponse} from './support/network.mjs';
 
 function createEmployee(admin, fields) {
   return readBody(
@@ -28,8 +29,7 @@ async function openEmployee(openApp, admin) {
 }
 
 async function deleteOpenEmployee(page) {
-  await tapButton(page, 'More actions');
-  await tapButton(page, 'Delete employee');
+  await selectMenuAction(page, 'Delete employee');
   await tapButton(page, 'Delete');
 }
 
@@ -169,7 +169,7 @@ test('offers the invite once an edit gives the employee an address', async ({bac
   const page = await openEmployee(openApp, admin);
 
   await tapButton(page, 'Edit');
-  await fillField(page, 'E-mail address', 'Ben@Adler.example');
+  await fillField(page, 'E-mail', 'Ben@Adler.example');
   await tapButton(page, 'Save employee');
   await expect(findText(page, 'ben@adler.example')).toBeVisible();
   await tapButton(page, 'Invite');

@@ -1,3 +1,4 @@
+import {createTenantWithEmployee} from './support/employeeData.mjs';
 import {
   expect,
   fillField,
@@ -10,7 +11,6 @@ import {
   tapButton,
   test,
 } from './support/fixtures.mjs';
-import {createTenantWithEmployee} from './support/staff.mjs';
 
 const TIME = '2026-01-26T10:00:00Z';
 

@@ -4,6 +4,7 @@ import {
   findButton,
   findRow,
   findText,
+  listItems,
   openModule,
   openTab,
   pickDate,
@@ -28,10 +29,6 @@ function createEntry(admin, fields) {
   );
 }
 
-async function listEntries(admin) {
-  return (await readBody(admin.get('/ledger'))).items;
-}
-
 async function fillExpense(page, amountText) {
   await tapButton(page, 'New expense');
   await fillField(page, 'Amount', amountText);
@@ -48,7 +45,7 @@ test('saves an amount typed as 2,55 as 2.55', async ({backend, openApp}) => {
   await tapButton(page, 'Add expense');
 
   await expect(findRow(page, /^Postage/)).toContainText('−$2.55');
-  expect(await listEntries(admin)).toMatchObject([{amount: '2.55'}]);
+  expect(await listItems(admin, '/ledger')).toMatchObject([{amount: '2.55'}]);
 });
 
 test("shows a New York entry of 1 May as 1 May, in May's bar, on a phone in Honolulu", async ({
@@ -110,7 +107,7 @@ test('saves two offline expenses once each after the access token expires', asyn
   await refusal;
 
   await expect(findButton(page, /Waiting to sync/)).toHaveCount(0);
-  const entries = await listEntries(await backend.signInAs(email));
+  const entries = await listItems(await backend.signInAs(email), '/ledger');
   expect(entries.map(entry => entry.amount).sort()).toEqual(['10.00', '20.00']);
 });
 

@@ -1,15 +1,16 @@
 import {
   expect,
+  fillField,
   findButton,
   findRow,
   findSheet,
   findText,
   openModule,
+  openSetting,
   readBody,
   tapButton,
   test,
 } from './support/fixtures.mjs';
-import {openSetting} from './support/hosting.mjs';
 
 test('the last admin of an expired organisation hands it over and leaves', async ({
   backend,
@@ -57,18 +58,36 @@ test("an invite's open sheet shows that it was accepted", async ({backend, openA
   await expect(findButton(findSheet(page), 'Deactivate')).toBeVisible();
 });
 
-test('an order whose response is lost shows as pending, not as failed', async ({
+test('a last admin hands one organisation over and deletes another with their account', async ({
   backend,
   openApp,
 }) => {
-  const admin = await backend.createTenant({plan: 'free'});
+  const admin = await backend.createTenant({name: 'Alder Vets'});
+  const member = await backend.createMember(admin, {permissions: {tasks: ['view']}});
+  const {id: secondTenantId} = await readBody(
+    admin.post('/tenants', {name: 'Beech Law', currency: 'USD', timeZone: 'UTC'}),
+  );
   const page = await openApp(admin.email);
-  await openSetting(page, 'Subscription');
-  await page.route('**/subscription/orders', route => route.fetch().then(() => route.abort()));
+  await findRow(page, 'Beech Law').click();
+  await openSetting(page, admin.email);
+  await tapButton(page, 'Delete account');
+  await expect(findButton(page, 'Delete my account')).toBeDisabled();
 
-  await Promise.all([page.waitForEvent('requestfailed'), tapButton(page, 'Order Pro')]);
+  await findButton(page, 'Hand over to a member').first().click();
+  await page.getByRole('radio', {name: member.email}).click();
+  await tapButton(page, 'Choose this member');
+  await expect(findButton(page, 'Hand over to a member')).toHaveCount(1);
+  await tapButton(page, 'Delete it with my account');
+  await fillField(page, 'Type its name to confirm', 'beech law');
+  await tapButton(page, 'Delete with my account');
+  await tapButton(page, 'Delete my account');
+  await tapButton(page, 'Delete');
 
-  await expect(findButton(page, 'Cancel order')).toBeVisible();
-  await expect(findButton(page, 'Restore purchases')).toBeEnabled();
-  await expect(findText(page, /Can't reach/)).toBeHidden();
+  await expect(findButton(page, 'Sign in')).toBeVisible();
+  expect(await readBody(member.get('/me'))).toMatchObject({
+    memberships: [{role: {name: 'Tenant Admin'}}],
+  });
+  expect(
+    (await backend.queryAsOwner('select id from tenants where id = $1', [secondTenantId])).rows,
+  ).toEqual([]);
 });

@@ -9,6 +9,8 @@ import {
   openTab,
   readBody,
   returnToTabs,
+  searchRecords,
+  selectMenuAction,
   tapButton,
   test,
 } from './support/fixtures.mjs';
@@ -63,8 +65,7 @@ async function addLeadField(page, label, choice) {
 
 async function openSearchResult(page, text, title) {
   await returnToTabs(page);
-  await tapButton(page, 'Search');
-  await page.getByRole('searchbox', {name: 'Search all records'}).fill(text);
+  await searchRecords(page, text);
   await findRow(page, title).click();
 }
 
@@ -100,8 +101,7 @@ test('a new organisation imports its records, adds a field, searches, approves l
     await tapButton(page, 'Edit');
     await page.getByRole('combobox', {name: 'Region'}).selectOption('North');
     await tapButton(page, 'Save lead');
-    await tapButton(page, 'More actions');
-    await tapButton(page, 'Change history');
+    await selectMenuAction(page, 'Change history');
 
     await expect(findRow(page, /Changed lead .*Zoë Müller/)).toContainText('Region: None → North');
     await expect(findRow(page, /Added lead .*Zoë Müller/)).toBeVisible();
@@ -119,7 +119,9 @@ test('a new organisation imports its records, adds a field, searches, approves l
 
   await test.step('see all of it in the audit log', async () => {
     await openModule(page, 'Audit log');
-    await expect(findRow(page, /Changed .*leave request.*Ben Lee/)).toContainText('Pending → Approved');
+    await expect(findRow(page, /Changed .*leave request.*Ben Lee/)).toContainText(
+      'Pending → Approved',
+    );
     await expect(findRow(page, /Changed lead .*Zoë Müller/)).toBeVisible();
     await expect(findRow(page, /Added custom field .*Region/)).toBeVisible();
     await expect(findRow(page, /Added lead .*Lead \d+/)).toBeVisible();

@@ -12,18 +12,8 @@ import {
   tapButton,
   test,
 } from './support/fixtures.mjs';
-import {addTask, blockApi} from './support/offline.mjs';
-
-async function listTitles(client) {
-  return (await readBody(client.get('/tasks'))).items.map(task => task.title);
-}
-
-async function queueTask(page, title) {
-  await openModule(page, 'Tasks');
-  await page.context().setOffline(true);
-  await addTask(page, title);
-  await expect(findRow(page, title)).toContainText('Waiting to sync');
-}
+import {blockApi} from './support/network.mjs';
+import {addTask, listTaskTitles, queueTaskOffline} from './support/taskActions.mjs';
 
 async function signOut(page) {
   await returnToTabs(page);
@@ -51,7 +41,7 @@ test('starts without a network, with its cached rows and queued writes', async (
   await expect(findRow(page, 'Order paper')).toBeVisible();
   await expect(findRow(page, 'Order ink')).toContainText('Waiting to sync');
   await unblockApi();
-  await expect.poll(() => listTitles(admin)).toEqual(['Order ink', 'Order paper']);
+  await expect.poll(() => listTaskTitles(admin)).toEqual(['Order ink', 'Order paper']);
 });
 
 test('keeps a refused write among the unsent changes until it is retried', async ({
@@ -63,7 +53,7 @@ test('keeps a refused write among the unsent changes until it is retried', async
   const setActions = tasks =>
     readBody(admin.patch(`/roles/${member.roleId}`, {permissions: {tasks}}));
   const page = await openApp(member.email);
-  await queueTask(page, 'Order paper');
+  await queueTaskOffline(page, 'Order paper');
 
   await setActions(['view']);
   await page.context().setOffline(false);
@@ -76,7 +66,7 @@ test('keeps a refused write among the unsent changes until it is retried', async
   await setActions(['view', 'create']);
   await tapButton(page, 'Try again');
   await expect(findText(page, 'Everything is sent')).toBeVisible();
-  expect(await listTitles(admin)).toEqual(['Order paper']);
+  expect(await listTaskTitles(admin)).toEqual(['Order paper']);
 });
 
 test("sends a signed-out user's queued task only when that user returns", async ({
@@ -86,7 +76,7 @@ test("sends a signed-out user's queued task only when that user returns", async 
   const admin = await backend.createTenant();
   const member = await backend.createMember(admin, {permissions: {tasks: ['view', 'create']}});
   const page = await openApp(member.email);
-  await queueTask(page, 'Order paper');
+  await queueTaskOffline(page, 'Order paper');
   await backend.queryAsOwner('delete from sessions where user_id = $1', [member.userId]);
   await page.context().setOffline(false);
   await expect(findText(page, /You've been signed out/)).toBeVisible();
@@ -94,7 +84,7 @@ test("sends a signed-out user's queued task only when that user returns", async 
   await signIn(page, admin.email);
   await openModule(page, 'Tasks');
   await addTask(page, 'Order ink');
-  await expect.poll(() => listTitles(admin)).toEqual(['Order ink']);
+  await expect.poll(() => listTaskTitles(admin)).toEqual(['Order ink']);
 
   await signOut(page);
   await findButton(findSheet(page), 'Sign out').click();
@@ -108,12 +98,12 @@ test("sends a signed-out user's queued task only when that user returns", async 
 test('asks before signing out while a write waits', async ({backend, openApp}) => {
   const admin = await backend.createTenant();
   const page = await openApp(admin.email);
-  await queueTask(page, 'Order paper');
+  await queueTaskOffline(page, 'Order paper');
 
   await signOut(page);
 
   await expect(findSheet(page)).toContainText('1 change has not been sent yet');
   await tapButton(page, 'Cancel');
   await page.context().setOffline(false);
-  await expect.poll(() => listTitles(admin)).toEqual(['Order paper']);
+  await expect.poll(() => listTaskTitles(admin)).toEqual(['Order paper']);
 });

@@ -9,7 +9,7 @@ import {
   tapButton,
   test,
 } from './support/fixtures.mjs';
-import {addTask} from './support/offline.mjs';
+import {addTask} from './support/taskActions.mjs';
 
 test('10. Offline task', async ({backend, openApp}) => {
   const admin = await backend.createTenant();

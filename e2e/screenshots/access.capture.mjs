@@ -1,4 +1,4 @@
-import {captureScreen} from '../support/captureScreen.mjs';
+import {captureNoMatches, captureScreen} from '../support/captureScreen.mjs';
 import {
   expect,
   fillField,
@@ -7,6 +7,7 @@ import {
   findSheet,
   findText,
   openModule,
+  openTab,
   readBody,
   tapButton,
   test,
@@ -30,9 +31,7 @@ test('members', async ({openApp}) => {
   await tapButton(page, 'Cancel');
   await tapButton(page, 'Close');
 
-  await page.getByRole('searchbox').fill('nobody');
-  await expect(findText(page, 'No matches')).toBeVisible();
-  await captureScreen(page, 'members-no-matches');
+  await captureNoMatches(page, 'members');
   await tapButton(page, 'Clear search');
   await page.context().setOffline(true);
   await findRow(page, 'dan@harbour.example').click();
@@ -43,9 +42,9 @@ test('a new organisation up to its seat limit', async ({backend, openApp}) => {
   const admin = await backend.createTenant({plan: 'free'});
   const page = await openApp(admin.email);
   await openModule(page, 'Users & invites');
-  await page.getByRole('tab', {name: 'Invited'}).click();
+  await openTab(page, 'Invited');
   await captureScreen(page, 'members-empty');
-  await page.getByRole('tab', {name: 'Everyone'}).click();
+  await openTab(page, 'Everyone');
   await tapButton(page, 'Invite someone');
   await captureScreen(page, 'members-invite-first');
   await fillField(page, 'E-mail', admin.email);
@@ -61,7 +60,7 @@ test('a new organisation up to its seat limit', async ({backend, openApp}) => {
   for (const email of [LONG_EMAIL, 'cara@acme.example', 'dev@acme.example', 'eve@acme.example']) {
     await readBody(admin.post('/invites', {email, roleId: member.roleId}));
   }
-  await expect(findButton(page, 'See plans')).toBeVisible();
+  await expect(findButton(page, 'View plans')).toBeVisible();
   await captureScreen(page, 'members-seat-limit');
   await findRow(page, LONG_EMAIL).click();
   await captureScreen(page, 'members-invite-long');

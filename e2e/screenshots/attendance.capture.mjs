@@ -1,4 +1,5 @@
 import {captureScreen} from '../support/captureScreen.mjs';
+import {createTenantWithEmployee} from '../support/employeeData.mjs';
 import {
   expect,
   findButton,
@@ -13,7 +14,6 @@ import {
   test,
   TEST_LOGINS,
 } from '../support/fixtures.mjs';
-import {createTenantWithEmployee} from '../support/staff.mjs';
 
 const TIME = '2026-02-03T09:31:00Z';
 

@@ -10,7 +10,7 @@ import {
   tapButton,
   test,
 } from '../support/fixtures.mjs';
-import {answerWithProblem} from '../support/problems.mjs';
+import {answerWithProblem} from '../support/network.mjs';
 
 const FIELDS = [
   {label: 'Tier', type: 'choice', isRequired: true, choices: [{label: 'Gold'}, {label: 'Silver'}]},

@@ -35,7 +35,9 @@ test('list and detail', async ({openApp}) => {
   await captureScreen(page, 'documents-list');
   await openTab(page, 'Needs renewing');
   await captureScreen(page, 'documents-flagged');
-  await findButton(page, /^Details of/).first().click();
+  await findButton(page, /^Details of/)
+    .first()
+    .click();
   await captureScreen(page, 'documents-detail');
   await tapButton(page, 'Edit');
   await captureScreen(page, 'documents-edit');
@@ -64,7 +66,7 @@ test("an employee's own documents and the viewer", async ({openApp}) => {
 test('upload', async ({openApp}) => {
   const page = await openApp(TEST_LOGINS.hrManager.email);
   await openModule(page, 'Documents');
-  await tapButton(page, 'Add document');
+  await tapButton(page, 'New document');
   await captureScreen(page, 'documents-form');
   await pickFile(page, padImage(21 * 1024 ** 2));
   await expect(findText(page, /^This file is 21 MB/)).toBeVisible();
@@ -76,7 +78,7 @@ test('upload', async ({openApp}) => {
   await limitUploadSpeed(page, 100_000);
   await tapButton(page, 'Upload');
   await expect(page.getByRole('progressbar', {name: 'Uploading'})).toBeVisible();
-  await expect(findButton(page, 'Add document')).toBeVisible();
+  await expect(findButton(page, 'New document')).toBeVisible();
   await captureScreen(page, 'documents-uploading');
 });
 

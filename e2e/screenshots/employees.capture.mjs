@@ -1,4 +1,4 @@
-import {captureScreen} from '../support/captureScreen.mjs';
+import {captureNoMatches, captureScreen} from '../support/captureScreen.mjs';
 import {
   expect,
   fillField,
@@ -31,9 +31,7 @@ test('list and forms', async ({openApp}) => {
   await tapButton(page, 'Filter');
   await captureScreen(page, 'employees-filter');
   await tapButton(page, 'Close');
-  await page.getByRole('searchbox').fill('zzz');
-  await expect(findText(page, 'No matches')).toBeVisible();
-  await captureScreen(page, 'employees-no-matches');
+  await captureNoMatches(page, 'employees');
 
   await tapButton(page, 'New employee');
   await captureScreen(page, 'employees-form');

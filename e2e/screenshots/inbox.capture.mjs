@@ -1,14 +1,5 @@
 import {captureScreen} from '../support/captureScreen.mjs';
-import {
-  expect,
-  findRow,
-  findText,
-  openModule,
-  openTab,
-  tapButton,
-  test,
-  TEST_LOGINS,
-} from '../support/fixtures.mjs';
+import {expect, findText, openTab, tapButton, test, TEST_LOGINS} from '../support/fixtures.mjs';
 
 test('inbox and search', async ({openApp}) => {
   const page = await openApp(TEST_LOGINS.admin.email);
@@ -43,20 +34,4 @@ test('an empty inbox', async ({backend, openApp}) => {
   const page = await openApp(admin.email);
   await openTab(page, 'Inbox');
   await captureScreen(page, 'inbox-empty');
-});
-
-test('audit log', async ({openApp}) => {
-  const page = await openApp(TEST_LOGINS.admin.email);
-  await openModule(page, 'Audit log');
-  await captureScreen(page, 'audit-log');
-  await findRow(page, /^Added/).click();
-  await captureScreen(page, 'audit-added');
-  await tapButton(page, 'Close');
-  await tapButton(page, 'Filter');
-  await page.getByRole('combobox', {name: 'Action'}).selectOption('Changed');
-  await captureScreen(page, 'audit-filter');
-  await tapButton(page, 'Apply');
-  await captureScreen(page, 'audit-changes');
-  await findRow(page, /^Changed the payslip/).click();
-  await captureScreen(page, 'audit-changed');
 });

@@ -1,4 +1,5 @@
 import {captureScreen} from '../support/captureScreen.mjs';
+import {createTenantWithEmployee} from '../support/employeeData.mjs';
 import {
   expect,
   fillField,
@@ -8,16 +9,11 @@ import {
   openTab,
   pickDate,
   readBody,
+  selectMenuAction,
   tapButton,
   test,
   TEST_LOGINS,
 } from '../support/fixtures.mjs';
-import {createTenantWithEmployee} from '../support/staff.mjs';
-
-async function openMenuItem(page, label) {
-  await tapButton(page, 'More actions');
-  await tapButton(page, label);
-}
 
 test('an employee', async ({openApp}) => {
   const page = await openApp(TEST_LOGINS.employee.email);
@@ -46,7 +42,7 @@ test('an approver', async ({openApp}) => {
   await openTab(page, 'Everyone');
   await captureScreen(page, 'leave-all');
 
-  await openMenuItem(page, 'Balances');
+  await selectMenuAction(page, 'Balances');
   await captureScreen(page, 'leave-balances');
   await findRow(page, 'Amir Bashir').click();
   await tapButton(page, 'Adjust balance');
@@ -57,7 +53,7 @@ test('an approver', async ({openApp}) => {
 test('a new leave year and the holidays', async ({openApp}) => {
   const page = await openApp(TEST_LOGINS.admin.email);
   await openModule(page, 'Leave');
-  await openMenuItem(page, 'New leave year');
+  await selectMenuAction(page, 'New leave year');
   await captureScreen(page, 'leave-year');
   await tapButton(page, 'Set allowances');
   await fillField(page, 'Annual allowance', '25');
@@ -68,7 +64,7 @@ test('a new leave year and the holidays', async ({openApp}) => {
   await captureScreen(page, 'leave-year-preview');
 
   await tapButton(page, 'Back');
-  await openMenuItem(page, 'Holidays');
+  await selectMenuAction(page, 'Holidays');
   await captureScreen(page, 'holidays');
   await findRow(page, 'New Year').click();
   await captureScreen(page, 'holidays-form');

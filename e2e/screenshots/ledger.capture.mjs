@@ -1,5 +1,15 @@
-import {captureScreen} from '../support/captureScreen.mjs';
-import {expect, fillField, findButton, findText, openModule, openTab, readBody, tapButton, test, TEST_LOGINS} from '../support/fixtures.mjs';
+import {captureNoMatches, captureScreen} from '../support/captureScreen.mjs';
+import {
+  expect,
+  fillField,
+  findButton,
+  openModule,
+  openTab,
+  readBody,
+  tapButton,
+  test,
+  TEST_LOGINS,
+} from '../support/fixtures.mjs';
 
 test('accounting of the demo organisation', async ({openApp}) => {
   const page = await openApp(TEST_LOGINS.accountant.email);
@@ -46,9 +56,7 @@ test('empty, large, invalid, offline and no matches', async ({backend, openApp})
   await tapButton(page, 'Add expense');
   await expect(findButton(page, /^Rent/)).toBeVisible();
   await captureScreen(page, 'ledger-waiting');
-  await page.getByRole('searchbox').fill('zebra');
-  await expect(findText(page, 'No matches')).toBeVisible();
-  await captureScreen(page, 'ledger-no-matches');
+  await captureNoMatches(page, 'ledger');
   await openTab(page, 'Balances');
   await captureScreen(page, 'ledger-balances-large');
 });

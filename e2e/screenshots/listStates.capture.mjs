@@ -2,13 +2,17 @@ import {captureScreen} from '../support/captureScreen.mjs';
 import {
   expect,
   findButton,
+  findRow,
   findText,
   openModule,
+  openTab,
+  readBody,
+  searchRecords,
   signIn,
   tapButton,
   test,
 } from '../support/fixtures.mjs';
-import {answerWithProblem} from '../support/problems.mjs';
+import {answerWithOutage, answerWithProblem, holdRequests} from '../support/network.mjs';
 
 for (const [name, title, path] of [
   ['leads', 'Leads', '/leads'],
@@ -23,12 +27,7 @@ for (const [name, title, path] of [
     const admin = await backend.createTenant();
     const page = await openApp(null);
     const isListUrl = url => url.origin === backend.apiUrl && url.pathname === path;
-    let releaseRequests;
-    const release = new Promise(resolve => (releaseRequests = resolve));
-    await page.route(isListUrl, async route => {
-      await release;
-      await answerWithProblem(route, 503, 'database_unavailable');
-    });
+    const releaseRequests = await holdRequests(page, isListUrl, answerWithOutage);
     await signIn(page, admin.email);
 
     await openModule(page, title);
@@ -41,5 +40,87 @@ for (const [name, title, path] of [
     await tapButton(page, 'Try again');
     await expect(findText(page, /have access/)).toBeVisible();
     await captureScreen(page, `${name}-no-access`);
+  });
+}
+
+test('states of a list', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  await readBody(admin.post('/tasks', {title: 'Order paper'}));
+  const page = await openApp(null);
+  const isTaskList = url => url.pathname === '/tasks';
+
+  // Before signing in, so that neither list is prefetched.
+  await page.route(isTaskList, () => {});
+  await page.route(url => url.pathname === '/tickets', answerWithOutage);
+  await signIn(page, admin.email);
+  await openModule(page, 'Tasks');
+  await captureScreen(page, 'list-loading', {isLoading: true});
+
+  await page.route(isTaskList, answerWithOutage);
+  await openTab(page, 'Done');
+  await expect(findText(page, "Couldn't load this")).toBeVisible();
+  await captureScreen(page, 'list-failed');
+
+  await page.unroute(isTaskList);
+  await openTab(page, 'All tasks');
+  await expect(findRow(page, 'Order paper')).toBeVisible();
+  await page.context().setOffline(true);
+  await page.getByRole('searchbox', {name: 'Search tasks'}).fill('paper');
+  await expect(findText(page, 'Showing what is saved on this phone.')).toBeVisible();
+  await captureScreen(page, 'list-offline-search');
+
+  await openModule(page, 'Tickets');
+  await expect(findText(page, 'Not available offline')).toBeVisible();
+  await captureScreen(page, 'list-offline');
+});
+
+for (const [title, path] of [
+  ['Employees', '/employees'],
+  ['Attendance', '/attendance/roster'],
+  ['Leave', '/leave'],
+  ['Documents', '/documents'],
+]) {
+  test(`${title}: loading and no access`, async ({backend, openApp}) => {
+    const admin = await backend.createTenant();
+    // The route is set before sign-in, because the app prefetches some lists.
+    const page = await openApp(null);
+    const releaseRequests = await holdRequests(
+      page,
+      url => url.pathname === path,
+      route => answerWithProblem(route, 403, 'permission_denied'),
+    );
+    await signIn(page, admin.email);
+
+    await openModule(page, title);
+    await captureScreen(page, `${title.toLowerCase()}-loading`, {isLoading: true});
+    releaseRequests();
+    await expect(findText(page, /have access/)).toBeVisible();
+    await captureScreen(page, `${title.toLowerCase()}-no-access`);
+  });
+}
+
+for (const [name, openScreen] of [
+  ['inbox', page => openTab(page, 'Inbox')],
+  ['search', page => searchRecords(page, 'oak')],
+  ['audit', page => openModule(page, 'Audit log')],
+]) {
+  test(`${name}: loading and failed`, async ({backend, openApp}) => {
+    const admin = await backend.createTenant();
+    const page = await openApp(null);
+    const releaseRequests = await holdRequests(
+      page,
+      url => url.origin === backend.apiUrl && url.pathname === `/${name}`,
+      answerWithOutage,
+    );
+    await signIn(page, admin.email);
+
+    await openScreen(page);
+    await expect(
+      page.getByRole('progressbar', {name: 'Loading', exact: true}).last(),
+    ).toBeVisible();
+    await captureScreen(page, `${name}-loading`, {isLoading: true});
+    releaseRequests();
+    await expect(findButton(page, 'Try again')).toBeVisible();
+    await captureScreen(page, `${name}-failed`);
   });
 }

@@ -5,12 +5,14 @@ import {
   findRow,
   findText,
   openModule,
+  openTab,
   pickDate,
   readBody,
   tapButton,
   test,
   TEST_LOGINS,
 } from '../support/fixtures.mjs';
+import {answerWithOutage, holdRequests} from '../support/network.mjs';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley';
 const RUNS_URL = /\/payroll(\?|$)/;
@@ -36,7 +38,7 @@ test('runs', async ({openApp}) => {
 
   await openModule(page, 'Payroll');
   await findRow(page, 'Finalised').click();
-  await page.getByRole('tab', {name: 'Part-paid'}).click();
+  await openTab(page, 'Part-paid');
   await captureScreen(page, 'payroll-finalised');
 });
 
@@ -77,7 +79,7 @@ test('a first run with large amounts', async ({backend, openApp}) => {
   await findRow(page, LONG_NAME).click();
   await captureScreen(page, 'payroll-payslip-long');
   await tapButton(page, 'Back');
-  await page.getByRole('tab', {name: 'Left out'}).click();
+  await openTab(page, 'Left out');
   await expect(findRow(page, 'Leo Martin')).toBeVisible();
   await page.context().setOffline(true);
   await captureScreen(page, 'payroll-left-out-offline');
@@ -91,13 +93,10 @@ test('a first run with large amounts', async ({backend, openApp}) => {
 
 test('loading and failing', async ({openApp}) => {
   const page = await openApp(TEST_LOGINS.hrManager.email);
-  const pendingRoutes = [];
-  await page.route(RUNS_URL, route => pendingRoutes.push(route));
+  const failRequests = await holdRequests(page, RUNS_URL, answerWithOutage);
   await openModule(page, 'Payroll');
   await captureScreen(page, 'payroll-loading', {isLoading: true});
-  const failRoute = route => route.fulfill({status: 500, json: {code: 'internal_error'}});
-  await page.route(RUNS_URL, failRoute);
-  await Promise.all(pendingRoutes.map(failRoute));
+  failRequests();
   await expect(findText(page, "Couldn't load this")).toBeVisible();
   await captureScreen(page, 'payroll-failed');
 });

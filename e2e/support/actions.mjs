@@ -5,6 +5,10 @@ export function findText(page, text, options = {exact: true}) {
   return page.getByText(text, options).filter({visible: true});
 }
 
+export function findPartialText(page, text) {
+  return findText(page, text, {exact: false});
+}
+
 /** A string `name` matches the whole label, and a RegExp any part of it. */
 export function findButton(page, name) {
   return page.getByRole('button', {name, exact: true});
@@ -80,4 +84,21 @@ function ignoreClosedPopup(popup) {
       throw error;
     }
   };
+}
+
+export async function openSetting(page, title) {
+  await returnToTabs(page);
+  await openTab(page, 'Settings');
+  await findRow(page, title).click();
+}
+
+export async function selectMenuAction(page, label) {
+  await tapButton(page, 'More actions');
+  await tapButton(page, label);
+}
+
+/** Starts on a tab, and ends on the results. */
+export async function searchRecords(page, text) {
+  await tapButton(page, 'Search');
+  await page.getByRole('searchbox', {name: 'Search all records'}).fill(text);
 }

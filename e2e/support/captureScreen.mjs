@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect} from '@playwright/test';
+import {findPartialText, findText} from './actions.mjs';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const VARIANTS = [
@@ -54,4 +55,15 @@ export async function captureScreen(page, name, {isLoading = false} = {}) {
         .toEqual([]);
     }
   }
+}
+
+export async function captureWithText(page, name, text) {
+  await expect(findPartialText(page, text).first()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+export async function captureNoMatches(page, name) {
+  await page.getByRole('searchbox').fill('zzz');
+  await expect(findText(page, 'No matches')).toBeVisible();
+  await captureScreen(page, `${name}-no-matches`);
 }

@@ -1,9 +1,10 @@
 import {test as baseTest, expect} from '@playwright/test';
+import {readBody} from '../../server/dev/scriptedServer.js';
 import {signIn} from './actions.mjs';
 import {startBackend} from './startBackend.mjs';
 
-export {expect};
-export {readBody} from '../../server/dev/scriptedServer.js';
+export {expect, readBody};
+
 export {TEST_LOGINS} from '../../server/dev/testLogins.js';
 export * from './actions.mjs';
 
@@ -47,3 +48,8 @@ export const test = baseTest.extend({
     expect(pageErrors).toEqual([]);
   },
 });
+
+/** The first page of the list at `path`. */
+export async function listItems(client, path) {
+  return (await readBody(client.get(path))).items;
+}

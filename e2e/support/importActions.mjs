@@ -1,9 +1,8 @@
-import {findButton, openModule, tapButton} from './actions.mjs';
+import {findButton, openModule, selectMenuAction} from './actions.mjs';
 
 export async function openImport(page, moduleTitle) {
   await openModule(page, moduleTitle);
-  await tapButton(page, 'More actions');
-  await tapButton(page, 'Import from a spreadsheet');
+  await selectMenuAction(page, 'Import from a spreadsheet');
 }
 
 /** `content` is a Buffer, or the lines of a CSV file. */

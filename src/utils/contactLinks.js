@@ -5,7 +5,7 @@ import {notifyProblem} from './notifications';
 export function openPhoneApp(phone) {
   const [number] = phone.replace(/^(\+\d+\s*)\(0\)/, '$1').split(/ext|x/i);
   Linking.openURL(`tel:${number.replace(/[^\d+]/g, '')}`).catch(() =>
-    notifyProblem("This device can't make calls."),
+    notifyProblem("This phone can't make calls."),
   );
 }
 

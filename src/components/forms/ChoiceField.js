@@ -13,16 +13,7 @@ const NO_VALUE = '';
  * One of a short list of `options` (`{value, label}` with string values). `noneLabel` offers null.
  * The iOS picker is a wheel, so there it opens under the field.
  */
-export function ChoiceField({
-  form,
-  name,
-  label,
-  hint,
-  options,
-  noneLabel,
-  isRequired,
-  isDisabled = false,
-}) {
+export function ChoiceField({form, name, label, hint, options, noneLabel, isRequired}) {
   const palette = usePalette();
   const styles = useStyles();
   const controlStyles = useControlStyles();
@@ -37,7 +28,7 @@ export function ChoiceField({
       accessibilityLabel={label}
       selectedValue={selectedOption?.value ?? NO_VALUE}
       onValueChange={newValue => onChange(newValue === NO_VALUE ? null : newValue)}
-      enabled={!isDisabled}
+
       mode="dropdown"
       dropdownIconColor={palette.secondaryText}
       itemStyle={styles.wheelItem}
@@ -64,7 +55,7 @@ export function ChoiceField({
             text={selectedOption?.label}
             placeholder={noneLabel}
             isInvalid={Boolean(errorMessage)}
-            isDisabled={isDisabled}
+
             onPress={() => setIsWheelOpen(!isWheelOpen)}
           />
           {isWheelOpen && picker}

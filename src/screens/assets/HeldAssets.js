@@ -7,7 +7,7 @@ import {AssetRow} from './AssetRow';
  * The assets that an employee holds. Renders nothing without assets:view, or when there are none.
  * In a sheet, pass `isPressable={false}`: the sheet would cover the asset's screen.
  */
-export function HeldAssets({employeeId, title = 'Assets', footnote, isPressable = true}) {
+export function HeldAssets({employeeId, title = 'Assets', isPressable = true}) {
   const isEnabled = useTenant().hasPermission('assets:view');
   const list = useAssetsQuery({assignedEmployeeId: employeeId}, {isEnabled});
 
@@ -18,7 +18,7 @@ export function HeldAssets({employeeId, title = 'Assets', footnote, isPressable 
     return <InlineNote tone="neutral" message="Couldn't check which assets this employee holds." />;
   }
   return (
-    <RowGroup title={title} footnote={footnote}>
+    <RowGroup title={title}>
       {list.data?.map(asset => (
         <AssetRow key={asset.id} asset={asset} showsHolder={false} isPressable={isPressable} />
       ))}

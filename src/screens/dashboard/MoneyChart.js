@@ -60,7 +60,7 @@ function MoneyChartContent({months}) {
     <View>
       <SectionTitle
         title="Income and expenses"
-        action={{label: 'View ledger', onPress: () => navigation.navigate('Ledger')}}
+        action={{label: 'View entries', onPress: () => navigation.navigate('Ledger')}}
       />
       <Surface style={styles.card}>
         <MonthLegend month={months[months.length - 1]} />

@@ -75,7 +75,7 @@ function UploadForm({employeeId, employeeName: initialEmployeeName, onSaved}) {
   }
 
   return (
-    <FormPage form={form} title="Add document" submit={{label: 'Upload'}}>
+    <FormPage form={form} title="New document" submit={{label: 'Upload'}}>
       <FileField form={form} name="fileUri" file={file} onPick={selectFile} />
       {file && <NameField form={form} />}
       {hasFullScope && (

@@ -97,7 +97,7 @@ export function DocumentListScreen({navigation, route}) {
       footer={
         canCreate && (
           <WriteButton
-            label="Add document"
+            label="New document"
             icon="plus"
             onPress={() => navigation.navigate('DocumentForm', {employeeId, employeeName})}
           />

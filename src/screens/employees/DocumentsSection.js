@@ -43,7 +43,7 @@ export function DocumentsSection({employee}) {
       )}
       {hasPermission('documents:create') && (
         <ActionRow
-          label="Add document"
+          label="New document"
           icon="plus"
           onPress={() => navigation.navigate('DocumentForm', params)}
         />

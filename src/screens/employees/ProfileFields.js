@@ -38,7 +38,7 @@ export function ProfileFields({form, emailLockReason, managerName, onManagerName
       <TextInputField
         form={form}
         name="email"
-        label="E-mail address"
+        label="E-mail"
         kind="email"
         placeholder="Optional"
         hint={emailLockReason ?? EMAIL_HINT}

@@ -24,7 +24,9 @@ export function SeatLimitNote({onNavigate}) {
     <InlineNote
       tone="warning"
       message={describeError({code: 'seat_limit_reached'})}
-      action={hasPermission('subscription:view') && {label: 'See plans', onPress: openSubscription}}
+      action={
+        hasPermission('subscription:view') && {label: 'View plans', onPress: openSubscription}
+      }
     />
   );
 }

@@ -139,7 +139,7 @@ export function SubscriptionScreen() {
             message={
               writes.canPurchase
                 ? 'Ask an admin to change or renew the plan.'
-                : "Plans can't be changed on this device. Ask whoever runs Firmstead for you to change or renew it."
+                : "Plans can't be changed on this phone. Ask whoever runs Firmstead for you to change or renew it."
             }
           />
         )}

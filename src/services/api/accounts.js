@@ -42,7 +42,10 @@ export function useAccountQuery(id) {
   return useRecordQuery(ACCOUNTS, id);
 }
 
-/** @returns {{data?: Schemas['DirectoryAccount'][]}} */
+/**
+ * @param {import('./schema').operations['listAccountNames']['parameters']['query']} filters
+ * @returns {{data?: Schemas['DirectoryAccount'][]}}
+ */
 export function useAccountNamesQuery(filters) {
   return useNameDirectoryQuery(ACCOUNT_NAMES, filters);
 }

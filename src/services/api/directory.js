@@ -30,7 +30,10 @@ export function useMemberNameLookup() {
   }, [members]);
 }
 
-/** @returns {{data?: DirectoryEmployee[]}} */
+/**
+ * @param {import('./schema').operations['listEmployeeNames']['parameters']['query']} filters
+ * @returns {{data?: DirectoryEmployee[]}}
+ */
 export function useEmployeeNamesQuery(filters) {
   return useListQuery(EMPLOYEE_NAMES, filters);
 }

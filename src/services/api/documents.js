@@ -2,9 +2,9 @@ import {useTenant} from '../../context/TenantContext';
 import {useUserSession} from '../../context/UserSessionContext';
 import {useStore} from '../../hooks/useStore';
 import {shiftDate} from '../../utils/dates';
-import {compareByDueDate} from '../../utils/dueDates';
+import {LAST_DATE} from '../../utils/dueDates';
 import {isSameLabel} from '../../utils/labels';
-import {compareDescendingBy} from '../../utils/text';
+import {compareBy, compareDescendingBy} from '../../utils/text';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
 import {useQueuedWrites} from './hooks/useQueuedWrites';
@@ -34,7 +34,7 @@ export const DOCUMENTS = defineCollection({
   },
   getComparator: ({sort}) =>
     sort === 'expiresOn'
-      ? compareByDueDate('expiresOn')
+      ? compareBy(document => `${document.expiresOn ?? LAST_DATE} ${document.id}`)
       : compareDescendingBy(document => document.createdAt),
 });
 

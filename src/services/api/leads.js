@@ -63,6 +63,7 @@ export function useLeadTotalsQuery(filters) {
 
 /**
  * Other leads with this e-mail address or phone number. Offline, those that are saved on the phone.
+ * @param {import('./schema').operations['listLeadDuplicates']['parameters']['query']} contact
  * @returns {Schemas['DuplicateLead'][]}
  */
 export function useDuplicateLeads({email, phone, excludeId}) {

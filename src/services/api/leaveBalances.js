@@ -36,7 +36,10 @@ function useBalanceEffects() {
   return [...useWriteEffects(LEAVE.name), ...useWriteEffects(BALANCE_ENTRIES.name)];
 }
 
-/** @returns {{data?: Schemas['EmployeeLeaveBalance'][]}} */
+/**
+ * @param {import('./schema').operations['listLeaveBalances']['parameters']['query']} filters
+ * @returns {{data?: Schemas['EmployeeLeaveBalance'][]}}
+ */
 export function useLeaveBalancesQuery(filters) {
   const list = useListQuery(BALANCES, filters);
   const effects = useBalanceEffects();
@@ -60,7 +63,10 @@ export function useLeaveReferenceData() {
   useRecordQuery(BALANCES, canRequest ? employeeId : undefined);
 }
 
-/** @returns {{data?: Schemas['LeaveBalanceEntry'][]}} */
+/**
+ * @param {import('./schema').operations['listLeaveBalanceEntries']['parameters']['query']} filters
+ * @returns {{data?: Schemas['LeaveBalanceEntry'][]}}
+ */
 export function useBalanceEntriesQuery(filters) {
   return useListQuery(BALANCE_ENTRIES, filters);
 }

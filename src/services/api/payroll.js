@@ -60,7 +60,10 @@ export function useRunChecksQuery(run) {
   return {...query, data: isDraft ? query.data : undefined};
 }
 
-/** @returns {{data?: Schemas['PayrollOmission'][]}} */
+/**
+ * @param {import('./schema').operations['listPayrollOmissions']['parameters']['query']} filters
+ * @returns {{data?: Schemas['PayrollOmission'][]}}
+ */
 export function useOmissionsQuery(runId, filters) {
   const collection = useMemo(
     () =>

@@ -45,7 +45,10 @@ export function useProjectQuery(id) {
   return useRecordQuery(PROJECTS, id);
 }
 
-/** @returns {{data?: Schemas['DirectoryProject'][]}} */
+/**
+ * @param {import('./schema').operations['listProjectNames']['parameters']['query']} filters
+ * @returns {{data?: Schemas['DirectoryProject'][]}}
+ */
 export function useProjectNamesQuery(filters) {
   return useNameDirectoryQuery(PROJECT_NAMES, filters);
 }

@@ -83,7 +83,11 @@ export function useSearchQuery(search) {
   };
 }
 
-/** Every match in one module, paged. */
+/**
+ * Every match in one module, paged.
+ * @param {keyof SearchResults} module
+ * @returns {{data?: SearchResults[keyof SearchResults]['items']}}
+ */
 export function useModuleSearchQuery(module, search) {
   return useListQuery(COLLECTIONS[module], {search});
 }

@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {LAST_DATE} from '../../utils/dueDates';
 import {compareBy, compareDescendingBy} from '../../utils/text';
 import {defineCollection} from './hooks/defineCollection';
 import {buildChangeEffect} from './hooks/recordChanges';
@@ -7,8 +8,6 @@ import {useQueuedWrites} from './hooks/useQueuedWrites';
 import {useRecordQuery} from './hooks/useRecordQuery';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
-
-const LAST_DATE = '9999-12-31';
 
 export const TASKS = defineCollection({
   name: 'tasks',

@@ -7,7 +7,7 @@ const DEPENDENT_NAMES = {
   employees: 'direct reports',
   leads: 'leads',
   leave_requests: 'leave requests',
-  ledger_entries: 'ledger entries',
+  ledger_entries: 'accounting entries',
   memberships: 'members or invites',
   payslips: 'payslips',
   projects: 'projects',

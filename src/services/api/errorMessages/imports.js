@@ -25,7 +25,7 @@ export const IMPORT_MESSAGES = {
   rounded_number:
     'Your spreadsheet shortened this number. Format the column as text and type it again.',
   too_many_cells: 'This row has more cells than there are headings.',
-  too_many_columns: 'This file has more than 200 columns. Remove the ones you don’t need.',
+  too_many_columns: "This file has more than 200 columns. Remove the ones you don't need.",
   too_many_rows: 'This file has more than 50,000 rows. Split it into smaller files.',
   total_row: 'This looks like a row of totals. Remove it from the file.',
   unknown_choice: "This isn't one of the choices.",

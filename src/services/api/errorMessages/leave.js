@@ -11,7 +11,7 @@ export const LEAVE_MESSAGES = {
   leave_locked_by_payroll: "Payroll for these days is finalised, so this can't be changed.",
   leave_not_cancellable: 'This request has already been rejected or cancelled.',
   leave_not_pending: 'This request has already been decided or cancelled.',
-  leave_outside_employment: 'This date is before the hire date or after the leaving date.',
+  leave_outside_employment: 'This date is before the hire date or after the last day.',
   leave_overlap: 'These dates overlap another pending or approved request.',
   leave_was_approved: 'Leave that was approved stays on record. You can cancel it instead.',
   leave_year_out_of_range: 'Choose this year or next year.',

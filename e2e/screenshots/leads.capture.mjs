@@ -51,29 +51,6 @@ test('a lead and its forms', async ({openApp}) => {
   await captureScreen(page, 'leads-form');
 });
 
-test('customers and projects', async ({openApp}) => {
-  const page = await openApp(TEST_LOGINS.manager.email);
-  await openModule(page, 'Customers');
-  await captureScreen(page, 'customers-list');
-  await findRow(page, 'Atlas Print').click();
-  await expect(findRow(page, 'Atlas showroom')).toBeVisible();
-  await captureScreen(page, 'customers-detail');
-  await tapButton(page, 'Edit');
-  await captureScreen(page, 'customers-form');
-
-  await openModule(page, 'Projects');
-  await captureScreen(page, 'projects-list');
-  await findRow(page, 'Marlow refit').click();
-  await captureScreen(page, 'projects-detail');
-  await tapButton(page, /^Members/);
-  await captureScreen(page, 'projects-members');
-  await tapButton(page, 'Close');
-  await tapButton(page, 'Edit');
-  await captureScreen(page, 'projects-form');
-  await tapButton(page, /^Customer: /);
-  await captureScreen(page, 'projects-customer-picker');
-});
-
 test('empty, long text, waiting and read-only', async ({backend, openApp}) => {
   const admin = await backend.createTenant();
   const page = await openApp(admin.email);

@@ -6,22 +6,13 @@ import {
   openModule,
   openTab,
   readBody,
-  signIn,
   tapButton,
   test,
 } from '../support/fixtures.mjs';
-import {addTask} from '../support/offline.mjs';
+import {answerWithOutage} from '../support/network.mjs';
+import {addTask} from '../support/taskActions.mjs';
 
 const LONG_TITLE = 'Renew the insurance for the Leeds and Manchester warehouses before the audit';
-
-function answerWithOutage(route) {
-  return route.fulfill({
-    status: 503,
-    contentType: 'application/problem+json',
-    headers: {'access-control-allow-origin': '*'},
-    json: {code: 'database_unavailable'},
-  });
-}
 
 test('unsent changes', async ({backend, openApp}) => {
   const admin = await backend.createTenant({name: 'Northwind Traders'});
@@ -62,35 +53,4 @@ test('unsent changes', async ({backend, openApp}) => {
   await captureScreen(page, 'sync-refused-sheet');
   await tapButton(page, 'Discard');
   await captureScreen(page, 'sync-discard');
-});
-
-test('states of a list', async ({backend, openApp}) => {
-  const admin = await backend.createTenant();
-  await readBody(admin.post('/tasks', {title: 'Order paper'}));
-  const page = await openApp(null);
-  const isTaskList = url => url.pathname === '/tasks';
-
-  // Before signing in, so that neither list is prefetched.
-  await page.route(isTaskList, () => {});
-  await page.route(url => url.pathname === '/tickets', answerWithOutage);
-  await signIn(page, admin.email);
-  await openModule(page, 'Tasks');
-  await captureScreen(page, 'list-loading', {isLoading: true});
-
-  await page.route(isTaskList, answerWithOutage);
-  await openTab(page, 'Done');
-  await expect(findText(page, "Couldn't load this")).toBeVisible();
-  await captureScreen(page, 'list-failed');
-
-  await page.unroute(isTaskList);
-  await openTab(page, 'All tasks');
-  await expect(findRow(page, 'Order paper')).toBeVisible();
-  await page.context().setOffline(true);
-  await page.getByRole('searchbox', {name: 'Search tasks'}).fill('paper');
-  await expect(findText(page, 'Showing what is saved on this phone.')).toBeVisible();
-  await captureScreen(page, 'list-offline-search');
-
-  await openModule(page, 'Tickets');
-  await expect(findText(page, 'Not available offline')).toBeVisible();
-  await captureScreen(page, 'list-offline');
 });

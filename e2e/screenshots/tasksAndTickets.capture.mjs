@@ -1,4 +1,4 @@
-import {captureScreen} from '../support/captureScreen.mjs';
+import {captureNoMatches, captureScreen} from '../support/captureScreen.mjs';
 import {
   expect,
   fillField,
@@ -39,9 +39,7 @@ test('tasks', async ({openApp}) => {
   await tapButton(page, 'Add task');
   await page.getByRole('checkbox', {name: 'Done: Book site survey'}).click();
   await captureScreen(page, 'tasks-offline');
-  await page.getByRole('searchbox').fill('zzz');
-  await expect(findText(page, 'No matches')).toBeVisible();
-  await captureScreen(page, 'tasks-no-matches');
+  await captureNoMatches(page, 'tasks');
 });
 
 test('tickets', async ({openApp}) => {

@@ -1,17 +1,17 @@
-import {captureScreen} from '../support/captureScreen.mjs';
+import {captureScreen, captureWithText} from '../support/captureScreen.mjs';
 import {
   expect,
   fillField,
   findButton,
   findRow,
-  findText,
-  openTab,
+  openSetting,
   readBody,
+  selectMenuAction,
   tapButton,
   test,
   TEST_LOGINS,
 } from '../support/fixtures.mjs';
-import {enableLock, leaveAndReturn, openSetting, setStandIn} from '../support/hosting.mjs';
+import {setStandIn} from '../support/standIns.mjs';
 
 const CLIENT_NAMES = [
   'Alder Vets',
@@ -27,11 +27,6 @@ const CLIENT_NAMES = [
   'Kiln Pottery',
   'Larch Homes',
 ];
-
-async function captureWithText(page, name, text) {
-  await expect(findText(page, text, {exact: false}).first()).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test('provider and plans', async ({openApp}) => {
   const page = await openApp(TEST_LOGINS.providerAdmin.email);
@@ -54,28 +49,6 @@ test('provider and plans', async ({openApp}) => {
   await captureWithText(page, 'organisation-read-only', 'Work week');
   await tapButton(page, 'View plan');
   await captureWithText(page, 'subscription-pending', 'is pending');
-});
-
-test('settings, account and lock', async ({openApp}) => {
-  const page = await openApp(TEST_LOGINS.admin.email);
-  await setStandIn(page, 'canPurchase', 'false');
-  await openSetting(page, 'Subscription');
-  await captureWithText(page, 'subscription-view-only', 'on this device');
-  await openSetting(page, 'Organisation settings');
-  await tapButton(page, 'Edit');
-  await captureWithText(page, 'organisation-form', 'Fixed, because');
-  await openSetting(page, TEST_LOGINS.admin.email);
-  await captureScreen(page, 'account');
-  await findRow(page, 'Display name').click();
-  await captureScreen(page, 'account-name');
-  await tapButton(page, 'Close');
-  await tapButton(page, 'Back');
-
-  await enableLock(page);
-  await captureScreen(page, 'settings');
-  await setStandIn(page, 'biometricResult', 'lockedOut');
-  await leaveAndReturn(page);
-  await captureWithText(page, 'lock', 'Too many attempts');
 });
 
 test('a last admin with a long organisation name', async ({backend, openApp}) => {
@@ -135,29 +108,6 @@ test('two providers with a dozen clients', async ({backend, openApp}) => {
   await expect(page.getByRole('searchbox')).toHaveValue('');
 });
 
-test('loading and failed reads', async ({backend, openApp}) => {
-  const admin = await backend.createTenant();
-  await backend.createMember(admin);
-  const page = await openApp(admin.email);
-  let failRequests;
-  const failureSignal = new Promise(resolve => (failRequests = resolve));
-  await page.route(/\/(subscription|solely-administered-tenants)$/, async route => {
-    await failureSignal;
-    await route.fulfill({status: 500, headers: {'Access-Control-Allow-Origin': '*'}});
-  });
-  await openSetting(page, 'Subscription');
-  await captureScreen(page, 'subscription-loading', {isLoading: true});
-  failRequests();
-  await captureWithText(page, 'subscription-load-failed', 'Try again');
-  await openSetting(page, admin.email);
-  await tapButton(page, 'Leave organisation');
-  await captureWithText(page, 'account-leave-failed', 'Try again');
-
-  await page.unrouteAll();
-  await tapButton(page, 'Try again');
-  await captureWithText(page, 'account-leave-handover', 'choose who takes over');
-});
-
 test('a member with an invite, offline and after leaving', async ({backend, openApp}) => {
   const member = await backend.createMember(await backend.createTenant(), {
     roleName: 'Technician',
@@ -184,24 +134,10 @@ test('a member with an invite, offline and after leaving', async ({backend, open
   await captureScreen(page, 'account-leave');
   await tapButton(page, 'Leave');
   await captureWithText(page, 'organisation-create', 'The invite will appear here');
-  await tapButton(page, 'More actions');
-  await tapButton(page, 'Delete account');
+  await selectMenuAction(page, 'Delete account');
   await captureWithText(page, 'delete-account-no-organisation', 'Before you go');
   await tapButton(page, 'Delete my account');
   await captureScreen(page, 'delete-account-confirm');
   await tapButton(page, 'Delete');
   await expect(findButton(page, 'Sign in')).toBeVisible();
-});
-
-test('no sensor, and signing out everywhere', async ({backend, openApp}) => {
-  const admin = await backend.createTenant();
-  const [page, secondDevice] = [await openApp(admin.email), await openApp(admin.email)];
-  await setStandIn(page, 'biometricAvailability', 'noSensor');
-  await openTab(page, 'Settings');
-  await captureWithText(page, 'settings-no-sensor', 'Not available on this phone');
-  await findRow(page, admin.email).click();
-  await tapButton(page, 'Sign out everywhere');
-  await captureScreen(page, 'account-sign-out-everywhere');
-  await tapButton(page, 'Sign out');
-  await captureWithText(secondDevice, 'sign-in-revoked', "You've been signed out");
 });

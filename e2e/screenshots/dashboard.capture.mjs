@@ -13,16 +13,6 @@ import {
 
 const WORKING_TIME = new Date(nextMonday(new Date()).setUTCHours(8, 52)).toISOString();
 
-test('first sign-in', async ({backend, openApp}) => {
-  const page = await openApp(null);
-  await captureScreen(page, 'sign-in');
-  await signIn(page, backend.generateEmail());
-  await expect(findText(page, 'Set up your organisation')).toBeVisible();
-  await captureScreen(page, 'create-organisation');
-  await tapButton(page, /^Currency/);
-  await captureScreen(page, 'create-organisation-currency');
-});
-
 for (const login of ['admin', 'employee', 'accountant']) {
   test(`dashboard and browse of the ${login}`, async ({openApp}) => {
     const page = await openApp(TEST_LOGINS[login].email, {time: WORKING_TIME});

@@ -1,15 +1,13 @@
-import {captureScreen} from '../support/captureScreen.mjs';
+import {captureNoMatches, captureScreen} from '../support/captureScreen.mjs';
 import {createDocument} from '../support/documentActions.mjs';
 import {
   expect,
   findButton,
   findRow,
   findSheet,
-  findText,
   openModule,
   openTab,
   readBody,
-  signIn,
   tapButton,
   test,
 } from '../support/fixtures.mjs';
@@ -39,45 +37,6 @@ async function createTenantWithLongTexts(backend) {
     expiresOn: '2026-02-20',
   });
   return admin;
-}
-
-async function captureNoMatches(page, name) {
-  await page.getByRole('searchbox').fill('zzz');
-  await expect(findText(page, 'No matches')).toBeVisible();
-  await captureScreen(page, `${name}-no-matches`);
-}
-
-for (const [title, path] of [
-  ['Employees', '/employees'],
-  ['Attendance', '/attendance/roster'],
-  ['Leave', '/leave'],
-  ['Documents', '/documents'],
-]) {
-  test(`${title}: loading and no access`, async ({backend, openApp}) => {
-    const admin = await backend.createTenant();
-    // The route is set before sign-in, because the app prefetches some lists.
-    const page = await openApp(null);
-    let releaseRequests;
-    const release = new Promise(resolve => (releaseRequests = resolve));
-    await page.route(
-      url => url.pathname === path,
-      async route => {
-        await release;
-        await route.fulfill({
-          status: 403,
-          contentType: 'application/problem+json',
-          json: {code: 'permission_denied'},
-        });
-      },
-    );
-    await signIn(page, admin.email);
-
-    await openModule(page, title);
-    await captureScreen(page, `${title.toLowerCase()}-loading`, {isLoading: true});
-    releaseRequests();
-    await expect(findText(page, /have access/)).toBeVisible();
-    await captureScreen(page, `${title.toLowerCase()}-no-access`);
-  });
 }
 
 test('long texts and no matches', async ({backend, openApp}) => {
