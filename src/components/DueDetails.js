@@ -2,7 +2,6 @@ import {useTenant} from '../context/TenantContext';
 import {formatRelativeDate} from '../utils/dates';
 import {isOverdue} from '../utils/dueDates';
 import {AppText} from './AppText';
-import {ValueRow} from './ValueRow';
 
 /** The subtitle of a task's or a project's row: `details`, then the due date, in red when overdue. */
 export function DueDetails({record, details}) {
@@ -20,16 +19,5 @@ export function DueDetails({record, details}) {
         </AppText>
       )}
     </AppText>
-  );
-}
-
-export function DueValueRow({record}) {
-  const {today} = useTenant();
-  return (
-    <ValueRow
-      label="Due"
-      value={record.dueDate && formatRelativeDate(record.dueDate, today)}
-      tone={isOverdue(record, today) ? 'danger' : 'primary'}
-    />
   );
 }

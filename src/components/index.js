@@ -8,6 +8,7 @@ export * from './ContactButtons';
 export * from './CustomerValueRow';
 export * from './DateTile';
 export * from './DueDetails';
+export * from './DueValueRow';
 export * from './EditAction';
 export * from './ErrorBoundary';
 export * from './FigureStrip';

@@ -6,3 +6,7 @@ export function isBlank(value) {
 export function omitBlankValues(values) {
   return Object.fromEntries(Object.entries(values).filter(([, value]) => !isBlank(value)));
 }
+
+export function hasActiveFilter(filters) {
+  return Object.values(filters).some(value => !isBlank(value));
+}

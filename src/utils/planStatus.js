@@ -13,3 +13,7 @@ export function describePlanStatus({planStatus, planDaysLeft}) {
 export function describeSeats({seatsUsed, seatLimit}) {
   return `${seatsUsed} of ${seatLimit} seats`;
 }
+
+export function hasFreeSeat(tenant) {
+  return tenant.seatsUsed < tenant.seatLimit;
+}

@@ -3,7 +3,8 @@ import {test} from 'node:test';
 import {setTimeout as delay} from 'node:timers/promises';
 import {fileURLToPath} from 'node:url';
 import {runnerImport} from 'vite';
-import {createFaultInjector, generateWrites} from './createScenario.mjs';
+import {createFaultInjector} from './createFaultInjector.mjs';
+import {generateWrites} from './generateWrites.mjs';
 import {startBackend} from './startBackend.mjs';
 import {startProxy} from './startProxy.mjs';
 

@@ -1,6 +1,6 @@
 /** Answers with what `localStorage` holds under these keys, so that every result can be tried. */
 export const biometrics = {
   getAvailability: async () => localStorage.getItem('standIn/biometricAvailability') ?? 'available',
-  authenticate: async () => localStorage.getItem('standIn/biometricResult') ?? 'success',
+  authenticateUser: async () => localStorage.getItem('standIn/biometricResult') ?? 'success',
   setPreviewHidden() {},
 };

@@ -1,14 +1,10 @@
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {isBlank} from '../../utils/blankValues';
+import {hasActiveFilter} from '../../utils/blankValues';
 import {ActionButton} from '../ActionButton';
 import {ButtonRow} from '../ButtonRow';
 import {IconAction} from '../IconAction';
 import {BottomSheet} from '../sheets/BottomSheet';
-
-export function hasActiveFilter(filters) {
-  return Object.values(filters).some(value => !isBlank(value));
-}
 
 function FilterSheet({filters, renderFields, onApply, onClose}) {
   const form = useForm({defaultValues: filters});

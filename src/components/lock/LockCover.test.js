@@ -24,7 +24,7 @@ async function renderLockedSheet(onClose = jest.fn()) {
   useServices.mockReturnValue({
     authSession: {store: createStore({isRestored: true, userId: 'ann'})},
     platformAdapters: {
-      biometrics: {authenticate: async () => 'success', setPreviewHidden() {}},
+      biometrics: {authenticateUser: async () => 'success', setPreviewHidden() {}},
       secureStorage: {readSecret: async () => 'enabled'},
     },
   });

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {
   ChoiceField,
   FilterAction,
-  hasActiveFilter,
   Page,
   RecordList,
   SearchInput,
@@ -14,6 +13,7 @@ import {
 import {ASSET_CONDITIONS} from '../../config/assetConditions';
 import {useTenant} from '../../context/TenantContext';
 import {useAssetCategories, useAssetsQuery} from '../../services/api/assets';
+import {hasActiveFilter} from '../../utils/blankValues';
 import {listLabelOptions} from '../../utils/labels';
 import {ANY_OPTION, listOptions} from '../../utils/options';
 import {AssetRow} from './AssetRow';

@@ -11,12 +11,13 @@ import {
   StatusIndicator,
   ValueRow,
 } from '../../components';
+import {DAY_STATUSES} from '../../config/attendanceStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useAttendanceWrites} from '../../services/api/attendance';
 import {formatCalendarDate} from '../../utils/dates';
 import {notifyWriteOutcome} from '../../utils/notifications';
-import {DAY_STATUSES, formatMinuteCount} from './attendanceText';
 import {CorrectionSheet} from './CorrectionSheet';
+import {formatMinuteCount} from './describeAttendance';
 import {RecordGroup} from './RecordGroup';
 
 /** One employee's day. With `onOpenHistory` it links to their other days. */

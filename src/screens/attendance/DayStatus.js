@@ -1,5 +1,5 @@
 import {StatusIndicator, SyncMarker} from '../../components';
-import {DAY_STATUSES} from './attendanceText';
+import {DAY_STATUSES} from '../../config/attendanceStatuses';
 
 /** The trailing part of a row of the roster or the history. */
 export function DayStatus({day}) {

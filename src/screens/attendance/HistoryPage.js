@@ -8,19 +8,19 @@ import {
   RecordList,
   TransferMenu,
 } from '../../components';
+import {DAY_STATUSES} from '../../config/attendanceStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useAttendanceHistoryQuery} from '../../services/api/attendance';
 import {formatCalendarDate, getMonthRange} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
+import {DaySheet} from './DaySheet';
+import {DayStatus} from './DayStatus';
 import {
-  DAY_STATUSES,
   describeDayMarkers,
   describeDayTimes,
   formatMinuteCount,
   listStatusFigures,
-} from './attendanceText';
-import {DaySheet} from './DaySheet';
-import {DayStatus} from './DayStatus';
+} from './describeAttendance';
 
 function countStatuses(days) {
   return Object.fromEntries(

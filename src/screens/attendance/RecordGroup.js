@@ -3,7 +3,7 @@ import {useTenant} from '../../context/TenantContext';
 import {useMemberNameLookup} from '../../services/api/directory';
 import {formatCalendarDate, getTenantDate, getTenantTime} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
-import {formatCoordinates} from './attendanceText';
+import {formatCoordinates} from './describeAttendance';
 
 /** The times, positions and correction of one record, and the actions that the role permits. */
 export function RecordGroup({record, title, onCorrect, onDelete}) {

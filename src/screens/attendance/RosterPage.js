@@ -11,18 +11,14 @@ import {
   SearchInput,
   TransferMenu,
 } from '../../components';
+import {DAY_STATUSES} from '../../config/attendanceStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useRosterQuery} from '../../services/api/attendance';
 import {formatCount, joinDetails} from '../../utils/text';
-import {
-  DAY_STATUSES,
-  describeDayMarkers,
-  describeDayTimes,
-  listStatusFigures,
-} from './attendanceText';
 import {DaySheet} from './DaySheet';
 import {DayStatus} from './DayStatus';
 import {DayStepper} from './DayStepper';
+import {describeDayMarkers, describeDayTimes, listStatusFigures} from './describeAttendance';
 
 const getSectionTitle = day => DAY_STATUSES[day.status].section;
 

@@ -17,7 +17,7 @@ import {useOwnRecordsTodayQuery} from '../../services/api/attendance';
 import {countWorkedMinutes} from '../../services/api/attendanceDays';
 import {SPACING} from '../../theme';
 import {getTenantTime} from '../../utils/dates';
-import {formatMinuteCount} from './attendanceText';
+import {formatMinuteCount} from './describeAttendance';
 import {useCheckInAction} from './useCheckInAction';
 
 function describeToday({status, records, openRecord, tenant, now}) {

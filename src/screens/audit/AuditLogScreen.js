@@ -4,7 +4,6 @@ import {
   ChoiceField,
   DateRangeFields,
   FilterAction,
-  hasActiveFilter,
   Page,
   RecordList,
 } from '../../components';
@@ -12,6 +11,7 @@ import {useTenant} from '../../context/TenantContext';
 import {listPermittedModules} from '../../navigation/modules';
 import {useAuditEntriesQuery} from '../../services/api/audit';
 import {useMemberDirectoryQuery} from '../../services/api/directory';
+import {hasActiveFilter} from '../../utils/blankValues';
 import {formatRelativeDate, getTenantDate} from '../../utils/dates';
 import {listOptions} from '../../utils/options';
 import {AuditEntryRow} from './AuditEntryRow';

@@ -3,7 +3,6 @@ import {
   ChoiceField,
   EmployeeSheet,
   FilterAction,
-  hasActiveFilter,
   Page,
   RecordList,
   SearchInput,
@@ -19,6 +18,7 @@ import {
   useDocumentsQuery,
   useDocumentSuggestionsQuery,
 } from '../../services/api/documents';
+import {hasActiveFilter} from '../../utils/blankValues';
 import {listLabelOptions} from '../../utils/labels';
 import {listOptions} from '../../utils/options';
 import {DocumentRow} from './DocumentRow';

@@ -3,8 +3,8 @@ import {DateTile, ListRow, RowGroup} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useAttendanceHistoryQuery} from '../../services/api/attendance';
 import {shiftDate} from '../../utils/dates';
-import {describeDayMarkers, describeDayTimes} from '../attendance/attendanceText';
 import {DayStatus} from '../attendance/DayStatus';
+import {describeDayMarkers, describeDayTimes} from '../attendance/describeAttendance';
 import {SectionFallback} from './SectionFallback';
 
 const TITLE = 'Recent attendance';

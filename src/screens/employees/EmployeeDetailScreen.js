@@ -18,10 +18,11 @@ import {AttendanceSection} from './AttendanceSection';
 import {describeEmployeeStatus} from './describeEmployeeStatus';
 import {DocumentsSection} from './DocumentsSection';
 import {EmploymentActions} from './EmploymentActions';
+import {EmploymentSection} from './EmploymentSection';
 import {hasAccessToEmployee} from './hasAccessToEmployee';
 import {LeaveSection} from './LeaveSection';
 import {PaySection} from './PaySection';
-import {EmploymentSection, ProfileSection} from './ProfileSections';
+import {ProfileSection} from './ProfileSection';
 
 export function EmployeeDetailScreen({navigation, route}) {
   const {id} = route.params;

@@ -3,7 +3,6 @@ import {
   ActionRow,
   ChoiceField,
   FilterAction,
-  hasActiveFilter,
   Page,
   RecordList,
   RowGroup,
@@ -15,6 +14,7 @@ import {
 import {EMPLOYEE_STATUSES} from '../../config/employeeStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useDepartmentsQuery, useEmployeesQuery} from '../../services/api/employees';
+import {hasActiveFilter} from '../../utils/blankValues';
 import {listOptions} from '../../utils/options';
 import {EmployeeRow} from './EmployeeRow';
 

@@ -1,8 +1,9 @@
 import {LEAVE_TYPES} from '../../config/leave';
+import {compareDescendingBy} from '../../utils/comparators';
 import {formatDateRange, formatRelativeDate} from '../../utils/dates';
 import {formatDayCount} from '../../utils/dayCounts';
 import {formatPayPeriod} from '../../utils/payPeriods';
-import {compareDescendingBy, joinDetails} from '../../utils/text';
+import {joinDetails} from '../../utils/text';
 
 const APPROVALS = 'To approve';
 const REMINDERS = 'Reminders';

@@ -3,12 +3,13 @@ import {FlashList} from '@shopify/flash-list';
 import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
-import {AppText, hasActiveFilter, MessageState, QueryFallback} from '../../components';
+import {AppText, MessageState, QueryFallback} from '../../components';
 import {LEAD_STATUSES} from '../../config/leadStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useLeadsQuery} from '../../services/api/leads';
 import {SPACING} from '../../theme';
+import {hasActiveFilter} from '../../utils/blankValues';
 import {ColumnTabs} from './ColumnTabs';
 import {LeadCard} from './LeadCard';
 

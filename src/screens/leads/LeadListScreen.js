@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {
   ChoiceField,
   FilterAction,
-  hasActiveFilter,
   MemberField,
   Page,
   RecordList,
@@ -15,6 +14,7 @@ import {
 import {LEAD_STATUSES} from '../../config/leadStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useLeadsQuery, useLeadTotalsQuery} from '../../services/api/leads';
+import {hasActiveFilter} from '../../utils/blankValues';
 import {ANY_OPTION, listOptions} from '../../utils/options';
 import {LeadBoard} from './LeadBoard';
 import {LeadRow} from './LeadRow';

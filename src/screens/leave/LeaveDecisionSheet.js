@@ -16,7 +16,8 @@ import {describeError} from '../../services/api/describeError';
 import {useLeaveRequestQuery, useLeaveWrites} from '../../services/api/leave';
 import {countDaysBetween, formatRelativeDate, getTenantDate} from '../../utils/dates';
 import {notifyWriteOutcome} from '../../utils/notifications';
-import {OthersAwayNote, RequestFacts} from './RequestFacts';
+import {OthersAwayNote} from './OthersAwayNote';
+import {RequestFacts} from './RequestFacts';
 
 /** Returns the refusal that keeps the member from approving `request`, if there is one. */
 function findApprovalProblem(request, employeeId) {

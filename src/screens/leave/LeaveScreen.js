@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {
   ChoiceField,
   FilterAction,
-  hasActiveFilter,
   NoEmployeeRecordCard,
   Page,
   ScrollBody,
@@ -14,6 +13,7 @@ import {
 import {LEAVE_STATUSES, LEAVE_TYPES} from '../../config/leave';
 import {useTenant} from '../../context/TenantContext';
 import {useLeaveRequestsQuery, useLeaveSummaryQuery} from '../../services/api/leave';
+import {hasActiveFilter} from '../../utils/blankValues';
 import {formatCalendarDate} from '../../utils/dates';
 import {ANY_OPTION, listOptions} from '../../utils/options';
 import {joinDetails} from '../../utils/text';

@@ -1,9 +1,10 @@
 import {StyleSheet} from 'react-native';
-import {hasActiveFilter, ProgressBar, RecordList} from '../../components';
+import {ProgressBar, RecordList} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useCategoryTotalsQuery} from '../../services/api/ledger';
 import {SPACING} from '../../theme';
 import {formatAmount} from '../../utils/amounts';
+import {hasActiveFilter} from '../../utils/blankValues';
 import {AmountRow} from './AmountRow';
 import {ENTRY_KINDS} from './entryKinds';
 

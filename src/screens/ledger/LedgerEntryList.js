@@ -1,5 +1,6 @@
-import {hasActiveFilter, RecordList} from '../../components';
+import {RecordList} from '../../components';
 import {useLedgerQuery} from '../../services/api/ledger';
+import {hasActiveFilter} from '../../utils/blankValues';
 import {formatCalendarDate} from '../../utils/dates';
 import {LedgerEntryRow} from './LedgerEntryRow';
 import {TotalFigures} from './TotalFigures';

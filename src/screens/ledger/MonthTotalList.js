@@ -1,7 +1,8 @@
-import {hasActiveFilter, RecordList} from '../../components';
+import {RecordList} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useMonthlyTotalsQuery} from '../../services/api/ledger';
 import {formatAmount} from '../../utils/amounts';
+import {hasActiveFilter} from '../../utils/blankValues';
 import {formatCalendarDate} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
 import {AmountRow} from './AmountRow';

@@ -2,7 +2,7 @@ import {FormSheet} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useMemberWrites} from '../../services/api/members';
-import {getMemberName} from './memberStatuses';
+import {getMemberName} from './getMemberName';
 import {RoleField} from './RoleField';
 
 export function ChangeRoleSheet({member, rolesQuery, onSaved, onClose}) {

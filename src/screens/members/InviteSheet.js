@@ -4,8 +4,9 @@ import {ActionRow, FormSheet, RowGroup, TextInputField} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useMemberWrites} from '../../services/api/members';
+import {describeSeats, hasFreeSeat} from '../../utils/planStatus';
 import {RoleField} from './RoleField';
-import {hasFreeSeat, SeatLimitNote} from './SeatLimitNote';
+import {SeatLimitNote} from './SeatLimitNote';
 
 /**
  * Hides while another screen is on top, and keeps what was typed.
@@ -40,7 +41,7 @@ export function InviteSheet({initialEmail = '', rolesQuery, createdRoleId, onInv
     <FormSheet
       form={form}
       title="Invite someone"
-      subtitle={`${tenant.seatsUsed} of ${tenant.seatLimit} seats used`}
+      subtitle={`${describeSeats(tenant)} used`}
       submit={{label: 'Create invite', isOnlineOnly: true, isDisabled: !hasFreeSeat(tenant)}}
       onClose={onClose}>
       <SeatLimitNote />

@@ -4,9 +4,9 @@ import {useTenant} from '../../context/TenantContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useMemberWrites} from '../../services/api/members';
 import {notifySuccess} from '../../utils/notifications';
+import {hasFreeSeat} from '../../utils/planStatus';
 import {ChangeRoleSheet} from './ChangeRoleSheet';
-import {getMemberName} from './memberStatuses';
-import {hasFreeSeat} from './SeatLimitNote';
+import {getMemberName} from './getMemberName';
 
 /** The writes that the user may make to `member`. `onChanged` runs after each of them. */
 export function MemberActions({member, rolesQuery, onChanged}) {

@@ -7,12 +7,13 @@ import {
   StatusIndicator,
   ValueRow,
 } from '../../components';
+import {MEMBER_STATUSES} from '../../config/memberStatuses';
 import {usePlatformAdapters} from '../../context/ServicesContext';
 import {useTenant} from '../../context/TenantContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {formatRelativeDate, getTenantDate} from '../../utils/dates';
+import {getMemberName} from './getMemberName';
 import {MemberActions} from './MemberActions';
-import {getMemberName, MEMBER_STATUSES} from './memberStatuses';
 import {SeatLimitNote} from './SeatLimitNote';
 
 function buildInviteText(invite, tenant) {

@@ -11,12 +11,13 @@ import {
   TransferMenu,
   WriteButton,
 } from '../../components';
+import {MEMBER_STATUSES} from '../../config/memberStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useAssignableRolesQuery, useMembersQuery} from '../../services/api/members';
 import {joinDetails} from '../../utils/text';
+import {getMemberName} from './getMemberName';
 import {InviteSheet} from './InviteSheet';
 import {MemberDetailSheet} from './MemberDetailSheet';
-import {getMemberName, MEMBER_STATUSES} from './memberStatuses';
 import {SeatLimitNote} from './SeatLimitNote';
 
 const STATUS_FILTER_OPTIONS = [

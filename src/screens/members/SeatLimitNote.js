@@ -2,10 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {InlineNote} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {describeError} from '../../services/api/describeError';
-
-export function hasFreeSeat(tenant) {
-  return tenant.seatsUsed < tenant.seatLimit;
-}
+import {hasFreeSeat} from '../../utils/planStatus';
 
 /** Renders nothing while a seat is free. `onNavigate` runs before Subscription opens. */
 export function SeatLimitNote({onNavigate}) {

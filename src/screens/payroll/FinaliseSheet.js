@@ -16,7 +16,11 @@ import {usePayrollWrites} from '../../services/api/payroll';
 import {formatAmount, groupDigits} from '../../utils/amounts';
 import {notifySuccess} from '../../utils/notifications';
 import {formatPayPeriod} from '../../utils/payPeriods';
-import {describeMissingSalaries, describeOutdatedRun, describePendingLeave} from './runChecks';
+import {
+  describeMissingSalaries,
+  describeOutdatedRun,
+  describePendingLeave,
+} from './describeRunChecks';
 
 function OutdatedRunSheet({outdated, onRecalculate, onClose}) {
   const {hasPermission} = useTenant();

@@ -22,7 +22,8 @@ import {formatPayPeriod} from '../../utils/payPeriods';
 import {joinDetails} from '../../utils/text';
 import {FinaliseSheet} from './FinaliseSheet';
 import {RecordExpenseSheet} from './RecordExpenseSheet';
-import {RunOmissionList, RunPayslipList} from './RunLists';
+import {RunOmissionList} from './RunOmissionList';
+import {RunPayslipList} from './RunPayslipList';
 import {RunSummary} from './RunSummary';
 
 // A finalised run keeps its period for good, so an empty one would leave everybody unpaid for it.

@@ -6,8 +6,8 @@ import {useWriteBlockReason} from '../../hooks/useWriteBlockReason';
 import {formatCalendarDate} from '../../utils/dates';
 import {formatPayPeriod} from '../../utils/payPeriods';
 import {formatCount} from '../../utils/text';
+import {describeMissingSalaries, describePendingLeave} from './describeRunChecks';
 import {PayHeadline} from './PayHeadline';
-import {describeMissingSalaries, describePendingLeave} from './runChecks';
 
 /** The run's total, what needs attention in a draft, and the `expense` of a recorded run. */
 export function RunSummary({run, checks, expense, onRecalculate, onShowLeftOut}) {

@@ -3,7 +3,6 @@ import {
   ChoiceField,
   CustomerField,
   FilterAction,
-  hasActiveFilter,
   Page,
   RecordList,
   SearchInput,
@@ -14,6 +13,7 @@ import {
 import {PROJECT_STATUSES} from '../../config/projectStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useProjectsQuery} from '../../services/api/projects';
+import {hasActiveFilter} from '../../utils/blankValues';
 import {listOptions} from '../../utils/options';
 import {ProjectListRow} from './ProjectListRow';
 

@@ -10,7 +10,7 @@ import {
 import {PLANS} from '../../config/plans';
 import {SPACING} from '../../theme';
 import {formatCalendarDate} from '../../utils/dates';
-import {describePlanStatus, describeSeats} from '../../utils/planStatus';
+import {describePlanStatus, describeSeats, hasFreeSeat} from '../../utils/planStatus';
 
 export function PlanSummary({subscription}) {
   const {plan, planStatus, planExpiresOn, seatsUsed, seatLimit} = subscription;
@@ -26,7 +26,7 @@ export function PlanSummary({subscription}) {
         <ProgressBar
           aria-hidden
           fraction={seatsUsed / seatLimit}
-          tone={seatsUsed < seatLimit ? 'accent' : 'warning'}
+          tone={hasFreeSeat(subscription) ? 'accent' : 'warning'}
         />
         <AppText variant="detail" tone="secondary">
           {describeSeats(subscription)} used, invites included

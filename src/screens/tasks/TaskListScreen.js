@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {
   FilterAction,
-  hasActiveFilter,
   MemberField,
   Page,
   ProjectField,
@@ -15,6 +14,7 @@ import {
 import {PRIORITY_LEVELS} from '../../config/priorities';
 import {useTenant} from '../../context/TenantContext';
 import {useTasksQuery} from '../../services/api/tasks';
+import {hasActiveFilter} from '../../utils/blankValues';
 import {ANY_OPTION, listOptions} from '../../utils/options';
 import {TaskListRow} from './TaskListRow';
 

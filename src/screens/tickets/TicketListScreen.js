@@ -3,7 +3,6 @@ import {
   ChoiceField,
   CustomerField,
   FilterAction,
-  hasActiveFilter,
   MemberField,
   Page,
   RecordList,
@@ -17,6 +16,7 @@ import {PRIORITY_LEVELS} from '../../config/priorities';
 import {TICKET_STATUSES} from '../../config/ticketStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useTicketsQuery} from '../../services/api/tickets';
+import {hasActiveFilter} from '../../utils/blankValues';
 import {ANY_OPTION, listOptions} from '../../utils/options';
 import {TicketRow} from './TicketRow';
 

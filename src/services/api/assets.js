@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import {v4 as generateUuid} from 'uuid';
 import {useTenant} from '../../context/TenantContext';
+import {compareBy} from '../../utils/comparators';
 import {isSameLabel, listDistinctLabels} from '../../utils/labels';
-import {compareBy} from '../../utils/text';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
 import {useQueuedWrites} from './hooks/useQueuedWrites';

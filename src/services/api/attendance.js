@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useTenant} from '../../context/TenantContext';
+import {compareBy, compareDescendingBy} from '../../utils/comparators';
 import {formatCalendarDate, getTenantDate, getTenantTime} from '../../utils/dates';
-import {compareBy, compareDescendingBy} from '../../utils/text';
 import {applyEffectsToList} from '../offline/applyEffects';
 import {applyEffectsToDay, applyEffectsToHistory, compareByCheckIn} from './attendanceDays';
 import {useDashboardQuery} from './dashboard';

@@ -1,6 +1,6 @@
+import {compareBy, compareDescendingBy} from '../../utils/comparators';
 import {MINUTE_MS} from '../../utils/dates';
 import {haveSameItems} from '../../utils/haveSameItems';
-import {compareBy, compareDescendingBy} from '../../utils/text';
 import {isInWorkWeek} from '../../utils/workingDates';
 import {applyEffectsToList} from '../offline/applyEffects';
 

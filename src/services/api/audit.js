@@ -1,5 +1,5 @@
+import {compareDescendingBy} from '../../utils/comparators';
 import {getTenantDate} from '../../utils/dates';
-import {compareDescendingBy} from '../../utils/text';
 import {ANY_COLLECTION} from '../offline/createInvalidator';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';

@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {compareBy} from '../../utils/text';
+import {compareBy} from '../../utils/comparators';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
 import {useResourceBody, useResourceQuery} from './hooks/useResourceQuery';

@@ -1,10 +1,10 @@
 import {useTenant} from '../../context/TenantContext';
 import {useUserSession} from '../../context/UserSessionContext';
 import {useStore} from '../../hooks/useStore';
+import {compareBy, compareDescendingBy} from '../../utils/comparators';
 import {shiftDate} from '../../utils/dates';
 import {LAST_DATE} from '../../utils/dueDates';
 import {isSameLabel} from '../../utils/labels';
-import {compareBy, compareDescendingBy} from '../../utils/text';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
 import {useQueuedWrites} from './hooks/useQueuedWrites';

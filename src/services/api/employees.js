@@ -1,4 +1,4 @@
-import {compareBy} from '../../utils/text';
+import {compareBy} from '../../utils/comparators';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
 import {useOnlineWrite} from './hooks/useOnlineWrite';

@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent} from 'react';
-import {compareBy} from '../../utils/text';
+import {compareBy} from '../../utils/comparators';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
 import {useQueuedWrites} from './hooks/useQueuedWrites';

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {v4 as generateUuid} from 'uuid';
 import {useTenant} from '../../context/TenantContext';
-import {compareDescendingBy} from '../../utils/text';
+import {compareDescendingBy} from '../../utils/comparators';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
 import {useQueuedWrites} from './hooks/useQueuedWrites';

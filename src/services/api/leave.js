@@ -1,6 +1,6 @@
 import {useTenant} from '../../context/TenantContext';
+import {compareBy, compareDescendingBy} from '../../utils/comparators';
 import {formatCalendarDate} from '../../utils/dates';
-import {compareBy, compareDescendingBy} from '../../utils/text';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
 import {useQueuedWrites} from './hooks/useQueuedWrites';

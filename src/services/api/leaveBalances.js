@@ -1,5 +1,5 @@
 import {useTenant} from '../../context/TenantContext';
-import {compareBy, compareDescendingBy} from '../../utils/text';
+import {compareBy, compareDescendingBy} from '../../utils/comparators';
 import {useHolidaysQuery} from './holidays';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {omitBlankValues} from '../../utils/blankValues';
+import {compareDescendingBy} from '../../utils/comparators';
 import {isSameLabel, listDistinctLabels} from '../../utils/labels';
-import {compareDescendingBy} from '../../utils/text';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
 import {useQueuedWrites} from './hooks/useQueuedWrites';

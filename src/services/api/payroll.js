@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {compareBy, compareDescendingBy} from '../../utils/text';
+import {compareBy, compareDescendingBy} from '../../utils/comparators';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
 import {useOnlineWrite} from './hooks/useOnlineWrite';

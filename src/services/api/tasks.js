@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
+import {compareBy, compareDescendingBy} from '../../utils/comparators';
 import {LAST_DATE} from '../../utils/dueDates';
-import {compareBy, compareDescendingBy} from '../../utils/text';
 import {defineCollection} from './hooks/defineCollection';
 import {buildChangeEffect} from './hooks/recordChanges';
 import {useListQuery} from './hooks/useListQuery';

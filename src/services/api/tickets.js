@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useTenant} from '../../context/TenantContext';
-import {compareDescendingBy} from '../../utils/text';
+import {compareDescendingBy} from '../../utils/comparators';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
 import {useQueuedWrites} from './hooks/useQueuedWrites';

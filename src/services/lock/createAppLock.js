@@ -25,7 +25,7 @@ export function createAppLock({appState, authSession, biometrics, secureStorage}
   async function showPrompt(promptMessage) {
     isPromptDue = false;
     store.setState({isPrompting: true});
-    const result = await biometrics.authenticate(promptMessage);
+    const result = await biometrics.authenticateUser(promptMessage);
     store.setState({isPrompting: false});
     return result;
   }

@@ -20,7 +20,7 @@ async function startLock({
   let resolvePrompt;
   const biometrics = {
     getAvailability: async () => availability,
-    authenticate: jest.fn(() => {
+    authenticateUser: jest.fn(() => {
       emitAppState(PROMPT_STATUS);
       return new Promise(resolve => (resolvePrompt = resolve));
     }),
@@ -66,7 +66,7 @@ async function startLock({
 async function startUnlockedLock(options) {
   const lock = await startLock(options);
   await lock.answerPrompt('success');
-  lock.biometrics.authenticate.mockClear();
+  lock.biometrics.authenticateUser.mockClear();
   return lock;
 }
 
@@ -101,7 +101,7 @@ describe('at start', () => {
     await lock.answerPrompt('success');
 
     expect(lock.isHidden()).toBe(false);
-    expect(lock.biometrics.authenticate).toHaveBeenCalledTimes(1);
+    expect(lock.biometrics.authenticateUser).toHaveBeenCalledTimes(1);
   });
 
   test.each(['cancelled', 'failed', 'lockedOut', 'unavailable'])(
@@ -112,7 +112,7 @@ describe('at start', () => {
       await lock.answerPrompt(result);
 
       expect(lock.store.getState()).toMatchObject({isLocked: true, promptResult: result});
-      expect(lock.biometrics.authenticate).toHaveBeenCalledTimes(1);
+      expect(lock.biometrics.authenticateUser).toHaveBeenCalledTimes(1);
     },
   );
 
@@ -122,7 +122,7 @@ describe('at start', () => {
     lock.emitAppState('active');
     await lock.answerPrompt('cancelled');
 
-    expect(lock.biometrics.authenticate).toHaveBeenCalledTimes(1);
+    expect(lock.biometrics.authenticateUser).toHaveBeenCalledTimes(1);
   });
 
   test('opens after signing in again, without a prompt', async () => {
@@ -135,7 +135,7 @@ describe('at start', () => {
     await lock.changeUser('ann');
 
     expect(lock.store.getState()).toMatchObject({isEnabled: true, isLocked: false});
-    expect(lock.biometrics.authenticate).toHaveBeenCalledTimes(1);
+    expect(lock.biometrics.authenticateUser).toHaveBeenCalledTimes(1);
   });
 });
 
@@ -145,10 +145,10 @@ describe('in the background', () => {
 
     lock.leaveApp();
     expect(lock.store.getState().isLocked).toBe(true);
-    expect(lock.biometrics.authenticate).not.toHaveBeenCalled();
+    expect(lock.biometrics.authenticateUser).not.toHaveBeenCalled();
 
     lock.emitAppState('active');
-    expect(lock.biometrics.authenticate).toHaveBeenCalledTimes(1);
+    expect(lock.biometrics.authenticateUser).toHaveBeenCalledTimes(1);
   });
 
   test('hides the content while inactive, without locking', async () => {

@@ -75,9 +75,9 @@ export function applyEffectsToList(
     changedRecordsById.set(recordId, applyEffect(record, effect));
   }
 
-  const keptRows = rows.filter(row => !changedRecordsById.has(row.id));
+  const unchangedRows = rows.filter(row => !changedRecordsById.has(row.id));
   const changedRows = [...changedRecordsById.values()]
     .filter(record => record && belongsInList(record))
     .sort(compareRecords);
-  return mergeSortedRows(keptRows, changedRows, compareRecords);
+  return mergeSortedRows(unchangedRows, changedRows, compareRecords);
 }

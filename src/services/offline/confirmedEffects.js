@@ -7,7 +7,7 @@ const MAX_CHANGE_COUNT = 100;
 const MAX_CHANGES_LENGTH = 150_000;
 
 /** Deletions have a limit of their own, so that later edits cannot bring a deleted record back. */
-function keepLatestEffects(effects) {
+function pruneEffects(effects) {
   let deletionCount = 0;
   let changeCount = 0;
   let changesLength = 0;
@@ -29,6 +29,6 @@ function keepLatestEffects(effects) {
 export function addConfirmedEffects(queryClient, effects) {
   const newEffects = effects.map(effect => ({...effect, confirmedAt: Date.now()}));
   queryClient.setQueryData(CONFIRMED_EFFECTS_KEY, (olderEffects = []) =>
-    keepLatestEffects([...olderEffects, ...newEffects]),
+    pruneEffects([...olderEffects, ...newEffects]),
   );
 }

@@ -49,9 +49,9 @@ export function createReadCache({storage, userId, onAccessDenied}) {
 
   const getTenantPrefix = tenantId => `${userPrefix}${tenantId ?? 'user'}/`;
 
-  async function deleteRows(prefix, keptPrefixes = []) {
+  async function deleteRows(prefix, retainedPrefixes = []) {
     const keys = (await listKeysWithPrefix(storage, prefix)).filter(
-      key => !keptPrefixes.some(keptPrefix => key.startsWith(keptPrefix)),
+      key => !retainedPrefixes.some(retainedPrefix => key.startsWith(retainedPrefix)),
     );
     await removeRows(storage, keys);
   }
@@ -95,14 +95,16 @@ export function createReadCache({storage, userId, onAccessDenied}) {
     getTenantCache(tenantId).invalidateCollections(effects.map(effect => effect.collection));
   }
 
-  /** Deletes what is cached of every tenant that is not in `keptTenantIds`. */
-  async function clearOtherTenants(keptTenantIds) {
-    const keptIds = [null, ...keptTenantIds];
-    const openIds = [...tenantCachesById.keys()].filter(tenantId => !keptIds.includes(tenantId));
+  /** Deletes what is cached of every tenant that is not in `retainedTenantIds`. */
+  async function clearOtherTenants(retainedTenantIds) {
+    const retainedIds = [null, ...retainedTenantIds];
+    const openIds = [...tenantCachesById.keys()].filter(
+      tenantId => !retainedIds.includes(tenantId),
+    );
     const queryClients = await Promise.all(openIds.map(openQueryClient));
     await Promise.all(queryClients.map(queryClient => queryClient.cancelQueries()));
     try {
-      await deleteRows(userPrefix, [profileKey, ...keptIds.map(getTenantPrefix)]);
+      await deleteRows(userPrefix, [profileKey, ...retainedIds.map(getTenantPrefix)]);
     } finally {
       queryClients.forEach(queryClient => queryClient.resetQueries());
     }

@@ -66,14 +66,14 @@ export function markOvertakenEntries(entries, sentEntry) {
 }
 
 function omitFields(values, omittedValues) {
-  const keptFields = Object.entries(values).flatMap(([field, value]) => {
+  const remainingFields = Object.entries(values).flatMap(([field, value]) => {
     if (isPlainObject(value) && isPlainObject(omittedValues[field])) {
-      const keptValues = omitFields(value, omittedValues[field]);
-      return Object.keys(keptValues).length > 0 ? [[field, keptValues]] : [];
+      const remainingValues = omitFields(value, omittedValues[field]);
+      return Object.keys(remainingValues).length > 0 ? [[field, remainingValues]] : [];
     }
     return omittedValues[field] === undefined ? [[field, value]] : [];
   });
-  return Object.fromEntries(keptFields);
+  return Object.fromEntries(remainingFields);
 }
 
 /**

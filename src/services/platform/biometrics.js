@@ -10,7 +10,7 @@ const NOT_ENROLLED_PATTERN = /Code=-[57]\b|BIOMETRIC_ERROR_NONE_ENROLLED/;
 const CANCELLED_BY_SYSTEM_PATTERN = /Code=-[49]\b|cancell?ed/i;
 const LOCKED_OUT_PATTERN = /Code=-8\b|too many attempts/i;
 
-/** Never rejects. `available` means that `authenticate` can succeed, by sensor or by passcode. */
+/** Never rejects. `available` means that `authenticateUser` can succeed, by sensor or by passcode. */
 async function getAvailability() {
   try {
     const {available, error} = await sensor.isSensorAvailable();
@@ -24,7 +24,7 @@ async function getAvailability() {
 }
 
 /** Never rejects. */
-async function authenticate(promptMessage) {
+async function authenticateUser(promptMessage) {
   try {
     const {success} = await sensor.simplePrompt({promptMessage});
     return success ? 'success' : 'cancelled';
@@ -49,4 +49,4 @@ function setPreviewHidden(isHidden) {
   }
 }
 
-export const biometrics = {getAvailability, authenticate, setPreviewHidden};
+export const biometrics = {getAvailability, authenticateUser, setPreviewHidden};

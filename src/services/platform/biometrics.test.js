@@ -45,7 +45,7 @@ test.each([
 ])('maps the prompt result %j to %s', async (result, expected) => {
   simplePrompt.mockResolvedValue(result);
 
-  expect(await biometrics.authenticate('Unlock')).toBe(expected);
+  expect(await biometrics.authenticateUser('Unlock')).toBe(expected);
 });
 
 test.each([
@@ -58,14 +58,14 @@ test.each([
 ])('maps the prompt error %s to %s', async (message, expected) => {
   simplePrompt.mockRejectedValue(new Error(message));
 
-  expect(await biometrics.authenticate('Unlock')).toBe(expected);
+  expect(await biometrics.authenticateUser('Unlock')).toBe(expected);
 });
 
 test('reports unavailable when the prompt fails and nothing is enrolled', async () => {
   simplePrompt.mockRejectedValue(new Error('No fingerprints enrolled.'));
   isSensorAvailable.mockResolvedValue({available: false, error: 'BIOMETRIC_ERROR_NONE_ENROLLED'});
 
-  expect(await biometrics.authenticate('Unlock')).toBe('unavailable');
+  expect(await biometrics.authenticateUser('Unlock')).toBe('unavailable');
 });
 
 test('hides the preview through the native module on Android only', () => {

@@ -1,4 +1,5 @@
-import {compareDescendingBy, matchesSearch} from '../../../utils/text';
+import {compareDescendingBy} from '../../../utils/comparators';
+import {matchesSearch} from '../../../utils/text';
 
 const compareNewestFirst = compareDescendingBy(record => record.createdAt);
 

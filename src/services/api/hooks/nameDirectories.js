@@ -1,5 +1,5 @@
 // A name directory lists the names of a collection's records, also to members who cannot open them.
-import {compareBy} from '../../../utils/text';
+import {compareBy} from '../../../utils/comparators';
 import {applyEffectsToList} from '../../offline/applyEffects';
 import {defineCollection} from './defineCollection';
 import {useCachedRecords} from './useCachedRecords';

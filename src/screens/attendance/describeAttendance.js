@@ -1,15 +1,6 @@
+import {DAY_STATUSES} from '../../config/attendanceStatuses';
 import {getTenantTime} from '../../utils/dates';
 import {joinDetails} from '../../utils/text';
-
-export const DAY_STATUSES = {
-  late: {label: 'Late', tone: 'warning', section: 'Needs attention'},
-  absent: {label: 'Absent', tone: 'danger', section: 'Needs attention'},
-  incomplete: {label: 'Incomplete', tone: 'warning', section: 'Needs attention'},
-  present: {label: 'Present', tone: 'success', section: 'Present'},
-  expected: {label: 'Not in yet', tone: 'neutral', section: 'Not in yet'},
-  onLeave: {label: 'On leave', tone: 'info', section: 'On leave'},
-  dayOff: {label: 'Day off', tone: 'neutral', section: 'Day off'},
-};
 
 /** Returns "49 min", "8 h" or "7 h 30 min". */
 export function formatMinuteCount(minuteCount) {

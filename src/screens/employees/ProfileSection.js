@@ -1,14 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {MemberName, RowGroup, StatusIndicator, ValueRow} from '../../components';
+import {MEMBER_STATUSES} from '../../config/memberStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {openMailApp} from '../../utils/contactLinks';
-import {formatCalendarDate} from '../../utils/dates';
-import {hasAccessToEmployee} from './hasAccessToEmployee';
-
-const INACTIVE_MEMBERSHIP_STATUSES = {
-  invited: {label: 'Invited', tone: 'warning'},
-  deactivated: {label: 'Deactivated', tone: 'neutral'},
-};
 
 function explainMissingLink({email}, canInvite) {
   if (!email) {
@@ -42,31 +36,10 @@ export function ProfileSection({employee}) {
           {membership?.status === 'active' ? (
             <MemberName userId={membership.userId} />
           ) : (
-            membership && <StatusIndicator {...INACTIVE_MEMBERSHIP_STATUSES[membership.status]} />
+            membership && <StatusIndicator {...MEMBER_STATUSES[membership.status]} />
           )}
         </ValueRow>
       )}
-    </RowGroup>
-  );
-}
-
-export function EmploymentSection({employee}) {
-  const navigation = useNavigation();
-  const {managerId, terminationDate} = employee;
-  const canOpenManager = hasAccessToEmployee(useTenant(), 'employees:view', {id: managerId});
-  const openManager = () => navigation.push('EmployeeDetail', {id: managerId});
-  return (
-    <RowGroup title="Employment">
-      <ValueRow label="Department" value={employee.department} />
-      <ValueRow
-        label="Manager"
-        value={employee.managerName}
-        onPress={managerId && canOpenManager ? openManager : undefined}
-      />
-      <ValueRow label="Hire date" value={formatCalendarDate(employee.hireDate)} />
-      {terminationDate ? (
-        <ValueRow label="Last day" value={formatCalendarDate(terminationDate)} />
-      ) : null}
     </RowGroup>
   );
 }

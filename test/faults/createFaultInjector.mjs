@@ -1,5 +1,5 @@
-import {createHash, randomUUID} from 'node:crypto';
 import {setTimeout as delay} from 'node:timers/promises';
+import {createRandom} from './createRandom.mjs';
 
 /** How many of every 200 requests meet each fault. */
 const FAULT_COUNTS = {
@@ -15,44 +15,6 @@ const FAULT_COUNTS = {
 };
 const MAX_FAULT_OFFSET_MS = 12;
 const MAX_LATE_DELIVERY_MS = 200;
-
-/** Returns `drawInteger(limit)`, which gives the same integers below `limit` for the same seed. */
-function createRandom(seed) {
-  let drawCount = 0;
-  return limit =>
-    createHash('sha256').update(`${seed}/${drawCount++}`).digest().readUInt32BE() % limit;
-}
-
-/** Returns task writes, each labelled with the audit record that it must leave. */
-export function generateWrites({seed, writeCount, tenantId}) {
-  const drawInteger = createRandom(`${seed}/writes`);
-  const tasks = [];
-
-  function generateWrite(title) {
-    const choice = tasks.length > 0 ? drawInteger(10) : 0;
-    if (choice < 2) {
-      const id = randomUUID();
-      tasks.push({id, title});
-      return [`insert ${title}`, {method: 'post', path: '/tasks', body: {id, title}}];
-    }
-    // Without a client id, only the idempotency key prevents a second row.
-    if (choice < 5) {
-      return [`insert ${title}`, {method: 'post', path: '/tasks', body: {title}}];
-    }
-    const index = drawInteger(tasks.length);
-    const path = `/tasks/${tasks[index].id}`;
-    if (choice < 9) {
-      tasks[index].title = title;
-      return [`update ${title}`, {method: 'patch', path, body: {title}}];
-    }
-    return [`delete ${tasks.splice(index, 1)[0].title}`, {method: 'delete', path}];
-  }
-
-  return Array.from({length: writeCount}, (_, index) => {
-    const [label, request] = generateWrite(`write ${index}`);
-    return {tenantId, label, request, effects: []};
-  });
-}
 
 /** Returns the proxy's `handleRequest`, which draws a fault for each request, and the counts so far. */
 export function createFaultInjector({seed, backend, restartClient}) {
