@@ -34,6 +34,7 @@ function CategoryAndExpiryFields({form}) {
         form={form}
         name="category"
         label="Category"
+        placeholder="Such as Contract"
         suggestions={listDistinctLabels([...usedCategories, ...STARTER_CATEGORIES])}
       />
       <DateField
@@ -41,7 +42,7 @@ function CategoryAndExpiryFields({form}) {
         name="expiresOn"
         label="Expiry date"
         placeholder="Doesn't expire"
-        hint={`It is flagged ${EXPIRY_WARNING_DAY_COUNT} days before this date.`}
+        hint={`It shows under “Needs renewing” ${EXPIRY_WARNING_DAY_COUNT} days before.`}
         isClearable
       />
     </>

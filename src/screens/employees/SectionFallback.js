@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {InlineNote, SectionTitle, SkeletonRows} from '../../components';
+import {InlineNote, ListRow, RowGroup, SectionTitle, SkeletonRows} from '../../components';
 
 /** Stands in for one section of a detail screen while its query is loading, offline or failed. */
 export function SectionFallback({title, query}) {
@@ -8,7 +8,9 @@ export function SectionFallback({title, query}) {
       <SectionTitle title={title} />
       {query.status === 'loading' && <SkeletonRows rowCount={2} />}
       {query.status === 'offline' && (
-        <InlineNote tone="neutral" icon="cloud-off-outline" message="Not available offline." />
+        <RowGroup>
+          <ListRow title="Not available offline" titleTone="muted" />
+        </RowGroup>
       )}
       {query.status === 'failed' && (
         <InlineNote
