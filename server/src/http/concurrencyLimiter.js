@@ -7,22 +7,21 @@ export function createConcurrencyLimiter({maxConcurrency, timeoutMs}) {
   function waitForPermit({waiters}) {
     return new Promise((resolve, reject) => {
       const timer = setTimeout(() => {
-        waiters.delete(grantPermit);
+        waiters.splice(waiters.indexOf(grantPermit), 1);
         const detail = `the request waited ${timeoutMs} ms behind ${maxConcurrency} running requests`;
         reject(new TooManyRequestsError('too_many_concurrent_requests', detail, 1));
       }, timeoutMs);
 
       function grantPermit() {
-        waiters.delete(grantPermit);
         clearTimeout(timer);
         resolve();
       }
-      waiters.add(grantPermit);
+      waiters.push(grantPermit);
     });
   }
 
   function releasePermit(key, semaphore) {
-    const [grantPermit] = semaphore.waiters;
+    const grantPermit = semaphore.waiters.shift();
     if (grantPermit) {
       grantPermit();
       return;
@@ -34,7 +33,7 @@ export function createConcurrencyLimiter({maxConcurrency, timeoutMs}) {
   }
 
   async function runWithPermit(key, work) {
-    const semaphore = semaphores.get(key) ?? {runningCount: 0, waiters: new Set()};
+    const semaphore = semaphores.get(key) ?? {runningCount: 0, waiters: []};
     semaphores.set(key, semaphore);
     if (semaphore.runningCount < maxConcurrency) {
       semaphore.runningCount += 1;

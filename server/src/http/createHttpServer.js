@@ -8,7 +8,8 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 export function createHttpServer(app) {
   const httpServer = createServer({keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS}, app);
   const sockets = new Set();
-  const openResponses = new Set();
+  // A count, because V8 keeps the former members of a busy Set until a major garbage collection.
+  let openResponseCount = 0;
   let onDrained;
 
   httpServer.on('connection', socket => {
@@ -16,10 +17,10 @@ export function createHttpServer(app) {
     socket.once('close', () => sockets.delete(socket));
   });
   httpServer.on('request', (request, response) => {
-    openResponses.add(response);
+    openResponseCount += 1;
     response.once('close', () => {
-      openResponses.delete(response);
-      if (openResponses.size === 0) {
+      openResponseCount -= 1;
+      if (openResponseCount === 0) {
         onDrained?.();
       }
     });
@@ -27,7 +28,7 @@ export function createHttpServer(app) {
 
   async function drainHttpServer() {
     httpServer.close();
-    if (openResponses.size > 0) {
+    if (openResponseCount > 0) {
       let timer;
       await new Promise(resolve => {
         onDrained = resolve;
