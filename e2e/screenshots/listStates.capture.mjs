@@ -22,6 +22,8 @@ for (const [name, title, path] of [
   ['tickets', 'Tickets', '/tickets'],
   ['assets', 'Assets', '/assets'],
   ['ledger', 'Accounting', '/ledger'],
+  ['members', 'Users & invites', '/members'],
+  ['roles', 'Roles', '/roles'],
 ]) {
   test(`${name}: loading, failed and no access`, async ({backend, openApp}) => {
     const admin = await backend.createTenant();

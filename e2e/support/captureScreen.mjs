@@ -41,6 +41,8 @@ export async function captureScreen(page, name, {isLoading = false} = {}) {
   if (!isLoading) {
     await expect(page.getByRole('progressbar', {name: 'Loading', exact: true})).toHaveCount(0);
   }
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   for (const {width, height, colorScheme} of VARIANTS) {
     await page.setViewportSize({width, height});
     await page.emulateMedia({colorScheme});

@@ -15,7 +15,6 @@ export function CustomValueGroup({collection, record}) {
             key={field.id}
             label={field.label}
             value={formatCustomValue(field, record.customFields?.[field.id])}
-            placeholder="Not set"
           />
         ))}
     </RowGroup>

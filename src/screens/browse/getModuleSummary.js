@@ -9,14 +9,13 @@ const SUMMARY_BUILDERS = {
   employees: ({totalCount}) => ({count: totalCount}),
   attendance: ({rosterCounts}) => buildBadge(rosterCounts?.late, 'late', 'warning'),
   leave: ({awaitingDecisionCount}) => buildBadge(awaitingDecisionCount, 'to approve', 'accent'),
-  // The lead list also shows converted and lost leads, so the figure says what it counts.
   leads: ({items}) => ({
     count: items.filter(isLeadOpen).reduce((sum, item) => sum + item.count, 0),
     countSuffix: 'open',
   }),
-  tickets: ({openCount}) => ({count: openCount}),
+  tickets: ({openCount}) => ({count: openCount, countSuffix: 'open'}),
   // The task list opens on the member's own tasks.
-  tasks: ({ownOpenCount}) => ({count: ownOpenCount}),
+  tasks: ({ownOpenCount}) => ({count: ownOpenCount, countSuffix: 'for you'}),
 };
 
 /** Returns `{count, countSuffix?}`, `{badge}` or neither for a module's row, from its section of the Dashboard. */
