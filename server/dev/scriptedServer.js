@@ -1,5 +1,7 @@
 import {decodeJwt} from 'jose';
 import supertest from 'supertest';
+import {runTransaction} from '../src/database/transaction.js';
+import {updatePlan} from '../src/modules/subscription/operatorQueries.js';
 import {startServer} from '../src/startServer.js';
 
 /** Follows real time until `setTime` freezes it. */
@@ -17,7 +19,7 @@ function createSettableClock() {
 }
 
 /** Treats the authorization code as the JSON of an identity. */
-const trustingIdentityProvider = {
+const stubIdentityProvider = {
   exchangeCode: async ({code}) => JSON.parse(code),
 };
 
@@ -29,7 +31,7 @@ export async function startScriptedServer(settings, {onResponse = () => {}, ...o
   const clock = createSettableClock();
   const server = await startServer(
     {...settings, HOST: '127.0.0.1', PORT: 0},
-    {clock, identityProvider: trustingIdentityProvider, ...overrides},
+    {clock, identityProvider: stubIdentityProvider, ...overrides},
   );
   const url = `http://127.0.0.1:${server.port}`;
   const agent = supertest(url);
@@ -90,7 +92,14 @@ export async function startScriptedServer(settings, {onResponse = () => {}, ...o
     return createClient({userId, sessionId, email: identity.email, tokens});
   }
 
-  return {...server, url, clock, anonymousClient, createClient, signInAs};
+  /** Stands in for the operator's set-plan command. Plan "free" ignores `expiresOn`. */
+  function setPlan(tenantId, plan, expiresOn) {
+    return runTransaction(server.dependencies.pool, transaction =>
+      updatePlan(transaction, tenantId, plan, plan === 'free' ? null : expiresOn),
+    );
+  }
+
+  return {...server, setPlan, url, clock, anonymousClient, createClient, signInAs};
 }
 
 /** Returns the body of a successful response, and throws the problem's detail for any other. */

@@ -1,5 +1,5 @@
-import {assertDatabaseIsMigrated} from './commands/assertDatabaseIsMigrated.js';
 import {runCommand} from './commands/runCommand.js';
+import {assertDatabaseIsMigrated} from './database/assertDatabaseIsMigrated.js';
 import {readSettings, serverSettingsSchema} from './settings.js';
 import {startServer} from './startServer.js';
 

@@ -74,7 +74,7 @@ export async function startServer(settings, overrides = {}) {
   async function shutDown() {
     timers.forEach(clearInterval);
     await drainHttpServer();
-    await dependencies.liveUpdates.close();
+    await dependencies.liveUpdates.closeConnections();
     await dependencies.pool.end();
   }
 

@@ -16,10 +16,7 @@ export async function seedData(demo) {
   const tenant = await readBody(
     founder.post('/tenants', {name: 'Harbour Studio', currency: 'GBP', timeZone: 'Europe/London'}),
   );
-  await server.dependencies.pool.query(
-    `update tenants set plan = 'business', plan_expires_on = $2 where id = $1`,
-    [tenant.id, shiftDate(tenant.today, 300)],
-  );
+  await server.setPlan(tenant.id, 'business', shiftDate(tenant.today, 300));
 
   const admin = founder.selectTenant(tenant.id);
   const clients = {admin};

@@ -1,5 +1,5 @@
 import {readBody} from '../scriptedServer.js';
-import {getTimeHoursAgo, shiftDate} from './dates.js';
+import {getTimeHoursAgo, shiftOptionalDate} from './dates.js';
 
 // Name, company, source, value, status, and the days until the follow-up. Oldest first.
 const LEADS = [
@@ -63,7 +63,7 @@ export async function seedData(demo) {
         value,
         email: buildEmail(name, company),
         phone: `020 7946 0${100 + index * 7}`,
-        followUpDate: followUpInDays === undefined ? null : shiftDate(today, followUpInDays),
+        followUpDate: shiftOptionalDate(today, followUpInDays),
       }),
     );
     for (const [stepIndex, nextStatus] of STATUS_STEPS[status].entries()) {

@@ -1,5 +1,5 @@
 import {readBody} from '../scriptedServer.js';
-import {shiftDate} from './dates.js';
+import {shiftOptionalDate} from './dates.js';
 
 const ACCOUNTS = {
   marlow: {
@@ -71,7 +71,7 @@ export async function seedData(demo) {
       clients.manager.post('/projects', {
         ...fields,
         accountId: accounts[account]?.id,
-        dueDate: dueInDays === undefined ? null : shiftDate(today, dueInDays),
+        dueDate: shiftOptionalDate(today, dueInDays),
         memberIds: members.map(loginName => clients[loginName].userId),
       }),
     );

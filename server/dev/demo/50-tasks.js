@@ -1,5 +1,5 @@
 import {readBody} from '../scriptedServer.js';
-import {shiftDate} from './dates.js';
+import {shiftOptionalDate} from './dates.js';
 
 const TASKS = [
   {
@@ -70,7 +70,7 @@ const TASKS = [
 
 export async function seedData({clients, projects, today}) {
   for (const {assignee, project, dueInDays, ...task} of TASKS) {
-    const dueDate = dueInDays === undefined ? null : shiftDate(today, dueInDays);
+    const dueDate = shiftOptionalDate(today, dueInDays);
     await readBody(
       clients.manager.post('/tasks', {
         ...task,

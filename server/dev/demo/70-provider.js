@@ -1,6 +1,6 @@
 import {readBody} from '../scriptedServer.js';
 import {TEST_LOGINS} from '../testLogins.js';
-import {shiftDate} from './dates.js';
+import {shiftDate, shiftOptionalDate} from './dates.js';
 
 const LOCALE = {currency: 'GBP', timeZone: 'Europe/London'};
 
@@ -11,14 +11,21 @@ const CLIENTS = [
     plan: 'pro',
     expiresInDays: -20,
     orderedPlan: 'pro',
-    ticketSubjects: ['X-ray viewer will not start in surgery 2', 'Appointment reminders arrive twice'],
+    ticketSubjects: [
+      'X-ray viewer will not start in surgery 2',
+      'Appointment reminders arrive twice',
+    ],
   },
   {
     name: 'Oak Lane School',
     adminEmail: 'bursar@oaklane.example',
     plan: 'business',
     expiresInDays: -4,
-    ticketSubjects: ['Library tablets do not charge', 'Reset the supply teacher account', 'Hall projector flickers'],
+    ticketSubjects: [
+      'Library tablets do not charge',
+      'Reset the supply teacher account',
+      'Hall projector flickers',
+    ],
   },
   {
     name: 'Kestrel Freight',
@@ -36,22 +43,19 @@ const CLIENTS = [
   {name: 'Tidewater Books', plan: 'free', ticketSubjects: []},
 ];
 
-/** Stands in for the operator's set-plan command. */
-function setPlan({server, today}, tenantId, {plan, expiresInDays}) {
-  return server.dependencies.pool.query('update tenants set plan = $2, plan_expires_on = $3 where id = $1', [
-    tenantId,
-    plan,
-    plan === 'free' ? null : shiftDate(today, expiresInDays),
-  ]);
-}
-
-async function seedClient(demo, provider, {name, adminEmail, orderedPlan, ticketSubjects, ...planState}) {
-  const tenant = await readBody(provider.post('/tenants', {name, ...LOCALE, parentTenantId: provider.tenantId, adminEmail}));
+async function seedClient(
+  demo,
+  provider,
+  {name, adminEmail, orderedPlan, ticketSubjects, plan, expiresInDays},
+) {
+  const tenant = await readBody(
+    provider.post('/tenants', {name, ...LOCALE, parentTenantId: provider.tenantId, adminEmail}),
+  );
   const admin = provider.selectTenant(tenant.id);
   for (const subject of ticketSubjects) {
     await readBody(admin.post('/tickets', {subject, assigneeId: admin.userId}));
   }
-  await setPlan(demo, tenant.id, planState);
+  await demo.server.setPlan(tenant.id, plan, shiftOptionalDate(demo.today, expiresInDays));
   if (orderedPlan) {
     await readBody(admin.post('/subscription/orders', {plan: orderedPlan}));
   }
@@ -63,7 +67,10 @@ async function linkHarbourStudio({server, tenant, clients: {admin}}, provider) {
   const roleId = roles.find(role => role.system).id;
   const invite = await readBody(admin.post('/invites', {email: provider.email, roleId}));
   await readBody(provider.post(`/invites/${invite.id}/accept`));
-  await server.dependencies.pool.query('update tenants set parent_tenant_id = $2 where id = $1', [tenant.id, provider.tenantId]);
+  await server.dependencies.pool.query('update tenants set parent_tenant_id = $2 where id = $1', [
+    tenant.id,
+    provider.tenantId,
+  ]);
 }
 
 /** Adds Northgate IT with a client in each plan state, and its admin as `demo.clients.providerAdmin`. */
@@ -71,7 +78,7 @@ export async function seedData(demo) {
   const founder = await demo.server.signInAs(TEST_LOGINS.providerAdmin);
   const tenant = await readBody(founder.post('/tenants', {name: 'Northgate IT', ...LOCALE}));
   const provider = founder.selectTenant(tenant.id);
-  await setPlan(demo, tenant.id, {plan: 'pro', expiresInDays: 210});
+  await demo.server.setPlan(tenant.id, 'pro', shiftDate(demo.today, 210));
   await readBody(provider.patch('/tenant', {managesClients: true}));
 
   for (const client of CLIENTS) {

@@ -66,11 +66,13 @@ async function publishPlanChange(dependencies, tenantId) {
   // Socket.IO closes only once it is attached. This server never listens.
   await liveUpdates.attachToServer(createServer());
   liveUpdates.publishChanges(tenantId, ['tenant', 'subscription']);
-  await liveUpdates.close();
+  await liveUpdates.closeConnections();
 }
 
 await runDatabaseCommand(async dependencies => {
   const planChange = readArguments();
-  printResult(await runTransaction(dependencies.pool, transaction => setPlan(transaction, planChange)));
+  printResult(
+    await runTransaction(dependencies.pool, transaction => setPlan(transaction, planChange)),
+  );
   await publishPlanChange(dependencies, planChange.tenantId);
 });

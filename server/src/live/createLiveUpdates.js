@@ -118,7 +118,7 @@ export function createLiveUpdates(dependencies) {
     await adapterPool.waitForListenAttempt();
   }
 
-  async function close() {
+  async function closeConnections() {
     [...pendingCollectionsByTenantId.keys()].forEach(emitPendingChanges);
     await adapterPool.waitForListenAttempt();
     await io.close();
@@ -127,7 +127,7 @@ export function createLiveUpdates(dependencies) {
 
   return {
     attachToServer,
-    close,
+    closeConnections,
     /** Sends `payload` to the other instances' subscribers of `event`, and to no device. */
     publishToInstances: (event, payload) => io.serverSideEmit(event, payload),
     subscribeToInstances: (event, listener) => io.on(event, listener),

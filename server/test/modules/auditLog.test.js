@@ -2,7 +2,7 @@ import {describe, expect, test} from 'vitest';
 import {AUDITED_TABLES} from '../../src/modules/audit/auditedTables.js';
 import {createLead} from '../support/customerFactories.js';
 import {createDocument} from '../support/documentFactories.js';
-import {createEmployeeMember} from '../support/employeeFactories.js';
+import {createEmployeeMember, createTenantWithEmployee} from '../support/employeeFactories.js';
 import {
   createMember,
   createTask,
@@ -11,11 +11,8 @@ import {
   listFieldValues,
   readBody,
 } from '../support/factories.js';
-import {
-  createFinalisedRun,
-  createLeaveRequest,
-  createTenantWithEmployee,
-} from '../support/payrollFactories.js';
+import {createLeaveRequest} from '../support/leaveFactories.js';
+import {createFinalisedRun} from '../support/payrollFactories.js';
 import {queryAsMember, queryAsOwner, server} from '../support/server.js';
 
 async function listEntries(client, query) {

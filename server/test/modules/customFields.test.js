@@ -1,7 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {createLead} from '../support/customerFactories.js';
 import {createMember, createTenant, listFieldValues, readBody} from '../support/factories.js';
-import {exportFile, exportRows, importFile, listProblems} from '../support/transferFactories.js';
+import {exportFile, exportRows, importFile, listProblems} from '../support/importsAndExports.js';
 
 const MINIMAL_BODIES = {
   employees: {fullName: 'Cara Example', hireDate: '2020-01-06'},

@@ -1,4 +1,7 @@
 import {describe, expect, test} from 'vitest';
+import {BUILT_IN_COLUMNS} from '../../src/modules/exports/columns.js';
+import {LIST_ROUTES} from '../../src/modules/exports/listRoutes.js';
+import {escapeText} from '../../src/modules/exports/spreadsheetText.js';
 import {createLead} from '../support/customerFactories.js';
 import {createEmployee} from '../support/employeeFactories.js';
 import {
@@ -8,11 +11,8 @@ import {
   listFieldValues,
   readBody,
 } from '../support/factories.js';
-import {BUILT_IN_COLUMNS} from '../../src/modules/exports/columns.js';
-import {LIST_ROUTES} from '../../src/modules/exports/listRoutes.js';
-import {escapeText} from '../../src/modules/exports/spreadsheetText.js';
+import {exportFile, exportRows, importFile, parseCsv} from '../support/importsAndExports.js';
 import {server} from '../support/server.js';
-import {exportFile, exportRows, importFile, parseCsv} from '../support/transferFactories.js';
 
 describe('an export', () => {
   test.each(Object.keys(LIST_ROUTES))(

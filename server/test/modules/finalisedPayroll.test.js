@@ -1,15 +1,12 @@
 import {describe, expect, test} from 'vitest';
-import {createEmployee} from '../support/employeeFactories.js';
-import {readBody} from '../support/factories.js';
+import {createEmployee, createTenantWithEmployee} from '../support/employeeFactories.js';
+import {listOutcomes, readBody} from '../support/factories.js';
 import {
-  createFinalisedRun,
-  createLeaveRequest,
-  createTenantWithEmployee,
-  createUnpaidLeave,
   createApprovedLeave,
-  listOutcomes,
-  listPayslips,
-} from '../support/payrollFactories.js';
+  createLeaveRequest,
+  createUnpaidLeave,
+} from '../support/leaveFactories.js';
+import {createFinalisedRun, listPayslips} from '../support/payrollFactories.js';
 import {queryAsMember, queryAsOwner} from '../support/server.js';
 
 describe('a finalised run', () => {

@@ -1,7 +1,11 @@
 import {describe, expect, test} from 'vitest';
 import {createLead} from '../support/customerFactories.js';
 import {createDocument} from '../support/documentFactories.js';
-import {createEmployee, createEmployeeMember} from '../support/employeeFactories.js';
+import {
+  createEmployee,
+  createEmployeeMember,
+  createTenantWithEmployee,
+} from '../support/employeeFactories.js';
 import {
   createMember,
   createTask,
@@ -10,12 +14,8 @@ import {
   readBody,
   setPlan,
 } from '../support/factories.js';
-import {
-  createFinalisedRun,
-  createLeaveRequest,
-  createRun,
-  createTenantWithEmployee,
-} from '../support/payrollFactories.js';
+import {createLeaveRequest} from '../support/leaveFactories.js';
+import {createFinalisedRun, createRun} from '../support/payrollFactories.js';
 import {queryAsMember, server} from '../support/server.js';
 
 const WORK_PERMISSIONS = {leads: ['view'], tasks: ['view'], tickets: ['edit']};

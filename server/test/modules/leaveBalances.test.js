@@ -1,12 +1,11 @@
 import {beforeEach, describe, expect, test} from 'vitest';
-import {createEmployee, createEmployeeMember} from '../support/employeeFactories.js';
-import {createMember, listFieldValues, readBody} from '../support/factories.js';
 import {
-  createApprovedLeave,
+  createEmployee,
+  createEmployeeMember,
   createTenantWithEmployee,
-  getBalance,
-  listOutcomes,
-} from '../support/payrollFactories.js';
+} from '../support/employeeFactories.js';
+import {createMember, listFieldValues, listOutcomes, readBody} from '../support/factories.js';
+import {createApprovedLeave, getBalance} from '../support/leaveFactories.js';
 import {server} from '../support/server.js';
 
 const NEW_YEAR = {annualAllowance: 25, carryOverCap: 4};

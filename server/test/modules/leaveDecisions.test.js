@@ -1,13 +1,17 @@
 import {describe, expect, test} from 'vitest';
-import {createEmployee, createEmployeeMember} from '../support/employeeFactories.js';
-import {createMember, createTenant, listFieldValues, readBody} from '../support/factories.js';
 import {
-  createApprovedLeave,
-  createLeaveRequest,
+  createEmployee,
+  createEmployeeMember,
   createTenantWithEmployee,
-  getBalance,
+} from '../support/employeeFactories.js';
+import {
+  createMember,
+  createTenant,
+  listFieldValues,
   listOutcomes,
-} from '../support/payrollFactories.js';
+  readBody,
+} from '../support/factories.js';
+import {createApprovedLeave, createLeaveRequest, getBalance} from '../support/leaveFactories.js';
 import {queryAsMember, server} from '../support/server.js';
 
 const APPROVER = {permissions: {leave: ['create', 'approve']}, leaveBalance: {annual: 10}};

@@ -1,13 +1,12 @@
 import {describe, expect, test} from 'vitest';
-import {createEmployee} from '../support/employeeFactories.js';
-import {createTenant, listFieldValues, readBody} from '../support/factories.js';
+import {createEmployee, createTenantWithEmployee} from '../support/employeeFactories.js';
+import {createTenant, listFieldValues, listOutcomes, readBody} from '../support/factories.js';
 import {
   createApprovedLeave,
+  createHoliday,
   createLeaveRequest,
-  createTenantWithEmployee,
-  listOutcomes,
   sendLeaveRequest,
-} from '../support/payrollFactories.js';
+} from '../support/leaveFactories.js';
 
 describe('counting days', () => {
   test.each([
@@ -25,7 +24,7 @@ describe('counting days', () => {
   test("follows the tenant's work week and holidays", async () => {
     const {admin, employee} = await createTenantWithEmployee();
     await readBody(admin.patch('/tenant', {workWeek: [7, 1, 2, 3, 4]}));
-    await readBody(admin.post('/holidays', {date: '2026-02-09', name: 'Founding day'}));
+    await createHoliday(admin, '2026-02-09', 'Founding day');
 
     const request = await createLeaveRequest(employee, {start: '2026-02-05', end: '2026-02-10'});
 
@@ -35,7 +34,7 @@ describe('counting days', () => {
   test('keeps the counted days when a holiday is added later', async () => {
     const {admin, employee} = await createTenantWithEmployee();
     const request = await createLeaveRequest(employee);
-    await readBody(admin.post('/holidays', {date: '2026-02-03', name: 'Founding day'}));
+    await createHoliday(admin, '2026-02-03', 'Founding day');
 
     const response = await admin.post(`/leave/${request.id}/approve`);
 

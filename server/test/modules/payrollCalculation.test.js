@@ -1,15 +1,12 @@
 import {describe, expect, onTestFinished, test, vi} from 'vitest';
-import {createEmployee} from '../support/employeeFactories.js';
+import {createEmployee, createTenantWithEmployee} from '../support/employeeFactories.js';
 import {createTenant, readBody} from '../support/factories.js';
 import {
   createApprovedLeave,
   createLeaveRequest,
-  createRun,
-  createTenantWithEmployee,
   createUnpaidLeave,
-  FEBRUARY,
-  MARCH,
-} from '../support/payrollFactories.js';
+} from '../support/leaveFactories.js';
+import {createRun, FEBRUARY, MARCH} from '../support/payrollFactories.js';
 import {server} from '../support/server.js';
 import {startTestServer} from '../support/startTestServer.js';
 

@@ -1,11 +1,8 @@
 import {expect, test} from 'vitest';
+import {createTenantWithEmployee} from '../support/employeeFactories.js';
 import {createMember, createTenant, listFieldValues, readBody} from '../support/factories.js';
 import {createLedgerEntry} from '../support/ledgerFactories.js';
-import {
-  createFinalisedRun,
-  createRun,
-  createTenantWithEmployee,
-} from '../support/payrollFactories.js';
+import {createFinalisedRun, createRun} from '../support/payrollFactories.js';
 
 async function createTenantWithRun({isDraft = false, baseSalary = '2700'} = {}) {
   const {admin} = await createTenantWithEmployee({baseSalary});

@@ -5,13 +5,8 @@ import {shiftDate} from '../../dev/demo/dates.js';
 import {calculatePayslip} from '../../src/modules/payslips/calculatePayslip.js';
 import {createEmployee} from '../support/employeeFactories.js';
 import {createTenant, readBody} from '../support/factories.js';
-import {
-  createRun,
-  createUnpaidLeave,
-  getBalance,
-  listPayslips,
-  sendLeaveRequest,
-} from '../support/payrollFactories.js';
+import {createUnpaidLeave, getBalance, sendLeaveRequest} from '../support/leaveFactories.js';
+import {createRun, listPayslips} from '../support/payrollFactories.js';
 
 const SEED = 20260201;
 const TIMEOUT_MS = 60_000;

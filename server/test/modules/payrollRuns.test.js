@@ -1,14 +1,11 @@
 import {describe, expect, test} from 'vitest';
-import {createEmployee} from '../support/employeeFactories.js';
-import {createMember, createTenant, readBody} from '../support/factories.js';
+import {createEmployee, createTenantWithEmployee} from '../support/employeeFactories.js';
+import {createMember, createTenant, listOutcomes, readBody} from '../support/factories.js';
+import {createLeaveRequest, createUnpaidLeave} from '../support/leaveFactories.js';
 import {
   createFinalisedRun,
-  createLeaveRequest,
   createRun,
-  createTenantWithEmployee,
-  createUnpaidLeave,
   FEBRUARY,
-  listOutcomes,
   listPayslips,
 } from '../support/payrollFactories.js';
 import {server} from '../support/server.js';

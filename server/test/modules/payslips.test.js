@@ -1,15 +1,13 @@
 import {inflateSync} from 'node:zlib';
 import {beforeAll, describe, expect, test} from 'vitest';
 import {ROLE_TEMPLATES} from '../../src/modules/roles/templates.js';
-import {createEmployee, createEmployeeMember} from '../support/employeeFactories.js';
-import {createTenant, listFieldValues, readBody} from '../support/factories.js';
 import {
-  createFinalisedRun,
-  createRun,
+  createEmployee,
+  createEmployeeMember,
   createTenantWithEmployee,
-  listPayslips,
-  MARCH,
-} from '../support/payrollFactories.js';
+} from '../support/employeeFactories.js';
+import {createTenant, listFieldValues, readBody} from '../support/factories.js';
+import {createFinalisedRun, createRun, listPayslips, MARCH} from '../support/payrollFactories.js';
 import {queryAsMember} from '../support/server.js';
 
 describe.each(['Employee', 'Manager'])('the %s role', templateName => {

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {readBody} from '../../dev/scriptedServer.js';
-import {queryAsOwner, server} from './server.js';
+import {server} from './server.js';
 
 export {readBody};
 
@@ -19,11 +19,7 @@ export function createUser(identity = {}) {
 }
 
 export function setPlan(tenantId, plan, expiresOn = '2199-01-01') {
-  return queryAsOwner('update tenants set plan = $2, plan_expires_on = $3 where id = $1', [
-    tenantId,
-    plan,
-    plan === 'free' ? null : expiresOn,
-  ]);
+  return server.setPlan(tenantId, plan, expiresOn);
 }
 
 /** Returns the tenant and its admin's client. The default plan has seats for any test. */
@@ -71,4 +67,10 @@ export function createTicket(client, fields = {}) {
 export async function listFieldValues(client, path, field, query) {
   const {items} = await readBody(client.get(path, query));
   return items.map(item => item[field]);
+}
+
+/** Awaits simultaneous requests, and returns the sorted error code or "ok" of each. */
+export async function listOutcomes(pendingResponses) {
+  const responses = await Promise.all(pendingResponses);
+  return responses.map(response => (response.ok ? 'ok' : response.body.code)).sort();
 }

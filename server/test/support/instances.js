@@ -10,7 +10,7 @@ export async function startInstance(environment, overrides) {
 }
 
 /** Returns a client that calls `instance` with the session and tenant of `client`. */
-export function useInstance(instance, {userId, sessionId, tenantId}) {
+export function createInstanceClient(instance, {userId, sessionId, tenantId}) {
   return instance.createClient({userId, sessionId}, tenantId);
 }
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {encodeCursor} from '../../src/database/cursor.js';
-import {resolveSchema} from './operations.js';
+import {resolveSchema} from './openApiOperations.js';
 
 const EXTREME_DATES = ['2026-02-30', '0000-01-01', '1900-01-01', '2199-12-31', '9999-12-31'];
 const EXTREME_INSTANTS = [

@@ -14,7 +14,7 @@ import {
   directoryAccountSchema,
 } from './schemas.js';
 
-const listAccounts = defineRoute({
+const listAccountsRoute = defineRoute({
   operationId: 'listAccounts',
   summary: 'List customer accounts by name',
   method: 'get',
@@ -34,7 +34,7 @@ const listAccounts = defineRoute({
   },
 });
 
-const listAccountNames = defineRoute({
+const listAccountNamesRoute = defineRoute({
   operationId: 'listAccountNames',
   summary:
     'List the names of accounts; empty unless the role views accounts, leads, projects or tickets',
@@ -46,7 +46,7 @@ const listAccountNames = defineRoute({
   handler: ({transaction, query}) => listDirectoryNames(transaction, accountDirectoryTable, query),
 });
 
-const getAccount = defineRoute({
+const getAccountRoute = defineRoute({
   operationId: 'getAccount',
   summary: 'Get a customer account',
   method: 'get',
@@ -56,7 +56,7 @@ const getAccount = defineRoute({
   handler: ({transaction, params}) => getRecord(transaction, accountTable, params.id),
 });
 
-const createAccount = defineRoute({
+const createAccountRoute = defineRoute({
   operationId: 'createAccount',
   summary: 'Create a customer account',
   method: 'post',
@@ -72,7 +72,7 @@ const createAccount = defineRoute({
     ),
 });
 
-const updateAccount = defineRoute({
+const updateAccountRoute = defineRoute({
   operationId: 'updateAccount',
   summary: 'Change a customer account',
   method: 'patch',
@@ -87,7 +87,7 @@ const updateAccount = defineRoute({
   },
 });
 
-const deleteAccount = defineRoute({
+const deleteCustomerAccountRoute = defineRoute({
   operationId: 'deleteCustomerAccount',
   summary: 'Delete a customer account that no lead, project or ticket names',
   method: 'delete',
@@ -98,10 +98,10 @@ const deleteAccount = defineRoute({
 });
 
 export const routes = [
-  listAccounts,
-  listAccountNames,
-  getAccount,
-  createAccount,
-  updateAccount,
-  deleteAccount,
+  listAccountsRoute,
+  listAccountNamesRoute,
+  getAccountRoute,
+  createAccountRoute,
+  updateAccountRoute,
+  deleteCustomerAccountRoute,
 ];

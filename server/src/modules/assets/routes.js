@@ -41,7 +41,7 @@ const listAssetsRoute = defineRoute({
   },
 });
 
-const getSuggestionsRoute = defineRoute({
+const getAssetSuggestionsRoute = defineRoute({
   operationId: 'getAssetSuggestions',
   summary: 'Get the asset categories in use, the most used first',
   method: 'get',
@@ -130,7 +130,7 @@ const returnAssetRoute = defineRoute({
 
 export const routes = [
   listAssetsRoute,
-  getSuggestionsRoute,
+  getAssetSuggestionsRoute,
   getAssetRoute,
   createAssetRoute,
   updateAssetRoute,

@@ -8,19 +8,19 @@ import {selectEmployeeName} from '../directory/nameDirectories.js';
 import {tenantToday} from '../tenants/queries.js';
 import {countRosterDays} from './dayQueries.js';
 
-const isLate = sql`(
+const lateCondition = sql`(
   select earliest.is_past_threshold from attendance_records as earliest
   where (earliest.tenant_id, earliest.employee_id, earliest.date)
     = (attendance_records.tenant_id, attendance_records.employee_id, attendance_records.date)
   order by earliest.check_in
   limit 1)`;
 
-const isIncomplete = sql`attendance_records.check_out is null and attendance_records.date < ${tenantToday}`;
+const incompleteCondition = sql`attendance_records.check_out is null and attendance_records.date < ${tenantToday}`;
 
 const recordStatus = sql`
   case
-    when ${isIncomplete} then 'incomplete'
-    when ${isLate} then 'late'
+    when ${incompleteCondition} then 'incomplete'
+    when ${lateCondition} then 'late'
     else 'present'
   end`;
 
@@ -54,7 +54,7 @@ export const attendanceTable = {
     ])},
     ${selectEmployeeName('attendance_records.employee_id')} as "employeeName",
     attendance_records.check_in_lat is not null as "hasLocation",
-    ${isLate} as "isLate",
+    ${lateCondition} as "isLate",
     ${recordStatus} as status`,
   buildScopeCondition: member =>
     buildEmployeeScopeCondition(member, 'attendance', 'attendance_records.employee_id'),
@@ -68,7 +68,7 @@ export const LATEST_CHECK_IN_FIRST = {
 
 // Incomplete records are rare, and their own condition can use the index of open records.
 function buildStatusCondition(status) {
-  return status === 'incomplete' ? isIncomplete : sql`${recordStatus} = ${status}`;
+  return status === 'incomplete' ? incompleteCondition : sql`${recordStatus} = ${status}`;
 }
 
 export function buildAttendanceConditions({

@@ -5,12 +5,6 @@ import {createPageSchema} from '../../http/schemas.js';
 import {loadHistory, loadRoster} from './attendanceDays.js';
 import {attendanceTable, buildAttendanceConditions, LATEST_CHECK_IN_FIRST} from './queries.js';
 import {
-  checkInEmployee,
-  checkOutEmployee,
-  correctRecord,
-  insertMissingRecord,
-} from './recordAttendance.js';
-import {
   attendanceListQuerySchema,
   attendanceRecordSchema,
   checkInSchema,
@@ -22,8 +16,14 @@ import {
   rosterQuerySchema,
   rosterSchema,
 } from './schemas.js';
+import {
+  checkInEmployee,
+  checkOutEmployee,
+  correctRecord,
+  createMissingRecord,
+} from './writeAttendanceRecord.js';
 
-const listAttendanceRecords = defineRoute({
+const listAttendanceRecordsRoute = defineRoute({
   operationId: 'listAttendanceRecords',
   summary: 'List attendance records, latest check-in first',
   method: 'get',
@@ -40,7 +40,7 @@ const listAttendanceRecords = defineRoute({
     }),
 });
 
-const getAttendanceRoster = defineRoute({
+const getAttendanceRosterRoute = defineRoute({
   operationId: 'getAttendanceRoster',
   summary: 'Get the roster of a date, today by default, with those who need attention first',
   method: 'get',
@@ -51,7 +51,7 @@ const getAttendanceRoster = defineRoute({
   handler: ({transaction, query}) => loadRoster(transaction, query),
 });
 
-const getAttendanceHistory = defineRoute({
+const getAttendanceHistoryRoute = defineRoute({
   operationId: 'getAttendanceHistory',
   summary: "Get an employee's days in a date range, with absences and totals",
   method: 'get',
@@ -62,7 +62,7 @@ const getAttendanceHistory = defineRoute({
   handler: ({transaction, query}) => loadHistory(transaction, query),
 });
 
-const getAttendanceRecord = defineRoute({
+const getAttendanceRecordRoute = defineRoute({
   operationId: 'getAttendanceRecord',
   summary: 'Get an attendance record',
   method: 'get',
@@ -72,7 +72,7 @@ const getAttendanceRecord = defineRoute({
   handler: ({transaction, params}) => getRecord(transaction, attendanceTable, params.id),
 });
 
-const checkIn = defineRoute({
+const checkInRoute = defineRoute({
   operationId: 'checkIn',
   summary: "Check the caller's employee in",
   method: 'post',
@@ -85,7 +85,7 @@ const checkIn = defineRoute({
   handler: ({transaction, body, now}) => checkInEmployee(transaction, body, now),
 });
 
-const checkOut = defineRoute({
+const checkOutRoute = defineRoute({
   operationId: 'checkOut',
   summary: "Complete the caller's open record",
   method: 'post',
@@ -98,7 +98,7 @@ const checkOut = defineRoute({
     checkOutEmployee(transaction, params.id, body, now),
 });
 
-const addMissingAttendanceRecord = defineRoute({
+const addMissingAttendanceRecordRoute = defineRoute({
   operationId: 'addMissingAttendanceRecord',
   summary: 'Add a record that an employee did not make, with a reason',
   method: 'post',
@@ -108,10 +108,10 @@ const addMissingAttendanceRecord = defineRoute({
   response: attendanceRecordSchema,
   status: 201,
   changes: ['attendance'],
-  handler: ({transaction, body, now}) => insertMissingRecord(transaction, body, now),
+  handler: ({transaction, body, now}) => createMissingRecord(transaction, body, now),
 });
 
-const correctAttendanceRecord = defineRoute({
+const correctAttendanceRecordRoute = defineRoute({
   operationId: 'correctAttendanceRecord',
   summary: "Correct a record's times, with a reason",
   method: 'patch',
@@ -123,7 +123,7 @@ const correctAttendanceRecord = defineRoute({
   handler: ({transaction, params, body, now}) => correctRecord(transaction, params.id, body, now),
 });
 
-const deleteAttendanceRecord = defineRoute({
+const deleteAttendanceRecordRoute = defineRoute({
   operationId: 'deleteAttendanceRecord',
   summary: 'Delete an attendance record',
   method: 'delete',
@@ -134,13 +134,13 @@ const deleteAttendanceRecord = defineRoute({
 });
 
 export const routes = [
-  listAttendanceRecords,
-  getAttendanceRoster,
-  getAttendanceHistory,
-  getAttendanceRecord,
-  checkIn,
-  checkOut,
-  addMissingAttendanceRecord,
-  correctAttendanceRecord,
-  deleteAttendanceRecord,
+  listAttendanceRecordsRoute,
+  getAttendanceRosterRoute,
+  getAttendanceHistoryRoute,
+  getAttendanceRecordRoute,
+  checkInRoute,
+  checkOutRoute,
+  addMissingAttendanceRecordRoute,
+  correctAttendanceRecordRoute,
+  deleteAttendanceRecordRoute,
 ];

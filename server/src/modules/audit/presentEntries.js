@@ -1,7 +1,7 @@
 import {toColumnName} from '../../database/columnNames.js';
 import {AUDITED_TABLES, FIELD_TYPES, KEYED_FIELDS, REFERENCED_TABLES} from './auditedTables.js';
 import {listChoiceLabels, loadCustomFields, presentCustomChange} from './customFieldChanges.js';
-import {loadNameLookup} from './names.js';
+import {loadNameLookup} from './loadNameLookup.js';
 
 const SHOWN_FIELDS = [
   ...Object.keys(FIELD_TYPES),

@@ -4,7 +4,7 @@ import {presentEntries} from './presentEntries.js';
 import {listAuditRecords} from './queries.js';
 import {auditEntrySchema, auditListQuerySchema} from './schemas.js';
 
-const listAuditEntries = defineRoute({
+const listAuditEntriesRoute = defineRoute({
   operationId: 'listAuditEntries',
   summary: 'List changes to the records that the caller may view, newest first',
   method: 'get',
@@ -18,4 +18,4 @@ const listAuditEntries = defineRoute({
   },
 });
 
-export const routes = [listAuditEntries];
+export const routes = [listAuditEntriesRoute];

@@ -4,10 +4,10 @@ import {ServiceUnavailableError, UnauthorizedError} from '../../errors.js';
 const SCOPES = ['openid', 'email', 'profile'];
 const PROVIDER_TIMEOUT_SECONDS = 10;
 // The OAuth errors that the request's own values cause. Any other is the provider's or the operator's.
-const REFUSAL_ERRORS = ['invalid_grant', 'invalid_request', 'access_denied'];
+const REQUEST_ERROR_CODES = ['invalid_grant', 'invalid_request', 'access_denied'];
 
 function translateProviderError(error) {
-  if (error instanceof oidc.ResponseBodyError && REFUSAL_ERRORS.includes(error.error)) {
+  if (error instanceof oidc.ResponseBodyError && REQUEST_ERROR_CODES.includes(error.error)) {
     return new UnauthorizedError(
       'sign_in_refused',
       `the identity provider answered "${error.error}"`,

@@ -24,7 +24,7 @@ async function buildTokenPair({accessTokens}, session, now) {
   };
 }
 
-const getSignInConfig = defineRoute({
+const getSignInConfigRoute = defineRoute({
   operationId: 'getSignInConfig',
   summary: "Get what the app needs to open the identity provider's sign-in page",
   method: 'get',
@@ -34,7 +34,7 @@ const getSignInConfig = defineRoute({
   handler: ({dependencies}) => dependencies.identityProvider.getSignInConfig(),
 });
 
-const createSession = defineRoute({
+const createSessionRoute = defineRoute({
   operationId: 'createSession',
   summary: 'Exchange an authorization code for tokens',
   method: 'post',
@@ -61,7 +61,7 @@ const createSession = defineRoute({
   },
 });
 
-const refreshSession = defineRoute({
+const refreshSessionRoute = defineRoute({
   operationId: 'refreshSession',
   summary: 'Exchange a refresh token for a new pair of tokens',
   method: 'post',
@@ -83,7 +83,7 @@ const refreshSession = defineRoute({
   },
 });
 
-const endSession = defineRoute({
+const endSessionRoute = defineRoute({
   operationId: 'endSession',
   summary: 'Sign out: revoke the session of a refresh token, with its access tokens',
   method: 'post',
@@ -100,4 +100,9 @@ const endSession = defineRoute({
   },
 });
 
-export const routes = [getSignInConfig, createSession, refreshSession, endSession];
+export const routes = [
+  getSignInConfigRoute,
+  createSessionRoute,
+  refreshSessionRoute,
+  endSessionRoute,
+];

@@ -2,7 +2,7 @@ import {defineRoute} from '../../http/defineRoute.js';
 import {listTenantOverviews} from './queries.js';
 import {tenantOverviewListSchema} from './schemas.js';
 
-const listOwnTenantOverviews = defineRoute({
+const listTenantOverviewsRoute = defineRoute({
   operationId: 'listTenantOverviews',
   summary: "List the plan and the waiting work of each of the caller's tenants",
   method: 'get',
@@ -14,4 +14,4 @@ const listOwnTenantOverviews = defineRoute({
   },
 });
 
-export const routes = [listOwnTenantOverviews];
+export const routes = [listTenantOverviewsRoute];

@@ -7,7 +7,7 @@ import {
   customFieldSchema,
   customFieldUpdateSchema,
 } from './schemas.js';
-import {insertCustomField, updateCustomFieldRecord} from './writeField.js';
+import {createCustomField, updateCustomField} from './writeCustomField.js';
 
 const listCustomFieldsRoute = defineRoute({
   operationId: 'listCustomFields',
@@ -23,7 +23,7 @@ const listCustomFieldsRoute = defineRoute({
   }),
 });
 
-const createCustomField = defineRoute({
+const createCustomFieldRoute = defineRoute({
   operationId: 'createCustomField',
   summary: 'Add a custom field to a collection',
   method: 'post',
@@ -33,10 +33,10 @@ const createCustomField = defineRoute({
   response: customFieldSchema,
   status: 201,
   changes: ['custom-fields'],
-  handler: ({transaction, body}) => insertCustomField(transaction, body),
+  handler: ({transaction, body}) => createCustomField(transaction, body),
 });
 
-const updateCustomField = defineRoute({
+const updateCustomFieldRoute = defineRoute({
   operationId: 'updateCustomField',
   summary: 'Change, move, archive or restore a custom field',
   method: 'patch',
@@ -45,7 +45,7 @@ const updateCustomField = defineRoute({
   body: customFieldUpdateSchema,
   response: customFieldSchema,
   changes: ['custom-fields'],
-  handler: ({transaction, params, body}) => updateCustomFieldRecord(transaction, params.id, body),
+  handler: ({transaction, params, body}) => updateCustomField(transaction, params.id, body),
 });
 
-export const routes = [listCustomFieldsRoute, createCustomField, updateCustomField];
+export const routes = [listCustomFieldsRoute, createCustomFieldRoute, updateCustomFieldRoute];

@@ -1,5 +1,4 @@
 import sql, {join, raw} from 'sql-template-tag';
-import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
 import {buildAccessCondition} from '../../database/scope.js';
 import {hasPermission} from '../../permissions.js';
 import {accountTable} from '../accounts/queries.js';
@@ -8,10 +7,8 @@ import {employeeTable} from '../employees/queries.js';
 import {leadTable} from '../leads/queries.js';
 import {ledgerTable} from '../ledger/queries.js';
 import {projectTable} from '../projects/queries.js';
-import {summarizeTasks, TASK_ORDERS, taskTable} from '../tasks/queries.js';
+import {taskTable} from '../tasks/queries.js';
 import {ticketTable} from '../tickets/queries.js';
-
-const NEXT_TASK_COUNT = 3;
 
 /** `condition` leaves out the rows that every new tenant has. */
 const SETUP_TABLES = [
@@ -34,7 +31,7 @@ const SETUP_TABLES = [
 export const SETUP_MODULES = SETUP_TABLES.map(table => table.module);
 
 /** Returns the module of each setup table in which the member can see a record. */
-export async function listPopulatedTables(transaction) {
+export async function listPopulatedModules(transaction) {
   const {member} = transaction;
   const tables = SETUP_TABLES.filter(table => hasPermission(member, `${table.module}:view`));
   const checks = tables.map(
@@ -47,27 +44,4 @@ export async function listPopulatedTables(transaction) {
   }
   const {results} = await transaction.queryRow(sql`select array[${join(checks)}] as results`);
   return tables.filter((table, index) => results[index]).map(table => table.module);
-}
-
-export function summarizeEmployees(transaction) {
-  return transaction.queryRow(sql`
-    select count(*) as "totalCount",
-      count(*) filter (where status = 'active') as "activeCount",
-      count(*) filter (where status = 'onLeave') as "onLeaveCount"
-    from employees
-    where ${buildAccessCondition(transaction.member, employeeTable)}`);
-}
-
-/** The task counts, with the member's open tasks that are due first. */
-export async function loadTaskSection(transaction) {
-  const filters = {assigneeId: transaction.member.userId, isOpen: true};
-  const [counts, {items}] = await Promise.all([
-    summarizeTasks(transaction),
-    listRecords(transaction, taskTable, {
-      limit: NEXT_TASK_COUNT,
-      order: TASK_ORDERS.dueDate,
-      conditions: buildFilterConditions(taskTable, filters),
-    }),
-  ]);
-  return {...counts, nextTasks: items};
 }

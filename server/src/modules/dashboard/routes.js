@@ -1,11 +1,13 @@
 import {defineRoute} from '../../http/defineRoute.js';
 import {hasPermission} from '../../permissions.js';
 import {summarizeAttendance} from '../attendance/queries.js';
+import {summarizeEmployees} from '../employees/queries.js';
 import {summarizeLeads} from '../leads/queries.js';
 import {summarizeLeave} from '../leave/queries.js';
 import {summarizeLedger} from '../ledger/totals.js';
+import {summarizeTasks} from '../tasks/queries.js';
 import {summarizeTickets} from '../tickets/queries.js';
-import {listPopulatedTables, loadTaskSection, summarizeEmployees} from './queries.js';
+import {listPopulatedModules} from './queries.js';
 import {dashboardSchema} from './schemas.js';
 
 /** Each section is named after the module whose view permission it needs. */
@@ -15,11 +17,11 @@ const SECTION_LOADERS = {
   leads: summarizeLeads,
   leave: summarizeLeave,
   ledger: summarizeLedger,
-  tasks: loadTaskSection,
+  tasks: summarizeTasks,
   tickets: summarizeTickets,
 };
 
-const getDashboard = defineRoute({
+const getDashboardRoute = defineRoute({
   operationId: 'getDashboard',
   summary: "Get the figures of the modules that the caller's role permits",
   method: 'get',
@@ -35,9 +37,9 @@ const getDashboard = defineRoute({
     return {
       today: member.tenant.today,
       ...Object.fromEntries(sections),
-      populatedTables: await listPopulatedTables(transaction),
+      populatedTables: await listPopulatedModules(transaction),
     };
   },
 });
 
-export const routes = [getDashboard];
+export const routes = [getDashboardRoute];

@@ -1,28 +1,16 @@
 import {z} from 'zod';
 import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
 import {defineRoute} from '../../http/defineRoute.js';
-import {
-  booleanFilterSchema,
-  createListQuerySchema,
-  createPageSchema,
-  idSchema,
-} from '../../http/schemas.js';
+import {booleanFilterSchema, createListQuerySchema, createPageSchema} from '../../http/schemas.js';
 import {
   buildEmployeeNameSearchCondition,
   employeeDirectoryTable,
   EMPLOYEES_BY_NAME,
   listDirectoryMembers,
 } from './queries.js';
+import {directoryEmployeeSchema, directoryMemberSchema} from './schemas.js';
 
-const directoryMemberSchema = z
-  .object({userId: z.string(), displayName: z.string(), isActive: z.boolean()})
-  .meta({id: 'DirectoryMember'});
-
-const directoryEmployeeSchema = z
-  .object({id: idSchema, fullName: z.string(), isTerminated: z.boolean()})
-  .meta({id: 'DirectoryEmployee'});
-
-const listMemberNames = defineRoute({
+const listMemberNamesRoute = defineRoute({
   operationId: 'listMemberNames',
   summary: 'List the names of all present and former members',
   method: 'get',
@@ -32,7 +20,7 @@ const listMemberNames = defineRoute({
   handler: async ({transaction}) => ({items: await listDirectoryMembers(transaction)}),
 });
 
-const listEmployeeNames = defineRoute({
+const listEmployeeNamesRoute = defineRoute({
   operationId: 'listEmployeeNames',
   summary: 'List the names of employees',
   method: 'get',
@@ -54,4 +42,4 @@ const listEmployeeNames = defineRoute({
   },
 });
 
-export const routes = [listMemberNames, listEmployeeNames];
+export const routes = [listMemberNamesRoute, listEmployeeNamesRoute];

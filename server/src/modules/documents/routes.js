@@ -28,7 +28,7 @@ function parseFileName(fileName) {
   return parseValues(z.object({fileName: fileNameSchema}), {fileName}).fileName;
 }
 
-const listDocuments = defineRoute({
+const listDocumentsRoute = defineRoute({
   operationId: 'listDocuments',
   summary: 'List documents, newest first or by expiry date',
   method: 'get',
@@ -47,7 +47,7 @@ const listDocuments = defineRoute({
   },
 });
 
-const getDocumentSuggestions = defineRoute({
+const getDocumentSuggestionsRoute = defineRoute({
   operationId: 'getDocumentSuggestions',
   summary: 'Get the document categories in use, the most used first',
   method: 'get',
@@ -59,7 +59,7 @@ const getDocumentSuggestions = defineRoute({
   },
 });
 
-const getDocument = defineRoute({
+const getDocumentRoute = defineRoute({
   operationId: 'getDocument',
   summary: "Get a document's details",
   method: 'get',
@@ -69,7 +69,7 @@ const getDocument = defineRoute({
   handler: ({transaction, params}) => getRecord(transaction, documentTable, params.id),
 });
 
-const downloadDocument = defineRoute({
+const downloadDocumentRoute = defineRoute({
   operationId: 'downloadDocument',
   summary: "Download a document's file",
   method: 'get',
@@ -83,7 +83,7 @@ const downloadDocument = defineRoute({
   },
 });
 
-const createDocument = defineRoute({
+const createDocumentRoute = defineRoute({
   operationId: 'createDocument',
   summary: 'Attach a PDF or an image of at most 20 MB to an employee',
   method: 'post',
@@ -108,7 +108,7 @@ const createDocument = defineRoute({
   },
 });
 
-const updateDocument = defineRoute({
+const updateDocumentRoute = defineRoute({
   operationId: 'updateDocument',
   summary: "Change a document's name, category or expiry date",
   method: 'patch',
@@ -123,7 +123,7 @@ const updateDocument = defineRoute({
   },
 });
 
-const deleteDocument = defineRoute({
+const deleteDocumentRoute = defineRoute({
   operationId: 'deleteDocument',
   summary: 'Delete a document and its file',
   method: 'delete',
@@ -138,11 +138,11 @@ const deleteDocument = defineRoute({
 });
 
 export const routes = [
-  listDocuments,
-  getDocumentSuggestions,
-  getDocument,
-  downloadDocument,
-  createDocument,
-  updateDocument,
-  deleteDocument,
+  listDocumentsRoute,
+  getDocumentSuggestionsRoute,
+  getDocumentRoute,
+  downloadDocumentRoute,
+  createDocumentRoute,
+  updateDocumentRoute,
+  deleteDocumentRoute,
 ];

@@ -61,3 +61,12 @@ export function countEmployeesByDepartment(transaction) {
     group by department
     order by department`);
 }
+
+export function summarizeEmployees(transaction) {
+  return transaction.queryRow(sql`
+    select count(*) as "totalCount",
+      count(*) filter (where status = 'active') as "activeCount",
+      count(*) filter (where status = 'onLeave') as "onLeaveCount"
+    from employees
+    where ${buildAccessCondition(transaction.member, employeeTable)}`);
+}

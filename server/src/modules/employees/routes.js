@@ -1,13 +1,8 @@
-import {beginMemberRequest} from '../../database/beginRequest.js';
 import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
-import {deleteRecord, lockRecord, updateRecord} from '../../database/records.js';
+import {deleteRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
-import {insertWithCustomValues, mergeCustomValues} from '../customFields/values.js';
 import {EMPLOYEES_BY_NAME} from '../directory/queries.js';
-import {applyReinstatement, assertValidTermination} from './employeeRules.js';
-import {insertEmployee} from './insertEmployee.js';
-import {extractPay, upsertPay} from './pay.js';
 import {
   countEmployeesByDepartment,
   EMPLOYEE_COLLECTIONS,
@@ -22,8 +17,9 @@ import {
   employeeSchema,
   employeeUpdateSchema,
 } from './schemas.js';
+import {createEmployee, updateEmployee} from './writeEmployee.js';
 
-const listEmployees = defineRoute({
+const listEmployeesRoute = defineRoute({
   operationId: 'listEmployees',
   summary: 'List employees by name',
   method: 'get',
@@ -43,7 +39,7 @@ const listEmployees = defineRoute({
   },
 });
 
-const listDepartments = defineRoute({
+const listDepartmentsRoute = defineRoute({
   operationId: 'listDepartments',
   summary: 'List the departments of the employees in scope',
   method: 'get',
@@ -53,7 +49,7 @@ const listDepartments = defineRoute({
   handler: async ({transaction}) => ({items: await countEmployeesByDepartment(transaction)}),
 });
 
-const getEmployee = defineRoute({
+const getEmployeeRoute = defineRoute({
   operationId: 'getEmployee',
   summary: 'Get an employee',
   method: 'get',
@@ -63,7 +59,7 @@ const getEmployee = defineRoute({
   handler: ({transaction, params}) => getPresentedEmployee(transaction, params.id),
 });
 
-const createEmployee = defineRoute({
+const createEmployeeRoute = defineRoute({
   operationId: 'createEmployee',
   summary: 'Create an employee, linked to the member with the same e-mail address',
   method: 'post',
@@ -73,26 +69,11 @@ const createEmployee = defineRoute({
   response: employeeSchema,
   status: 201,
   changes: EMPLOYEE_COLLECTIONS,
-  async handler({transaction, session, tenantId, now, body}) {
-    async function insertAndRefreshMember() {
-      const newId = await insertEmployee(transaction, body);
-      // The new employee may be the caller or their direct report, which widens the caller's scope.
-      await beginMemberRequest(transaction, session, tenantId, now);
-      return newId;
-    }
-    const isCaller = newId => newId === transaction.member.employeeId;
-    const id = await insertWithCustomValues(
-      transaction,
-      'employees',
-      body.customFields,
-      insertAndRefreshMember,
-      isCaller,
-    );
-    return getPresentedEmployee(transaction, id);
-  },
+  handler: ({transaction, body, session, tenantId, now}) =>
+    createEmployee(transaction, body, {session, tenantId, now}),
 });
 
-const updateEmployee = defineRoute({
+const updateEmployeeRoute = defineRoute({
   operationId: 'updateEmployee',
   summary: 'Change, terminate or reinstate an employee',
   method: 'patch',
@@ -101,23 +82,10 @@ const updateEmployee = defineRoute({
   body: employeeUpdateSchema,
   response: employeeSchema,
   changes: EMPLOYEE_COLLECTIONS,
-  async handler({transaction, member, params, body}) {
-    const {pay, fields} = extractPay(member, body);
-    const employee = await lockRecord(transaction, employeeTable, params.id);
-    const changes = applyReinstatement(employee, fields);
-    assertValidTermination({...employee, ...changes});
-
-    const values = await mergeCustomValues(transaction, 'employees', changes);
-    await updateRecord(transaction, employeeTable, employee.id, values);
-    if (pay) {
-      await upsertPay(transaction, employee.id, pay);
-    }
-    // Read again, because the link changes after the update returns its row.
-    return getPresentedEmployee(transaction, employee.id);
-  },
+  handler: ({transaction, params, body}) => updateEmployee(transaction, params.id, body),
 });
 
-const deleteEmployee = defineRoute({
+const deleteEmployeeRoute = defineRoute({
   operationId: 'deleteEmployee',
   summary: 'Delete an employee on whom no record depends',
   method: 'delete',
@@ -128,10 +96,10 @@ const deleteEmployee = defineRoute({
 });
 
 export const routes = [
-  listEmployees,
-  listDepartments,
-  getEmployee,
-  createEmployee,
-  updateEmployee,
-  deleteEmployee,
+  listEmployeesRoute,
+  listDepartmentsRoute,
+  getEmployeeRoute,
+  createEmployeeRoute,
+  updateEmployeeRoute,
+  deleteEmployeeRoute,
 ];

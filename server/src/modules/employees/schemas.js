@@ -12,7 +12,7 @@ import {
   userIdSchema,
 } from '../../http/schemas.js';
 import {customValuesSchema, newCustomValuesSchema} from '../customFields/schemas.js';
-import {leaveBalanceSchema, openingBalanceSchema} from '../leave/balances.js';
+import {leaveBalanceSchema, openingBalanceSchema} from '../leave/balanceSchemas.js';
 import {membershipStatusSchema} from '../members/schemas.js';
 
 const employeeFieldsSchema = z.strictObject({

@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {runTransaction} from '../../database/transaction.js';
 import {defineRoute} from '../../http/defineRoute.js';
 
-const getHealth = defineRoute({
+const getHealthRoute = defineRoute({
   operationId: 'getHealth',
   summary: 'Answer 200 when the database is reachable and migrated, and 503 when it is unreachable',
   method: 'get',
@@ -18,4 +18,4 @@ const getHealth = defineRoute({
   },
 });
 
-export const routes = [getHealth];
+export const routes = [getHealthRoute];

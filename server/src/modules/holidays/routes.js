@@ -13,7 +13,7 @@ import {
 // Absences are derived from the working days.
 const HOLIDAY_COLLECTIONS = ['holidays', 'attendance'];
 
-const listHolidays = defineRoute({
+const listHolidaysRoute = defineRoute({
   operationId: 'listHolidays',
   summary: 'List holidays by date',
   method: 'get',
@@ -30,7 +30,7 @@ const listHolidays = defineRoute({
     }),
 });
 
-const createHoliday = defineRoute({
+const createHolidayRoute = defineRoute({
   operationId: 'createHoliday',
   summary: 'Add a holiday',
   method: 'post',
@@ -43,7 +43,7 @@ const createHoliday = defineRoute({
   handler: ({transaction, body}) => insertRecord(transaction, holidayTable, body),
 });
 
-const updateHoliday = defineRoute({
+const updateHolidayRoute = defineRoute({
   operationId: 'updateHoliday',
   summary: 'Change a holiday',
   method: 'patch',
@@ -56,7 +56,7 @@ const updateHoliday = defineRoute({
     updateRecord(transaction, holidayTable, params.id, body),
 });
 
-const deleteHoliday = defineRoute({
+const deleteHolidayRoute = defineRoute({
   operationId: 'deleteHoliday',
   summary: 'Delete a holiday',
   method: 'delete',
@@ -66,4 +66,9 @@ const deleteHoliday = defineRoute({
   handler: ({transaction, params}) => deleteRecord(transaction, holidayTable, params.id),
 });
 
-export const routes = [listHolidays, createHoliday, updateHoliday, deleteHoliday];
+export const routes = [
+  listHolidaysRoute,
+  createHolidayRoute,
+  updateHolidayRoute,
+  deleteHolidayRoute,
+];

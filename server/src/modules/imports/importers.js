@@ -1,13 +1,13 @@
 import {randomUUID} from 'node:crypto';
+import {idSchema} from '../../http/schemas.js';
 import {accountTable} from '../accounts/queries.js';
 import {accountCreateSchema} from '../accounts/schemas.js';
 import {assertAssetIsNotRetired} from '../assets/assetRules.js';
 import {assetEventTable, assetTable} from '../assets/queries.js';
 import {assetCreateSchema} from '../assets/schemas.js';
-import {idSchema} from '../../http/schemas.js';
 import {ledgerTable} from '../ledger/queries.js';
 import {ledgerEntryCreateSchema} from '../ledger/schemas.js';
-import {parsePositiveAmount} from '../ledger/writeEntry.js';
+import {parsePositiveAmount} from '../ledger/writeLedgerEntry.js';
 import {forEachInBatches} from './batches.js';
 import {employeeImporter} from './employeeImporter.js';
 import {insertRecords} from './insertRecords.js';

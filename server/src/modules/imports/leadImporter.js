@@ -55,7 +55,7 @@ async function loadAccountsByName(transaction) {
   return accountsByName;
 }
 
-/** The first row that names an unknown account creates it. The lead's address tells namesakes apart. */
+/** The first row that names an unknown account creates it. The lead's address distinguishes accounts of one name. */
 async function resolveAccounts(transaction, rows) {
   const accountsByName = await loadAccountsByName(transaction);
   await forEachInBatches(rows, row => {
@@ -64,10 +64,12 @@ async function resolveAccounts(transaction, rows) {
       accountsByName.set(key, [{id: randomUUID()}]);
       row.setValue('createsAccount', true);
     }
-    const namesakes = accountsByName.get(key);
+    const sameNameAccounts = accountsByName.get(key);
     const email = row.values.email?.toLowerCase();
     const matches =
-      namesakes.length > 1 ? namesakes.filter(account => account.email === email) : namesakes;
+      sameNameAccounts.length > 1
+        ? sameNameAccounts.filter(account => account.email === email)
+        : sameNameAccounts;
     if (matches.length === 1) {
       row.setValue('convertedAccountId', matches[0].id);
     } else {

@@ -25,11 +25,11 @@ export async function readSheet(filePath, columns) {
     resourceLimits: {maxOldGenerationSizeMb: WORKER_HEAP_MB},
   });
   try {
-    const [{sheet, refusal}] = await once(worker, 'message', {
+    const [{sheet, apiError}] = await once(worker, 'message', {
       signal: AbortSignal.timeout(WORKER_TIMEOUT_MS),
     });
-    if (refusal) {
-      throw new ApiError(refusal.status, refusal.code, refusal.message, refusal.extensions);
+    if (apiError) {
+      throw new ApiError(apiError.status, apiError.code, apiError.message, apiError.extensions);
     }
     return sheet;
   } catch (error) {

@@ -103,7 +103,7 @@ function defineImportRoute([collection, importer]) {
   });
 }
 
-const getImportProgress = defineRoute({
+const getImportProgressRoute = defineRoute({
   operationId: 'getImportProgress',
   summary: "Get how many rows the caller's running import has saved",
   method: 'get',
@@ -113,4 +113,4 @@ const getImportProgress = defineRoute({
   handler: ({transaction}) => getProgress(transaction),
 });
 
-export const routes = [getImportProgress, ...Object.entries(IMPORTERS).map(defineImportRoute)];
+export const routes = [getImportProgressRoute, ...Object.entries(IMPORTERS).map(defineImportRoute)];

@@ -12,5 +12,5 @@ try {
     throw error;
   }
   const {status, code, message, extensions} = error;
-  parentPort.postMessage({refusal: {status, code, message, extensions}});
+  parentPort.postMessage({apiError: {status, code, message, extensions}});
 }

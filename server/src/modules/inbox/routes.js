@@ -1,46 +1,18 @@
-import sql from 'sql-template-tag';
 import {defineRoute} from '../../http/defineRoute.js';
-import {hasPermission} from '../../permissions.js';
+import {getInbox, markItemsRead} from './queries.js';
 import {inboxReadSchema, inboxSchema} from './schemas.js';
-import {INBOX_SOURCES, retentionStart} from './sources.js';
 
-async function listItems(transaction) {
-  const itemLists = await Promise.all(
-    Object.entries(INBOX_SOURCES)
-      .filter(([, source]) => hasPermission(transaction.member, source.permission))
-      .map(async ([kind, source]) => {
-        const rows = await source.listRows(transaction);
-        return rows.map(({version, ...row}) => ({
-          key: `${kind}:${row.recordId ?? 'summary'}:${version}`,
-          kind,
-          ...row,
-        }));
-      }),
-  );
-  return itemLists.flat();
-}
-
-const getInbox = defineRoute({
+const getInboxRoute = defineRoute({
   operationId: 'getInbox',
   summary: "List the caller's Inbox items, by kind",
   method: 'get',
   path: '/inbox',
   access: 'member',
   response: inboxSchema,
-  async handler({transaction}) {
-    const [items, marks] = await Promise.all([
-      listItems(transaction),
-      transaction.queryRows(sql`select item_key as key from inbox_read_marks`),
-    ]);
-    const readKeys = new Set(marks.map(mark => mark.key));
-    return {
-      items: items.map(item => ({...item, isRead: readKeys.has(item.key)})),
-      unreadCount: items.filter(item => !readKeys.has(item.key)).length,
-    };
-  },
+  handler: ({transaction}) => getInbox(transaction),
 });
 
-const markInboxItemsRead = defineRoute({
+const markInboxItemsReadRoute = defineRoute({
   operationId: 'markInboxItemsRead',
   summary: 'Mark items as read. A key that names no current item is ignored',
   method: 'post',
@@ -49,16 +21,7 @@ const markInboxItemsRead = defineRoute({
   body: inboxReadSchema,
   changes: [],
   allowsExpiredPlan: true,
-  async handler({transaction, body}) {
-    const currentKeys = (await listItems(transaction)).map(item => item.key);
-    const readKeys = currentKeys.filter(key => body.keys.includes(key));
-    await transaction.execute(sql`
-      insert into inbox_read_marks (item_key) select unnest(${readKeys}::text[]) on conflict do nothing`);
-    // Row-level security limits both deletes to the caller's rows.
-    await transaction.execute(sql`
-      delete from inbox_read_marks where created_at < ${retentionStart} and item_key <> all(${currentKeys})`);
-    await transaction.execute(sql`delete from inbox_events where at < ${retentionStart}`);
-  },
+  handler: ({transaction, body}) => markItemsRead(transaction, body.keys),
 });
 
-export const routes = [getInbox, markInboxItemsRead];
+export const routes = [getInboxRoute, markInboxItemsReadRoute];

@@ -5,7 +5,7 @@ import {deleteRecord, getRecord, insertRecord, lockRecord} from '../../database/
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
 import {insertWithCustomValues, mergeCustomValues} from '../customFields/values.js';
-import {convertLeadRecord} from './convertLeadRecord.js';
+import {convertLead} from './convertLead.js';
 import {
   activityTable,
   buildLeadConditions,
@@ -27,9 +27,9 @@ import {
   leadUpdateSchema,
   noteCreateSchema,
 } from './schemas.js';
-import {insertLead, updateLeadRecord} from './writeLead.js';
+import {createLead, updateLead} from './writeLead.js';
 
-const listLeads = defineRoute({
+const listLeadsRoute = defineRoute({
   operationId: 'listLeads',
   summary: 'List leads, newest first',
   method: 'get',
@@ -49,7 +49,7 @@ const listLeads = defineRoute({
   },
 });
 
-const getLeadSummary = defineRoute({
+const getLeadSummaryRoute = defineRoute({
   operationId: 'getLeadSummary',
   summary: 'Get the count and total value of leads for each status',
   method: 'get',
@@ -60,7 +60,7 @@ const getLeadSummary = defineRoute({
   handler: ({transaction, query}) => summarizeLeads(transaction, query),
 });
 
-const listLeadDuplicates = defineRoute({
+const listLeadDuplicatesRoute = defineRoute({
   operationId: 'listLeadDuplicates',
   summary: 'List the newest leads in scope that have this e-mail address or phone number',
   method: 'get',
@@ -71,7 +71,7 @@ const listLeadDuplicates = defineRoute({
   handler: async ({transaction, query}) => ({items: await listDuplicateLeads(transaction, query)}),
 });
 
-const getLead = defineRoute({
+const getLeadRoute = defineRoute({
   operationId: 'getLead',
   summary: 'Get a lead',
   method: 'get',
@@ -81,7 +81,7 @@ const getLead = defineRoute({
   handler: ({transaction, params}) => getRecord(transaction, leadTable, params.id),
 });
 
-const createLead = defineRoute({
+const createLeadRoute = defineRoute({
   operationId: 'createLead',
   summary: 'Create a lead, owned by the caller by default',
   method: 'post',
@@ -93,11 +93,11 @@ const createLead = defineRoute({
   changes: ['leads'],
   handler: ({transaction, body}) =>
     insertWithCustomValues(transaction, 'leads', body.customFields, () =>
-      insertLead(transaction, body),
+      createLead(transaction, body),
     ),
 });
 
-const updateLead = defineRoute({
+const updateLeadRoute = defineRoute({
   operationId: 'updateLead',
   summary: 'Change a lead',
   method: 'patch',
@@ -108,11 +108,11 @@ const updateLead = defineRoute({
   changes: ['leads'],
   async handler({transaction, params, body}) {
     const values = await mergeCustomValues(transaction, 'leads', body);
-    return updateLeadRecord(transaction, params.id, values);
+    return updateLead(transaction, params.id, values);
   },
 });
 
-const deleteLead = defineRoute({
+const deleteLeadRoute = defineRoute({
   operationId: 'deleteLead',
   summary: 'Delete a lead with its activity',
   method: 'delete',
@@ -122,7 +122,7 @@ const deleteLead = defineRoute({
   handler: ({transaction, params}) => deleteRecord(transaction, leadTable, params.id),
 });
 
-const convertLead = defineRoute({
+const convertLeadRoute = defineRoute({
   operationId: 'convertLead',
   summary:
     'Convert a lead to a new or existing account; also needs accounts:create, and projects:create for a project',
@@ -132,10 +132,10 @@ const convertLead = defineRoute({
   body: leadConversionSchema,
   response: leadSchema,
   changes: ['leads', 'accounts', 'projects', 'directory'],
-  handler: ({transaction, params, body}) => convertLeadRecord(transaction, params.id, body),
+  handler: ({transaction, params, body}) => convertLead(transaction, params.id, body),
 });
 
-const listLeadActivity = defineRoute({
+const listLeadActivityRoute = defineRoute({
   operationId: 'listLeadActivity',
   summary: "List a lead's notes and status changes, latest first",
   method: 'get',
@@ -154,7 +154,7 @@ const listLeadActivity = defineRoute({
   },
 });
 
-const createLeadNote = defineRoute({
+const createLeadNoteRoute = defineRoute({
   operationId: 'createLeadNote',
   summary: "Add a note to a lead's activity",
   method: 'post',
@@ -171,14 +171,14 @@ const createLeadNote = defineRoute({
 });
 
 export const routes = [
-  listLeads,
-  getLeadSummary,
-  listLeadDuplicates,
-  getLead,
-  createLead,
-  updateLead,
-  deleteLead,
-  convertLead,
-  listLeadActivity,
-  createLeadNote,
+  listLeadsRoute,
+  getLeadSummaryRoute,
+  listLeadDuplicatesRoute,
+  getLeadRoute,
+  createLeadRoute,
+  updateLeadRoute,
+  deleteLeadRoute,
+  convertLeadRoute,
+  listLeadActivityRoute,
+  createLeadNoteRoute,
 ];

@@ -11,7 +11,7 @@ async function parseLeadValues(transaction, values) {
 }
 
 /** `values` are those of `leadCreateSchema`. */
-export async function insertLead(transaction, values) {
+export async function createLead(transaction, values) {
   return insertRecord(transaction, leadTable, await parseLeadValues(transaction, values));
 }
 
@@ -25,7 +25,7 @@ export function recordStatusChange(transaction, lead, toStatus) {
 }
 
 /** `values` are those of `leadUpdateSchema`. */
-export async function updateLeadRecord(transaction, id, values) {
+export async function updateLead(transaction, id, values) {
   const lead = await lockRecord(transaction, leadTable, id);
   if (values.status && values.status !== lead.status) {
     assertLeadStatusCanChange(lead);

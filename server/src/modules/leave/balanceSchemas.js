@@ -7,7 +7,20 @@ import {
   instantSchema,
   userIdSchema,
 } from '../../http/schemas.js';
-import {BALANCE_TYPES, dayCountSchema, leaveBalanceSchema} from './balances.js';
+
+export const BALANCE_TYPES = ['annual', 'sick'];
+
+/** A request's number of days, in steps of a quarter day. */
+export const dayCountSchema = z.number().min(-999).max(999).multipleOf(0.25);
+
+export const leaveBalanceSchema = z
+  .object({annual: z.number(), sick: z.number()})
+  .meta({id: 'LeaveBalance'});
+
+export const openingBalanceSchema = z
+  .strictObject({annual: dayCountSchema.min(0), sick: dayCountSchema.min(0)})
+  .partial()
+  .meta({id: 'OpeningLeaveBalance'});
 
 const balanceTypeSchema = z.enum(BALANCE_TYPES);
 

@@ -1,19 +1,5 @@
 import sql from 'sql-template-tag';
-import {z} from 'zod';
-
-export const BALANCE_TYPES = ['annual', 'sick'];
-
-/** A request's number of days, in steps of a quarter day. */
-export const dayCountSchema = z.number().min(-999).max(999).multipleOf(0.25);
-
-export const leaveBalanceSchema = z
-  .object({annual: z.number(), sick: z.number()})
-  .meta({id: 'LeaveBalance'});
-
-export const openingBalanceSchema = z
-  .strictObject({annual: dayCountSchema.min(0), sick: dayCountSchema.min(0)})
-  .partial()
-  .meta({id: 'OpeningLeaveBalance'});
+import {BALANCE_TYPES} from './balanceSchemas.js';
 
 /** A scalar subquery for `{annual, sick}`. `employee` is the alias of a row with tenant_id and id. */
 export function buildBalanceQuery(employee) {

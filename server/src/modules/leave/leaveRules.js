@@ -1,20 +1,20 @@
 import {ConflictError, ForbiddenError} from '../../errors.js';
 import {hasPermission} from '../../permissions.js';
 
-// Each find…Refusal function returns the error that refuses an action, or undefined. Routes throw
+// Each find…Error function returns the error that refuses an action, or undefined. Routes throw
 // it, and a request's can… fields report its absence, so the two always agree.
 
 function isOwnRequest(member, request) {
   return request.employeeId === member.employeeId;
 }
 
-function findNotPendingRefusal({id, status}) {
+function findNotPendingError({id, status}) {
   if (status !== 'pending') {
     return new ConflictError('leave_not_pending', `leave request ${id} has status "${status}"`);
   }
 }
 
-function findPayrollLockRefusal({id, isPayrollLocked}) {
+function findPayrollLockError({id, isPayrollLocked}) {
   if (isPayrollLocked) {
     return new ConflictError(
       'leave_locked_by_payroll',
@@ -31,31 +31,31 @@ export function createInsufficientBalanceError(days, availableDays) {
   );
 }
 
-function findBalanceRefusal({type, days, balance}) {
+function findBalanceError({type, days, balance}) {
   if (type === 'annual' && days > balance) {
     return createInsufficientBalanceError(days, balance);
   }
 }
 
-export function findRejectionRefusal(member, request) {
+export function findRejectionError(member, request) {
   if (isOwnRequest(member, request) && !request.isSoleApprover) {
     return new ForbiddenError(
       'own_leave_decision',
       `leave request ${request.id} is the caller's own and another active member can decide it`,
     );
   }
-  return findNotPendingRefusal(request);
+  return findNotPendingError(request);
 }
 
-export function findApprovalRefusal(member, request) {
+export function findApprovalError(member, request) {
   return (
-    findRejectionRefusal(member, request) ??
-    findPayrollLockRefusal(request) ??
-    findBalanceRefusal(request)
+    findRejectionError(member, request) ??
+    findPayrollLockError(request) ??
+    findBalanceError(request)
   );
 }
 
-export function findCancellationRefusal(member, request) {
+export function findCancellationError(member, request) {
   const {id, status, start} = request;
   const isApprover = hasPermission(member, 'leave:approve');
   if (!isApprover && !(isOwnRequest(member, request) && hasPermission(member, 'leave:create'))) {
@@ -76,14 +76,14 @@ export function findCancellationRefusal(member, request) {
       `leave request ${id} started on ${start}, so only an approver can cancel it`,
     );
   }
-  return findPayrollLockRefusal(request);
+  return findPayrollLockError(request);
 }
 
-export function findEditRefusal(member, request) {
-  return findNotPendingRefusal(request);
+export function findEditError(member, request) {
+  return findNotPendingError(request);
 }
 
-export function findDeletionRefusal(member, request) {
+export function findDeletionError(member, request) {
   const wasApproved = request.decidedAt !== null && request.status !== 'rejected';
   if (wasApproved) {
     return new ConflictError(
@@ -95,21 +95,21 @@ export function findDeletionRefusal(member, request) {
 
 /** Turns a row of `leaveTable` into the API's record. */
 export function presentLeaveRequest(member, request) {
-  const isAllowed = (permission, findRefusal) =>
+  const isAllowed = (permission, findError) =>
     member.tenant.planStatus !== 'expired' &&
     hasPermission(member, permission) &&
-    !findRefusal(member, request);
+    !findError(member, request);
   const record = {
     ...request,
     balanceAfter:
       request.status === 'pending' && request.balance !== null
         ? request.balance - request.days
         : null,
-    canApprove: isAllowed('leave:approve', findApprovalRefusal),
-    canReject: isAllowed('leave:approve', findRejectionRefusal),
-    canCancel: isAllowed('leave:view', findCancellationRefusal),
-    canEdit: isAllowed('leave:edit', findEditRefusal),
-    canDelete: isAllowed('leave:delete', findDeletionRefusal),
+    canApprove: isAllowed('leave:approve', findApprovalError),
+    canReject: isAllowed('leave:approve', findRejectionError),
+    canCancel: isAllowed('leave:view', findCancellationError),
+    canEdit: isAllowed('leave:edit', findEditError),
+    canDelete: isAllowed('leave:delete', findDeletionError),
   };
   delete record.isSoleApprover;
   return record;

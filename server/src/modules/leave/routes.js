@@ -1,14 +1,13 @@
-import {deleteRecord, getRecord, updateRecord} from '../../database/records.js';
+import {deleteRecord, getRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
 import {balanceRoutes} from './balanceRoutes.js';
-import {acquireLeaveLock} from './leaveEmployees.js';
 import {
-  findApprovalRefusal,
-  findCancellationRefusal,
-  findDeletionRefusal,
-  findEditRefusal,
-  findRejectionRefusal,
+  findApprovalError,
+  findCancellationError,
+  findDeletionError,
+  findEditError,
+  findRejectionError,
 } from './leaveRules.js';
 import {leaveYearRoutes} from './leaveYearRoutes.js';
 import {
@@ -18,7 +17,6 @@ import {
   listOthersAway,
   summarizeLeave,
 } from './queries.js';
-import {createLeaveRequest, updateLeaveRequest} from './saveLeaveRequest.js';
 import {
   leaveCommentSchema,
   leaveCreateSchema,
@@ -28,23 +26,12 @@ import {
   leaveUpdateSchema,
   othersAwaySchema,
 } from './schemas.js';
-
-/** Takes the leave lock and returns the request, or throws the error that `findRefusal` returns. */
-async function lockRequestForAction(transaction, id, findRefusal) {
-  await acquireLeaveLock(transaction);
-  const request = await getRecord(transaction, leaveTable, id);
-  const refusal = findRefusal(transaction.member, request);
-  if (refusal) {
-    throw refusal;
-  }
-  return request;
-}
-
-/** Reads the request again, because a trigger changes the balance after the update has returned. */
-async function changeStatus(transaction, id, values) {
-  await updateRecord(transaction, leaveTable, id, values);
-  return getLeaveRequest(transaction, id);
-}
+import {
+  changeStatus,
+  createLeaveRequest,
+  lockRequestForAction,
+  updateLeaveRequest,
+} from './writeLeaveRequest.js';
 
 function recordDecision({transaction, member, params, body, now}, status) {
   return changeStatus(transaction, params.id, {
@@ -55,7 +42,7 @@ function recordDecision({transaction, member, params, body, now}, status) {
   });
 }
 
-const listLeave = defineRoute({
+const listLeaveRequestsRoute = defineRoute({
   operationId: 'listLeaveRequests',
   summary:
     'List leave requests by start date: earliest first when filtered to pending ones, else latest first',
@@ -67,7 +54,7 @@ const listLeave = defineRoute({
   handler: ({transaction, query}) => listLeaveRequests(transaction, query),
 });
 
-const getLeaveSummary = defineRoute({
+const getLeaveSummaryRoute = defineRoute({
   operationId: 'getLeaveSummary',
   summary: "Count the pending requests in the caller's scope",
   method: 'get',
@@ -77,7 +64,7 @@ const getLeaveSummary = defineRoute({
   handler: ({transaction}) => summarizeLeave(transaction),
 });
 
-const getLeave = defineRoute({
+const getLeaveRequestRoute = defineRoute({
   operationId: 'getLeaveRequest',
   summary: 'Get a leave request',
   method: 'get',
@@ -87,7 +74,7 @@ const getLeave = defineRoute({
   handler: ({transaction, params}) => getLeaveRequest(transaction, params.id),
 });
 
-const getOthersAway = defineRoute({
+const listOthersAwayRoute = defineRoute({
   operationId: 'listOthersAway',
   summary: "List up to 20 other requests in the caller's scope that share a day with this one",
   method: 'get',
@@ -98,7 +85,7 @@ const getOthersAway = defineRoute({
     listOthersAway(transaction, await getRecord(transaction, leaveTable, params.id)),
 });
 
-const createLeave = defineRoute({
+const createLeaveRequestRoute = defineRoute({
   operationId: 'createLeaveRequest',
   summary: 'Request leave',
   method: 'post',
@@ -111,7 +98,7 @@ const createLeave = defineRoute({
   handler: ({transaction, body}) => createLeaveRequest(transaction, body),
 });
 
-const updateLeave = defineRoute({
+const updateLeaveRequestRoute = defineRoute({
   operationId: 'updateLeaveRequest',
   summary: 'Change a pending request',
   method: 'patch',
@@ -121,12 +108,12 @@ const updateLeave = defineRoute({
   response: leaveRequestSchema,
   changes: ['leave'],
   async handler({transaction, params, body}) {
-    const request = await lockRequestForAction(transaction, params.id, findEditRefusal);
+    const request = await lockRequestForAction(transaction, params.id, findEditError);
     return updateLeaveRequest(transaction, request, body);
   },
 });
 
-const deleteLeave = defineRoute({
+const deleteLeaveRequestRoute = defineRoute({
   operationId: 'deleteLeaveRequest',
   summary: 'Delete a request that was never approved',
   method: 'delete',
@@ -134,12 +121,12 @@ const deleteLeave = defineRoute({
   access: 'leave:delete',
   changes: ['leave'],
   async handler({transaction, params}) {
-    await lockRequestForAction(transaction, params.id, findDeletionRefusal);
+    await lockRequestForAction(transaction, params.id, findDeletionError);
     await deleteRecord(transaction, leaveTable, params.id);
   },
 });
 
-const approveLeave = defineRoute({
+const approveLeaveRequestRoute = defineRoute({
   operationId: 'approveLeaveRequest',
   summary: 'Approve a pending request and deduct its days',
   method: 'post',
@@ -149,12 +136,12 @@ const approveLeave = defineRoute({
   response: leaveRequestSchema,
   changes: ['leave', 'employees', 'attendance', 'payroll'],
   async handler(context) {
-    await lockRequestForAction(context.transaction, context.params.id, findApprovalRefusal);
+    await lockRequestForAction(context.transaction, context.params.id, findApprovalError);
     return recordDecision(context, 'approved');
   },
 });
 
-const rejectLeave = defineRoute({
+const rejectLeaveRequestRoute = defineRoute({
   operationId: 'rejectLeaveRequest',
   summary: 'Reject a pending request',
   method: 'post',
@@ -164,12 +151,12 @@ const rejectLeave = defineRoute({
   response: leaveRequestSchema,
   changes: ['leave', 'payroll'],
   async handler(context) {
-    await lockRequestForAction(context.transaction, context.params.id, findRejectionRefusal);
+    await lockRequestForAction(context.transaction, context.params.id, findRejectionError);
     return recordDecision(context, 'rejected');
   },
 });
 
-const cancelLeave = defineRoute({
+const cancelLeaveRequestRoute = defineRoute({
   operationId: 'cancelLeaveRequest',
   summary:
     'Cancel a request and refund deducted days. Needs "leave:approve", or "leave:create" for one\'s own',
@@ -180,7 +167,7 @@ const cancelLeave = defineRoute({
   response: leaveRequestSchema,
   changes: ['leave', 'employees', 'attendance', 'payroll'],
   async handler({transaction, member, params, body}) {
-    await lockRequestForAction(transaction, params.id, findCancellationRefusal);
+    await lockRequestForAction(transaction, params.id, findCancellationError);
     return changeStatus(transaction, params.id, {
       status: 'cancelled',
       cancelledBy: member.userId,
@@ -192,14 +179,14 @@ const cancelLeave = defineRoute({
 export const routes = [
   ...balanceRoutes,
   ...leaveYearRoutes,
-  listLeave,
-  getLeaveSummary,
-  getLeave,
-  getOthersAway,
-  createLeave,
-  updateLeave,
-  deleteLeave,
-  approveLeave,
-  rejectLeave,
-  cancelLeave,
+  listLeaveRequestsRoute,
+  getLeaveSummaryRoute,
+  getLeaveRequestRoute,
+  listOthersAwayRoute,
+  createLeaveRequestRoute,
+  updateLeaveRequestRoute,
+  deleteLeaveRequestRoute,
+  approveLeaveRequestRoute,
+  rejectLeaveRequestRoute,
+  cancelLeaveRequestRoute,
 ];

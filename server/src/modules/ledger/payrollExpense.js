@@ -2,7 +2,7 @@ import {getRecord} from '../../database/records.js';
 import {formatDate} from '../../dates.js';
 import {ConflictError} from '../../errors.js';
 import {runTable} from '../payroll/queries.js';
-import {createLedgerEntry} from './writeEntry.js';
+import {createLedgerEntry} from './writeLedgerEntry.js';
 
 const DATE_PATTERN = 'd MMM yyyy';
 

@@ -3,20 +3,20 @@ import {deleteRecord, getRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
 import {assertFullScope} from '../../permissions.js';
-import {buildLedgerConditions, ENTRIES_BY_DATE, ledgerTable, listSuggestions} from './queries.js';
 import {createPayrollExpense} from './payrollExpense.js';
+import {buildLedgerConditions, ENTRIES_BY_DATE, ledgerTable, listSuggestions} from './queries.js';
 import {
   ledgerEntryCreateSchema,
   ledgerEntrySchema,
   ledgerEntryUpdateSchema,
   ledgerListQuerySchema,
+  ledgerSuggestionsSchema,
   payrollExpenseCreateSchema,
-  suggestionsSchema,
 } from './schemas.js';
 import {totalRoutes} from './totalRoutes.js';
-import {createLedgerEntry, updateLedgerEntry} from './writeEntry.js';
+import {createLedgerEntry, updateLedgerEntry} from './writeLedgerEntry.js';
 
-const listEntries = defineRoute({
+const listLedgerEntriesRoute = defineRoute({
   operationId: 'listLedgerEntries',
   summary: 'List ledger entries, latest date first',
   method: 'get',
@@ -35,17 +35,17 @@ const listEntries = defineRoute({
   },
 });
 
-const getSuggestions = defineRoute({
+const getLedgerSuggestionsRoute = defineRoute({
   operationId: 'getLedgerSuggestions',
   summary: 'Get the accounts and categories in use, the most used first',
   method: 'get',
   path: '/ledger/suggestions',
   access: 'ledger:view',
-  response: suggestionsSchema,
+  response: ledgerSuggestionsSchema,
   handler: ({transaction}) => listSuggestions(transaction),
 });
 
-const getEntry = defineRoute({
+const getLedgerEntryRoute = defineRoute({
   operationId: 'getLedgerEntry',
   summary: 'Get a ledger entry',
   method: 'get',
@@ -55,7 +55,7 @@ const getEntry = defineRoute({
   handler: ({transaction, params}) => getRecord(transaction, ledgerTable, params.id),
 });
 
-const createEntry = defineRoute({
+const createLedgerEntryRoute = defineRoute({
   operationId: 'createLedgerEntry',
   summary: "Record income or an expense, dated the tenant's today by default",
   method: 'post',
@@ -68,7 +68,7 @@ const createEntry = defineRoute({
   handler: ({transaction, body}) => createLedgerEntry(transaction, body),
 });
 
-const updateEntry = defineRoute({
+const updateLedgerEntryRoute = defineRoute({
   operationId: 'updateLedgerEntry',
   summary: 'Change a ledger entry',
   method: 'patch',
@@ -80,7 +80,7 @@ const updateEntry = defineRoute({
   handler: ({transaction, params, body}) => updateLedgerEntry(transaction, params.id, body),
 });
 
-const deleteEntry = defineRoute({
+const deleteLedgerEntryRoute = defineRoute({
   operationId: 'deleteLedgerEntry',
   summary: 'Delete a ledger entry',
   method: 'delete',
@@ -90,7 +90,7 @@ const deleteEntry = defineRoute({
   handler: ({transaction, params}) => deleteRecord(transaction, ledgerTable, params.id),
 });
 
-const recordPayrollExpense = defineRoute({
+const recordPayrollExpenseRoute = defineRoute({
   operationId: 'recordPayrollExpense',
   summary: 'Record a finalised payroll run as one expense; also needs payroll:view with scope all',
   method: 'post',
@@ -107,12 +107,12 @@ const recordPayrollExpense = defineRoute({
 });
 
 export const routes = [
-  listEntries,
-  getSuggestions,
+  listLedgerEntriesRoute,
+  getLedgerSuggestionsRoute,
   ...totalRoutes,
-  getEntry,
-  createEntry,
-  updateEntry,
-  deleteEntry,
-  recordPayrollExpense,
+  getLedgerEntryRoute,
+  createLedgerEntryRoute,
+  updateLedgerEntryRoute,
+  deleteLedgerEntryRoute,
+  recordPayrollExpenseRoute,
 ];

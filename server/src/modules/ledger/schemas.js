@@ -57,7 +57,7 @@ export const ledgerListQuerySchema = createListQuerySchema({
 
 export const ledgerTotalsQuerySchema = ledgerListQuerySchema.omit({limit: true, cursor: true});
 
-export const suggestionsSchema = z
+export const ledgerSuggestionsSchema = z
   .object({
     accounts: z.array(z.string()),
     incomeCategories: z.array(z.string()),

@@ -7,7 +7,7 @@ import {
 } from './schemas.js';
 import {getBalances, getCategoryTotals, getMonthlyTotals} from './totals.js';
 
-const getLedgerBalances = defineRoute({
+const getLedgerBalancesRoute = defineRoute({
   operationId: 'getLedgerBalances',
   summary: 'Get income minus expense for each account',
   method: 'get',
@@ -18,7 +18,7 @@ const getLedgerBalances = defineRoute({
   handler: ({transaction, query}) => getBalances(transaction, query),
 });
 
-const getLedgerMonthlyTotals = defineRoute({
+const getLedgerMonthlyTotalsRoute = defineRoute({
   operationId: 'getLedgerMonthlyTotals',
   summary: 'Get income and expense in total and for each month with an entry, oldest first',
   method: 'get',
@@ -29,7 +29,7 @@ const getLedgerMonthlyTotals = defineRoute({
   handler: ({transaction, query}) => getMonthlyTotals(transaction, query),
 });
 
-const getLedgerCategoryTotals = defineRoute({
+const getLedgerCategoryTotalsRoute = defineRoute({
   operationId: 'getLedgerCategoryTotals',
   summary: 'Get the total of each kind and category, largest first',
   method: 'get',
@@ -40,4 +40,8 @@ const getLedgerCategoryTotals = defineRoute({
   handler: ({transaction, query}) => getCategoryTotals(transaction, query),
 });
 
-export const totalRoutes = [getLedgerBalances, getLedgerMonthlyTotals, getLedgerCategoryTotals];
+export const totalRoutes = [
+  getLedgerBalancesRoute,
+  getLedgerMonthlyTotalsRoute,
+  getLedgerCategoryTotalsRoute,
+];

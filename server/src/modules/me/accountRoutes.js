@@ -10,7 +10,7 @@ import {
   lockOwnRole,
   promoteSuccessor,
 } from './accountQueries.js';
-import {leaveQuerySchema, solelyAdministeredTenantsSchema} from './schemas.js';
+import {leaveTenantQuerySchema, solelyAdministeredTenantsSchema} from './schemas.js';
 
 async function assertIsNotLastAdmin(transaction, userId) {
   const tenants = await listSolelyAdministeredTenants(transaction, userId);
@@ -23,7 +23,7 @@ async function assertIsNotLastAdmin(transaction, userId) {
   }
 }
 
-async function handOverTenant(transaction, {userId, tenantId, successorId, role}) {
+async function transferAdminRole(transaction, {userId, tenantId, successorId, role}) {
   if (!role.system) {
     throw new ForbiddenError('permission_denied', 'successorId needs the Tenant Admin role');
   }
@@ -36,13 +36,13 @@ async function handOverTenant(transaction, {userId, tenantId, successorId, role}
   }
 }
 
-const leaveTenant = defineRoute({
+const leaveTenantRoute = defineRoute({
   operationId: 'leaveTenant',
   summary: "Leave a tenant, which deactivates the caller's membership",
   method: 'delete',
   path: '/me/memberships/{tenantId}',
   access: 'user',
-  query: leaveQuerySchema,
+  query: leaveTenantQuerySchema,
   // The database's trigger refuses the last admin.
   async handler({
     transaction,
@@ -56,7 +56,7 @@ const leaveTenant = defineRoute({
       throw new NotFoundError(`the caller has no active membership in tenantId ${tenantId}`);
     }
     if (successorId) {
-      await handOverTenant(transaction, {userId, tenantId, successorId, role});
+      await transferAdminRole(transaction, {userId, tenantId, successorId, role});
       transaction.afterCommit(() => liveUpdates.disconnectMembership(tenantId, successorId));
     }
     const membership = await deactivateOwnMembership(transaction, userId, tenantId);
@@ -67,7 +67,7 @@ const leaveTenant = defineRoute({
   },
 });
 
-const endAllSessions = defineRoute({
+const endAllSessionsRoute = defineRoute({
   operationId: 'endAllSessions',
   summary: 'Sign out everywhere, on this device too',
   method: 'delete',
@@ -79,7 +79,7 @@ const endAllSessions = defineRoute({
   },
 });
 
-const listOwnSolelyAdministeredTenants = defineRoute({
+const listSolelyAdministeredTenantsRoute = defineRoute({
   operationId: 'listSolelyAdministeredTenants',
   summary:
     'List the tenants that the caller must hand over or delete before deleting their account',
@@ -92,7 +92,7 @@ const listOwnSolelyAdministeredTenants = defineRoute({
   },
 });
 
-const deleteOwnAccount = defineRoute({
+const deleteOwnAccountRoute = defineRoute({
   operationId: 'deleteOwnAccount',
   summary: "Delete the caller's account. A last admin gets 409 with `tenants: [{id, name}]`.",
   method: 'delete',
@@ -112,8 +112,8 @@ const deleteOwnAccount = defineRoute({
 });
 
 export const accountRoutes = [
-  leaveTenant,
-  endAllSessions,
-  listOwnSolelyAdministeredTenants,
-  deleteOwnAccount,
+  leaveTenantRoute,
+  endAllSessionsRoute,
+  listSolelyAdministeredTenantsRoute,
+  deleteOwnAccountRoute,
 ];

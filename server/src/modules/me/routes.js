@@ -10,7 +10,7 @@ function assertMemberOfTenant({memberships}, tenantId) {
   }
 }
 
-const getOwnProfile = defineRoute({
+const getProfileRoute = defineRoute({
   operationId: 'getProfile',
   summary: 'Get the caller with their active memberships and pending invites',
   method: 'get',
@@ -20,7 +20,7 @@ const getOwnProfile = defineRoute({
   handler: ({transaction, session}) => getProfile(transaction, session.userId),
 });
 
-const updateOwnProfile = defineRoute({
+const updateProfileRoute = defineRoute({
   operationId: 'updateProfile',
   summary: "Change the caller's display name or last tenant",
   method: 'patch',
@@ -45,4 +45,4 @@ const updateOwnProfile = defineRoute({
   },
 });
 
-export const routes = [getOwnProfile, updateOwnProfile, ...accountRoutes];
+export const routes = [getProfileRoute, updateProfileRoute, ...accountRoutes];

@@ -36,7 +36,7 @@ export const profileUpdateSchema = z
   .partial()
   .meta({id: 'ProfileUpdate'});
 
-export const leaveQuerySchema = z.strictObject({
+export const leaveTenantQuerySchema = z.strictObject({
   successorId: idSchema.optional().meta({
     description: 'The id of the member who becomes a Tenant Admin as the calling one leaves',
   }),

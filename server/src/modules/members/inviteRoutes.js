@@ -14,7 +14,7 @@ function assertInviteFound(invite, inviteId) {
   }
 }
 
-const createInvite = defineRoute({
+const createInviteRoute = defineRoute({
   operationId: 'createInvite',
   summary: 'Invite an e-mail address, which takes a seat',
   method: 'post',
@@ -36,7 +36,7 @@ const createInvite = defineRoute({
   },
 });
 
-const revokeInvite = defineRoute({
+const revokeInviteRoute = defineRoute({
   operationId: 'revokeInvite',
   summary: 'Revoke an invite, which frees its seat',
   method: 'delete',
@@ -51,7 +51,7 @@ const revokeInvite = defineRoute({
   },
 });
 
-const acceptInvite = defineRoute({
+const acceptInviteRoute = defineRoute({
   operationId: 'acceptInvite',
   summary: "Accept an invite to the caller's verified e-mail address",
   method: 'post',
@@ -75,7 +75,7 @@ const acceptInvite = defineRoute({
   },
 });
 
-const declineInvite = defineRoute({
+const declineInviteRoute = defineRoute({
   operationId: 'declineInvite',
   summary: "Decline an invite to the caller's verified e-mail address",
   method: 'post',
@@ -90,4 +90,9 @@ const declineInvite = defineRoute({
   },
 });
 
-export const inviteRoutes = [createInvite, revokeInvite, acceptInvite, declineInvite];
+export const inviteRoutes = [
+  createInviteRoute,
+  revokeInviteRoute,
+  acceptInviteRoute,
+  declineInviteRoute,
+];

@@ -5,8 +5,8 @@ import {buildUnindexedSearchCondition} from '../../database/search.js';
 /** What changes when a member joins, leaves or changes role. */
 export const MEMBERSHIP_COLLECTIONS = ['members', 'roles', 'employees', 'directory', 'tenant'];
 
-const displayName = sql`(select display_name from users where users.id = memberships.user_id)`;
-const email = sql`coalesce((select email from users where users.id = memberships.user_id), memberships.invited_email)`;
+const displayNameExpression = sql`(select display_name from users where users.id = memberships.user_id)`;
+const emailExpression = sql`coalesce((select email from users where users.id = memberships.user_id), memberships.invited_email)`;
 
 export const membershipTable = {
   name: 'memberships',
@@ -23,8 +23,8 @@ export const membershipTable = {
       'createdAt',
       'updatedAt',
     ])},
-    ${displayName} as "displayName",
-    ${email} as email,
+    ${displayNameExpression} as "displayName",
+    ${emailExpression} as email,
     (select name from roles where (roles.tenant_id, roles.id) = (memberships.tenant_id, memberships.role_id)) as "roleName"`,
 };
 
@@ -42,7 +42,7 @@ export const MEMBERS_BY_STATUS = {
 
 export function buildMemberSearchCondition(search) {
   return buildUnindexedSearchCondition(
-    sql`app.build_search_text(concat_ws(' ', ${displayName}, ${email}))`,
+    sql`app.build_search_text(concat_ws(' ', ${displayNameExpression}, ${emailExpression}))`,
     search,
   );
 }

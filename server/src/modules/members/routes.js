@@ -20,7 +20,7 @@ import {
   memberUpdateSchema,
 } from './schemas.js';
 
-const listMembers = defineRoute({
+const listMembersRoute = defineRoute({
   operationId: 'listMembers',
   summary: 'List members and invites',
   method: 'get',
@@ -42,7 +42,7 @@ const listMembers = defineRoute({
   },
 });
 
-const listAssignableRoles = defineRoute({
+const listAssignableRolesRoute = defineRoute({
   operationId: 'listAssignableRoles',
   summary: "List the roles that grant no more than the caller's",
   method: 'get',
@@ -59,7 +59,7 @@ const listAssignableRoles = defineRoute({
   },
 });
 
-const getMember = defineRoute({
+const getMemberRoute = defineRoute({
   operationId: 'getMember',
   summary: 'Get a member or an invite',
   method: 'get',
@@ -69,7 +69,7 @@ const getMember = defineRoute({
   handler: ({transaction, params}) => getRecord(transaction, membershipTable, params.id),
 });
 
-const updateMember = defineRoute({
+const updateMemberRoute = defineRoute({
   operationId: 'updateMember',
   summary: "Change a member's role, or deactivate or reactivate them",
   method: 'patch',
@@ -100,4 +100,10 @@ const updateMember = defineRoute({
   },
 });
 
-export const routes = [listMembers, listAssignableRoles, getMember, updateMember, ...inviteRoutes];
+export const routes = [
+  listMembersRoute,
+  listAssignableRolesRoute,
+  getMemberRoute,
+  updateMemberRoute,
+  ...inviteRoutes,
+];

@@ -62,6 +62,10 @@ export async function lockDraftRun(transaction, id) {
   return getDraftRun(transaction, id);
 }
 
+export function refreshPayslipNames(transaction, runId) {
+  return transaction.execute(sql`call app.refresh_payslip_names(${runId})`);
+}
+
 export function updateTotalNet(transaction, runId) {
   return transaction.execute(sql`
     update payroll_runs

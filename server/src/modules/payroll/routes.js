@@ -5,7 +5,6 @@ import {buildUnindexedSearchCondition} from '../../database/search.js';
 import {ConflictError} from '../../errors.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createListQuerySchema, createPageSchema} from '../../http/schemas.js';
-import {createDraftRun, listOutdatedEmployees, recalculateDraftRun} from './draftRuns.js';
 import {
   countEmployeesWithoutSalary,
   countPendingUnpaidLeave,
@@ -15,6 +14,7 @@ import {
   lockDraftRun,
   OMISSIONS_BY_NAME,
   omissionTable,
+  refreshPayslipNames,
   runTable,
 } from './queries.js';
 import {
@@ -25,6 +25,7 @@ import {
   runListQuerySchema,
   runSchema,
 } from './schemas.js';
+import {createDraftRun, listOutdatedEmployees, recalculateDraftRun} from './writeDraftRun.js';
 
 const MAX_NAMED_EMPLOYEE_COUNT = 20;
 
@@ -36,7 +37,7 @@ async function summarizeOutdatedEmployees(transaction, run) {
   };
 }
 
-const listRuns = defineRoute({
+const listPayrollRunsRoute = defineRoute({
   operationId: 'listPayrollRuns',
   summary: 'List payroll runs, latest period first. Scope "own" gets none',
   method: 'get',
@@ -53,7 +54,7 @@ const listRuns = defineRoute({
     }),
 });
 
-const proposePeriod = defineRoute({
+const getNextPayrollPeriodRoute = defineRoute({
   operationId: 'getNextPayrollPeriod',
   summary: 'Propose the period of the next run',
   method: 'get',
@@ -63,7 +64,7 @@ const proposePeriod = defineRoute({
   handler: ({transaction}) => getNextPeriod(transaction),
 });
 
-const getRun = defineRoute({
+const getPayrollRunRoute = defineRoute({
   operationId: 'getPayrollRun',
   summary: 'Get a payroll run',
   method: 'get',
@@ -73,7 +74,7 @@ const getRun = defineRoute({
   handler: ({transaction, params}) => getRecord(transaction, runTable, params.id),
 });
 
-const listOmissions = defineRoute({
+const listPayrollOmissionsRoute = defineRoute({
   operationId: 'listPayrollOmissions',
   summary: 'List the employees that a run leaves out, with the reason',
   method: 'get',
@@ -96,7 +97,7 @@ const listOmissions = defineRoute({
   },
 });
 
-const checkRun = defineRoute({
+const getPayrollRunChecksRoute = defineRoute({
   operationId: 'getPayrollRunChecks',
   summary: 'Report what needs attention before a draft is finalised',
   method: 'get',
@@ -113,7 +114,7 @@ const checkRun = defineRoute({
   },
 });
 
-const createRun = defineRoute({
+const createPayrollRunRoute = defineRoute({
   operationId: 'createPayrollRun',
   summary: 'Create a draft run with a payslip for everyone employed during the period',
   method: 'post',
@@ -126,7 +127,7 @@ const createRun = defineRoute({
   handler: ({transaction, body}) => createDraftRun(transaction, body),
 });
 
-const recalculateRun = defineRoute({
+const recalculatePayrollRunRoute = defineRoute({
   operationId: 'recalculatePayrollRun',
   summary: "Update a draft from today's employees, salaries and leave, keeping manual edits",
   method: 'post',
@@ -138,7 +139,7 @@ const recalculateRun = defineRoute({
     recalculateDraftRun(transaction, await lockDraftRun(transaction, params.id)),
 });
 
-const finaliseRun = defineRoute({
+const finalisePayrollRunRoute = defineRoute({
   operationId: 'finalisePayrollRun',
   summary:
     'Finalise an up-to-date draft, which shows employees their payslips and cannot be undone',
@@ -157,7 +158,7 @@ const finaliseRun = defineRoute({
         outdated,
       );
     }
-    await transaction.execute(sql`call app.refresh_payslip_names(${run.id})`);
+    await refreshPayslipNames(transaction, run.id);
     return updateRecord(transaction, runTable, run.id, {
       status: 'finalised',
       finalisedAt: now,
@@ -166,7 +167,7 @@ const finaliseRun = defineRoute({
   },
 });
 
-const deleteRun = defineRoute({
+const deletePayrollRunRoute = defineRoute({
   operationId: 'deletePayrollRun',
   summary: 'Delete a draft with its payslips',
   method: 'delete',
@@ -180,13 +181,13 @@ const deleteRun = defineRoute({
 });
 
 export const routes = [
-  listRuns,
-  proposePeriod,
-  getRun,
-  listOmissions,
-  checkRun,
-  createRun,
-  recalculateRun,
-  finaliseRun,
-  deleteRun,
+  listPayrollRunsRoute,
+  getNextPayrollPeriodRoute,
+  getPayrollRunRoute,
+  listPayrollOmissionsRoute,
+  getPayrollRunChecksRoute,
+  createPayrollRunRoute,
+  recalculatePayrollRunRoute,
+  finalisePayrollRunRoute,
+  deletePayrollRunRoute,
 ];

@@ -4,7 +4,7 @@ import {selectFields} from '../../database/records.js';
 import {buildEmployeeScopeCondition} from '../../database/scope.js';
 import {buildUnindexedSearchCondition} from '../../database/search.js';
 
-const isFinalised = sql`payslips.run_id in (select run_id from finalised_payroll_periods)`;
+const finalisedCondition = sql`payslips.run_id in (select run_id from finalised_payroll_periods)`;
 
 /** Row-level security hides drafts from scope "own". */
 export const payslipTable = {
@@ -40,7 +40,7 @@ export const payslipTable = {
     ])},
     payslips.unpaid_leave_days::float8 as "unpaidLeaveDays",
     (payslips.working_days - payslips.not_employed_days - payslips.unpaid_leave_days)::float8 as "paidDays",
-    case when ${isFinalised} then 'finalised' else 'draft' end as status`,
+    case when ${finalisedCondition} then 'finalised' else 'draft' end as status`,
   buildScopeCondition: member =>
     buildEmployeeScopeCondition(member, 'payroll', 'payslips.employee_id'),
 };
@@ -61,7 +61,7 @@ export function listPayslips(transaction, {limit, cursor, search, status, ...fil
   const conditions = [
     ...buildFilterConditions(payslipTable, filters),
     // IS TRUE keeps the planner from joining, which would sort every payslip.
-    status === 'finalised' && sql`(${isFinalised}) is true`,
+    status === 'finalised' && sql`(${finalisedCondition}) is true`,
     // Drafts are few, and their own condition can use the index of runs.
     status === 'draft' &&
       sql`payslips.run_id = any(array(select id from payroll_runs where status = 'draft'))`,

@@ -1,16 +1,12 @@
-import {getRecord, updateRecord} from '../../database/records.js';
+import {getRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
-import {parseAmount} from '../../money.js';
-import {lockDraftRun, updateTotalNet} from '../payroll/queries.js';
 import {getTenant} from '../tenants/queries.js';
-import {calculatePayslip} from './calculatePayslip.js';
-import {getRecurringAmounts, listPayslips, payslipTable} from './queries.js';
+import {listPayslips, payslipTable} from './queries.js';
 import {payslipListQuerySchema, payslipSchema, payslipUpdateSchema} from './schemas.js';
+import {updatePayslip} from './writePayslip.js';
 
-const EDIT_FLAGS = {allowances: 'isAllowancesEdited', deductions: 'isDeductionsEdited'};
-
-const getPayslips = defineRoute({
+const listPayslipsRoute = defineRoute({
   operationId: 'listPayslips',
   summary:
     'List payslips: by name within a run, else latest period first. Scope "own" gets finalised ones only',
@@ -22,7 +18,7 @@ const getPayslips = defineRoute({
   handler: ({transaction, query}) => listPayslips(transaction, query),
 });
 
-const getPayslip = defineRoute({
+const getPayslipRoute = defineRoute({
   operationId: 'getPayslip',
   summary: 'Get a payslip',
   method: 'get',
@@ -32,7 +28,7 @@ const getPayslip = defineRoute({
   handler: ({transaction, params}) => getRecord(transaction, payslipTable, params.id),
 });
 
-const downloadPayslip = defineRoute({
+const downloadPayslipRoute = defineRoute({
   operationId: 'downloadPayslip',
   summary: 'Download a payslip as a PDF',
   method: 'get',
@@ -53,7 +49,7 @@ const downloadPayslip = defineRoute({
   },
 });
 
-const updatePayslip = defineRoute({
+const updatePayslipRoute = defineRoute({
   operationId: 'updatePayslip',
   summary: "Change a draft payslip's allowances or deductions",
   method: 'patch',
@@ -62,25 +58,12 @@ const updatePayslip = defineRoute({
   body: payslipUpdateSchema,
   response: payslipSchema,
   changes: ['payslips', 'payroll'],
-  async handler({transaction, member, params, body}) {
-    const {runId} = await getRecord(transaction, payslipTable, params.id);
-    await lockDraftRun(transaction, runId);
-    // Read again: the payslip may have changed while this request waited for the lock.
-    const payslip = await getRecord(transaction, payslipTable, params.id);
-    const recurringAmounts = await getRecurringAmounts(transaction, payslip.employeeId);
-
-    const edits = {};
-    for (const [field, amount] of Object.entries(body)) {
-      edits[field] = parseAmount(field, amount, member.tenant) ?? recurringAmounts[field];
-      edits[EDIT_FLAGS[field]] = amount !== null;
-    }
-    const updatedPayslip = await updateRecord(transaction, payslipTable, payslip.id, {
-      ...edits,
-      ...calculatePayslip({...payslip, ...edits}, member.tenant),
-    });
-    await updateTotalNet(transaction, runId);
-    return updatedPayslip;
-  },
+  handler: ({transaction, params, body}) => updatePayslip(transaction, params.id, body),
 });
 
-export const routes = [getPayslips, getPayslip, downloadPayslip, updatePayslip];
+export const routes = [
+  listPayslipsRoute,
+  getPayslipRoute,
+  downloadPayslipRoute,
+  updatePayslipRoute,
+];

@@ -42,9 +42,9 @@ export function insertProjectMembers(transaction, projectId, userIds) {
     on conflict do nothing`);
 }
 
-export function deleteOtherProjectMembers(transaction, projectId, keptUserIds) {
+export function deleteOtherProjectMembers(transaction, projectId, retainedUserIds) {
   return transaction.execute(sql`
     delete from project_members
     where tenant_id = ${transaction.member.tenantId} and project_id = ${projectId}
-      and user_id <> all(${keptUserIds})`);
+      and user_id <> all(${retainedUserIds})`);
 }

@@ -13,9 +13,9 @@ import {
   projectSchema,
   projectUpdateSchema,
 } from './schemas.js';
-import {insertProject, updateProjectRecord} from './writeProject.js';
+import {createProject, updateProject} from './writeProject.js';
 
-const listProjects = defineRoute({
+const listProjectsRoute = defineRoute({
   operationId: 'listProjects',
   summary: 'List projects, newest first',
   method: 'get',
@@ -38,7 +38,7 @@ const listProjects = defineRoute({
   },
 });
 
-const listProjectNames = defineRoute({
+const listProjectNamesRoute = defineRoute({
   operationId: 'listProjectNames',
   summary: 'List the names of projects; empty unless the role views projects or tasks',
   method: 'get',
@@ -49,7 +49,7 @@ const listProjectNames = defineRoute({
   handler: ({transaction, query}) => listDirectoryNames(transaction, projectDirectoryTable, query),
 });
 
-const getProject = defineRoute({
+const getProjectRoute = defineRoute({
   operationId: 'getProject',
   summary: 'Get a project',
   method: 'get',
@@ -59,7 +59,7 @@ const getProject = defineRoute({
   handler: ({transaction, params}) => getRecord(transaction, projectTable, params.id),
 });
 
-const createProject = defineRoute({
+const createProjectRoute = defineRoute({
   operationId: 'createProject',
   summary: 'Create a project, with the caller as its member by default',
   method: 'post',
@@ -71,11 +71,11 @@ const createProject = defineRoute({
   changes: ['projects', 'directory'],
   handler: ({transaction, body}) =>
     insertWithCustomValues(transaction, 'projects', body.customFields, () =>
-      insertProject(transaction, body),
+      createProject(transaction, body),
     ),
 });
 
-const updateProject = defineRoute({
+const updateProjectRoute = defineRoute({
   operationId: 'updateProject',
   summary: 'Change a project; memberIds replaces its members',
   method: 'patch',
@@ -86,11 +86,11 @@ const updateProject = defineRoute({
   changes: ['projects', 'directory', 'tasks'],
   async handler({transaction, params, body}) {
     const values = await mergeCustomValues(transaction, 'projects', body);
-    return updateProjectRecord(transaction, params.id, values);
+    return updateProject(transaction, params.id, values);
   },
 });
 
-const deleteProject = defineRoute({
+const deleteProjectRoute = defineRoute({
   operationId: 'deleteProject',
   summary: 'Delete a project that has no tasks',
   method: 'delete',
@@ -101,10 +101,10 @@ const deleteProject = defineRoute({
 });
 
 export const routes = [
-  listProjects,
-  listProjectNames,
-  getProject,
-  createProject,
-  updateProject,
-  deleteProject,
+  listProjectsRoute,
+  listProjectNamesRoute,
+  getProjectRoute,
+  createProjectRoute,
+  updateProjectRoute,
+  deleteProjectRoute,
 ];

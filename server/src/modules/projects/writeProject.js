@@ -13,7 +13,7 @@ async function replaceMembers(transaction, project, memberIds) {
 }
 
 /** `values` are those of `projectCreateSchema`. The caller is the only member by default. */
-export async function insertProject(
+export async function createProject(
   transaction,
   {memberIds = [transaction.member.userId], ...values},
 ) {
@@ -22,7 +22,7 @@ export async function insertProject(
 }
 
 /** `values` are those of `projectUpdateSchema`. */
-export async function updateProjectRecord(transaction, id, {memberIds, ...values}) {
+export async function updateProject(transaction, id, {memberIds, ...values}) {
   const project = await updateRecord(transaction, projectTable, id, values);
   return memberIds ? replaceMembers(transaction, project, memberIds) : project;
 }

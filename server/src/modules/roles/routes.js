@@ -21,7 +21,7 @@ import {
 } from './schemas.js';
 import {ROLE_TEMPLATES} from './templates.js';
 
-const listRoles = defineRoute({
+const listRolesRoute = defineRoute({
   operationId: 'listRoles',
   summary: 'List roles by name',
   method: 'get',
@@ -40,7 +40,7 @@ const listRoles = defineRoute({
   },
 });
 
-const getRoleOptions = defineRoute({
+const getRoleOptionsRoute = defineRoute({
   operationId: 'getRoleOptions',
   summary: 'Get the actions and scopes of each module, and the role templates',
   method: 'get',
@@ -53,7 +53,7 @@ const getRoleOptions = defineRoute({
   }),
 });
 
-const getRole = defineRoute({
+const getRoleRoute = defineRoute({
   operationId: 'getRole',
   summary: 'Get a role',
   method: 'get',
@@ -64,7 +64,7 @@ const getRole = defineRoute({
     presentRole(await getRecord(transaction, roleTable, params.id)),
 });
 
-const createRole = defineRoute({
+const createRoleRoute = defineRoute({
   operationId: 'createRole',
   summary: 'Create a role that grants no more than the caller holds',
   method: 'post',
@@ -81,7 +81,7 @@ const createRole = defineRoute({
   },
 });
 
-const updateRole = defineRoute({
+const updateRoleRoute = defineRoute({
   operationId: 'updateRole',
   summary: 'Change a role, with effect from the next request of its members',
   method: 'patch',
@@ -107,7 +107,7 @@ const updateRole = defineRoute({
   },
 });
 
-const deleteRole = defineRoute({
+const deleteRoleRoute = defineRoute({
   operationId: 'deleteRole',
   summary: 'Delete a role that no member or invite holds',
   method: 'delete',
@@ -122,4 +122,11 @@ const deleteRole = defineRoute({
   },
 });
 
-export const routes = [listRoles, getRoleOptions, getRole, createRole, updateRole, deleteRole];
+export const routes = [
+  listRolesRoute,
+  getRoleOptionsRoute,
+  getRoleRoute,
+  createRoleRoute,
+  updateRoleRoute,
+  deleteRoleRoute,
+];

@@ -1,67 +1,15 @@
-import {z} from 'zod';
-import {listRecords} from '../../database/listRecords.js';
-import {BY_NAME, NEWEST_FIRST} from '../../database/orders.js';
 import {defineRoute} from '../../http/defineRoute.js';
-import {createPageSchema, createTextSchema} from '../../http/schemas.js';
 import {hasPermission} from '../../permissions.js';
-import {accountTable} from '../accounts/queries.js';
-import {accountSchema} from '../accounts/schemas.js';
-import {assetTable} from '../assets/queries.js';
-import {assetListItemSchema} from '../assets/schemas.js';
-import {EMPLOYEES_BY_NAME} from '../directory/queries.js';
-import {employeeTable, presentEmployee} from '../employees/queries.js';
-import {employeeSchema} from '../employees/schemas.js';
-import {leadTable} from '../leads/queries.js';
-import {leadSchema} from '../leads/schemas.js';
-import {projectTable} from '../projects/queries.js';
-import {projectSchema} from '../projects/schemas.js';
-import {taskTable} from '../tasks/queries.js';
-import {taskSchema} from '../tasks/schemas.js';
-import {TICKETS_BY_NUMBER, ticketTable} from '../tickets/queries.js';
-import {ticketListItemSchema} from '../tickets/schemas.js';
+import {searchQuerySchema, searchResultsSchema} from './schemas.js';
+import {GROUP_SIZE, SEARCH_SOURCES, searchSource} from './sources.js';
 
-const GROUP_SIZE = 5;
-
-/** Each `order` is the default of the module's list, so that a group's `nextCursor` continues there. */
-const SEARCH_SOURCES = [
-  {
-    table: employeeTable,
-    order: EMPLOYEES_BY_NAME,
-    schema: employeeSchema,
-    presentRecord: presentEmployee,
-  },
-  {table: leadTable, order: NEWEST_FIRST, schema: leadSchema},
-  {table: accountTable, order: BY_NAME, schema: accountSchema},
-  {table: projectTable, order: NEWEST_FIRST, schema: projectSchema},
-  {table: taskTable, order: NEWEST_FIRST, schema: taskSchema},
-  {table: ticketTable, order: TICKETS_BY_NUMBER, schema: ticketListItemSchema},
-  {table: assetTable, order: BY_NAME, schema: assetListItemSchema},
-];
-
-const searchResultsSchema = z
-  .object(
-    Object.fromEntries(
-      SEARCH_SOURCES.map(({table, schema}) => [table.module, createPageSchema(schema)]),
-    ),
-  )
-  .partial()
-  .meta({id: 'SearchResults'});
-
-async function searchSource(transaction, {table, order, presentRecord}, search) {
-  const page = await listRecords(transaction, table, {limit: GROUP_SIZE, search, order});
-  const items = presentRecord
-    ? page.items.map(record => presentRecord(transaction.member, record))
-    : page.items;
-  return [table.module, {...page, items}];
-}
-
-const searchRecords = defineRoute({
+const searchRecordsRoute = defineRoute({
   operationId: 'searchRecords',
   summary: `Find the first ${GROUP_SIZE} matches in each module that the caller may view`,
   method: 'get',
   path: '/search',
   access: 'member',
-  query: z.strictObject({query: createTextSchema(100).min(1)}),
+  query: searchQuerySchema,
   response: searchResultsSchema,
   async handler({transaction, member, query}) {
     const sources = SEARCH_SOURCES.filter(({table}) =>
@@ -73,4 +21,4 @@ const searchRecords = defineRoute({
   },
 });
 
-export const routes = [searchRecords];
+export const routes = [searchRecordsRoute];

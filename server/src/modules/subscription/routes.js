@@ -17,7 +17,7 @@ function assertPlanIsOrderable(tenant, plan) {
   }
 }
 
-const getSubscription = defineRoute({
+const getSubscriptionRoute = defineRoute({
   operationId: 'getSubscription',
   summary: 'Get the plan, its seats and status, the pending order and the plans to compare',
   method: 'get',
@@ -35,7 +35,7 @@ const getSubscription = defineRoute({
   },
 });
 
-const createPlanOrder = defineRoute({
+const createPlanOrderRoute = defineRoute({
   operationId: 'createPlanOrder',
   summary: 'Order a plan. It applies once the operator confirms the order.',
   method: 'post',
@@ -52,7 +52,7 @@ const createPlanOrder = defineRoute({
   },
 });
 
-const cancelPlanOrder = defineRoute({
+const cancelPlanOrderRoute = defineRoute({
   operationId: 'cancelPlanOrder',
   summary: 'Cancel a pending order',
   method: 'post',
@@ -71,4 +71,4 @@ const cancelPlanOrder = defineRoute({
   },
 });
 
-export const routes = [getSubscription, createPlanOrder, cancelPlanOrder];
+export const routes = [getSubscriptionRoute, createPlanOrderRoute, cancelPlanOrderRoute];

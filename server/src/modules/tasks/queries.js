@@ -1,8 +1,11 @@
 import sql from 'sql-template-tag';
+import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
 import {NEWEST_FIRST} from '../../database/orders.js';
 import {selectFields} from '../../database/records.js';
 import {buildAccessCondition, buildUserScopeCondition} from '../../database/scope.js';
 import {selectDirectoryName} from '../directory/nameDirectories.js';
+
+const NEXT_TASK_COUNT = 3;
 
 export const taskTable = {
   name: 'tasks',
@@ -40,7 +43,7 @@ export function buildOverdueCondition(member) {
   return sql`tasks.is_open and tasks.due_sort_date < ${member.tenant.today}`;
 }
 
-export function summarizeTasks(transaction) {
+function countOpenTasks(transaction) {
   const {member} = transaction;
   return transaction.queryRow(sql`
     select count(*) as "openCount",
@@ -48,4 +51,18 @@ export function summarizeTasks(transaction) {
       count(*) filter (where ${buildOverdueCondition(member)}) as "overdueCount"
     from tasks
     where ${buildAccessCondition(member, taskTable)} and is_open`);
+}
+
+/** The task counts, with the member's open tasks that are due first. */
+export async function summarizeTasks(transaction) {
+  const filters = {assigneeId: transaction.member.userId, isOpen: true};
+  const [counts, {items}] = await Promise.all([
+    countOpenTasks(transaction),
+    listRecords(transaction, taskTable, {
+      limit: NEXT_TASK_COUNT,
+      order: TASK_ORDERS.dueDate,
+      conditions: buildFilterConditions(taskTable, filters),
+    }),
+  ]);
+  return {...counts, nextTasks: items};
 }

@@ -1,15 +1,13 @@
 import sql from 'sql-template-tag';
 import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
 import {deleteRecord, getRecord} from '../../database/records.js';
-import {updateAssignedRecord} from '../../database/updateAssignedRecord.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
-import {assertActiveMembers} from '../directory/queries.js';
-import {insertTask} from './insertTask.js';
 import {buildOverdueCondition, TASK_ORDERS, taskTable} from './queries.js';
 import {taskCreateSchema, taskListQuerySchema, taskSchema, taskUpdateSchema} from './schemas.js';
+import {createTask, updateTask} from './writeTask.js';
 
-const listTasks = defineRoute({
+const listTasksRoute = defineRoute({
   operationId: 'listTasks',
   summary: 'List tasks, newest first or by due date',
   method: 'get',
@@ -37,7 +35,7 @@ const listTasks = defineRoute({
   },
 });
 
-const getTask = defineRoute({
+const getTaskRoute = defineRoute({
   operationId: 'getTask',
   summary: 'Get a task',
   method: 'get',
@@ -47,7 +45,7 @@ const getTask = defineRoute({
   handler: ({transaction, params}) => getRecord(transaction, taskTable, params.id),
 });
 
-const createTask = defineRoute({
+const createTaskRoute = defineRoute({
   operationId: 'createTask',
   summary: 'Create a task, assigned to the caller by default',
   method: 'post',
@@ -57,10 +55,10 @@ const createTask = defineRoute({
   response: taskSchema,
   status: 201,
   changes: ['tasks', 'projects'],
-  handler: ({transaction, body}) => insertTask(transaction, body),
+  handler: ({transaction, body}) => createTask(transaction, body),
 });
 
-const updateTask = defineRoute({
+const updateTaskRoute = defineRoute({
   operationId: 'updateTask',
   summary: 'Change a task',
   method: 'patch',
@@ -69,13 +67,10 @@ const updateTask = defineRoute({
   body: taskUpdateSchema,
   response: taskSchema,
   changes: ['tasks', 'projects'],
-  async handler({transaction, params, body}) {
-    await assertActiveMembers(transaction, 'assigneeId', [body.assigneeId]);
-    return updateAssignedRecord(transaction, taskTable, params.id, body, 'assigneeId');
-  },
+  handler: ({transaction, params, body}) => updateTask(transaction, params.id, body),
 });
 
-const deleteTask = defineRoute({
+const deleteTaskRoute = defineRoute({
   operationId: 'deleteTask',
   summary: 'Delete a task',
   method: 'delete',
@@ -85,4 +80,10 @@ const deleteTask = defineRoute({
   handler: ({transaction, params}) => deleteRecord(transaction, taskTable, params.id),
 });
 
-export const routes = [listTasks, getTask, createTask, updateTask, deleteTask];
+export const routes = [
+  listTasksRoute,
+  getTaskRoute,
+  createTaskRoute,
+  updateTaskRoute,
+  deleteTaskRoute,
+];

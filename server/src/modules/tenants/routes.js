@@ -3,7 +3,6 @@ import {assertCanCreateClient} from '../clients/clientRules.js';
 import {listOwnMemberships} from '../me/queries.js';
 import {CURRENCY_CODES, getCurrency} from './currencies.js';
 import {assertNameMatches, deleteDocumentFiles} from './deletion.js';
-import {insertTenant} from './insertTenant.js';
 import {deleteTenant, getCurrencyLock, getTenant, updateTenant} from './queries.js';
 import {
   currencyLockSchema,
@@ -14,8 +13,9 @@ import {
   tenantUpdateSchema,
 } from './schemas.js';
 import {listTimeZones, resolveTimeZone} from './timeZones.js';
+import {createTenant} from './writeTenant.js';
 
-const getLocaleOptions = defineRoute({
+const getLocaleOptionsRoute = defineRoute({
   operationId: 'getLocaleOptions',
   summary: 'List the currencies and time zones that a tenant can use',
   method: 'get',
@@ -30,7 +30,7 @@ const getLocaleOptions = defineRoute({
   },
 });
 
-const createTenant = defineRoute({
+const createTenantRoute = defineRoute({
   operationId: 'createTenant',
   summary: 'Create a tenant, or a client of the active tenant, with the caller as its Tenant Admin',
   method: 'post',
@@ -46,12 +46,12 @@ const createTenant = defineRoute({
       assertCanCreateClient(activeMembership, body.parentTenantId);
     }
     const timeZone = await resolveTimeZone(transaction, body.timeZone);
-    const createdTenantId = await insertTenant(transaction, session.userId, {...body, timeZone});
+    const createdTenantId = await createTenant(transaction, session.userId, {...body, timeZone});
     return getTenant(transaction, createdTenantId);
   },
 });
 
-const getActiveTenant = defineRoute({
+const getTenantRoute = defineRoute({
   operationId: 'getTenant',
   summary: 'Get the active tenant and its settings',
   method: 'get',
@@ -61,7 +61,7 @@ const getActiveTenant = defineRoute({
   handler: ({transaction, member}) => getTenant(transaction, member.tenantId),
 });
 
-const getActiveCurrencyLock = defineRoute({
+const getCurrencyLockRoute = defineRoute({
   operationId: 'getCurrencyLock',
   summary: 'Get whether the active tenant holds an amount, which fixes its currency',
   method: 'get',
@@ -71,7 +71,7 @@ const getActiveCurrencyLock = defineRoute({
   handler: ({transaction}) => getCurrencyLock(transaction),
 });
 
-const updateActiveTenant = defineRoute({
+const updateTenantRoute = defineRoute({
   operationId: 'updateTenant',
   summary: "Change the active tenant's settings",
   method: 'patch',
@@ -86,7 +86,7 @@ const updateActiveTenant = defineRoute({
   },
 });
 
-const deleteActiveTenant = defineRoute({
+const deleteTenantRoute = defineRoute({
   operationId: 'deleteTenant',
   summary: 'Delete the active tenant with all of its records and files',
   method: 'delete',
@@ -104,10 +104,10 @@ const deleteActiveTenant = defineRoute({
 });
 
 export const routes = [
-  getLocaleOptions,
-  createTenant,
-  getActiveTenant,
-  getActiveCurrencyLock,
-  updateActiveTenant,
-  deleteActiveTenant,
+  getLocaleOptionsRoute,
+  createTenantRoute,
+  getTenantRoute,
+  getCurrencyLockRoute,
+  updateTenantRoute,
+  deleteTenantRoute,
 ];

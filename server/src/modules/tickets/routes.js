@@ -1,11 +1,8 @@
 import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
 import {deleteRecord, getRecord, insertRecord, lockRecord} from '../../database/records.js';
-import {updateAssignedRecord} from '../../database/updateAssignedRecord.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
-import {insertWithCustomValues, mergeCustomValues} from '../customFields/values.js';
-import {assertActiveMembers} from '../directory/queries.js';
-import {insertTicket} from './insertTicket.js';
+import {insertWithCustomValues} from '../customFields/values.js';
 import {commentTable, TICKETS_BY_NUMBER, ticketTable, ticketWithCommentsTable} from './queries.js';
 import {
   commentCreateSchema,
@@ -16,9 +13,10 @@ import {
   ticketSchema,
   ticketUpdateSchema,
 } from './schemas.js';
-import {assertStatusChangeIsAllowed, assertTicketIsNotClosed} from './ticketRules.js';
+import {assertTicketIsNotClosed} from './ticketRules.js';
+import {createTicket, updateTicket} from './writeTicket.js';
 
-const listTickets = defineRoute({
+const listTicketsRoute = defineRoute({
   operationId: 'listTickets',
   summary: 'List tickets, newest first',
   method: 'get',
@@ -38,7 +36,7 @@ const listTickets = defineRoute({
   },
 });
 
-const getTicket = defineRoute({
+const getTicketRoute = defineRoute({
   operationId: 'getTicket',
   summary: 'Get a ticket with its comments',
   method: 'get',
@@ -48,7 +46,7 @@ const getTicket = defineRoute({
   handler: ({transaction, params}) => getRecord(transaction, ticketWithCommentsTable, params.id),
 });
 
-const createTicket = defineRoute({
+const createTicketRoute = defineRoute({
   operationId: 'createTicket',
   summary: 'Create a ticket with the next number',
   method: 'post',
@@ -60,11 +58,11 @@ const createTicket = defineRoute({
   changes: ['tickets'],
   handler: ({transaction, body}) =>
     insertWithCustomValues(transaction, 'tickets', body.customFields, () =>
-      insertTicket(transaction, body),
+      createTicket(transaction, body),
     ),
 });
 
-const updateTicket = defineRoute({
+const updateTicketRoute = defineRoute({
   operationId: 'updateTicket',
   summary: 'Change a ticket that is not closed',
   method: 'patch',
@@ -73,23 +71,10 @@ const updateTicket = defineRoute({
   body: ticketUpdateSchema,
   response: ticketSchema,
   changes: ['tickets'],
-  async handler({transaction, params, body}) {
-    const ticket = await lockRecord(transaction, ticketTable, params.id);
-    assertTicketIsNotClosed(ticket);
-    assertStatusChangeIsAllowed(ticket, body.status ?? ticket.status);
-    await assertActiveMembers(transaction, 'assigneeId', [body.assigneeId]);
-    const values = await mergeCustomValues(transaction, 'tickets', body);
-    return updateAssignedRecord(
-      transaction,
-      ticketWithCommentsTable,
-      ticket.id,
-      values,
-      'assigneeId',
-    );
-  },
+  handler: ({transaction, params, body}) => updateTicket(transaction, params.id, body),
 });
 
-const deleteTicket = defineRoute({
+const deleteTicketRoute = defineRoute({
   operationId: 'deleteTicket',
   summary: 'Delete a ticket with its comments',
   method: 'delete',
@@ -99,7 +84,7 @@ const deleteTicket = defineRoute({
   handler: ({transaction, params}) => deleteRecord(transaction, ticketTable, params.id),
 });
 
-const createTicketComment = defineRoute({
+const createTicketCommentRoute = defineRoute({
   operationId: 'createTicketComment',
   summary: 'Comment on a ticket that is not closed',
   method: 'post',
@@ -117,10 +102,10 @@ const createTicketComment = defineRoute({
 });
 
 export const routes = [
-  listTickets,
-  getTicket,
-  createTicket,
-  updateTicket,
-  deleteTicket,
-  createTicketComment,
+  listTicketsRoute,
+  getTicketRoute,
+  createTicketRoute,
+  updateTicketRoute,
+  deleteTicketRoute,
+  createTicketCommentRoute,
 ];

@@ -14,7 +14,7 @@ import {
   pathParameterArbitrary,
   UNKNOWN_ID,
 } from '../support/invalidRequests.js';
-import {operations, resolveSchema} from '../support/operations.js';
+import {operations, resolveSchema} from '../support/openApiOperations.js';
 import {startTestServer} from '../support/startTestServer.js';
 
 const RUN_OPTIONS = {

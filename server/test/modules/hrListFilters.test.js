@@ -2,13 +2,8 @@ import {beforeAll, expect, test} from 'vitest';
 import {uploadDocument} from '../support/documentFactories.js';
 import {createEmployee} from '../support/employeeFactories.js';
 import {createTenant, listFieldValues, readBody} from '../support/factories.js';
-import {
-  createLeaveRequest,
-  createRun,
-  createUnpaidLeave,
-  FEBRUARY,
-  MARCH,
-} from '../support/payrollFactories.js';
+import {createLeaveRequest, createUnpaidLeave} from '../support/leaveFactories.js';
+import {createRun, FEBRUARY, MARCH} from '../support/payrollFactories.js';
 
 let admin;
 

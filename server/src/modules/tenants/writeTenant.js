@@ -9,7 +9,7 @@ const ADMIN_ROLE_NAME = 'Tenant Admin';
  * Creates the tenant, its system role, the membership of `userId` and, unless it is that user's own
  * address, an invite for `adminEmail`. Returns the tenant's id.
  */
-export async function insertTenant(
+export async function createTenant(
   transaction,
   userId,
   {id = randomUUID(), name, currency, timeZone, parentTenantId, adminEmail},

@@ -7,8 +7,8 @@ import {queryAsOwner} from '../support/server.js';
 
 const openApi = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'));
 
-// These give a new record its id and refer to nothing.
-const NEW_RECORD_ID_FIELDS = ['id', 'newAccountId', 'newProjectId'];
+// These give a new record, or a choice within its own field, an id, and refer to nothing.
+const NEW_RECORD_ID_FIELDS = ['id', 'choices.id', 'newAccountId', 'newProjectId'];
 
 /** Returns the path of each id in `schema`, at any depth: a UUID, or a field named like an id. */
 function listIdFields(schema, path = []) {

@@ -107,10 +107,10 @@ export async function listOutdatedEmployees(transaction, run) {
     transaction,
     run,
   );
-  const {knownIds} = await transaction.queryRow(sql`
-    select array(select employee_id from payroll_omissions where run_id = ${run.id}) as "knownIds"`);
+  const {storedOmissionIds} = await transaction.queryRow(sql`
+    select array(select employee_id from payroll_omissions where run_id = ${run.id}) as "storedOmissionIds"`);
   const reportedIds = new Set([
-    ...knownIds,
+    ...storedOmissionIds,
     ...obsoletePayslips.map(payslip => payslip.employeeId),
   ]);
   const newOmissions = omissions.filter(

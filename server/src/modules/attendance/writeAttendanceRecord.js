@@ -119,7 +119,7 @@ export async function correctRecord(transaction, id, body, now) {
   return getRecord(transaction, attendanceTable, id);
 }
 
-export async function insertMissingRecord(transaction, {id, employeeId, ...body}, now) {
+export async function createMissingRecord(transaction, {id, employeeId, ...body}, now) {
   if (!(await findAttendanceEmployee(transaction, employeeId))) {
     throw new InvalidReferenceError('employeeId', employeeId, 'employee in this tenant and scope');
   }

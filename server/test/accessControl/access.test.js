@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {PERMISSION_MODULES} from '../../src/permissions.js';
 import {createMember, createTenant, readBody, setPlan} from '../support/factories.js';
-import {operations} from '../support/operations.js';
+import {operations} from '../support/openApiOperations.js';
 import {server} from '../support/server.js';
 
 const PUBLIC_OPERATIONS = [

@@ -2,7 +2,7 @@ import {findRecord, insertRecord, lockRecord, updateRecord} from '../../database
 import {InvalidReferenceError} from '../../errors.js';
 import {assertPermission} from '../../permissions.js';
 import {accountTable} from '../accounts/queries.js';
-import {insertProject} from '../projects/writeProject.js';
+import {createProject} from '../projects/writeProject.js';
 import {assertLeadIsConvertible} from './leadRules.js';
 import {leadTable} from './queries.js';
 import {recordStatusChange} from './writeLead.js';
@@ -27,7 +27,7 @@ function insertAccountFromLead(transaction, lead, {newAccountId, accountName}) {
 }
 
 /** `conversion` is the value of `leadConversionSchema`. Returns the converted lead. */
-export async function convertLeadRecord(transaction, id, conversion) {
+export async function convertLead(transaction, id, conversion) {
   const {accountId, projectName, newProjectId} = conversion;
   assertPermission(transaction.member, 'accounts:create');
   if (projectName) {
@@ -40,7 +40,7 @@ export async function convertLeadRecord(transaction, id, conversion) {
     ? await getReferencedAccount(transaction, accountId)
     : await insertAccountFromLead(transaction, lead, conversion);
   if (projectName) {
-    await insertProject(transaction, {id: newProjectId, name: projectName, accountId: account.id});
+    await createProject(transaction, {id: newProjectId, name: projectName, accountId: account.id});
   }
   await recordStatusChange(transaction, lead, 'converted');
   return updateRecord(transaction, leadTable, id, {

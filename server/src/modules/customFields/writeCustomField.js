@@ -81,7 +81,7 @@ function serializeChoices(type, offeredChoices, storedChoices = []) {
 }
 
 /** `values` match `customFieldCreateSchema`. The new field comes last. */
-export async function insertCustomField(transaction, {choices = [], ...values}) {
+export async function createCustomField(transaction, {choices = [], ...values}) {
   await acquireTenantLock(transaction, customFieldTable.name);
   const otherFields = await listCustomFields(transaction, values.collection);
   assertCountBelowLimit(otherFields, MAX_STORED_FIELD_COUNT, 'too_many_stored_custom_fields');
@@ -94,19 +94,19 @@ export async function insertCustomField(transaction, {choices = [], ...values}) 
 }
 
 async function vacatePosition(transaction, field, otherFields, position) {
-  const holder = otherFields.find(other => other.position === position);
-  if (!holder) {
+  const displacedField = otherFields.find(other => other.position === position);
+  if (!displacedField) {
     throw new InvalidFieldError(
       'position',
       'too_big',
       `position ${position} is beyond the last field`,
     );
   }
-  await updateRecord(transaction, customFieldTable, holder.id, {position: field.position});
+  await updateRecord(transaction, customFieldTable, displacedField.id, {position: field.position});
 }
 
 /** `values` match `customFieldUpdateSchema`. */
-export async function updateCustomFieldRecord(transaction, id, values) {
+export async function updateCustomField(transaction, id, values) {
   await acquireTenantLock(transaction, customFieldTable.name);
   const field = await getRecord(transaction, customFieldTable, id);
   const otherFields = (await listCustomFields(transaction, field.collection)).filter(

@@ -1,9 +1,9 @@
-import {insertRecord, updateRecord} from '../../database/records.js';
+import {getRecord, insertRecord, updateRecord} from '../../database/records.js';
 import {InvalidFieldError} from '../../errors.js';
 import {getOwnEmployeeId} from '../employees/employeeRules.js';
 import {acquireLeaveLock, getLeaveEmployee} from './leaveEmployees.js';
 import {createInsufficientBalanceError, presentLeaveRequest} from './leaveRules.js';
-import {leaveTable} from './queries.js';
+import {getLeaveRequest, leaveTable} from './queries.js';
 import {getWorkingDates} from './workingDates.js';
 
 function assertWithinEmployment({hireDate, terminationDate}, countedDates) {
@@ -74,4 +74,21 @@ export async function updateLeaveRequest(transaction, request, changes) {
     assertDaysAreAvailable(updatedRequest, employee.pendingDays.annual - previousAnnualDays);
   }
   return presentLeaveRequest(transaction.member, updatedRequest);
+}
+
+/** Takes the leave lock and returns the request, or throws the error that `findError` returns. */
+export async function lockRequestForAction(transaction, id, findError) {
+  await acquireLeaveLock(transaction);
+  const request = await getRecord(transaction, leaveTable, id);
+  const error = findError(transaction.member, request);
+  if (error) {
+    throw error;
+  }
+  return request;
+}
+
+/** Reads the request again, because a trigger changes the balance after the update has returned. */
+export async function changeStatus(transaction, id, values) {
+  await updateRecord(transaction, leaveTable, id, values);
+  return getLeaveRequest(transaction, id);
 }

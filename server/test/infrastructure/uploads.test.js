@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {createTenant, listFieldValues, readBody} from '../support/factories.js';
-import {startInstance, useInstance} from '../support/instances.js';
+import {startInstance, createInstanceClient} from '../support/instances.js';
 
 /** Makes every file stream open its file and then fail to write, as on a full disk. */
 function simulateFullDisk() {
@@ -19,7 +19,7 @@ test.each([100, 2_000_000])(
   'a full disk refuses an upload of %i bytes and keeps nothing',
   async sizeBytes => {
     const instance = await startInstance();
-    const admin = useInstance(instance, (await createTenant()).admin);
+    const admin = createInstanceClient(instance, (await createTenant()).admin);
     const employee = await readBody(
       admin.post('/employees', {fullName: 'Ann Example', hireDate: '2026-01-05'}),
     );
