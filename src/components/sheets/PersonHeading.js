@@ -9,7 +9,7 @@ export function PersonHeading({name, subtitle}) {
     <View style={styles.row}>
       <InitialsAvatar name={name} size={44} />
       <View style={styles.text}>
-        <AppText role="heading" variant="title" numberOfLines={2}>
+        <AppText role="heading" variant="title">
           {name}
         </AppText>
         <AppText variant="detail" tone="secondary">
