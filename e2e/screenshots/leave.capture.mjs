@@ -41,6 +41,11 @@ test('an approver', async ({openApp}) => {
   await tapButton(page, 'Close');
   await openTab(page, 'Everyone');
   await captureScreen(page, 'leave-all');
+  await tapButton(page, 'Request leave');
+  await tapButton(page, /^Employee: /);
+  await captureScreen(page, 'leave-employee-sheet');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Back');
 
   await selectMenuAction(page, 'Balances');
   await captureScreen(page, 'leave-balances');
