@@ -49,19 +49,26 @@ create function app.write_audit_record() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   omitted_columns text[] := array['tenant_id', 'id', 'created_at', 'updated_at'] || tg_argv;
-  old_row jsonb := to_jsonb(old);
-  new_row jsonb := to_jsonb(new);
-  full_row jsonb := coalesce(new_row, old_row);
-  record_id uuid := full_row ->> 'id';
-  row_tenant_id uuid := coalesce((full_row ->> 'tenant_id')::uuid, record_id);
+  row_tenant_id uuid;
+  full_row jsonb;
+  old_row jsonb;
+  new_row jsonb;
 begin
-  -- Rows that are deleted with their tenant leave no audit record.
+  if tg_table_name = 'tenants' then
+    row_tenant_id := old.id;
+  else
+    row_tenant_id := old.tenant_id;
+  end if;
+  -- Rows that are deleted with their tenant leave no audit record, so they are not converted to JSON.
   if tg_op = 'DELETE' then
     if not exists (select from tenants where id = row_tenant_id) then
       return null;
     end if;
   end if;
 
+  old_row := to_jsonb(old);
+  new_row := to_jsonb(new);
+  full_row := coalesce(new_row, old_row);
   old_row := old_row - omitted_columns;
   new_row := new_row - omitted_columns;
   if tg_op = 'UPDATE' then
@@ -78,7 +85,7 @@ begin
     tenant_id, table_name, record_id, action, old_values, new_values, subject_id, employee_id, record_name
   )
   values (
-    row_tenant_id, tg_table_name, record_id, lower(tg_op), old_row, new_row,
+    row_tenant_id, tg_table_name, old.id, lower(tg_op), old_row, new_row,
     (full_row ->> app.get_audit_subject_column(tg_table_name))::uuid,
     (full_row ->> 'employee_id')::uuid,
     app.get_audit_record_name(full_row)

@@ -86,6 +86,7 @@ create table lead_activities (
   check ((kind = 'note') = (text is not null))
 );
 create index on lead_activities (tenant_id, lead_id, sequence_number);
+create index on lead_activities (tenant_id, author_id);
 
 call app.protect_table('lead_activities');
 call app.audit_table('lead_activities');

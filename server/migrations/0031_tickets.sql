@@ -63,6 +63,7 @@ create table ticket_comments (
   foreign key (tenant_id, author_id) references memberships (tenant_id, user_id) on update cascade
 );
 create index on ticket_comments (tenant_id, ticket_id, sequence_number);
+create index on ticket_comments (tenant_id, author_id);
 
 call app.protect_table('ticket_comments');
 call app.audit_table('ticket_comments');

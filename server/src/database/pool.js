@@ -1,7 +1,7 @@
 import pg from 'pg';
 import {BatchingSocket} from './BatchingSocket.js';
 
-const CONNECTION_TIMEOUT_MS = 5000;
+export const CONNECTION_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 

@@ -1,7 +1,9 @@
+import {CONNECTION_TIMEOUT_MS} from './pool.js';
 import {translateConnectionError, translateQueryError} from './translateError.js';
 
 // Each connection keeps its prepared statements, so their number is bounded.
 const MAX_PREPARED_STATEMENT_COUNT = 1000;
+const LONG_STATEMENT_TIMEOUT_MS = 10 * 60 * 1000;
 const statementNames = new Map();
 
 function getStatementName(text) {
@@ -19,6 +21,8 @@ class Transaction {
   rollbackCallbacks = [];
   #client;
   #enqueuedResult;
+  /** Overrides the pool's `query_timeout` when it is set. */
+  #queryTimeoutMs;
 
   constructor(client, isReadOnly) {
     this.#client = client;
@@ -29,7 +33,12 @@ class Transaction {
   async #sendStatement({text, values}, {isPrepared = true} = {}) {
     const [, result] = await Promise.all([
       this.#enqueuedResult,
-      this.#client.query({name: isPrepared ? getStatementName(text) : undefined, text, values}),
+      this.#client.query({
+        name: isPrepared ? getStatementName(text) : undefined,
+        text,
+        values,
+        query_timeout: this.#queryTimeoutMs,
+      }),
     ]);
     return result;
   }
@@ -46,6 +55,17 @@ class Transaction {
   enqueue(statement) {
     this.#enqueuedResult = this.#sendStatement(statement);
     this.#enqueuedResult.catch(() => {});
+  }
+
+  /** Gives the remaining statements and the commit at least LONG_STATEMENT_TIMEOUT_MS each. */
+  async extendStatementTimeout() {
+    const {timeoutMs} = await this.queryRow({
+      text: `select set_config('statement_timeout', timeout_ms::text, true), timeout_ms as "timeoutMs"
+        from pg_settings, greatest(setting::integer, $1) as timeout_ms
+        where name = 'statement_timeout'`,
+      values: [LONG_STATEMENT_TIMEOUT_MS],
+    });
+    this.#queryTimeoutMs = timeoutMs + CONNECTION_TIMEOUT_MS;
   }
 
   /** With `{isPrepared: false}`, PostgreSQL plans the statement for its values every time. */

@@ -2,6 +2,8 @@ import axios from 'axios';
 import {RequestError} from './RequestError';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
+/** Exceeds the 10 minutes that the server allows for deleting a tenant or an account. */
+export const DELETION_TIMEOUT_MS = 11 * 60 * 1000;
 
 function throwTransportError({code, message}) {
   const isTimeout = code === 'ECONNABORTED' || code === 'ETIMEDOUT';

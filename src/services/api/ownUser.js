@@ -1,5 +1,6 @@
 import {useQuery} from '@tanstack/react-query';
 import {useProfile, useUserSession} from '../../context/UserSessionContext';
+import {DELETION_TIMEOUT_MS} from './createHttpClient';
 import {buildCacheOptions, buildQueryState} from './hooks/queryState';
 import {useResourceQuery} from './hooks/useResourceQuery';
 import {useProfileUpdate, useWaitingUpdates} from './profileWrites';
@@ -56,6 +57,9 @@ export function useOwnUserWrites() {
   return {
     signOutEverywhere: () =>
       api.sendRequest({method: 'delete', path: '/me/sessions'}).then(signOut),
-    deleteAccount: () => api.sendRequest({method: 'delete', path: '/me'}).then(signOut),
+    deleteAccount: () =>
+      api
+        .sendRequest({method: 'delete', path: '/me', timeoutMs: DELETION_TIMEOUT_MS})
+        .then(signOut),
   };
 }

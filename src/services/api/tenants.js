@@ -1,5 +1,6 @@
 import {useTenant} from '../../context/TenantContext';
 import {useUserSession} from '../../context/UserSessionContext';
+import {DELETION_TIMEOUT_MS} from './createHttpClient';
 import {useOnlineWrite} from './hooks/useOnlineWrite';
 import {useResourceQuery} from './hooks/useResourceQuery';
 import {useProfileUpdate, useWaitingUpdates} from './profileWrites';
@@ -47,7 +48,13 @@ export function useTenantWrites() {
     /** @param {Schemas['TenantDelete']} body */
     deleteTenant: (tenantId, body) =>
       api
-        .sendRequest({method: 'delete', path: '/tenant', tenantId, body})
+        .sendRequest({
+          method: 'delete',
+          path: '/tenant',
+          tenantId,
+          body,
+          timeoutMs: DELETION_TIMEOUT_MS,
+        })
         .then(profile.refreshProfile),
     /** @param {import('./schema').operations['leaveTenant']['parameters']['query']} [query] */
     leaveTenant: (tenantId, query) =>

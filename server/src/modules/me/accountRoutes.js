@@ -100,6 +100,7 @@ const deleteOwnAccountRoute = defineRoute({
   access: 'user',
   async handler({transaction, session, dependencies: {liveUpdates}}) {
     await assertIsNotLastAdmin(transaction, session.userId);
+    await transaction.extendStatementTimeout();
     const tenantIds = await anonymizeUser(transaction, session.userId);
     transaction.afterCommit(() => {
       liveUpdates.disconnectUser(session.userId);

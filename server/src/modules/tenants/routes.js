@@ -97,6 +97,7 @@ const deleteTenantRoute = defineRoute({
   allowsExpiredPlan: true,
   async handler({transaction, member: {tenantId}, body, dependencies}) {
     assertNameMatches(await getTenant(transaction, tenantId), body.name);
+    await transaction.extendStatementTimeout();
     await deleteTenant(transaction);
     transaction.afterCommit(() => dependencies.liveUpdates.disconnectTenant(tenantId));
     transaction.afterCommit(() => deleteDocumentFiles(dependencies, tenantId));
