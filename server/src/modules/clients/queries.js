@@ -12,7 +12,7 @@ export async function listTenantOverviews(transaction, {userId, sessionId}) {
     select tenants.id as "tenantId", ${tenantColumns},
       counts.open_ticket_count as "openTicketCount", counts.waiting_approval_count as "waitingApprovalCount"
     from own_memberships
-    cross join app.count_waiting_work(${sessionId}, own_memberships.tenant_id) as counts
+    cross join app.count_pending_work(${sessionId}, own_memberships.tenant_id) as counts
     join tenants on tenants.id = own_memberships.tenant_id
     order by tenants.name, tenants.id`);
   // Parsing drops the tenant's settings.

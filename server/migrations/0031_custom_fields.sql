@@ -1,4 +1,5 @@
 -- Fields that a tenant adds to its records. A field is archived and never deleted, so no value loses its meaning.
+-- A record's custom_fields column holds its values by field id. An empty value has no key.
 
 create table custom_fields (
   tenant_id uuid not null default app.get_tenant_id() references tenants on delete cascade,
@@ -25,12 +26,3 @@ create policy tenant_insert on custom_fields for insert to firmstead_app
   with check (tenant_id = (select app.get_permitted_tenant_id('tenant:edit')));
 create policy tenant_update on custom_fields for update to firmstead_app
   using (tenant_id = (select app.get_permitted_tenant_id('tenant:edit')));
-
--- Values by field id. An empty value has no key.
-alter table employees add column custom_fields jsonb not null default '{}';
-alter table leads add column custom_fields jsonb not null default '{}';
-alter table accounts add column custom_fields jsonb not null default '{}';
-alter table projects add column custom_fields jsonb not null default '{}';
-alter table tickets add column custom_fields jsonb not null default '{}';
-alter table assets add column custom_fields jsonb not null default '{}';
-grant update (custom_fields) on assets to firmstead_app;

@@ -6,6 +6,7 @@ create table accounts (
   contact_email text check (contact_email = lower(contact_email)),
   contact_phone text not null default '',
   created_from_lead_id uuid,
+  custom_fields jsonb not null default '{}',
   created_at timestamptz(3) not null default app.get_current_time(),
   updated_at timestamptz(3) not null default app.get_current_time(),
   search_text text not null generated always as (

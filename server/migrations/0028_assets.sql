@@ -9,6 +9,7 @@ create table assets (
   condition text not null default 'good' check (condition in ('good', 'repair', 'retired')),
   assigned_employee_id uuid,
   created_by text not null default app.get_user_id(),
+  custom_fields jsonb not null default '{}',
   created_at timestamptz(3) not null default app.get_current_time(),
   updated_at timestamptz(3) not null default app.get_current_time(),
   is_assigned boolean not null generated always as (assigned_employee_id is not null) stored,
@@ -38,7 +39,7 @@ call app.create_module_policies('assets', 'assets',
     or created_by = any ((select app.get_scoped_user_ids('assets'))::text[])$$);
 -- The holder changes only through asset_events.
 revoke update on assets from firmstead_app;
-grant update (tag, name, category, serial_number, notes, condition, updated_at) on assets to firmstead_app;
+grant update (tag, name, category, serial_number, notes, condition, custom_fields, updated_at) on assets to firmstead_app;
 
 create table asset_events (
   tenant_id uuid not null default app.get_tenant_id() references tenants on delete cascade,

@@ -1,4 +1,4 @@
--- Stored responses for Idempotency-Key, and the live update adapter's table.
+-- Stored responses for Idempotency-Key.
 
 -- tenant_id is the nil UUID for a request outside any tenant.
 create table idempotency_keys (
@@ -27,22 +27,3 @@ begin
     where tenant_id = key_tenant_id and user_id = app.get_user_id() and key = key_value;
 end
 $$;
-
--- These two tables have no foreign key to tenants, so no cascade reaches them.
-create function app.delete_tenant_bookkeeping() returns trigger
-language plpgsql security definer set search_path = public, pg_temp as $$
-begin
-  delete from audit_records where tenant_id = old.id;
-  delete from idempotency_keys where tenant_id = old.id;
-  return null;
-end
-$$;
-create trigger delete_tenant_bookkeeping after delete on tenants
-for each row execute function app.delete_tenant_bookkeeping();
-
--- Defined by @socket.io/postgres-adapter for messages over the NOTIFY size limit.
-create table socket_io_attachments (
-  id bigserial unique,
-  created_at timestamptz default now(),
-  payload bytea
-);

@@ -9,6 +9,7 @@ create table tickets (
   priority text not null default 'med' check (priority in ('low', 'med', 'high')),
   status text not null default 'open' check (status in ('open', 'inProgress', 'resolved', 'closed')),
   created_by text not null default app.get_user_id(),
+  custom_fields jsonb not null default '{}',
   created_at timestamptz(3) not null default app.get_current_time(),
   updated_at timestamptz(3) not null default app.get_current_time(),
   is_open boolean not null generated always as (status in ('open', 'inProgress')) stored,

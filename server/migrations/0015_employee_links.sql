@@ -1,8 +1,6 @@
 -- Keeps memberships.employee_id on the employee who has the member's e-mail address.
 -- The triggers lock the tenant's row, so a concurrent invite and new employee see each other.
 
-create index on users (email);
-
 -- Null for a user whose address the identity provider has not verified.
 create function app.get_membership_email(membership memberships) returns text
 language sql stable

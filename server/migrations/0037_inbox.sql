@@ -134,5 +134,3 @@ where payslips.tenant_id = (select app.get_permitted_tenant_id('payroll:view'))
   and payslips.employee_id = (select app.get_employee_id())
   and payroll_runs.status = 'finalised';
 grant select on own_finalised_payslips to firmstead_app;
-
-create index on leads (tenant_id, owner_id, open_follow_up_date) where open_follow_up_date is not null;

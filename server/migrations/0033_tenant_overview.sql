@@ -1,7 +1,7 @@
 -- What waits for the user in one of their tenants. It counts as the restricted role in that tenant's
 -- request context, so the policies apply the user's role and scope there.
 -- A count is null without the permission. The transaction keeps the context of the last call.
-create function app.count_waiting_work(
+create function app.count_pending_work(
   session_id uuid, work_tenant_id uuid, out open_ticket_count bigint, out waiting_approval_count bigint
 )
 language plpgsql set role = firmstead_app as $$

@@ -1,16 +1,3 @@
--- Client tenants, the days left of a plan, and plan orders.
-
--- Clients are one level deep.
-alter table tenants add constraint client_cannot_manage_clients check (parent_tenant_id is null or not manages_clients);
-
--- The days, today included, until the plan's status changes. Null when it no longer changes.
-create function app.count_plan_days_left(expires_on date, today date) returns integer
-language sql immutable
-return case app.get_plan_status(expires_on, today)
-  when 'active' then expires_on - today + 1
-  when 'grace' then expires_on + 7 - today + 1
-end;
-
 create table plan_orders (
   tenant_id uuid not null default app.get_tenant_id() references tenants on delete cascade,
   id uuid not null default gen_random_uuid(),

@@ -1,8 +1,3 @@
--- A label is free text that groups records, such as a category. Labels with the same key are one label.
-create function app.build_label_key(label text) returns text
-language sql immutable parallel safe
-return lower(normalize(label) collate "und-x-icu");
-
 create table documents (
   tenant_id uuid not null default app.get_tenant_id() references tenants on delete cascade,
   id uuid not null default gen_random_uuid(),

@@ -1,6 +1,6 @@
 -- Amounts are stored without a currency, so the tenant's currency is fixed once it holds one.
 -- Its callers are definer functions, because the member may be unable to see those amounts.
-create function app.holds_amounts(amount_tenant_id uuid) returns boolean
+create function app.has_amounts(amount_tenant_id uuid) returns boolean
 language sql stable
 return exists (
     select from employee_pay
@@ -12,7 +12,7 @@ return exists (
 
 create function app.is_currency_locked() returns boolean
 language sql stable security definer set search_path = public, pg_temp
-return app.holds_amounts(app.get_permitted_tenant_id('tenant:view'));
+return app.has_amounts(app.get_permitted_tenant_id('tenant:view'));
 
 create function app.refuse_currency_change() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
@@ -20,7 +20,7 @@ begin
   -- An uncommitted insert holds a key-share lock on its tenant, so this waits for it.
   perform from tenants where id = old.id for update;
 
-  if app.holds_amounts(old.id) then
+  if app.has_amounts(old.id) then
     call app.raise_conflict('currency_locked', format('tenant %s holds amounts in currency "%s"', old.id, old.currency));
   end if;
   return new;

@@ -7,6 +7,7 @@ create table projects (
   status text not null default 'planned' check (status in ('planned', 'active', 'onHold', 'done')),
   due_date date,
   created_by text not null default app.get_user_id(),
+  custom_fields jsonb not null default '{}',
   created_at timestamptz(3) not null default app.get_current_time(),
   updated_at timestamptz(3) not null default app.get_current_time(),
   is_open boolean not null generated always as (status <> 'done') stored,

@@ -21,6 +21,8 @@ create table audit_records (
 );
 create index on audit_records (tenant_id, actor_id, table_name, action, at, id);
 create index on audit_records (tenant_id, subject_id, at, id);
+-- Finds the audit records of an address's invites, also in tenants that it never joined.
+create index on audit_records ((new_values ->> 'invited_email')) where table_name = 'memberships';
 
 call app.protect_table('audit_records');
 revoke insert, update, delete on audit_records from firmstead_app;

@@ -1,15 +1,3 @@
--- Lets an editor move a row that they can reach out of their own scope. It reaches no further rows.
-create procedure app.create_handover_policy(table_name regclass, module text)
-language plpgsql as $$
-begin
-  execute format(
-    'create policy %I on %s for update to firmstead_app using (false)
-       with check (tenant_id = (select app.get_permitted_tenant_id(%L)))',
-    module || '_handover', table_name, module || ':edit'
-  );
-end
-$$;
-
 -- The last 9 digits, so that a number matches with or without its country code or trunk prefix.
 -- Null for text with fewer than 5 digits.
 create function app.build_phone_key(phone text) returns text
@@ -30,6 +18,7 @@ create table leads (
   owner_id text not null default app.get_user_id(),
   converted_account_id uuid,
   created_by text not null default app.get_user_id(),
+  custom_fields jsonb not null default '{}',
   created_at timestamptz(3) not null default app.get_current_time(),
   updated_at timestamptz(3) not null default app.get_current_time(),
   -- Stored columns, because an expression cannot use an index under row-level security.
@@ -54,6 +43,7 @@ create index on leads (tenant_id, owner_id);
 create index on leads (tenant_id, created_by);
 create index on leads (tenant_id, converted_account_id) where converted_account_id is not null;
 create index on leads (tenant_id, open_follow_up_date) where open_follow_up_date is not null;
+create index on leads (tenant_id, owner_id, open_follow_up_date) where open_follow_up_date is not null;
 create index on leads (tenant_id, email) where email is not null;
 create index on leads (tenant_id, phone_key) where phone_key is not null;
 create index on leads using gin (tenant_id, search_text gin_trgm_ops);
