@@ -21,6 +21,7 @@ test('audit log', async ({openApp}) => {
   await tapButton(page, 'Close');
   await tapButton(page, 'Filter');
   await page.getByRole('combobox', {name: 'Action'}).selectOption('Changed');
+  await page.getByRole('combobox', {name: 'Module'}).selectOption('Payroll');
   await captureScreen(page, 'audit-filter');
   await tapButton(page, 'Apply');
   await captureScreen(page, 'audit-changes');
