@@ -56,7 +56,6 @@ test('states of a list', async ({backend, openApp}) => {
   await page.route(url => url.pathname === '/tickets', answerWithOutage);
   await signIn(page, admin.email);
   await openModule(page, 'Tasks');
-  await captureScreen(page, 'list-loading', {isLoading: true});
 
   await page.route(isTaskList, answerWithOutage);
   await openTab(page, 'Done');
