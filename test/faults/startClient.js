@@ -26,6 +26,7 @@ export async function startClient({apiUrl, rows, onProblem}) {
     connectivity: {store: createStore({isOnline: true})},
     httpClient,
     storage,
+    fileStorage: {deleteDownloads: async () => {}},
     onProblem,
   });
   await session.startSession();

@@ -112,7 +112,7 @@ describe('as the admin of the demo organisation', () => {
     ['Tickets', 'Filter', 'Filter'],
     ['Ledger', 'Filter', 'Filter'],
     ['Payroll', /^New/, /^New/],
-    ['Holidays', /^Add/, /holiday/],
+    ['Holidays', 'New holiday', 'New holiday'],
     ['TaskForm', /^Assignee/, 'Assignee'],
     ['CreateOrganisation', /^Currency/, 'Currency'],
   ])('renders the sheet that %s opens from %s', async (screenName, buttonName, sheetTitle) => {
