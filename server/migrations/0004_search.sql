@@ -16,6 +16,13 @@ return array(
   where word <> ''
 );
 
+-- A separate LIKE for each pattern, because LIKE ALL cannot use an index.
+create function app.build_like_condition(patterns text[]) returns text
+language sql stable parallel safe
+return (
+  select coalesce(string_agg(format('search_text like %L', pattern), ' and '), 'true') from unnest(patterns) as pattern
+);
+
 -- LIKE cannot use an index under row-level security, so this definer function reads the
 -- (tenant_id, search_text) index and applies the permission and the scope itself. It takes the scope
 -- from the table's view policy.
@@ -39,12 +46,47 @@ begin
   end if;
   execute format(
     'select array(select id from %s where tenant_id = $1 and %s and %s limit $2)',
-    table_name,
-    (select string_agg(format('search_text like %L', pattern), ' and ') from unnest(patterns) as pattern),
-    scope_condition
+    table_name, app.build_like_condition(patterns), scope_condition
   )
   into match_ids
   using app.get_permitted_tenant_id(module || ':view'), max_match_count + 1;
   return case when cardinality(match_ids) <= max_match_count then match_ids end;
+end
+$$;
+
+-- The ids of the first max_match_count matches in a sort order, for a caller with scope 'all'.
+-- A frequent term is found among the first rows. Any other is read from the trigram index and sorted,
+-- because its matches may all be late in the order, as those of "zim" are in a list by name.
+create function app.find_first_search_match_ids(
+  table_name regclass, module text, patterns text[], order_columns text[], is_descending boolean, max_match_count integer
+) returns uuid[]
+language plpgsql stable security definer set search_path = public, pg_temp as $$
+declare
+  first_row_count constant integer := 500;
+  permitted_tenant_id uuid := case when app.has_full_scope(module) then app.get_permitted_tenant_id(module || ':view') end;
+  like_condition text := app.build_like_condition(patterns);
+  order_clause text := (
+    select string_agg(quote_ident(column_name) || case when is_descending then ' desc' else '' end, ', ')
+    from unnest(order_columns) as column_name
+  );
+  match_ids uuid[];
+begin
+  execute format(
+    'select array(
+       select id from (select * from %1$s where tenant_id = $1 order by %3$s limit $3) as first_rows
+       where %2$s order by %3$s limit $2)',
+    table_name, like_condition, order_clause
+  )
+  into match_ids using permitted_tenant_id, max_match_count, first_row_count;
+
+  if cardinality(match_ids) < max_match_count then
+    -- OFFSET keeps the planner from scanning in sort order.
+    execute format(
+      'select array(select id from (select * from %s where tenant_id = $1 and %s offset 0) as matches order by %s limit $2)',
+      table_name, like_condition, order_clause
+    )
+    into match_ids using permitted_tenant_id, max_match_count;
+  end if;
+  return match_ids;
 end
 $$;

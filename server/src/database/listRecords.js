@@ -28,12 +28,20 @@ function buildCursorCondition(orderColumns, direction, cursor) {
 
 /**
  * Returns one keyset page as `{items, nextCursor}`.
- * @param {{limit: number, cursor?: string, search?: string, order: import('./orders.js').Order, conditions?: object[]}} options
+ * @param {{limit: number, cursor?: string, search?: string, order: import('./orders.js').Order, conditions?: object[], isPrepared?: boolean}} options
  */
 export async function listRecords(
   transaction,
   table,
-  {limit, cursor, search, order, conditions = []},
+  {
+    limit,
+    cursor,
+    search,
+    order,
+    conditions = [],
+    // The best index for a filter or a scope depends on how many rows its value matches.
+    isPrepared = conditions.length === 0 && getScope(transaction.member, table.module) === 'all',
+  },
 ) {
   const orderColumns = order.columns.map(column => `${table.name}.${column}`);
   const allConditions = [await buildListCondition(transaction, table, conditions, search)];
@@ -41,9 +49,6 @@ export async function listRecords(
     allConditions.push(buildCursorCondition(orderColumns, order.direction, cursor));
   }
 
-  // The best index for a filter or a scope depends on how many rows its value matches.
-  const isPrepared =
-    conditions.length === 0 && getScope(transaction.member, table.module) === 'all';
   // The limit is a literal, because a generic plan takes a parameter for a tenth of the rows.
   const statement = sql`
     select ${table.columns} from ${raw(table.name)}

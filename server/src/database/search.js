@@ -11,6 +11,16 @@ export async function buildSearchCondition(transaction, table, search) {
     : sql`coalesce(${raw(table.name)}.search_text like all(${patterns}::text[]), false)`;
 }
 
+/** Matches only the first `rowCount` matches in `order`. The member needs scope "all". */
+export async function buildFirstMatchesCondition(transaction, table, {search, order, rowCount}) {
+  const {matchIds} = await transaction.queryRow(sql`
+    select app.find_first_search_match_ids(
+      ${table.name}, ${table.module}, app.build_search_patterns(${search}),
+      ${order.columns}, ${order.direction === 'desc'}, ${rowCount}
+    ) as "matchIds"`);
+  return sql`${raw(table.name)}.id = any(${matchIds}::uuid[])`;
+}
+
 /** Matches the SQL expression `searchText` without an index, for rows that are few or already narrowed. */
 export function buildUnindexedSearchCondition(searchText, search) {
   return sql`${searchText} like all ((select app.build_search_patterns(${search}))::text[])`;

@@ -1,5 +1,7 @@
 import {listRecords} from '../../database/listRecords.js';
 import {BY_NAME, NEWEST_FIRST} from '../../database/orders.js';
+import {buildFirstMatchesCondition} from '../../database/search.js';
+import {getScope} from '../../permissions.js';
 import {accountTable} from '../accounts/queries.js';
 import {accountSchema} from '../accounts/schemas.js';
 import {assetTable} from '../assets/queries.js';
@@ -34,8 +36,26 @@ export const SEARCH_SOURCES = [
   {table: assetTable, order: BY_NAME, schema: assetListItemSchema},
 ];
 
+async function listFirstMatches(transaction, table, {search, order}) {
+  if (getScope(transaction.member, table.module) !== 'all') {
+    return listRecords(transaction, table, {limit: GROUP_SIZE, search, order});
+  }
+  // The extra row tells `listRecords` that a next page exists.
+  const condition = await buildFirstMatchesCondition(transaction, table, {
+    search,
+    order,
+    rowCount: GROUP_SIZE + 1,
+  });
+  return listRecords(transaction, table, {
+    limit: GROUP_SIZE,
+    order,
+    conditions: [condition],
+    isPrepared: true,
+  });
+}
+
 export async function searchSource(transaction, {table, order, presentRecord}, search) {
-  const page = await listRecords(transaction, table, {limit: GROUP_SIZE, search, order});
+  const page = await listFirstMatches(transaction, table, {search, order});
   const items = presentRecord
     ? page.items.map(record => presentRecord(transaction.member, record))
     : page.items;
