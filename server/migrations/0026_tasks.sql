@@ -23,7 +23,8 @@ create table tasks (
 create index on tasks (tenant_id, created_at, id);
 create index on tasks (tenant_id, due_sort_date, created_at, id);
 create index on tasks (tenant_id, due_date) where due_date is not null;
-create index on tasks (tenant_id, is_open, due_sort_date, created_at, id);
+-- The policy reads the included columns, so counting open tasks reads no table rows.
+create index on tasks (tenant_id, is_open, due_sort_date, created_at, id) include (assignee_id, created_by);
 create index on tasks (tenant_id, assignee_id, is_open, due_sort_date, created_at, id);
 create index on tasks (tenant_id, project_id, is_open, due_sort_date, created_at, id);
 create index on tasks (tenant_id, created_by);

@@ -20,7 +20,8 @@ create table tickets (
   foreign key (tenant_id, assignee_id) references memberships (tenant_id, user_id) on update cascade,
   foreign key (tenant_id, created_by) references memberships (tenant_id, user_id) on update cascade
 );
-create index on tickets (tenant_id, is_open, number);
+-- The policy reads the included columns, so counting open tickets reads no table rows.
+create index on tickets (tenant_id, is_open, number) include (assignee_id, created_by);
 create index on tickets (tenant_id, account_id, number);
 create index on tickets (tenant_id, assignee_id, number);
 create index on tickets (tenant_id, created_by, number);
