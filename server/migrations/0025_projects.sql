@@ -50,9 +50,10 @@ $$;
 
 call app.protect_table('projects');
 call app.audit_table('projects');
+-- Without the inner sub-select, the planner calls the function to estimate the array's length.
 call app.create_module_policies('projects', 'projects',
   $$created_by = any ((select app.get_scoped_user_ids('projects'))::text[])
-    or id in (select unnest(app.list_scoped_project_ids()))$$);
+    or id in (select unnest((select app.list_scoped_project_ids())))$$);
 
 call app.protect_table('project_members');
 call app.audit_table('project_members');

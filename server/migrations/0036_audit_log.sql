@@ -28,6 +28,7 @@ return array(
 
 -- For scope 'own' or 'team', the subject's own policies decide. The sub-selects are not in a function,
 -- which would evaluate those policies' settings again for each audit record.
+-- They are not EXISTS, which the planner would turn into a hash of every subject in scope.
 -- Payslips are absent on purpose: their audit records hold the figures of drafts.
 create policy audit_view on audit_records for select to firmstead_app
   using (
@@ -35,17 +36,17 @@ create policy audit_view on audit_records for select to firmstead_app
     and (
       table_name = any ((select app.list_unscoped_audit_tables())::text[])
       or case
-        when table_name = 'assets' then exists (select from assets where id = subject_id)
-        when table_name = 'attendance_records' then exists (select from attendance_records where id = subject_id)
-        when table_name = 'documents' then exists (select from documents where id = subject_id)
-        when table_name = 'employee_pay' then exists (select from employee_pay where id = subject_id)
-        when table_name = 'employees' then exists (select from employees where id = subject_id)
-        when table_name in ('leads', 'lead_activities') then exists (select from leads where id = subject_id)
-        when table_name = 'leave_balance_entries' then exists (select from leave_employees where id = subject_id)
-        when table_name = 'leave_requests' then exists (select from leave_requests where id = subject_id)
-        when table_name in ('projects', 'project_members') then exists (select from projects where id = subject_id)
-        when table_name = 'tasks' then exists (select from tasks where id = subject_id)
-        when table_name in ('tickets', 'ticket_comments') then exists (select from tickets where id = subject_id)
+        when table_name = 'assets' then (select true from assets where id = subject_id)
+        when table_name = 'attendance_records' then (select true from attendance_records where id = subject_id)
+        when table_name = 'documents' then (select true from documents where id = subject_id)
+        when table_name = 'employee_pay' then (select true from employee_pay where id = subject_id)
+        when table_name = 'employees' then (select true from employees where id = subject_id)
+        when table_name in ('leads', 'lead_activities') then (select true from leads where id = subject_id)
+        when table_name = 'leave_balance_entries' then (select true from leave_employees where id = subject_id)
+        when table_name = 'leave_requests' then (select true from leave_requests where id = subject_id)
+        when table_name in ('projects', 'project_members') then (select true from projects where id = subject_id)
+        when table_name = 'tasks' then (select true from tasks where id = subject_id)
+        when table_name in ('tickets', 'ticket_comments') then (select true from tickets where id = subject_id)
         else false
       end
     )

@@ -1,6 +1,8 @@
 import sql, {join, raw} from 'sql-template-tag';
 import {getScope} from '../permissions.js';
 
+const LARGE_SCOPE_ROW_COUNT = 1000;
+
 /**
  * The tenant and scope condition of `table`. Row-level security enforces the same rule; stating it
  * in the statement too lets the planner use the indexes on the owner columns.
@@ -11,6 +13,21 @@ export function buildAccessCondition(member, table) {
     return tenantCondition;
   }
   return sql`${tenantCondition} and (${table.buildScopeCondition(member)})`;
+}
+
+/**
+ * Whether the member's scope holds so many rows of `table` that a scan in sort order fills a page
+ * sooner than reading them all. A table may define `selectScopedRows` as a cheaper way to count them.
+ */
+export async function hasLargeScope(transaction, table) {
+  const {member} = transaction;
+  const scopedRows =
+    table.selectScopedRows?.(member) ??
+    sql`select from ${raw(table.name)} where ${buildAccessCondition(member, table)}`;
+  const {isLarge} = await transaction.queryRow(
+    sql`select exists (${scopedRows} offset ${raw(String(LARGE_SCOPE_ROW_COUNT))}) as "isLarge"`,
+  );
+  return isLarge;
 }
 
 function listScopedUserIds(member, module) {

@@ -1,6 +1,6 @@
 import sql, {join, raw} from 'sql-template-tag';
 import {buildPage, decodeCursor} from '../../database/cursor.js';
-import {buildAccessCondition} from '../../database/scope.js';
+import {buildAccessCondition, hasLargeScope} from '../../database/scope.js';
 import {hasFullScope, hasPermission} from '../../permissions.js';
 import {AUDITED_TABLES} from './auditedTables.js';
 import {AUDIT_ACTIONS} from './schemas.js';
@@ -36,11 +36,26 @@ function selectScopedSubjectIds(member, tableName) {
   }
 }
 
+/** Whether a page reads the audit records of `tableName` newest first, and not subject by subject. */
+function isReadInOrder(transaction, tableName) {
+  const {module, scopeTable} = AUDITED_TABLES[tableName];
+  const permission = `${module}:view`;
+  if (hasFullScope(transaction.member, permission)) {
+    return true;
+  }
+  return (
+    scopeTable &&
+    hasPermission(transaction.member, permission) &&
+    hasLargeScope(transaction, scopeTable)
+  );
+}
+
 /**
  * The statements whose union holds the page. Row-level security decides what is visible; these
  * only lead the planner to index ranges that hold few other rows.
  */
-function buildCandidateQueries(member, {recordId, module, action, limit, ...filters}) {
+async function buildCandidateQueries(transaction, {recordId, module, action, limit, ...filters}) {
+  const {member} = transaction;
   const actions = action ? [action] : AUDIT_ACTIONS;
   const tableNames = Object.keys(AUDITED_TABLES).filter(
     name => !module || AUDITED_TABLES[name].module === module,
@@ -61,24 +76,27 @@ function buildCandidateQueries(member, {recordId, module, action, limit, ...filt
   if (recordId) {
     return [selectForSubjects(sql`array[${recordId}::uuid]`, tableNames)];
   }
-  const isUnscoped = name => hasFullScope(member, `${AUDITED_TABLES[name].module}:view`);
-  const unscopedQuery = sql`
+  const areReadInOrder = await Promise.all(
+    tableNames.map(name => isReadInOrder(transaction, name)),
+  );
+  const orderedTableNames = tableNames.filter((name, index) => areReadInOrder[index]);
+  const orderedQuery = sql`
     select newest.*
-    from unnest(${tableNames.filter(isUnscoped)}::text[]) as range_table_name,
+    from unnest(${orderedTableNames}::text[]) as range_table_name,
       unnest(${actions}::text[]) as range_action,
       lateral (${selectNewest(sql`table_name = range_table_name and action = range_action`)}) as newest`;
-  const scopedQueries = tableNames
-    .filter(name => !isUnscoped(name))
+  const subjectQueries = tableNames
+    .filter(name => !orderedTableNames.includes(name))
     .flatMap(name => {
       const subjectIds = selectScopedSubjectIds(member, name);
       return subjectIds ? [selectForSubjects(subjectIds, [name])] : [];
     });
-  return [unscopedQuery, ...scopedQueries];
+  return [orderedQuery, ...subjectQueries];
 }
 
 /** Returns one keyset page of audit records, newest first, as `{items, nextCursor}`. */
 export async function listAuditRecords(transaction, query) {
-  const candidateQueries = buildCandidateQueries(transaction.member, query);
+  const candidateQueries = await buildCandidateQueries(transaction, query);
   const rows = await transaction.queryRows(sql`
     select id, at, actor_id as "actorId", action, table_name as "tableName", subject_id as "subjectId",
       record_name as "recordName", employee_id as "employeeId",

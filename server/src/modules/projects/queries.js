@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import {selectFields} from '../../database/records.js';
-import {buildUserScopeCondition} from '../../database/scope.js';
+import {buildUserScopeCondition, hasLargeScope} from '../../database/scope.js';
+import {getScope} from '../../permissions.js';
 import {selectDirectoryName} from '../directory/nameDirectories.js';
 
 const membersOfProject = sql`
@@ -11,6 +12,12 @@ const membersOfProject = sql`
 const tasksOfProject = sql`
   from tasks where (tasks.tenant_id, tasks.project_id) = (projects.tenant_id, projects.id)`;
 
+const scopedProjectIds = sql`(select app.list_scoped_project_ids())`;
+
+function buildCreatorCondition(member) {
+  return buildUserScopeCondition(member, 'projects', ['projects.created_by']);
+}
+
 export const projectTable = {
   name: 'projects',
   module: 'projects',
@@ -20,10 +27,28 @@ export const projectTable = {
     array(select user_id ${membersOfProject} order by user_id collate "C") as "memberIds",
     (select count(*) ${tasksOfProject}) as "taskCount",
     (select count(*) ${tasksOfProject} and not tasks.is_open) as "doneTaskCount"`,
-  buildScopeCondition: member => sql`
-    ${buildUserScopeCondition(member, 'projects', ['projects.created_by'])}
-    or projects.id = any((select app.list_scoped_project_ids())::uuid[])`,
+  buildScopeCondition: member =>
+    sql`${buildCreatorCondition(member)} or projects.id = any(${scopedProjectIds}::uuid[])`,
+  selectScopedRows: member => sql`
+    select from unnest(${scopedProjectIds})
+    union all
+    select from projects where tenant_id = ${member.tenantId} and ${buildCreatorCondition(member)}`,
 };
+
+/** The same scope as a filter that no index serves, so the planner scans in sort order. */
+const largeScopeProjectTable = {
+  ...projectTable,
+  buildScopeCondition: member =>
+    sql`${buildCreatorCondition(member)} or projects.id in (select unnest(${scopedProjectIds}))`,
+};
+
+/** Returns the definition of projects that lists a page of the member's scope fastest. */
+export async function chooseProjectListTable(transaction) {
+  const isLargeScope =
+    getScope(transaction.member, 'projects') !== 'all' &&
+    (await hasLargeScope(transaction, projectTable));
+  return isLargeScope ? largeScopeProjectTable : projectTable;
+}
 
 export const projectDirectoryTable = {
   name: 'project_directory',

@@ -5,7 +5,12 @@ import {defineRoute} from '../../http/defineRoute.js';
 import {booleanFilterSchema, createListQuerySchema, createPageSchema} from '../../http/schemas.js';
 import {insertWithCustomValues, mergeCustomValues} from '../customFields/values.js';
 import {listDirectoryNames} from '../directory/nameDirectories.js';
-import {buildProjectMemberCondition, projectDirectoryTable, projectTable} from './queries.js';
+import {
+  buildProjectMemberCondition,
+  chooseProjectListTable,
+  projectDirectoryTable,
+  projectTable,
+} from './queries.js';
 import {
   directoryProjectSchema,
   projectCreateSchema,
@@ -23,12 +28,12 @@ const listProjectsRoute = defineRoute({
   access: 'projects:view',
   query: projectListQuerySchema,
   response: createPageSchema(projectSchema),
-  handler({transaction, query: {limit, cursor, search, memberId, ...filters}}) {
+  async handler({transaction, query: {limit, cursor, search, memberId, ...filters}}) {
     const conditions = buildFilterConditions(projectTable, filters);
     if (memberId) {
       conditions.push(buildProjectMemberCondition(memberId));
     }
-    return listRecords(transaction, projectTable, {
+    return listRecords(transaction, await chooseProjectListTable(transaction), {
       limit,
       cursor,
       search,
