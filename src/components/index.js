@@ -78,6 +78,7 @@ export * from './layout/ScrollBody';
 export * from './layout/TenantHeader';
 export * from './layout/renderScreenBoundary';
 export * from './lists/FilterAction';
+export * from './lists/ListCell';
 export * from './lists/RecordList';
 export * from './lists/TransferMenu';
 export * from './lock/LockCover';

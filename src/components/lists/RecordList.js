@@ -9,6 +9,7 @@ import {MessageState} from '../MessageState';
 import {QueryFallback} from '../QueryFallback';
 import {RowSeparator} from '../RowSeparator';
 import {SectionTitle} from '../SectionTitle';
+import {ListCell} from './ListCell';
 
 const NO_MATCHES = {icon: 'magnify', title: 'No matches', message: 'Try other words or filters.'};
 const getRecordId = record => record.id;
@@ -59,6 +60,7 @@ export function RecordList({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={cells}
       keyExtractor={cell => getKey(cell.record)}
       renderItem={({item: cell}) => <GroupCell cell={cell}>{renderRow(cell.record)}</GroupCell>}

@@ -3,7 +3,7 @@ import {FlashList} from '@shopify/flash-list';
 import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
-import {AppText, MessageState, QueryFallback} from '../../components';
+import {AppText, ListCell, MessageState, QueryFallback} from '../../components';
 import {LEAD_STATUSES} from '../../config/leadStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
@@ -38,6 +38,7 @@ function BoardColumn({status, filters, onRefresh}) {
     : {icon: 'filter-outline', title: `No ${LEAD_STATUSES[status].label.toLowerCase()} leads`};
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={list.data ?? []}
       keyExtractor={lead => lead.id}
       // The key stops a recycled cell from passing a swipe in progress on to another lead.
