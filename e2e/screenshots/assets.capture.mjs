@@ -1,5 +1,18 @@
 import {captureScreen} from '../support/captureScreen.mjs';
-import {expect, fillField, findButton, findRow, findSheet, findText, openModule, openTab, readBody, tapButton, test, TEST_LOGINS} from '../support/fixtures.mjs';
+import {
+  expect,
+  fillField,
+  findButton,
+  findRow,
+  findSheet,
+  findText,
+  openModule,
+  openTab,
+  readBody,
+  tapButton,
+  test,
+  TEST_LOGINS,
+} from '../support/fixtures.mjs';
 
 const LONG_NAME = 'Height-adjustable standing desk with a walnut top and a cable tray';
 
@@ -11,7 +24,9 @@ test('assets of the demo organisation', async ({openApp}) => {
   await captureScreen(page, 'assets-filter');
   await tapButton(page, 'Clear');
   await openTab(page, /^Assigned/);
-  await findButton(page, / · (?!Unassigned)/).first().click();
+  await findButton(page, / · (?!Unassigned)/)
+    .first()
+    .click();
   await captureScreen(page, 'asset-held');
   await tapButton(page, 'Edit');
   await captureScreen(page, 'asset-form');
@@ -22,7 +37,12 @@ test('assets of the demo organisation', async ({openApp}) => {
 
 test('empty, refused, offline and read-only', async ({backend, openApp}) => {
   const admin = await backend.createTenant();
-  await readBody(admin.post('/employees', {fullName: 'Maximiliana Featherstonehaugh-Cholmondeley', hireDate: '2026-01-05'}));
+  await readBody(
+    admin.post('/employees', {
+      fullName: 'Maximiliana Featherstonehaugh-Cholmondeley',
+      hireDate: '2026-01-05',
+    }),
+  );
   const page = await openApp(admin.email);
   await openModule(page, 'Assets');
   await captureScreen(page, 'assets-empty');

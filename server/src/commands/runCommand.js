@@ -1,6 +1,8 @@
 function describeError(error) {
   const description = error.message || error.code;
-  return error.cause instanceof Error ? `${description}: ${describeError(error.cause)}` : description;
+  return error.cause instanceof Error
+    ? `${description}: ${describeError(error.cause)}`
+    : description;
 }
 
 /** Runs an entry point. A failure prints one line and exits with status 1. */

@@ -1,5 +1,11 @@
 import {describe, expect, test} from 'vitest';
-import {createMember, createTenant, createUser, listFieldValues, readBody} from '../support/factories.js';
+import {
+  createMember,
+  createTenant,
+  createUser,
+  listFieldValues,
+  readBody,
+} from '../support/factories.js';
 import {server} from '../support/server.js';
 
 const TENANT_FIELDS = {name: 'Acme Test', currency: 'USD', timeZone: 'UTC'};
@@ -69,9 +75,15 @@ describe('settings', () => {
   test('changes only the named settings', async () => {
     const {admin} = await createTenant({timeZone: 'Asia/Dubai'});
 
-    const tenant = await readBody(admin.patch('/tenant', {workWeek: [7, 1, 1], lateThreshold: '08:30'}));
+    const tenant = await readBody(
+      admin.patch('/tenant', {workWeek: [7, 1, 1], lateThreshold: '08:30'}),
+    );
 
-    expect(tenant).toMatchObject({workWeek: [1, 7], lateThreshold: '08:30', timeZone: 'Asia/Dubai'});
+    expect(tenant).toMatchObject({
+      workWeek: [1, 7],
+      lateThreshold: '08:30',
+      timeZone: 'Asia/Dubai',
+    });
   });
 
   test('takes the decimals of a new currency', async () => {
@@ -115,6 +127,9 @@ describe('deleting a tenant', () => {
 
     await readBody(admin.delete('/tenant', {name: 'acme test '}));
 
-    expect(await readBody(admin.get('/me'))).toMatchObject({user: {lastTenantId: null}, memberships: []});
+    expect(await readBody(admin.get('/me'))).toMatchObject({
+      user: {lastTenantId: null},
+      memberships: [],
+    });
   });
 });

@@ -31,7 +31,10 @@ describe('set-plan', () => {
       exitCode: 0,
       stdout: `"Acme Test" has plan pro until 2199-06-30: active, 1 of 25 seats used\nConfirmed order ${order.id}\n`,
     });
-    expect(await readBody(admin.get('/subscription'))).toMatchObject({plan: 'pro', pendingOrder: null});
+    expect(await readBody(admin.get('/subscription'))).toMatchObject({
+      plan: 'pro',
+      pendingOrder: null,
+    });
   });
 
   test('leaves an order for another plan pending', async () => {
@@ -40,7 +43,10 @@ describe('set-plan', () => {
 
     await runScript('set-plan', `--tenant ${tenant.id} --plan free`);
 
-    expect(await readBody(admin.get('/subscription'))).toMatchObject({plan: 'free', pendingOrder: {plan: 'pro'}});
+    expect(await readBody(admin.get('/subscription'))).toMatchObject({
+      plan: 'free',
+      pendingOrder: {plan: 'pro'},
+    });
   });
 
   test('writes an audit record', async () => {
@@ -52,7 +58,9 @@ describe('set-plan', () => {
       `select actor_id, new_values from audit_records where tenant_id = $1 and table_name = 'tenants' and action = 'update'`,
       [tenant.id],
     );
-    expect(auditRecords).toEqual([{actor_id: null, new_values: {plan: 'pro', plan_expires_on: '2199-06-30'}}]);
+    expect(auditRecords).toEqual([
+      {actor_id: null, new_values: {plan: 'pro', plan_expires_on: '2199-06-30'}},
+    ]);
   });
 
   test('tells connected devices', async () => {

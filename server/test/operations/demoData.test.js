@@ -46,7 +46,9 @@ async function startRestoredServer() {
 async function signInToHarbourStudio(server, login) {
   const user = await server.signInAs(login);
   const {memberships} = await readBody(user.get('/me'));
-  return user.selectTenant(memberships.find(({tenant}) => tenant.name === 'Harbour Studio').tenantId);
+  return user.selectTenant(
+    memberships.find(({tenant}) => tenant.name === 'Harbour Studio').tenantId,
+  );
 }
 
 async function readDocumentFiles({settings: {DOCUMENT_DIRECTORY}}) {
@@ -79,7 +81,9 @@ describe('the documented backup', () => {
 
     const server = await startRestoredServer();
 
-    expect(await hashTables(server.dependencies.pool)).toEqual(await hashTables(sourceServer.dependencies.pool));
+    expect(await hashTables(server.dependencies.pool)).toEqual(
+      await hashTables(sourceServer.dependencies.pool),
+    );
     expect(await readDocumentFiles(server)).toEqual(sourceFiles);
     expect(sourceFiles).not.toEqual({});
   });
@@ -89,7 +93,9 @@ describe('the documented backup', () => {
     const admin = await signInToHarbourStudio(server, TEST_LOGINS.admin);
     const {parentTenantId} = await readBody(admin.get('/tenant'));
 
-    expect(await admin.post('/tickets', {subject: 'Café door sticks'})).toMatchObject({status: 201});
+    expect(await admin.post('/tickets', {subject: 'Café door sticks'})).toMatchObject({
+      status: 201,
+    });
     expect(await admin.selectTenant(parentTenantId).get('/tickets')).toMatchObject({status: 403});
   });
 });

@@ -55,9 +55,16 @@ async function requestAuthorizationCode({issuer, authorizationEndpoint, clientId
     code_challenge: await oidc.calculatePKCECodeChallenge(codeVerifier),
     code_challenge_method: 'S256',
   });
-  const interaction = await browser.post(getLocation(authorization).pathname).type('form').send({login});
+  const interaction = await browser
+    .post(getLocation(authorization).pathname)
+    .type('form')
+    .send({login});
   const callback = await browser.get(getLocation(interaction).pathname);
-  return {code: getLocation(callback).searchParams.get('code'), codeVerifier, redirectUri: REDIRECT_URI};
+  return {
+    code: getLocation(callback).searchParams.get('code'),
+    codeVerifier,
+    redirectUri: REDIRECT_URI,
+  };
 }
 
 test('signs a user in against a separate OpenID Connect provider', async () => {
@@ -92,7 +99,9 @@ test('names every missing setting', async () => {
 });
 
 test('refuses an http: issuer outside loopback', async () => {
-  expect(await runEntryToExit({...ENVIRONMENT, OIDC_ISSUER: 'http://issuer.invalid'})).toMatchObject({
+  expect(
+    await runEntryToExit({...ENVIRONMENT, OIDC_ISSUER: 'http://issuer.invalid'}),
+  ).toMatchObject({
     exitCode: 1,
     stderr: 'OIDC_ISSUER is invalid: an http: issuer must be on loopback\n',
   });
@@ -122,7 +131,9 @@ test('starts during a database outage and reports it as unhealthy', async () => 
   await once(resettingServer, 'listening');
   onTestFinished(() => resettingServer.close());
 
-  const {api} = await startEntry({DATABASE_URL: `postgres://firmstead@127.0.0.1:${resettingServer.address().port}/firmstead`});
+  const {api} = await startEntry({
+    DATABASE_URL: `postgres://firmstead@127.0.0.1:${resettingServer.address().port}/firmstead`,
+  });
 
   expect(await api.get('/health')).toMatchObject({status: 503});
 });

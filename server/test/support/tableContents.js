@@ -26,5 +26,8 @@ export async function listTablesContaining(pool, texts) {
 
 /** A hash of each table's rows, or null for an empty table. */
 export function hashTables(pool) {
-  return aggregateTables(pool, `md5(string_agg(record::text, '' order by record::text collate "C"))`);
+  return aggregateTables(
+    pool,
+    `md5(string_agg(record::text, '' order by record::text collate "C"))`,
+  );
 }

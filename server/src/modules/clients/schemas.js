@@ -10,7 +10,8 @@ export const tenantOverviewSchema = planStateSchema
     managesClients: z.boolean(),
     openTicketCount: z.int().nullable().meta({description: 'Null without tickets:view'}),
     waitingApprovalCount: z.int().nullable().meta({
-      description: 'The pending leave requests that the caller may decide. Null without leave:approve.',
+      description:
+        'The pending leave requests that the caller may decide. Null without leave:approve.',
     }),
   })
   .meta({id: 'TenantOverview'});
