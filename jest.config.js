@@ -19,4 +19,8 @@ function defineProject(platform) {
   };
 }
 
-module.exports = {projects: [defineProject('ios'), defineProject('android')], testTimeout: 60_000};
+module.exports = {
+  projects: [defineProject('ios'), defineProject('android')],
+  maxWorkers: '100%',
+  testTimeout: 60_000,
+};
