@@ -22,7 +22,9 @@ function ToastCard({type, text1, props: {action}, isVisible, hide}) {
     action.onPress();
   }
   return (
-    <View role="status" style={[styles.card, type === 'error' && styles.errorCard]}>
+    <View
+      role="status"
+      style={[styles.card, type === 'error' && styles.errorCard, !action && styles.passiveCard]}>
       <Glyph name={ICONS[type]} size={20} tone="onFill" />
       <AppText variant="detail" tone="onFill" style={styles.message}>
         {text1}
@@ -70,6 +72,8 @@ const useStyles = createStylesHook(palette => ({
     backgroundColor: palette.bannerFill,
     boxShadow: `0 6px 16px -4px ${palette.scrim}`,
   },
+  // A toast slides in over the footer, where it must not take a tap meant for the button below.
+  passiveCard: {pointerEvents: 'none'},
   errorCard: {backgroundColor: palette.dangerFill},
   message: {flexShrink: 1, fontWeight: '500'},
   action: {marginVertical: -SPACING.medium, marginRight: -SPACING.medium},
