@@ -2,5 +2,3 @@
 export function listOptions(definitionsByValue, values = Object.keys(definitionsByValue)) {
   return values.map(value => ({value, label: definitionsByValue[value].label}));
 }
-
-export const ANY_OPTION = {value: null, label: 'Any'};

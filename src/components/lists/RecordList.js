@@ -1,15 +1,11 @@
-import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
-import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {createStylesHook, RADII, SPACING} from '../../theme';
 import {InlineNote} from '../InlineNote';
-import {MessageState} from '../MessageState';
-import {QueryFallback} from '../QueryFallback';
 import {RowSeparator} from '../RowSeparator';
 import {SectionTitle} from '../SectionTitle';
-import {ListCell} from './ListCell';
+import {PagedList} from './PagedList';
 
 const NO_MATCHES = {icon: 'magnify', title: 'No matches', message: 'Try other words or filters.'};
 const getRecordId = record => record.id;
@@ -54,13 +50,13 @@ export function RecordList({
   isFiltered = false,
 }) {
   const styles = useStyles();
-  const refreshControl = usePullToRefresh(list.refetch);
   const cells = useMemo(() => buildCells(list.data, getSectionTitle), [list.data, getSectionTitle]);
   const showsCacheNote = list.isFromCache && list.status === 'ready';
 
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
+    <PagedList
+      list={list}
+      emptyState={isFiltered ? NO_MATCHES : emptyState}
       data={cells}
       keyExtractor={cell => getKey(cell.record)}
       renderItem={({item: cell}) => <GroupCell cell={cell}>{renderRow(cell.record)}</GroupCell>}
@@ -74,24 +70,10 @@ export function RecordList({
           </View>
         ) : null
       }
-      ListEmptyComponent={
-        list.status === 'ready' ? (
-          <MessageState {...(isFiltered ? NO_MATCHES : emptyState)} />
-        ) : (
-          <QueryFallback query={list} />
-        )
-      }
       ListFooterComponent={
         list.isLoadingNextPage ? <ActivityIndicator aria-label="Loading more" /> : null
       }
-      onEndReached={list.loadNextPage}
-      onEndReachedThreshold={1.5}
-      // By default a row that is added at the top stays scrolled out of view.
-      maintainVisibleContentPosition={{disabled: true}}
-      refreshControl={refreshControl}
       contentContainerStyle={styles.content}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

@@ -2,11 +2,10 @@ import {StyleSheet, View} from 'react-native';
 import {
   AppText,
   CustomValueGroup,
-  EditAction,
   FallbackPage,
-  OverflowMenu,
   Page,
   PendingNote,
+  RecordActions,
   RowGroup,
   ScrollBody,
   StatusIndicator,
@@ -15,8 +14,6 @@ import {
 } from '../../components';
 import {ASSET_CONDITIONS} from '../../config/assetConditions';
 import {useTenant} from '../../context/TenantContext';
-import {useDeleteAction} from '../../hooks/useDeleteAction';
-import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useAssetQuery, useAssetWrites} from '../../services/api/assets';
 import {SPACING} from '../../theme';
 import {hasFullAccess} from '../../utils/permissions';
@@ -30,12 +27,6 @@ export function AssetDetailScreen({navigation, route}) {
   const query = useAssetQuery(route.params.id);
   const {deleteAsset} = useAssetWrites();
   const asset = query.data;
-  const historyAction = useHistoryAction(route.params.id, asset?.name);
-  const deleteAction = useDeleteAction({
-    noun: 'asset',
-    message: 'It will be deleted for everyone, with its history.',
-    deleteRecord: () => deleteAsset(asset),
-  });
 
   if (!asset) {
     return <FallbackPage title="Asset" query={query} />;
@@ -44,23 +35,24 @@ export function AssetDetailScreen({navigation, route}) {
   const holderId = asset.assignedEmployeeId;
   const canEdit = hasPermission('assets:edit');
   const canOpenHolder = holderId && hasFullAccess(tenantContext, 'employees:view');
-  const disabledReason = holderId ? 'It has to be returned first.' : undefined;
 
   return (
     <Page
       title="Asset"
       actions={
-        <>
-          {canEdit && (
-            <EditAction onPress={() => navigation.navigate('AssetForm', {id: asset.id})} />
-          )}
-          <OverflowMenu
-            actions={[
-              historyAction,
-              hasPermission('assets:delete') && {...deleteAction, disabledReason},
-            ]}
-          />
-        </>
+        <RecordActions
+          recordId={asset.id}
+          recordName={asset.name}
+          formRoute="AssetForm"
+          canEdit={canEdit}
+          canDelete={hasPermission('assets:delete')}
+          deletion={{
+            noun: 'asset',
+            message: 'It will be deleted for everyone, with its history.',
+            disabledReason: holderId ? 'It has to be returned first.' : undefined,
+            deleteRecord: () => deleteAsset(asset),
+          }}
+        />
       }
       footer={canEdit && <HolderActions asset={asset} />}>
       <ScrollBody onRefresh={query.refetch}>

@@ -2,6 +2,7 @@ import {
   CustomFieldInputs,
   FallbackPage,
   FormPage,
+  NoteField,
   SegmentField,
   SuggestionField,
   TextInputField,
@@ -9,12 +10,14 @@ import {
 import {ASSET_CONDITIONS} from '../../config/assetConditions';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useAssetCategories, useAssetQuery, useAssetWrites} from '../../services/api/assets';
+import {getFormLabels} from '../../utils/formLabels';
 import {listOptions} from '../../utils/options';
 
 function AssetForm({asset, onSaved}) {
   const {createAsset, updateAsset} = useAssetWrites();
   const categories = useAssetCategories();
   const isHeld = Boolean(asset?.assignedEmployeeId);
+  const {title, submitLabel, successMessage} = getFormLabels('asset', asset);
   const form = useRecordForm({
     collection: 'assets',
     record: asset,
@@ -30,15 +33,12 @@ function AssetForm({asset, onSaved}) {
     saveValues: (values, changedValues) =>
       asset ? updateAsset(asset, changedValues) : createAsset(values),
     errorFields: {asset_tag_taken: 'tag', asset_assigned: 'condition'},
-    successMessage: asset ? 'Asset saved' : 'Asset added',
+    successMessage,
     onSaved,
   });
 
   return (
-    <FormPage
-      form={form}
-      title={asset ? 'Edit asset' : 'New asset'}
-      submit={{label: asset ? 'Save asset' : 'Add asset'}}>
+    <FormPage form={form} title={title} submit={{label: submitLabel}}>
       <TextInputField
         form={form}
         name="name"
@@ -74,13 +74,7 @@ function AssetForm({asset, onSaved}) {
         hint={isHeld ? 'It can be retired once it is returned.' : undefined}
         options={listOptions(ASSET_CONDITIONS, isHeld ? ['good', 'repair'] : undefined)}
       />
-      <TextInputField
-        form={form}
-        name="notes"
-        label="Notes"
-        kind="paragraph"
-        placeholder="Optional"
-      />
+      <NoteField form={form} name="notes" label="Notes" />
       <CustomFieldInputs form={form} />
     </FormPage>
   );

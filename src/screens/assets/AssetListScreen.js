@@ -12,10 +12,10 @@ import {
 } from '../../components';
 import {ASSET_CONDITIONS} from '../../config/assetConditions';
 import {useTenant} from '../../context/TenantContext';
+import {useListFilters} from '../../hooks/useListFilters';
 import {useAssetCategories, useAssetsQuery} from '../../services/api/assets';
-import {hasActiveFilter} from '../../utils/blankValues';
 import {listLabelOptions} from '../../utils/labels';
-import {ANY_OPTION, listOptions} from '../../utils/options';
+import {listOptions} from '../../utils/options';
 import {AssetRow} from './AssetRow';
 
 const VIEWS = {
@@ -35,9 +35,8 @@ export function AssetListScreen({navigation}) {
   const {hasPermission, getScope} = useTenant();
   const canCreate = hasPermission('assets:create');
   const [view, setView] = useState('all');
-  const [search, setSearch] = useState('');
-  const [filters, setFilters] = useState({});
-  const list = useAssetsQuery({...filters, isAssigned: VIEWS[view].isAssigned, search});
+  const {filters, setFilters, setSearch, criteria, isFiltered} = useListFilters();
+  const list = useAssetsQuery({...criteria, isAssigned: VIEWS[view].isAssigned});
   const categories = useAssetCategories();
 
   const renderFilterFields = form => (
@@ -46,7 +45,8 @@ export function AssetListScreen({navigation}) {
         form={form}
         name="condition"
         label="Condition"
-        options={[ANY_OPTION, ...listOptions(ASSET_CONDITIONS)]}
+        noneLabel="Any"
+        options={listOptions(ASSET_CONDITIONS)}
       />
       <ChoiceField
         form={form}
@@ -86,7 +86,7 @@ export function AssetListScreen({navigation}) {
         key={view}
         list={list}
         renderRow={asset => <AssetRow asset={asset} />}
-        isFiltered={hasActiveFilter({...filters, search})}
+        isFiltered={isFiltered}
         emptyState={{
           icon: 'laptop',
           title: VIEWS[view].emptyTitle,

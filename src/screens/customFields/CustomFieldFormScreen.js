@@ -12,6 +12,7 @@ import {
 import {useApiForm} from '../../hooks/useApiForm';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCustomFieldsQuery, useCustomFieldWrites} from '../../services/api/customFields';
+import {getFormLabels} from '../../utils/formLabels';
 import {notifyWriteOutcome} from '../../utils/notifications';
 import {listOptions} from '../../utils/options';
 import {ChoicesField, createEmptyChoice, parseChoices} from './ChoicesField';
@@ -38,6 +39,7 @@ function CustomFieldForm({collection, field, fieldCount, onClose}) {
     return updateCustomField(field, {...changedValues, choices}, {predictedValues});
   }
 
+  const {title, submitLabel, successMessage} = getFormLabels('field', field);
   const form = useApiForm({
     schemaName: 'CustomFieldCreate',
     defaultValues: {
@@ -51,7 +53,7 @@ function CustomFieldForm({collection, field, fieldCount, onClose}) {
     },
     saveValues: saveField,
     errorFields: ERROR_FIELDS,
-    successMessage: field ? 'Field saved' : 'Field added',
+    successMessage,
     onSaved: onClose,
   });
   const type = useWatch({control: form.control, name: 'type'});
@@ -61,10 +63,7 @@ function CustomFieldForm({collection, field, fieldCount, onClose}) {
   });
 
   return (
-    <FormPage
-      form={form}
-      title={field ? 'Edit field' : 'New field'}
-      submit={{label: field ? 'Save field' : 'Add field'}}>
+    <FormPage form={form} title={title} submit={{label: submitLabel}}>
       <TextInputField
         form={form}
         name="label"

@@ -1,35 +1,25 @@
 import {
   ContactButtons,
   CustomValueGroup,
-  EditAction,
   FallbackPage,
   IdentityHeader,
-  OverflowMenu,
   Page,
   PendingNote,
+  RecordActions,
   RowGroup,
   ScrollBody,
   ValueRow,
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
-import {useDeleteAction} from '../../hooks/useDeleteAction';
-import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useAccountQuery, useAccountWrites} from '../../services/api/accounts';
 import {formatCalendarDate, getTenantDate} from '../../utils/dates';
 import {CustomerLeads, CustomerProjects, CustomerTickets} from './CustomerRecords';
 
-export function CustomerDetailScreen({navigation, route}) {
+export function CustomerDetailScreen({route}) {
   const {hasPermission, tenant} = useTenant();
   const query = useAccountQuery(route.params.id);
   const {deleteAccount} = useAccountWrites();
   const account = query.data;
-  const historyAction = useHistoryAction(route.params.id, account?.name);
-  const deleteAction = useDeleteAction({
-    noun: 'customer',
-    message:
-      "It will be deleted for everyone. A customer with leads, projects or tickets can't be deleted.",
-    deleteRecord: () => deleteAccount(account),
-  });
 
   if (!account) {
     return <FallbackPage title="Customer" query={query} />;
@@ -39,14 +29,19 @@ export function CustomerDetailScreen({navigation, route}) {
     <Page
       title="Customer"
       actions={
-        <>
-          {hasPermission('accounts:edit') && (
-            <EditAction onPress={() => navigation.navigate('CustomerForm', {id: account.id})} />
-          )}
-          <OverflowMenu
-            actions={[historyAction, hasPermission('accounts:delete') && deleteAction]}
-          />
-        </>
+        <RecordActions
+          recordId={account.id}
+          recordName={account.name}
+          formRoute="CustomerForm"
+          canEdit={hasPermission('accounts:edit')}
+          canDelete={hasPermission('accounts:delete')}
+          deletion={{
+            noun: 'customer',
+            message:
+              "It will be deleted for everyone. A customer with leads, projects or tickets can't be deleted.",
+            deleteRecord: () => deleteAccount(account),
+          }}
+        />
       }>
       <ScrollBody onRefresh={query.refetch}>
         <IdentityHeader

@@ -1,10 +1,12 @@
 import {CustomFieldInputs, FallbackPage, FormPage, TextInputField} from '../../components';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useAccountQuery, useAccountWrites} from '../../services/api/accounts';
+import {getFormLabels} from '../../utils/formLabels';
 
 function CustomerForm({account, onSaved}) {
   const {createAccount, updateAccount} = useAccountWrites();
   const toBody = values => (values.contactEmail === '' ? {...values, contactEmail: null} : values);
+  const {title, submitLabel, successMessage} = getFormLabels('customer', account);
   const form = useRecordForm({
     collection: 'accounts',
     record: account,
@@ -17,15 +19,12 @@ function CustomerForm({account, onSaved}) {
     },
     saveValues: (values, changedValues) =>
       account ? updateAccount(account, toBody(changedValues)) : createAccount(toBody(values)),
-    successMessage: account ? 'Customer saved' : 'Customer added',
+    successMessage,
     onSaved,
   });
 
   return (
-    <FormPage
-      form={form}
-      title={account ? 'Edit customer' : 'New customer'}
-      submit={{label: account ? 'Save customer' : 'Add customer'}}>
+    <FormPage form={form} title={title} submit={{label: submitLabel}}>
       <TextInputField
         form={form}
         name="name"

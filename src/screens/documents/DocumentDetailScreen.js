@@ -1,11 +1,10 @@
 import {
-  EditAction,
   FallbackPage,
   IdentityHeader,
   MemberName,
-  OverflowMenu,
   Page,
   PendingNote,
+  RecordActions,
   RowGroup,
   ScrollBody,
   StatusIndicator,
@@ -13,8 +12,6 @@ import {
   WriteButton,
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
-import {useDeleteAction} from '../../hooks/useDeleteAction';
-import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useDocumentQuery, useDocumentWrites, useUploadFraction} from '../../services/api/documents';
 import {formatCalendarDate, getTenantDate} from '../../utils/dates';
 import {describeExpiry} from './describeExpiry';
@@ -30,12 +27,6 @@ export function DocumentDetailScreen({navigation, route}) {
   const uploadFraction = useUploadFraction(id);
   const {deleteDocument} = useDocumentWrites();
   const document = query.data;
-  const historyAction = useHistoryAction(id, document?.fileName);
-  const deleteAction = useDeleteAction({
-    noun: 'document',
-    message: "The file will be deleted for everyone. This can't be undone.",
-    deleteRecord: () => deleteDocument(document),
-  });
 
   if (!document) {
     return <FallbackPage title="Document" query={query} />;
@@ -49,14 +40,18 @@ export function DocumentDetailScreen({navigation, route}) {
     <Page
       title="Document"
       actions={
-        <>
-          {hasPermission('documents:edit') && (
-            <EditAction onPress={() => navigation.navigate('DocumentForm', {id})} />
-          )}
-          <OverflowMenu
-            actions={[historyAction, hasPermission('documents:delete') && deleteAction]}
-          />
-        </>
+        <RecordActions
+          recordId={id}
+          recordName={document.fileName}
+          formRoute="DocumentForm"
+          canEdit={hasPermission('documents:edit')}
+          canDelete={hasPermission('documents:delete')}
+          deletion={{
+            noun: 'document',
+            message: "The file will be deleted for everyone. This can't be undone.",
+            deleteRecord: () => deleteDocument(document),
+          }}
+        />
       }
       footer={
         <WriteButton

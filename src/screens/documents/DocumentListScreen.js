@@ -12,13 +12,13 @@ import {
   WriteButton,
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
+import {useListFilters} from '../../hooks/useListFilters';
 import {
   EXPIRY_WARNING_DAY_COUNT,
   getExpiryStatus,
   useDocumentsQuery,
   useDocumentSuggestionsQuery,
 } from '../../services/api/documents';
-import {hasActiveFilter} from '../../utils/blankValues';
 import {listLabelOptions} from '../../utils/labels';
 import {listOptions} from '../../utils/options';
 import {DocumentRow} from './DocumentRow';
@@ -41,10 +41,9 @@ export function DocumentListScreen({navigation, route}) {
   const {employeeId, employeeName} = route.params ?? {};
   const {employeeId: ownEmployeeId, getScope, hasPermission, today} = useTenant();
   const [view, setView] = useState(route.params?.view ?? 'all');
-  const [search, setSearch] = useState('');
-  const [filters, setFilters] = useState({});
+  const {filters, setFilters, setSearch, criteria, isFiltered} = useListFilters();
   const [employeeNames, setEmployeeNames] = useState({});
-  const list = useDocumentsQuery({employeeId, ...filters, ...VIEWS[view].filters, search});
+  const list = useDocumentsQuery({employeeId, ...criteria, ...VIEWS[view].filters});
   const categories = useDocumentSuggestionsQuery().data?.categories ?? [];
   const hasFullScope = getScope('documents') === 'all';
   const showsEmployees = hasFullScope && !employeeId;
@@ -112,7 +111,7 @@ export function DocumentListScreen({navigation, route}) {
             ? document => EXPIRY_SECTIONS[getExpiryStatus(document, today)]
             : undefined
         }
-        isFiltered={hasActiveFilter({...filters, search})}
+        isFiltered={isFiltered}
         emptyState={view === 'flagged' ? NOTHING_TO_RENEW : noDocuments}
       />
     </Page>

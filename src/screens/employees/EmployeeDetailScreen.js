@@ -1,17 +1,14 @@
 import {
   CustomValueGroup,
-  EditAction,
   FallbackPage,
   IdentityHeader,
-  OverflowMenu,
   Page,
   PendingNote,
+  RecordActions,
   ScrollBody,
   StatusIndicator,
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
-import {useDeleteAction} from '../../hooks/useDeleteAction';
-import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useEmployeeQuery, useEmployeeWrites} from '../../services/api/employees';
 import {HeldAssets} from '../assets/HeldAssets';
 import {AttendanceSection} from './AttendanceSection';
@@ -24,20 +21,13 @@ import {LeaveSection} from './LeaveSection';
 import {PaySection} from './PaySection';
 import {ProfileSection} from './ProfileSection';
 
-export function EmployeeDetailScreen({navigation, route}) {
+export function EmployeeDetailScreen({route}) {
   const {id} = route.params;
   const tenantContext = useTenant();
   const {hasPermission, today} = tenantContext;
   const query = useEmployeeQuery(id);
   const {deleteEmployee} = useEmployeeWrites();
   const employee = query.data;
-  const historyAction = useHistoryAction(id, employee?.fullName);
-  const deleteAction = useDeleteAction({
-    noun: 'employee',
-    message:
-      'Use this for a record added by mistake. If they are leaving, terminate their employment instead to keep their history.',
-    deleteRecord: () => deleteEmployee(employee),
-  });
 
   if (!employee) {
     return <FallbackPage title="Employee" query={query} />;
@@ -51,14 +41,19 @@ export function EmployeeDetailScreen({navigation, route}) {
     <Page
       title="Employee"
       actions={
-        <>
-          {hasPermission('employees:edit') && (
-            <EditAction onPress={() => navigation.navigate('EmployeeForm', {id})} />
-          )}
-          <OverflowMenu
-            actions={[historyAction, hasPermission('employees:delete') && deleteAction]}
-          />
-        </>
+        <RecordActions
+          recordId={id}
+          recordName={employee.fullName}
+          formRoute="EmployeeForm"
+          canEdit={hasPermission('employees:edit')}
+          canDelete={hasPermission('employees:delete')}
+          deletion={{
+            noun: 'employee',
+            message:
+              'Use this for a record added by mistake. If they are leaving, terminate their employment instead to keep their history.',
+            deleteRecord: () => deleteEmployee(employee),
+          }}
+        />
       }>
       <ScrollBody onRefresh={query.refetch}>
         <IdentityHeader name={employee.fullName} subtitle={employee.title}>

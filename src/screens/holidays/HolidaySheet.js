@@ -9,19 +9,21 @@ import {
 } from '../../components';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useHolidayWrites} from '../../services/api/holidays';
+import {getFormLabels} from '../../utils/formLabels';
 import {notifyWriteOutcome} from '../../utils/notifications';
 
 /** Edits `holiday`, or adds one without it. `onSaved` receives the holiday's date. */
 export function HolidaySheet({holiday, onSaved, onClose}) {
   const {createHoliday, updateHoliday, deleteHoliday} = useHolidayWrites();
   const [isDeleting, setIsDeleting] = useState(false);
+  const {title, submitLabel, successMessage} = getFormLabels('holiday', holiday);
   const form = useApiForm({
     schemaName: 'HolidayCreate',
     defaultValues: {name: holiday?.name ?? '', date: holiday?.date ?? null},
     saveValues: (values, changedValues) =>
       holiday ? updateHoliday(holiday, changedValues) : createHoliday(values),
     errorFields: {holiday_exists: 'date'},
-    successMessage: holiday ? 'Holiday saved' : 'Holiday added',
+    successMessage,
     onSaved: () => onSaved(form.getValues('date')),
   });
 
@@ -31,11 +33,7 @@ export function HolidaySheet({holiday, onSaved, onClose}) {
   }
 
   return (
-    <FormSheet
-      form={form}
-      title={holiday ? 'Edit holiday' : 'New holiday'}
-      submit={{label: holiday ? 'Save holiday' : 'Add holiday'}}
-      onClose={onClose}>
+    <FormSheet form={form} title={title} submit={{label: submitLabel}} onClose={onClose}>
       <TextInputField form={form} name="name" label="Name" placeholder="Such as New Year's Day" />
       <DateField
         form={form}

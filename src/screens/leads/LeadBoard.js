@@ -1,12 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
-import {AppText, ListCell, MessageState, QueryFallback} from '../../components';
+import {AppText, PagedList} from '../../components';
 import {LEAD_STATUSES} from '../../config/leadStatuses';
 import {useTenant} from '../../context/TenantContext';
-import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useLeadsQuery} from '../../services/api/leads';
 import {SPACING} from '../../theme';
 import {hasActiveFilter} from '../../utils/blankValues';
@@ -32,28 +30,20 @@ function ColumnFooter({list, status}) {
 
 function BoardColumn({status, filters, onRefresh}) {
   const list = useLeadsQuery({...filters, status});
-  const refreshControl = usePullToRefresh(() => Promise.all([onRefresh(), list.refetch()]));
   const emptyState = hasActiveFilter(filters)
     ? {icon: 'magnify', title: 'No matches', message: 'Try another column, other words or filters.'}
     : {icon: 'filter-outline', title: `No ${LEAD_STATUSES[status].label.toLowerCase()} leads`};
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
+    <PagedList
+      list={list}
+      emptyState={emptyState}
+      onRefresh={() => Promise.all([onRefresh(), list.refetch()])}
       data={list.data ?? []}
       keyExtractor={lead => lead.id}
       // The key stops a recycled cell from passing a swipe in progress on to another lead.
       renderItem={({item: lead}) => <LeadCard key={lead.id} lead={lead} />}
-      ListEmptyComponent={
-        list.status === 'ready' ? <MessageState {...emptyState} /> : <QueryFallback query={list} />
-      }
       ListFooterComponent={<ColumnFooter list={list} status={status} />}
-      onEndReached={list.loadNextPage}
-      onEndReachedThreshold={1.5}
-      maintainVisibleContentPosition={{disabled: true}}
-      refreshControl={refreshControl}
       contentContainerStyle={styles.column}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

@@ -1,7 +1,5 @@
-import {EditAction, FallbackPage, OverflowMenu, Page, WriteButton} from '../../components';
+import {FallbackPage, Page, RecordActions, WriteButton} from '../../components';
 import {useTenant} from '../../context/TenantContext';
-import {useDeleteAction} from '../../hooks/useDeleteAction';
-import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {isLeadOpen} from '../../services/api/leadRules';
 import {useLeadQuery, useLeadWrites} from '../../services/api/leads';
 import {LeadActivityList} from './LeadActivityList';
@@ -17,17 +15,11 @@ function LeadAction({lead}) {
   );
 }
 
-export function LeadDetailScreen({navigation, route}) {
+export function LeadDetailScreen({route}) {
   const {hasPermission} = useTenant();
   const query = useLeadQuery(route.params.id);
   const {deleteLead} = useLeadWrites();
   const lead = query.data;
-  const historyAction = useHistoryAction(route.params.id, lead?.name);
-  const deleteAction = useDeleteAction({
-    noun: 'lead',
-    message: 'It will be deleted for everyone, with its notes and activity.',
-    deleteRecord: () => deleteLead(lead),
-  });
 
   if (!lead) {
     return <FallbackPage title="Lead" query={query} />;
@@ -41,10 +33,18 @@ export function LeadDetailScreen({navigation, route}) {
     <Page
       title="Lead"
       actions={
-        <>
-          {canEdit && <EditAction onPress={() => navigation.navigate('LeadForm', {id: lead.id})} />}
-          <OverflowMenu actions={[historyAction, hasPermission('leads:delete') && deleteAction]} />
-        </>
+        <RecordActions
+          recordId={lead.id}
+          recordName={lead.name}
+          formRoute="LeadForm"
+          canEdit={canEdit}
+          canDelete={hasPermission('leads:delete')}
+          deletion={{
+            noun: 'lead',
+            message: 'It will be deleted for everyone, with its notes and activity.',
+            deleteRecord: () => deleteLead(lead),
+          }}
+        />
       }
       footer={canEdit && hasAction && <LeadAction lead={lead} />}>
       <LeadActivityList

@@ -14,6 +14,7 @@ import {useReassignment} from '../../hooks/useReassignment';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useLeadQuery, useLeadWrites} from '../../services/api/leads';
 import {parseTypedAmount} from '../../utils/amounts';
+import {getFormLabels} from '../../utils/formLabels';
 import {DuplicateHint} from './DuplicateHint';
 
 function TypedDuplicateHint({form, excludeId}) {
@@ -35,6 +36,7 @@ function LeadForm({lead}) {
   const {tenant, userId} = useTenant();
   const {createLead, updateLead} = useLeadWrites();
   const reassignment = useReassignment('leads', lead);
+  const {title, submitLabel, successMessage} = getFormLabels('lead', lead);
   const form = useRecordForm({
     collection: 'leads',
     record: lead,
@@ -53,15 +55,12 @@ function LeadForm({lead}) {
       lead
         ? updateLead(lead, buildBody(changedValues, tenant))
         : createLead(buildBody(values, tenant)),
-    successMessage: lead ? 'Lead saved' : 'Lead added',
+    successMessage,
     onSaved: () => reassignment.closeForm(form.getValues('ownerId')),
   });
 
   return (
-    <FormPage
-      form={form}
-      title={lead ? 'Edit lead' : 'New lead'}
-      submit={{label: lead ? 'Save lead' : 'Add lead'}}>
+    <FormPage form={form} title={title} submit={{label: submitLabel}}>
       <TextInputField form={form} name="name" label="Name" kind="name" autoFocus={!lead} />
       <TextInputField
         form={form}

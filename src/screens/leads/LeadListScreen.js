@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {
-  ChoiceField,
   FilterAction,
   MemberField,
   Page,
@@ -8,6 +7,7 @@ import {
   SearchInput,
   SegmentedTabs,
   SegmentField,
+  StatusFilterField,
   TransferMenu,
   WriteButton,
 } from '../../components';
@@ -15,12 +15,12 @@ import {LEAD_STATUSES} from '../../config/leadStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useLeadsQuery, useLeadTotalsQuery} from '../../services/api/leads';
 import {hasActiveFilter} from '../../utils/blankValues';
-import {ANY_OPTION, listOptions} from '../../utils/options';
+import {listOptions} from '../../utils/options';
 import {LeadBoard} from './LeadBoard';
 import {LeadRow} from './LeadRow';
 
 const VIEWS = {list: {label: 'List'}, board: {label: 'Board'}};
-const FOLLOW_UP_OPTIONS = [ANY_OPTION, {value: true, label: 'Due'}];
+const FOLLOW_UP_OPTIONS = [{value: true, label: 'Due'}];
 
 function LeadList({filters, canCreate}) {
   return (
@@ -58,20 +58,13 @@ export function LeadListScreen({navigation, route}) {
 
   const renderFilterFields = form => (
     <>
-      {!isBoard && (
-        <ChoiceField
-          form={form}
-          name="status"
-          label="Status"
-          noneLabel="Any"
-          options={listOptions(LEAD_STATUSES)}
-        />
-      )}
+      {!isBoard && <StatusFilterField form={form} statuses={LEAD_STATUSES} />}
       <MemberField form={form} name="ownerId" label="Owner" noneLabel="Anyone" />
       <SegmentField
         form={form}
         name="isFollowUpDue"
         label="Follow-up"
+        noneLabel="Any"
         options={FOLLOW_UP_OPTIONS}
       />
     </>

@@ -1,14 +1,13 @@
 import {useState} from 'react';
 import {
-  EditAction,
   FallbackPage,
   IdentityHeader,
   InlineNote,
   ListRow,
   MemberName,
-  OverflowMenu,
   Page,
   PendingNote,
+  RecordActions,
   RowGroup,
   ScrollBody,
   StatusIndicator,
@@ -17,8 +16,6 @@ import {
 } from '../../components';
 import {LEAVE_STATUSES, LEAVE_TYPES} from '../../config/leave';
 import {useTenant} from '../../context/TenantContext';
-import {useDeleteAction} from '../../hooks/useDeleteAction';
-import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {describeError} from '../../services/api/describeError';
 import {useLeaveRequestQuery, useLeaveWrites} from '../../services/api/leave';
 import {formatInstant} from '../../utils/dates';
@@ -69,12 +66,6 @@ export function LeaveDetailScreen({navigation, route}) {
   const {deleteRequest} = useLeaveWrites();
   const [openSheet, setOpenSheet] = useState(null);
   const request = query.data;
-  const historyAction = useHistoryAction(route.params.id, request?.employeeName);
-  const deleteAction = useDeleteAction({
-    noun: 'request',
-    message: 'It will be deleted for everyone.',
-    deleteRecord: () => deleteRequest(request),
-  });
 
   if (!request) {
     return <FallbackPage title="Leave request" query={query} />;
@@ -88,10 +79,18 @@ export function LeaveDetailScreen({navigation, route}) {
     <Page
       title="Leave request"
       actions={
-        <>
-          {request.canEdit && <EditAction onPress={() => navigation.navigate('LeaveForm', {id})} />}
-          <OverflowMenu actions={[historyAction, request.canDelete && deleteAction]} />
-        </>
+        <RecordActions
+          recordId={id}
+          recordName={request.employeeName}
+          formRoute="LeaveForm"
+          canEdit={request.canEdit}
+          canDelete={request.canDelete}
+          deletion={{
+            noun: 'request',
+            message: 'It will be deleted for everyone.',
+            deleteRecord: () => deleteRequest(request),
+          }}
+        />
       }
       footer={
         (request.canReject || request.canCancel) && (

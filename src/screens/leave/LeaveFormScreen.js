@@ -4,10 +4,10 @@ import {
   DateField,
   FallbackPage,
   FormPage,
+  NoteField,
   SegmentField,
   SheetField,
   SwitchField,
-  TextInputField,
 } from '../../components';
 import {LEAVE_TYPES} from '../../config/leave';
 import {useTenant} from '../../context/TenantContext';
@@ -103,13 +103,7 @@ function LeaveForm({request, onSaved}) {
         <SwitchField form={form} name="isHalfDay" label="Half day" />
       )}
       <RequestPreview preview={preview} type={values.type} hasHolidayList={Boolean(holidays)} />
-      <TextInputField
-        form={form}
-        name="reason"
-        label="Reason"
-        kind="paragraph"
-        placeholder="Optional"
-      />
+      <NoteField form={form} name="reason" label="Reason" />
     </FormPage>
   );
 }

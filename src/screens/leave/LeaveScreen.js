@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {
-  ChoiceField,
   FilterAction,
   NoEmployeeRecordCard,
   Page,
@@ -8,14 +7,15 @@ import {
   SearchInput,
   SegmentedTabs,
   SegmentField,
+  StatusFilterField,
   WriteButton,
 } from '../../components';
 import {LEAVE_STATUSES, LEAVE_TYPES} from '../../config/leave';
 import {useTenant} from '../../context/TenantContext';
+import {useListFilters} from '../../hooks/useListFilters';
 import {useLeaveRequestsQuery, useLeaveSummaryQuery} from '../../services/api/leave';
-import {hasActiveFilter} from '../../utils/blankValues';
 import {formatCalendarDate} from '../../utils/dates';
-import {ANY_OPTION, listOptions} from '../../utils/options';
+import {listOptions} from '../../utils/options';
 import {joinDetails} from '../../utils/text';
 import {LeaveMenu} from './LeaveMenu';
 import {OwnLeaveList} from './OwnLeaveList';
@@ -29,15 +29,10 @@ const renderFilterFields = form => (
       form={form}
       name="type"
       label="Type"
-      options={[ANY_OPTION, ...listOptions(LEAVE_TYPES)]}
-    />
-    <ChoiceField
-      form={form}
-      name="status"
-      label="Status"
       noneLabel="Any"
-      options={listOptions(LEAVE_STATUSES)}
+      options={listOptions(LEAVE_TYPES)}
     />
+    <StatusFilterField form={form} statuses={LEAVE_STATUSES} />
   </>
 );
 
@@ -52,9 +47,8 @@ function RequestButton({navigation}) {
 }
 
 function AllRequestsPage({tabs, footer}) {
-  const [search, setSearch] = useState('');
-  const [filters, setFilters] = useState({});
-  const list = useLeaveRequestsQuery({...filters, search});
+  const {filters, setFilters, setSearch, criteria, isFiltered} = useListFilters();
+  const list = useLeaveRequestsQuery(criteria);
   return (
     <Page
       title="Leave"
@@ -74,7 +68,7 @@ function AllRequestsPage({tabs, footer}) {
       <RequestList
         list={list}
         getSectionTitle={getMonthTitle}
-        isFiltered={hasActiveFilter({...filters, search})}
+        isFiltered={isFiltered}
         emptyState={{icon: 'beach', title: 'No leave requests yet'}}
       />
     </Page>

@@ -1,18 +1,15 @@
 import {
-  EditAction,
   FallbackPage,
   MemberName,
-  OverflowMenu,
   Page,
   PendingNote,
+  RecordActions,
   RowGroup,
   ScrollBody,
   TextBlock,
   ValueRow,
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
-import {useDeleteAction} from '../../hooks/useDeleteAction';
-import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useLedgerEntryQuery, useLedgerWrites} from '../../services/api/ledger';
 import {formatCalendarDate} from '../../utils/dates';
 import {hasFullAccess} from '../../utils/permissions';
@@ -25,12 +22,6 @@ export function LedgerEntryDetailScreen({navigation, route}) {
   const query = useLedgerEntryQuery(route.params.id);
   const {deleteEntry} = useLedgerWrites();
   const entry = query.data;
-  const historyAction = useHistoryAction(route.params.id, entry?.memo || entry?.category);
-  const deleteAction = useDeleteAction({
-    noun: 'entry',
-    message: 'It will be deleted for everyone, and the balance of its account will change.',
-    deleteRecord: () => deleteEntry(entry),
-  });
 
   if (!entry) {
     return <FallbackPage title="Entry" query={query} />;
@@ -44,12 +35,18 @@ export function LedgerEntryDetailScreen({navigation, route}) {
     <Page
       title={ENTRY_KINDS[kind].label}
       actions={
-        <>
-          {hasPermission('ledger:edit') && (
-            <EditAction onPress={() => navigation.navigate('LedgerEntryForm', {id: entry.id})} />
-          )}
-          <OverflowMenu actions={[historyAction, hasPermission('ledger:delete') && deleteAction]} />
-        </>
+        <RecordActions
+          recordId={entry.id}
+          recordName={entry.memo || entry.category}
+          formRoute="LedgerEntryForm"
+          canEdit={hasPermission('ledger:edit')}
+          canDelete={hasPermission('ledger:delete')}
+          deletion={{
+            noun: 'entry',
+            message: 'It will be deleted for everyone, and the balance of its account will change.',
+            deleteRecord: () => deleteEntry(entry),
+          }}
+        />
       }>
       <ScrollBody onRefresh={query.refetch}>
         <AmountCard

@@ -18,6 +18,7 @@ import {
 import {parseTypedAmount} from '../../utils/amounts';
 import {listOptions} from '../../utils/options';
 import {ENTRY_KINDS} from './entryKinds';
+import {LedgerAccountField} from './LedgerAccountField';
 
 function LedgerEntryForm({entry, presetValues, onSaved}) {
   const {tenant, today} = useTenant();
@@ -72,13 +73,7 @@ function LedgerEntryForm({entry, presetValues, onSaved}) {
         placeholder={isIncome ? 'Such as Sales' : 'Such as Rent'}
         suggestions={isIncome ? incomeCategories : expenseCategories}
       />
-      <SuggestionField
-        form={form}
-        name="account"
-        label="Account"
-        placeholder="Such as Bank or Cash"
-        suggestions={accounts}
-      />
+      <LedgerAccountField form={form} accounts={accounts} />
       <DateField form={form} name="date" label="Date" />
       <TextInputField form={form} name="memo" label="Memo" placeholder="Optional" />
     </FormPage>

@@ -1,7 +1,7 @@
 import {ChoiceField, DateRangeFields, FilterAction, SegmentField} from '../../components';
 import {useLedgerSuggestions} from '../../services/api/ledger';
 import {listDistinctLabels, listLabelOptions} from '../../utils/labels';
-import {ANY_OPTION, listOptions} from '../../utils/options';
+import {listOptions} from '../../utils/options';
 import {ENTRY_KINDS} from './entryKinds';
 
 export function LedgerFilterAction({filters, onChange}) {
@@ -14,7 +14,8 @@ export function LedgerFilterAction({filters, onChange}) {
         form={form}
         name="kind"
         label="Type"
-        options={[ANY_OPTION, ...listOptions(ENTRY_KINDS)]}
+        noneLabel="Any"
+        options={listOptions(ENTRY_KINDS)}
       />
       <ChoiceField
         form={form}

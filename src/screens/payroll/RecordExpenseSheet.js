@@ -1,4 +1,4 @@
-import {DateField, FormSheet, SuggestionField} from '../../components';
+import {DateField, FormSheet} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useLedgerSuggestions} from '../../services/api/ledger';
@@ -6,6 +6,7 @@ import {usePayrollWrites} from '../../services/api/payroll';
 import {formatAmount} from '../../utils/amounts';
 import {formatPayPeriod} from '../../utils/payPeriods';
 import {joinDetails} from '../../utils/text';
+import {LedgerAccountField} from '../ledger/LedgerAccountField';
 
 export function RecordExpenseSheet({run, onClose}) {
   const {tenant} = useTenant();
@@ -26,13 +27,7 @@ export function RecordExpenseSheet({run, onClose}) {
       subtitle={joinDetails(formatPayPeriod(run), formatAmount(run.totalNet, tenant))}
       submit={{label: 'Record expense', isOnlineOnly: true}}
       onClose={onClose}>
-      <SuggestionField
-        form={form}
-        name="account"
-        label="Account"
-        placeholder="Such as Bank or Cash"
-        suggestions={accounts}
-      />
+      <LedgerAccountField form={form} accounts={accounts} />
       <DateField
         form={form}
         name="date"

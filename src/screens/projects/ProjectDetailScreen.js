@@ -1,17 +1,14 @@
 import {useState} from 'react';
 import {
-  EditAction,
   FallbackPage,
-  OverflowMenu,
   Page,
+  RecordActions,
   RecordList,
   ScrollBody,
   SegmentedTabs,
   WriteButton,
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
-import {useDeleteAction} from '../../hooks/useDeleteAction';
-import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useProjectQuery, useProjectWrites} from '../../services/api/projects';
 import {useTasksQuery} from '../../services/api/tasks';
 import {listOptions} from '../../utils/options';
@@ -50,12 +47,6 @@ export function ProjectDetailScreen({navigation, route}) {
   const query = useProjectQuery(route.params.id);
   const {deleteProject} = useProjectWrites();
   const project = query.data;
-  const historyAction = useHistoryAction(route.params.id, project?.name);
-  const deleteAction = useDeleteAction({
-    noun: 'project',
-    message: "It will be deleted for everyone. A project with tasks can't be deleted.",
-    deleteRecord: () => deleteProject(project),
-  });
 
   if (!project) {
     return <FallbackPage title="Project" query={query} />;
@@ -65,14 +56,18 @@ export function ProjectDetailScreen({navigation, route}) {
     <Page
       title="Project"
       actions={
-        <>
-          {hasPermission('projects:edit') && (
-            <EditAction onPress={() => navigation.navigate('ProjectForm', {id: project.id})} />
-          )}
-          <OverflowMenu
-            actions={[historyAction, hasPermission('projects:delete') && deleteAction]}
-          />
-        </>
+        <RecordActions
+          recordId={project.id}
+          recordName={project.name}
+          formRoute="ProjectForm"
+          canEdit={hasPermission('projects:edit')}
+          canDelete={hasPermission('projects:delete')}
+          deletion={{
+            noun: 'project',
+            message: "It will be deleted for everyone. A project with tasks can't be deleted.",
+            deleteRecord: () => deleteProject(project),
+          }}
+        />
       }
       footer={
         hasPermission('tasks:create') && (

@@ -1,9 +1,10 @@
 import {
   CustomerField,
   CustomFieldInputs,
-  DateField,
+  DueDateField,
   FallbackPage,
   FormPage,
+  NoteField,
   SegmentField,
   TextInputField,
 } from '../../components';
@@ -12,6 +13,7 @@ import {useTenant} from '../../context/TenantContext';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useAccountNamePrediction} from '../../services/api/accounts';
 import {useProjectQuery, useProjectWrites} from '../../services/api/projects';
+import {getFormLabels} from '../../utils/formLabels';
 import {listOptions} from '../../utils/options';
 import {ProjectMembersField} from './ProjectMembersField';
 
@@ -19,6 +21,7 @@ function ProjectForm({project, accountId = null, onSaved}) {
   const {userId} = useTenant();
   const {createProject, updateProject} = useProjectWrites();
   const predictNames = useAccountNamePrediction();
+  const {title, submitLabel, successMessage} = getFormLabels('project', project);
   const form = useRecordForm({
     collection: 'projects',
     record: project,
@@ -35,15 +38,12 @@ function ProjectForm({project, accountId = null, onSaved}) {
       project
         ? updateProject(project, changedValues, predictNames(changedValues))
         : createProject(values, predictNames(values)),
-    successMessage: project ? 'Project saved' : 'Project added',
+    successMessage,
     onSaved,
   });
 
   return (
-    <FormPage
-      form={form}
-      title={project ? 'Edit project' : 'New project'}
-      submit={{label: project ? 'Save project' : 'Add project'}}>
+    <FormPage form={form} title={title} submit={{label: submitLabel}}>
       <TextInputField form={form} name="name" label="Name" autoFocus={!project} />
       <CustomerField form={form} noneLabel="No customer" initialText={project?.accountName} />
       <SegmentField
@@ -52,21 +52,9 @@ function ProjectForm({project, accountId = null, onSaved}) {
         label="Status"
         options={listOptions(PROJECT_STATUSES)}
       />
-      <DateField
-        form={form}
-        name="dueDate"
-        label="Due date"
-        placeholder="No due date"
-        isClearable
-      />
+      <DueDateField form={form} />
       <ProjectMembersField form={form} />
-      <TextInputField
-        form={form}
-        name="description"
-        label="Description"
-        kind="paragraph"
-        placeholder="Optional"
-      />
+      <NoteField form={form} name="description" label="Description" />
       <CustomFieldInputs form={form} />
     </FormPage>
   );

@@ -1,19 +1,19 @@
 import {useState} from 'react';
 import {
-  ChoiceField,
   CustomerField,
   FilterAction,
   Page,
   RecordList,
   SearchInput,
   SegmentedTabs,
+  StatusFilterField,
   TransferMenu,
   WriteButton,
 } from '../../components';
 import {PROJECT_STATUSES} from '../../config/projectStatuses';
 import {useTenant} from '../../context/TenantContext';
+import {useListFilters} from '../../hooks/useListFilters';
 import {useProjectsQuery} from '../../services/api/projects';
-import {hasActiveFilter} from '../../utils/blankValues';
 import {listOptions} from '../../utils/options';
 import {ProjectListRow} from './ProjectListRow';
 
@@ -33,13 +33,7 @@ function getEmptyMessage(canCreate, scope) {
 function renderFilterFields(form) {
   return (
     <>
-      <ChoiceField
-        form={form}
-        name="status"
-        label="Status"
-        noneLabel="Any"
-        options={listOptions(PROJECT_STATUSES)}
-      />
+      <StatusFilterField form={form} statuses={PROJECT_STATUSES} />
       <CustomerField form={form} noneLabel="Any" />
     </>
   );
@@ -50,13 +44,11 @@ export function ProjectListScreen({navigation, route}) {
   const {hasPermission, getScope, userId} = useTenant();
   const accountId = route.params?.accountId;
   const [view, setView] = useState(accountId ? 'all' : 'open');
-  const [search, setSearch] = useState('');
-  const [filters, setFilters] = useState({accountId});
+  const {filters, setFilters, setSearch, criteria, isFiltered} = useListFilters({accountId});
   const list = useProjectsQuery({
-    ...filters,
+    ...criteria,
     ...(view === 'own' && {memberId: userId}),
     isOpen: view === 'all' ? undefined : true,
-    search,
   });
   const canCreate = hasPermission('projects:create');
 
@@ -99,7 +91,7 @@ export function ProjectListScreen({navigation, route}) {
         key={view}
         list={list}
         renderRow={project => <ProjectListRow project={project} />}
-        isFiltered={hasActiveFilter({...filters, search})}
+        isFiltered={isFiltered}
         emptyState={{
           icon: 'folder-outline',
           title: VIEWS[view].emptyTitle,

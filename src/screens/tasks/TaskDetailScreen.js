@@ -1,22 +1,19 @@
 import {
   AppText,
-  EditAction,
   FallbackPage,
-  OverflowMenu,
   Page,
   PendingNote,
+  RecordActions,
   ScrollBody,
   TextBlock,
   WriteButton,
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
-import {useDeleteAction} from '../../hooks/useDeleteAction';
-import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useTaskQuery, useTaskWrites} from '../../services/api/tasks';
 import {TaskProperties} from './TaskProperties';
 
-export function TaskDetailScreen({navigation, route}) {
+export function TaskDetailScreen({route}) {
   const {hasPermission} = useTenant();
   const query = useTaskQuery(route.params.id);
   const {updateTask, deleteTask} = useTaskWrites();
@@ -24,12 +21,6 @@ export function TaskDetailScreen({navigation, route}) {
   const [toggleDone] = useAsyncAction(() =>
     updateTask(task, {status: task.status === 'done' ? 'todo' : 'done'}),
   );
-  const historyAction = useHistoryAction(route.params.id, task?.title);
-  const deleteAction = useDeleteAction({
-    noun: 'task',
-    message: 'It will be deleted for everyone.',
-    deleteRecord: () => deleteTask(task),
-  });
 
   if (!task) {
     return <FallbackPage title="Task" query={query} />;
@@ -42,10 +33,18 @@ export function TaskDetailScreen({navigation, route}) {
     <Page
       title="Task"
       actions={
-        <>
-          {canEdit && <EditAction onPress={() => navigation.navigate('TaskForm', {id: task.id})} />}
-          <OverflowMenu actions={[historyAction, hasPermission('tasks:delete') && deleteAction]} />
-        </>
+        <RecordActions
+          recordId={task.id}
+          recordName={task.title}
+          formRoute="TaskForm"
+          canEdit={canEdit}
+          canDelete={hasPermission('tasks:delete')}
+          deletion={{
+            noun: 'task',
+            message: 'It will be deleted for everyone.',
+            deleteRecord: () => deleteTask(task),
+          }}
+        />
       }
       footer={
         canEdit && (

@@ -1,19 +1,21 @@
 import {
-  DateField,
+  AssigneeField,
+  DueDateField,
   FallbackPage,
   FormPage,
-  MemberField,
+  NoteField,
+  PriorityField,
   ProjectField,
   SegmentField,
   TextInputField,
 } from '../../components';
-import {PRIORITY_LEVELS} from '../../config/priorities';
 import {TASK_STATUSES} from '../../config/taskStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useReassignment} from '../../hooks/useReassignment';
 import {useProjectNamePrediction} from '../../services/api/projects';
 import {useTaskQuery, useTaskWrites} from '../../services/api/tasks';
+import {getFormLabels} from '../../utils/formLabels';
 import {listOptions} from '../../utils/options';
 
 function TaskForm({task, projectId = null}) {
@@ -21,6 +23,7 @@ function TaskForm({task, projectId = null}) {
   const {createTask, updateTask} = useTaskWrites();
   const reassignment = useReassignment('tasks', task);
   const predictNames = useProjectNamePrediction();
+  const {title, submitLabel, successMessage} = getFormLabels('task', task);
   const form = useApiForm({
     schemaName: 'TaskCreate',
     defaultValues: {
@@ -36,15 +39,12 @@ function TaskForm({task, projectId = null}) {
       task
         ? updateTask(task, changedValues, predictNames(changedValues))
         : createTask(values, predictNames(values)),
-    successMessage: task ? 'Task saved' : 'Task added',
+    successMessage,
     onSaved: () => reassignment.closeForm(form.getValues('assigneeId')),
   });
 
   return (
-    <FormPage
-      form={form}
-      title={task ? 'Edit task' : 'New task'}
-      submit={{label: task ? 'Save task' : 'Add task'}}>
+    <FormPage form={form} title={title} submit={{label: submitLabel}}>
       <TextInputField
         form={form}
         name="title"
@@ -53,26 +53,9 @@ function TaskForm({task, projectId = null}) {
         autoFocus={!task}
       />
       <ProjectField form={form} noneLabel="No project" initialText={task?.projectName} />
-      <MemberField
-        form={form}
-        name="assigneeId"
-        label="Assignee"
-        noneLabel="Unassigned"
-        hint={reassignment.warning}
-      />
-      <DateField
-        form={form}
-        name="dueDate"
-        label="Due date"
-        placeholder="No due date"
-        isClearable
-      />
-      <SegmentField
-        form={form}
-        name="priority"
-        label="Priority"
-        options={listOptions(PRIORITY_LEVELS)}
-      />
+      <AssigneeField form={form} hint={reassignment.warning} />
+      <DueDateField form={form} />
+      <PriorityField form={form} />
       {task && (
         <SegmentField
           form={form}
@@ -81,13 +64,7 @@ function TaskForm({task, projectId = null}) {
           options={listOptions(TASK_STATUSES)}
         />
       )}
-      <TextInputField
-        form={form}
-        name="description"
-        label="Description"
-        kind="paragraph"
-        placeholder="Optional"
-      />
+      <NoteField form={form} name="description" label="Description" />
     </FormPage>
   );
 }

@@ -1,21 +1,20 @@
 import {useState} from 'react';
 import {
+  AssigneeField,
   FilterAction,
-  MemberField,
   Page,
+  PriorityField,
   ProjectField,
   RecordList,
   SearchInput,
   SegmentedTabs,
-  SegmentField,
   TransferMenu,
   WriteButton,
 } from '../../components';
-import {PRIORITY_LEVELS} from '../../config/priorities';
 import {useTenant} from '../../context/TenantContext';
+import {useListFilters} from '../../hooks/useListFilters';
 import {useTasksQuery} from '../../services/api/tasks';
-import {hasActiveFilter} from '../../utils/blankValues';
-import {ANY_OPTION, listOptions} from '../../utils/options';
+import {listOptions} from '../../utils/options';
 import {TaskListRow} from './TaskListRow';
 
 const VIEWS = {
@@ -38,13 +37,11 @@ function getDueSection({dueDate}, today) {
 export function TaskListScreen({navigation, route}) {
   const {hasPermission, today, userId} = useTenant();
   const [view, setView] = useState(route.params?.view ?? 'own');
-  const [search, setSearch] = useState('');
-  const [filters, setFilters] = useState({});
+  const {filters, setFilters, setSearch, criteria, isFiltered} = useListFilters();
   const isOpen = view !== 'done';
   const list = useTasksQuery({
-    ...filters,
+    ...criteria,
     ...(view === 'own' && {assigneeId: userId}),
-    search,
     isOpen,
     sort: isOpen ? 'dueDate' : 'newest',
   });
@@ -52,16 +49,9 @@ export function TaskListScreen({navigation, route}) {
 
   const renderFilterFields = form => (
     <>
-      <SegmentField
-        form={form}
-        name="priority"
-        label="Priority"
-        options={[ANY_OPTION, ...listOptions(PRIORITY_LEVELS)]}
-      />
+      <PriorityField form={form} noneLabel="Any" />
       <ProjectField form={form} noneLabel="Any" />
-      {view !== 'own' && (
-        <MemberField form={form} name="assigneeId" label="Assignee" noneLabel="Anyone" />
-      )}
+      {view !== 'own' && <AssigneeField form={form} noneLabel="Anyone" />}
     </>
   );
 
@@ -94,7 +84,7 @@ export function TaskListScreen({navigation, route}) {
         list={list}
         renderRow={task => <TaskListRow task={task} />}
         getSectionTitle={isOpen ? task => getDueSection(task, today) : undefined}
-        isFiltered={hasActiveFilter({...filters, search})}
+        isFiltered={isFiltered}
         emptyState={{
           icon: 'checkbox-marked-circle-outline',
           title: VIEWS[view].emptyTitle,

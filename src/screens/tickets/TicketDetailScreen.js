@@ -2,36 +2,27 @@ import {useRef} from 'react';
 import {
   AppText,
   CustomValueGroup,
-  EditAction,
   FallbackPage,
   InlineNote,
-  OverflowMenu,
   Page,
   PendingNote,
+  RecordActions,
   ScrollBody,
   TextBlock,
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
-import {useDeleteAction} from '../../hooks/useDeleteAction';
-import {useHistoryAction} from '../../hooks/useHistoryAction';
 import {useTicketQuery, useTicketWrites} from '../../services/api/tickets';
 import {CommentComposer} from './CommentComposer';
 import {CommentThread} from './CommentThread';
 import {TicketProperties} from './TicketProperties';
 
-export function TicketDetailScreen({navigation, route}) {
+export function TicketDetailScreen({route}) {
   const {hasPermission, isReadOnly} = useTenant();
   const query = useTicketQuery(route.params.id);
   const {deleteTicket} = useTicketWrites();
   const scrollView = useRef(null);
   const isFollowingThread = useRef(false);
   const ticket = query.data;
-  const historyAction = useHistoryAction(route.params.id, ticket?.subject);
-  const deleteAction = useDeleteAction({
-    noun: 'ticket',
-    message: 'It will be deleted for everyone, with its comments.',
-    deleteRecord: () => deleteTicket(ticket),
-  });
 
   if (!ticket) {
     return <FallbackPage title="Ticket" query={query} />;
@@ -44,14 +35,18 @@ export function TicketDetailScreen({navigation, route}) {
     <Page
       title={ticket.number ? `Ticket #${ticket.number}` : 'Ticket'}
       actions={
-        <>
-          {isEditable && (
-            <EditAction onPress={() => navigation.navigate('TicketForm', {id: ticket.id})} />
-          )}
-          <OverflowMenu
-            actions={[historyAction, hasPermission('tickets:delete') && deleteAction]}
-          />
-        </>
+        <RecordActions
+          recordId={ticket.id}
+          recordName={ticket.subject}
+          formRoute="TicketForm"
+          canEdit={isEditable}
+          canDelete={hasPermission('tickets:delete')}
+          deletion={{
+            noun: 'ticket',
+            message: 'It will be deleted for everyone, with its comments.',
+            deleteRecord: () => deleteTicket(ticket),
+          }}
+        />
       }
       footer={
         isEditable && (

@@ -1,23 +1,24 @@
 import {
+  AssigneeField,
   CustomerField,
   CustomFieldInputs,
   FallbackPage,
   FormPage,
-  MemberField,
-  SegmentField,
+  NoteField,
+  PriorityField,
   TextInputField,
 } from '../../components';
-import {PRIORITY_LEVELS} from '../../config/priorities';
 import {useReassignment} from '../../hooks/useReassignment';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useAccountNamePrediction} from '../../services/api/accounts';
 import {useTicketQuery, useTicketWrites} from '../../services/api/tickets';
-import {listOptions} from '../../utils/options';
+import {getFormLabels} from '../../utils/formLabels';
 
 function TicketForm({ticket, accountId = null}) {
   const {createTicket, updateTicket} = useTicketWrites();
   const reassignment = useReassignment('tickets', ticket);
   const predictNames = useAccountNamePrediction();
+  const {title, submitLabel, successMessage} = getFormLabels('ticket', ticket);
   const form = useRecordForm({
     collection: 'tickets',
     record: ticket,
@@ -33,15 +34,12 @@ function TicketForm({ticket, accountId = null}) {
       ticket
         ? updateTicket(ticket, changedValues, predictNames(changedValues))
         : createTicket(values, predictNames(values)),
-    successMessage: ticket ? 'Ticket saved' : 'Ticket added',
+    successMessage,
     onSaved: () => reassignment.closeForm(form.getValues('assigneeId')),
   });
 
   return (
-    <FormPage
-      form={form}
-      title={ticket ? 'Edit ticket' : 'New ticket'}
-      submit={{label: ticket ? 'Save ticket' : 'Add ticket'}}>
+    <FormPage form={form} title={title} submit={{label: submitLabel}}>
       <TextInputField
         form={form}
         name="subject"
@@ -49,27 +47,10 @@ function TicketForm({ticket, accountId = null}) {
         placeholder="What is it about?"
         autoFocus={!ticket}
       />
-      <TextInputField
-        form={form}
-        name="description"
-        label="Description"
-        kind="paragraph"
-        placeholder="Optional"
-      />
+      <NoteField form={form} name="description" label="Description" />
       <CustomerField form={form} noneLabel="No customer" initialText={ticket?.accountName} />
-      <MemberField
-        form={form}
-        name="assigneeId"
-        label="Assignee"
-        noneLabel="Unassigned"
-        hint={reassignment.warning}
-      />
-      <SegmentField
-        form={form}
-        name="priority"
-        label="Priority"
-        options={listOptions(PRIORITY_LEVELS)}
-      />
+      <AssigneeField form={form} hint={reassignment.warning} />
+      <PriorityField form={form} />
       <CustomFieldInputs form={form} />
     </FormPage>
   );

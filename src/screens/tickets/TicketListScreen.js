@@ -1,23 +1,22 @@
 import {useState} from 'react';
 import {
-  ChoiceField,
+  AssigneeField,
   CustomerField,
   FilterAction,
-  MemberField,
   Page,
+  PriorityField,
   RecordList,
   SearchInput,
   SegmentedTabs,
-  SegmentField,
+  StatusFilterField,
   TransferMenu,
   WriteButton,
 } from '../../components';
-import {PRIORITY_LEVELS} from '../../config/priorities';
 import {TICKET_STATUSES} from '../../config/ticketStatuses';
 import {useTenant} from '../../context/TenantContext';
+import {useListFilters} from '../../hooks/useListFilters';
 import {useTicketsQuery} from '../../services/api/tickets';
-import {hasActiveFilter} from '../../utils/blankValues';
-import {ANY_OPTION, listOptions} from '../../utils/options';
+import {listOptions} from '../../utils/options';
 import {TicketRow} from './TicketRow';
 
 const VIEWS = {
@@ -31,13 +30,11 @@ export function TicketListScreen({navigation, route}) {
   const {hasPermission, userId} = useTenant();
   const accountId = route.params?.accountId;
   const [view, setView] = useState(route.params?.view ?? (accountId ? 'all' : 'open'));
-  const [search, setSearch] = useState('');
-  const [filters, setFilters] = useState({accountId});
+  const {filters, setFilters, setSearch, criteria, isFiltered} = useListFilters({accountId});
   const list = useTicketsQuery({
-    ...filters,
+    ...criteria,
     ...(view === 'own' && {assigneeId: userId}),
     isOpen: view === 'all' ? undefined : true,
-    search,
   });
   const canCreate = hasPermission('tickets:create');
 
@@ -50,21 +47,10 @@ export function TicketListScreen({navigation, route}) {
 
   const renderFilterFields = form => (
     <>
-      <ChoiceField
-        form={form}
-        name="status"
-        label="Status"
-        noneLabel="Any"
-        options={listOptions(TICKET_STATUSES)}
-      />
-      <SegmentField
-        form={form}
-        name="priority"
-        label="Priority"
-        options={[ANY_OPTION, ...listOptions(PRIORITY_LEVELS)]}
-      />
+      <StatusFilterField form={form} statuses={TICKET_STATUSES} />
+      <PriorityField form={form} noneLabel="Any" />
       <CustomerField form={form} noneLabel="Any" />
-      <MemberField form={form} name="assigneeId" label="Assignee" noneLabel="Anyone" />
+      <AssigneeField form={form} noneLabel="Anyone" />
     </>
   );
 
@@ -100,7 +86,7 @@ export function TicketListScreen({navigation, route}) {
         key={view}
         list={list}
         renderRow={ticket => <TicketRow ticket={ticket} />}
-        isFiltered={hasActiveFilter({...filters, search})}
+        isFiltered={isFiltered}
         emptyState={{
           icon: 'lifebuoy',
           title: VIEWS[view].emptyTitle,
