@@ -2,7 +2,7 @@ import {fileURLToPath} from 'node:url';
 import express from 'express';
 import helmet from 'helmet';
 import {NotFoundError} from './errors.js';
-import {createRouteHandler} from './http/createRouteHandler.js';
+import {createApiRouter} from './http/createApiRouter.js';
 import {createErrorHandler} from './http/handleError.js';
 import {createRequestLogger} from './http/logRequests.js';
 import {routes} from './modules/index.js';
@@ -20,11 +20,7 @@ export function createApp(dependencies) {
   app.set('etag', false);
   app.set('trust proxy', settings.TRUSTED_PROXY_COUNT);
   app.use(createRequestLogger(logger), helmet(), preventCaching, ...middleware);
-
-  for (const route of routes) {
-    const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1');
-    app[route.method](expressPath, createRouteHandler(route, dependencies));
-  }
+  app.use(createApiRouter(routes, dependencies));
   app.get('/openapi.json', (request, response) =>
     response.sendFile('openapi.json', {root: SERVER_DIRECTORY}),
   );

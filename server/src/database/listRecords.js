@@ -13,8 +13,9 @@ export function buildFilterConditions(table, filters) {
 }
 
 /** The condition of the rows that the member's list holds for `conditions` and `search`. */
-export async function buildListCondition(transaction, table, conditions, search) {
-  const allConditions = [buildAccessCondition(transaction.member, table), ...conditions];
+export async function buildListCondition(transaction, table, {conditions, search, isPlanShared}) {
+  const accessCondition = buildAccessCondition(transaction.member, table, {isPlanShared});
+  const allConditions = [accessCondition, ...conditions];
   if (search) {
     allConditions.push(await buildSearchCondition(transaction, table, search));
   }
@@ -44,7 +45,9 @@ export async function listRecords(
   },
 ) {
   const orderColumns = order.columns.map(column => `${table.name}.${column}`);
-  const allConditions = [await buildListCondition(transaction, table, conditions, search)];
+  const allConditions = [
+    await buildListCondition(transaction, table, {conditions, search, isPlanShared: isPrepared}),
+  ];
   if (cursor) {
     allConditions.push(buildCursorCondition(orderColumns, order.direction, cursor));
   }

@@ -6,9 +6,12 @@ const LARGE_SCOPE_ROW_COUNT = 1000;
 /**
  * The tenant and scope condition of `table`. Row-level security enforces the same rule; stating it
  * in the statement too lets the planner use the indexes on the owner columns.
+ * PostgreSQL plans a prepared statement again while its tenant promises a cheaper plan.
+ * `isPlanShared` hides the tenant from the planner, so that one plan serves every tenant.
  */
-export function buildAccessCondition(member, table) {
-  const tenantCondition = sql`${raw(table.name)}.tenant_id = ${member.tenantId}`;
+export function buildAccessCondition(member, table, {isPlanShared = false} = {}) {
+  const tenantId = isPlanShared ? sql`(select ${member.tenantId}::uuid)` : member.tenantId;
+  const tenantCondition = sql`${raw(table.name)}.tenant_id = ${tenantId}`;
   if (getScope(member, table.module) === 'all') {
     return tenantCondition;
   }

@@ -72,7 +72,7 @@ async function sumMatchingLeads(transaction, {search, ...filters}) {
   const conditions = buildLeadConditions(transaction.member, filters);
   return transaction.queryRows(sql`
     select status, count(*) as count, sum(value) as "totalValue"
-    from leads where ${await buildListCondition(transaction, leadTable, conditions, search)} group by status`);
+    from leads where ${await buildListCondition(transaction, leadTable, {conditions, search})} group by status`);
 }
 
 /**

@@ -14,7 +14,7 @@ const DASHBOARD_MONTH_COUNT = 6;
 /** The FROM and WHERE clauses of the entries that GET /ledger lists for the same filters. */
 async function buildEntrySource(transaction, {search, ...filters}) {
   const conditions = buildLedgerConditions(filters);
-  return sql`from ledger_entries where ${await buildListCondition(transaction, ledgerTable, conditions, search)}`;
+  return sql`from ledger_entries where ${await buildListCondition(transaction, ledgerTable, {conditions, search})}`;
 }
 
 function sumField(rows, field) {
