@@ -11,6 +11,7 @@ import {
   tapButton,
   test,
 } from './support/fixtures.mjs';
+import {dropNextResponse} from './support/network.mjs';
 
 test('the last admin of an expired organisation hands it over and leaves', async ({
   backend,
@@ -90,4 +91,19 @@ test('a last admin hands one organisation over and deletes another with their ac
   expect(
     (await backend.queryAsOwner('select id from tenants where id = $1', [secondTenantId])).rows,
   ).toEqual([]);
+});
+
+test('confirms the deletion of an account whose response is lost', async ({backend, openApp}) => {
+  const member = await backend.createMember(await backend.createTenant());
+  const page = await openApp(member.email);
+  await openSetting(page, member.email);
+  await tapButton(page, 'Delete account');
+  await tapButton(page, 'Delete my account');
+  await dropNextResponse(page, `${backend.apiUrl}/me`);
+
+  await tapButton(page, 'Delete');
+
+  await expect(findText(page, 'Your account has been deleted')).toBeVisible();
+  await expect(findButton(page, 'Sign in')).toBeVisible();
+  await expect(findText(page, /You've been signed out/)).toBeHidden();
 });

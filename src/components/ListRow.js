@@ -8,6 +8,7 @@ import {Touchable} from './Touchable';
  * A row of a group or a list.
  * `subtitle` and `trailing` take text or an element. `icon` is a shortcut for `leading`.
  * `control` is a separate touch target before the row, such as a checkbox.
+ * The title and subtitle are cut after two lines, unless `showsFullText`.
  * Further props, such as `role`, go to the pressable area.
  */
 export function ListRow({
@@ -19,11 +20,13 @@ export function ListRow({
   leading,
   control,
   trailing,
+  showsFullText = false,
   onPress,
   hasChevron = Boolean(onPress),
   ...pressableProps
 }) {
   const Container = onPress ? Touchable : View;
+  const maxLineCount = showsFullText ? undefined : 2;
   const isText = value => typeof value === 'string' || typeof value === 'number';
   return (
     <View style={styles.row}>
@@ -37,12 +40,16 @@ export function ListRow({
           leading
         )}
         <View style={styles.text}>
-          <AppText variant="emphasis" tone={titleTone} numberOfLines={2} style={titleStyle}>
+          <AppText
+            variant="emphasis"
+            tone={titleTone}
+            numberOfLines={maxLineCount}
+            style={titleStyle}>
             {title}
           </AppText>
           {isText(subtitle)
             ? subtitle !== '' && (
-                <AppText variant="detail" tone="secondary" numberOfLines={2}>
+                <AppText variant="detail" tone="secondary" numberOfLines={maxLineCount}>
                   {subtitle}
                 </AppText>
               )

@@ -78,6 +78,7 @@ export * from './forms/TextInputField';
 export * from './forms/useField';
 export * from './layout/Banner';
 export * from './layout/FallbackPage';
+export * from './layout/Footer';
 export * from './layout/Page';
 export * from './layout/ScrollBody';
 export * from './layout/TenantHeader';

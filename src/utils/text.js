@@ -14,6 +14,11 @@ export function capitalize(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Keeps `text` on one line: spaces become no-break spaces, and a word joiner follows each en dash. */
+export function preventLineBreaks(text) {
+  return text.replace(/ /g, '\u00a0').replace(/–/g, '–\u2060');
+}
+
 export function getInitials(name) {
   const words = name.trim().split(/\s+/);
   const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : words;

@@ -1,4 +1,4 @@
-import {formatCount, getInitials, matchesSearch} from './text';
+import {formatCount, getInitials, matchesSearch, preventLineBreaks} from './text';
 
 test.each([
   [0, '0 tasks'],
@@ -24,4 +24,8 @@ test.each([
   ['.*', false],
 ])('matching "José García" with "%s" is %s', (search, isMatch) => {
   expect(matchesSearch('José García', search)).toBe(isMatch);
+});
+
+test('leaves no break opportunity in a date range', () => {
+  expect(preventLineBreaks('18–22 Jan')).toBe('18–\u206022\u00a0Jan');
 });

@@ -28,8 +28,8 @@ export function ChoiceField({form, name, label, hint, options, noneLabel, isRequ
       accessibilityLabel={label}
       selectedValue={selectedOption?.value ?? NO_VALUE}
       onValueChange={newValue => onChange(newValue === NO_VALUE ? null : newValue)}
-
       mode="dropdown"
+      numberOfLines={2}
       dropdownIconColor={palette.secondaryText}
       itemStyle={styles.wheelItem}
       style={

@@ -39,7 +39,7 @@ export function PickerBox({
         style={styles.target}>
         <AppText
           tone={text && !isDisabled ? 'primary' : 'muted'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.text}>
           {text || placeholder}
         </AppText>
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     paddingHorizontal: SPACING.medium,
   },
-  text: {flex: 1},
+  text: {flex: 1, paddingVertical: SPACING.tiny},
 });

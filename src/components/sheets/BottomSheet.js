@@ -7,6 +7,8 @@ import {createStylesHook, RADII, SPACING} from '../../theme';
 import {AppText} from '../AppText';
 import {FormScrollView} from '../forms/FormScrollView';
 import {IconAction} from '../IconAction';
+import {Footer} from '../layout/Footer';
+import {PageRefusalContext} from '../layout/PageRefusalContext';
 import {LockCover} from '../lock/LockCover';
 import {ToastHost} from '../ToastHost';
 import {SheetWindow} from './SheetWindow';
@@ -53,7 +55,7 @@ export function BottomSheet({
     inputRange: [0, 1],
     outputRange: [ENTRANCE_DISTANCE, 0],
   });
-  const paddingBottom = (keyboardInset > 0 ? 0 : insets.bottom) + SPACING.medium;
+  const paddingBottom = keyboardInset > 0 ? 0 : insets.bottom;
 
   return (
     <SheetWindow label={isHidden ? 'Locked' : title} onRequestClose={() => !isHidden && onClose()}>
@@ -87,14 +89,17 @@ export function BottomSheet({
               </View>
               <IconAction icon="close" label="Close" tone="secondary" onPress={onClose} />
             </View>
-            {hasOwnList ? (
-              children
-            ) : (
-              <FormScrollView contentContainerStyle={styles.content} bounces={false}>
-                {children}
-              </FormScrollView>
-            )}
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {/* A refusal in the sheet says nothing about the page that opened it. */}
+            <PageRefusalContext value={null}>
+              {hasOwnList ? (
+                children
+              ) : (
+                <FormScrollView contentContainerStyle={styles.content} bounces={false}>
+                  {children}
+                </FormScrollView>
+              )}
+            </PageRefusalContext>
+            <Footer style={[styles.footer, footer && styles.filledFooter]}>{footer}</Footer>
           </Animated.View>
         </View>
         <ToastHost />
@@ -130,5 +135,6 @@ const useStyles = createStylesHook(palette => ({
   },
   heading: {flex: 1, paddingVertical: SPACING.tiny},
   content: {gap: SPACING.large, paddingHorizontal: SPACING.large, paddingVertical: SPACING.small},
-  footer: {gap: SPACING.small, paddingHorizontal: SPACING.large, paddingTop: SPACING.small},
+  footer: {gap: SPACING.small, paddingHorizontal: SPACING.large, paddingBottom: SPACING.medium},
+  filledFooter: {paddingTop: SPACING.small},
 }));

@@ -5,7 +5,6 @@ import {
   Glyph,
   InlineNote,
   NoEmployeeRecordCard,
-  PENDING_LABEL,
   SkeletonRows,
   Surface,
   ToneBadge,
@@ -13,53 +12,17 @@ import {
 import {useTenant} from '../../context/TenantContext';
 import {useCurrentMinute} from '../../hooks/useCurrentMinute';
 import {useWriteBlockReason} from '../../hooks/useWriteBlockReason';
-import {useOwnRecordsTodayQuery} from '../../services/api/attendance';
-import {countWorkedMinutes} from '../../services/api/attendanceDays';
+import {useCachedOwnDay, useOwnRecordsTodayQuery} from '../../services/api/attendance';
 import {SPACING} from '../../theme';
-import {getTenantTime} from '../../utils/dates';
-import {formatMinuteCount} from './describeAttendance';
+import {describeToday} from './describeToday';
 import {useCheckInAction} from './useCheckInAction';
-
-function describeToday({status, records, openRecord, tenant, now}) {
-  if (status !== 'ready') {
-    const detail = 'You can still check in';
-    return {icon: 'cloud-off-outline', title: "Today hasn't loaded", detail, badges: []};
-  }
-  if (records.length === 0) {
-    const isEarly = getTenantTime(tenant, now) <= tenant.lateThreshold;
-    return {
-      icon: 'clock-outline',
-      title: 'Not checked in',
-      detail: isEarly ? `On time until ${tenant.lateThreshold}` : 'No time recorded today',
-      badges: [],
-    };
-  }
-  const record = openRecord ?? records[records.length - 1];
-  const {isLate} = records[0];
-  const duration = formatMinuteCount(countWorkedMinutes(records, now));
-  const badges = [
-    isLate && {label: 'Late', tone: 'warning'},
-    !record.hasLocation && {label: 'No location'},
-    records.some(({isPending}) => isPending) && {label: PENDING_LABEL, tone: 'info'},
-  ].filter(Boolean);
-  if (!openRecord) {
-    const title = `Checked out at ${getTenantTime(tenant, record.checkOut)}`;
-    return {icon: 'clock-check-outline', title, detail: `${duration} today`, badges};
-  }
-  return {
-    icon: 'clock-check-outline',
-    tone: isLate ? 'warning' : 'success',
-    title: `Checked in at ${getTenantTime(tenant, record.checkIn)}`,
-    detail: `${duration} so far`,
-    badges,
-  };
-}
 
 function CheckInCard() {
   const {tenant} = useTenant();
   const now = useCurrentMinute();
   const blockReason = useWriteBlockReason();
   const {status, records} = useOwnRecordsTodayQuery();
+  const day = useCachedOwnDay();
   const openRecord = records.find(record => !record.checkOut);
   const {recordTap, isRecording, isLocating, locationNote} = useCheckInAction(openRecord);
 
@@ -70,6 +33,7 @@ function CheckInCard() {
     status,
     records,
     openRecord,
+    day,
     tenant,
     now,
   });

@@ -1,7 +1,15 @@
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {ActionButton, AppText, Banner, BrandMark, Glyph, InlineNote} from '../../components';
+import {
+  ActionButton,
+  AppText,
+  Banner,
+  BrandMark,
+  Footer,
+  Glyph,
+  InlineNote,
+} from '../../components';
 import {useIsOnline, useServices} from '../../context/ServicesContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useStore} from '../../hooks/useStore';
@@ -54,7 +62,7 @@ export function SignInScreen() {
           ))}
         </View>
       </ScrollView>
-      <View style={styles.footer}>
+      <Footer style={styles.footer}>
         {error && <InlineNote tone="danger" message={describeError(error)} />}
         {!error && wasRevoked && (
           <InlineNote message="You've been signed out. Sign in again to send any waiting changes." />
@@ -67,7 +75,7 @@ export function SignInScreen() {
         <AppText variant="detail" tone="secondary" style={styles.hint}>
           Invited? Use the address your invite names.
         </AppText>
-      </View>
+      </Footer>
     </SafeAreaView>
   );
 }

@@ -18,11 +18,7 @@ import {hasActiveFilter} from '../../utils/blankValues';
 import {listOptions} from '../../utils/options';
 import {EmployeeRow} from './EmployeeRow';
 
-const STATUS_FILTER_OPTIONS = [
-  {value: null, label: 'All'},
-  ...listOptions(EMPLOYEE_STATUSES, ['active', 'onLeave']),
-  {value: 'terminated', label: 'Former'},
-];
+const STATUS_FILTER_OPTIONS = [{value: null, label: 'All'}, ...listOptions(EMPLOYEE_STATUSES)];
 
 export function EmployeeListScreen({navigation}) {
   const {employeeId, getScope, hasPermission} = useTenant();
@@ -33,7 +29,7 @@ export function EmployeeListScreen({navigation}) {
   const departments = useDepartmentsQuery().data?.items ?? [];
   const isFiltered = hasActiveFilter({...filters, status, search});
   const scope = getScope('employees');
-  const canAddSelf = hasPermission('employees:create') && !employeeId;
+  const canAddSelf = hasPermission('employees:create') && !employeeId && list.error?.status !== 403;
   const canAddOthers =
     hasPermission('employees:create') &&
     (scope === 'all' || (scope === 'team' && Boolean(employeeId)));

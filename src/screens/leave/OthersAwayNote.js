@@ -2,7 +2,7 @@ import {InlineNote} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useOthersAwayQuery} from '../../services/api/leave';
 import {formatDateRange} from '../../utils/dates';
-import {formatCount} from '../../utils/text';
+import {formatCount, preventLineBreaks} from '../../utils/text';
 
 const MAX_NAMED_COLLEAGUE_COUNT = 3;
 
@@ -27,7 +27,7 @@ export function OthersAwayNote({request}) {
   const namedColleagues = data.items.slice(0, MAX_NAMED_COLLEAGUE_COUNT);
   const lines = namedColleagues.map(other => {
     const verb = other.status === 'approved' ? 'is also away on' : 'has also asked for';
-    return `${other.employeeName} ${verb} ${formatDateRange(other, today)}.`;
+    return `${other.employeeName} ${verb} ${preventLineBreaks(formatDateRange(other, today))}.`;
   });
   const remainingCount = data.totalCount - namedColleagues.length;
   if (remainingCount > 0) {

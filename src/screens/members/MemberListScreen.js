@@ -75,6 +75,7 @@ export function MemberListScreen({navigation, route}) {
       subtitle={joinDetails(member.roleName, member.userId === userId && 'You')}
       leading={<InitialsAvatar name={getMemberName(member)} />}
       trailing={<StatusIndicator {...MEMBER_STATUSES[member.status]} />}
+      showsFullText
       hasChevron={false}
       onPress={() => setSelectedMember(member)}
     />

@@ -30,6 +30,7 @@ export function InviteCard({invite}) {
       <ListRow
         title={invite.tenantName}
         subtitle={`Invited you as ${invite.roleName}`}
+        showsFullText
         leading={<InitialsAvatar name={invite.tenantName} size={40} isSquare />}
       />
       <View style={styles.actions}>

@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   AppText,
   Glyph,
@@ -8,6 +8,7 @@ import {
   ToneBadge,
 } from '../../components';
 import {PLANS} from '../../config/plans';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {SPACING} from '../../theme';
 import {describePlanStatus, describeSeats} from '../../utils/planStatus';
 import {formatCount, joinDetails} from '../../utils/text';
@@ -26,8 +27,7 @@ function describeWaitingWork({openTicketCount, waitingApprovalCount}) {
 
 /** `markerLabel` marks the current or last used tenant. */
 export function TenantRow({tenant, isClient = false, markerLabel, onPress}) {
-  const {width, fontScale} = useWindowDimensions();
-  const hasTrailingBadge = width / fontScale >= MIN_WIDTH_FOR_TRAILING_BADGE;
+  const hasTrailingBadge = !useIsNarrow(MIN_WIDTH_FOR_TRAILING_BADGE);
   const badge = <ToneBadge {...PLANS[tenant.plan]} />;
   const status = describePlanStatus(tenant);
   const needsRenewal = tenant.planStatus !== 'active';

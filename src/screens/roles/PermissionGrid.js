@@ -1,8 +1,9 @@
 import {Fragment, useState} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {AppText, RowSeparator, SectionTitle, Surface, useField} from '../../components';
 import {ACTION_LABELS, SCOPE_LABELS} from '../../config/grantLabels';
 import {useTenant} from '../../context/TenantContext';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {MODULES} from '../../navigation/modules';
 import {createStylesHook, SPACING} from '../../theme';
 import {notifySuccess} from '../../utils/notifications';
@@ -49,10 +50,9 @@ function describeWidening(module, action, scope) {
  */
 export function PermissionGrid({form, baseGrants, moduleOptions, isDisabled}) {
   const {role: editorRole, tenant} = useTenant();
-  const {width, fontScale} = useWindowDimensions();
   const {value: grants = baseGrants, onChange} = useField({form, name: 'grants'});
   const [scopeModule, setScopeModule] = useState(null);
-  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
+  const isStacked = useIsNarrow(MIN_INLINE_WIDTH);
   const modules = listGridModules(moduleOptions, tenant);
   const sections = [...new Set(modules.map(module => module.section))];
 

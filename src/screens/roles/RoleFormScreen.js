@@ -1,4 +1,12 @@
-import {FallbackPage, FormPage, InlineNote, OverflowMenu, TextInputField} from '../../components';
+import {
+  FallbackPage,
+  FormPage,
+  InlineNote,
+  OverflowMenu,
+  RowGroup,
+  TextInputField,
+  ValueRow,
+} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useApiForm} from '../../hooks/useApiForm';
 import {useDeleteAction} from '../../hooks/useDeleteAction';
@@ -71,6 +79,11 @@ function RoleForm({role, template, moduleOptions, onSaved}) {
           icon="lock-outline"
           message={lockMessage ?? 'You can view this role but not change it.'}
         />
+      )}
+      {role && !canEdit && (
+        <RowGroup>
+          <ValueRow label="Name" value={role.name} />
+        </RowGroup>
       )}
       {canEdit && isHeld && (
         <InlineNote

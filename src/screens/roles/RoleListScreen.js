@@ -39,6 +39,7 @@ export function RoleListScreen({navigation}) {
         renderRow={role => (
           <ListRow
             title={role.name}
+            showsFullText
             subtitle={describeRole(role)}
             icon={role.system ? 'shield-lock-outline' : 'shield-account-outline'}
             trailing={role.id === ownRole.id && <ToneBadge label="Yours" />}

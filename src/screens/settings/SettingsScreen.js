@@ -35,6 +35,7 @@ export function SettingsScreen({navigation}) {
           <ListRow
             title="Switch organisation"
             subtitle={`${tenant.name} · ${role.name}`}
+            showsFullText
             icon="swap-horizontal"
             onPress={() => navigation.navigate('TenantPicker')}
           />

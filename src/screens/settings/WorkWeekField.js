@@ -1,10 +1,15 @@
 import {View} from 'react-native';
 import {AppText, FieldFrame, Touchable, useField} from '../../components';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {createStylesHook, MIN_TARGET_SIZE, RADII, SPACING} from '../../theme';
 import {abbreviateWeekday, WEEKDAY_NAMES} from '../../utils/workWeek';
 
+/** Seven touch targets, their gaps and the page's margins. */
+const MIN_WIDTH_FOR_ONE_ROW = 7 * MIN_TARGET_SIZE + 6 * SPACING.tiny + 2 * SPACING.large;
+
 export function WorkWeekField({form}) {
   const styles = useStyles();
+  const hasTwoRows = useIsNarrow(MIN_WIDTH_FOR_ONE_ROW);
   const {value, onChange, errorMessage} = useField({form, name: 'workWeek', isRequired: true});
 
   function toggleDay(dayNumber) {
@@ -30,7 +35,11 @@ export function WorkWeekField({form}) {
               aria-label={dayName}
               aria-checked={isChecked}
               onPress={() => toggleDay(index + 1)}
-              style={[styles.day, isChecked && styles.checkedDay]}>
+              style={[
+                styles.day,
+                hasTwoRows && styles.dayInTwoRows,
+                isChecked && styles.checkedDay,
+              ]}>
               <AppText variant="label" tone={isChecked ? 'onFill' : 'secondary'}>
                 {abbreviateWeekday(index + 1)}
               </AppText>
@@ -45,7 +54,8 @@ export function WorkWeekField({form}) {
 const useStyles = createStylesHook(palette => ({
   days: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.tiny},
   day: {
-    minWidth: 47,
+    flexGrow: 1,
+    flexBasis: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: SPACING.tiny,
     alignItems: 'center',
@@ -55,5 +65,6 @@ const useStyles = createStylesHook(palette => ({
     borderColor: palette.controlBorder,
     backgroundColor: palette.card,
   },
+  dayInTwoRows: {flexBasis: '22%'},
   checkedDay: {borderColor: palette.accentFill, backgroundColor: palette.accentFill},
 }));

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useTenant} from '../../context/TenantContext';
 import {compareBy, compareDescendingBy} from '../../utils/comparators';
-import {formatCalendarDate, getTenantDate, getTenantTime} from '../../utils/dates';
+import {formatCalendarDate, getMonthRange, getTenantDate, getTenantTime} from '../../utils/dates';
 import {applyEffectsToList} from '../offline/applyEffects';
 import {applyEffectsToDay, applyEffectsToHistory, compareByCheckIn} from './attendanceDays';
 import {useDashboardQuery} from './dashboard';
@@ -90,6 +90,17 @@ export function useAttendanceHistoryQuery(query) {
     [effects, history.data, tenantContext],
   );
   return {...history, data};
+}
+
+/**
+ * Today in the member's cached history, which is prefetched. It sends no request of its own.
+ * @returns {Schemas['AttendanceDay'] | undefined}
+ */
+export function useCachedOwnDay() {
+  const {employeeId, today} = useTenant();
+  const resource = buildHistoryResource({employeeId, ...getMonthRange(today)});
+  const {data} = useResourceQuery({...resource, isEnabled: false});
+  return data?.days?.find(day => day.date === today);
 }
 
 export function useAttendanceWrites() {

@@ -1,4 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
+import {useRef} from 'react';
 import {useProfile, useUserSession} from '../../context/UserSessionContext';
 import {DELETION_TIMEOUT_MS} from './createHttpClient';
 import {buildCacheOptions, buildQueryState} from './hooks/queryState';
@@ -9,6 +10,8 @@ import {useProfileUpdate, useWaitingUpdates} from './profileWrites';
 
 /** The API's largest page, which is also the largest plan's seat limit. */
 const MAX_MEMBER_COUNT = 200;
+const UNANSWERED_CODES = ['network_error', 'timeout', 'unexpected_response'];
+const SESSION_END_CODES = ['refresh_token_invalid', 'signed_out'];
 
 /** @returns {Schemas['Profile']['user'] & {isPending: boolean}} The user with their queued updates. */
 export function useOwnUser() {
@@ -54,12 +57,32 @@ export function useOtherMembersQuery(tenantId) {
 
 export function useOwnUserWrites() {
   const {api, signOut} = useUserSession();
+  const isDeletionUnanswered = useRef(false);
+
+  async function requestDeletion() {
+    try {
+      await api.sendRequest({method: 'delete', path: '/me', timeoutMs: DELETION_TIMEOUT_MS});
+    } catch (error) {
+      // A deletion ends the session, so an ended session shows that the unanswered one arrived.
+      if (isDeletionUnanswered.current && SESSION_END_CODES.includes(error.code)) {
+        return;
+      }
+      isDeletionUnanswered.current ||= UNANSWERED_CODES.includes(error.code);
+      throw error;
+    }
+  }
+
+  async function deleteAccount() {
+    // Repeated at once, because the app's next read would end the session with no explanation.
+    await requestDeletion().catch(error =>
+      UNANSWERED_CODES.includes(error.code) ? requestDeletion() : Promise.reject(error),
+    );
+    await signOut();
+  }
+
   return {
     signOutEverywhere: () =>
       api.sendRequest({method: 'delete', path: '/me/sessions'}).then(signOut),
-    deleteAccount: () =>
-      api
-        .sendRequest({method: 'delete', path: '/me', timeoutMs: DELETION_TIMEOUT_MS})
-        .then(signOut),
+    deleteAccount,
   };
 }

@@ -1,0 +1,47 @@
+import {PENDING_LABEL} from '../../components/SyncMarker';
+import {countWorkedMinutes} from '../../services/api/attendanceDays';
+import {getTenantDate, getTenantTime} from '../../utils/dates';
+import {isInWorkWeek} from '../../utils/workingDates';
+import {describeDayTimes, formatMinuteCount} from './describeAttendance';
+
+function describeDayWithoutRecords({day, tenant, now}) {
+  if (day?.holidayName || day?.status === 'onLeave') {
+    return describeDayTimes({...day, records: []}, tenant);
+  }
+  if (tenant.workWeek && !isInWorkWeek(getTenantDate(tenant, now), tenant.workWeek)) {
+    return 'Not a working day';
+  }
+  const isEarly = getTenantTime(tenant, now) <= tenant.lateThreshold;
+  return isEarly ? `On time until ${tenant.lateThreshold}` : 'No time recorded today';
+}
+
+/** The content of the check-in card. `day` is today in the member's history, if that is cached. */
+export function describeToday({status, records, openRecord, day, tenant, now}) {
+  if (status !== 'ready') {
+    const detail = 'You can still check in';
+    return {icon: 'cloud-off-outline', title: "Today hasn't loaded", detail, badges: []};
+  }
+  if (records.length === 0) {
+    const detail = describeDayWithoutRecords({day, tenant, now});
+    return {icon: 'clock-outline', title: 'Not checked in', detail, badges: []};
+  }
+  const record = openRecord ?? records[records.length - 1];
+  const {isLate} = records[0];
+  const duration = formatMinuteCount(countWorkedMinutes(records, now));
+  const badges = [
+    isLate && {label: 'Late', tone: 'warning'},
+    !record.hasLocation && {label: 'No location'},
+    records.some(({isPending}) => isPending) && {label: PENDING_LABEL, tone: 'info'},
+  ].filter(Boolean);
+  if (!openRecord) {
+    const title = `Checked out at ${getTenantTime(tenant, record.checkOut)}`;
+    return {icon: 'clock-check-outline', title, detail: `${duration} today`, badges};
+  }
+  return {
+    icon: 'clock-check-outline',
+    tone: isLate ? 'warning' : 'success',
+    title: `Checked in at ${getTenantTime(tenant, record.checkIn)}`,
+    detail: `${duration} so far`,
+    badges,
+  };
+}
