@@ -1,4 +1,9 @@
-import {captureNoMatches, captureScreen} from '../support/captureScreen.mjs';
+import {
+  captureNoMatches,
+  captureRowSheet,
+  captureScreen,
+  captureSheet,
+} from '../support/captureScreen.mjs';
 import {
   expect,
   fillField,
@@ -23,9 +28,7 @@ test('members', async ({openApp}) => {
   await captureScreen(page, 'members-list');
   await findRow(page, 'Rita Silva').click();
   await captureScreen(page, 'members-member');
-  await tapButton(page, /Change role/);
-  await captureScreen(page, 'members-change-role');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'members-change-role', /Change role/);
   await tapButton(page, /Deactivate/);
   await captureScreen(page, 'members-deactivate');
   await tapButton(page, 'Cancel');
@@ -62,12 +65,8 @@ test('a new organisation up to its seat limit', async ({backend, openApp}) => {
   }
   await expect(findButton(page, 'View plans')).toBeVisible();
   await captureScreen(page, 'members-seat-limit');
-  await findRow(page, LONG_EMAIL).click();
-  await captureScreen(page, 'members-invite-long');
-  await tapButton(page, 'Close');
-  await findRow(page, 'Ben').click();
-  await captureScreen(page, 'members-deactivated');
-  await tapButton(page, 'Close');
+  await captureRowSheet(page, 'members-invite-long', LONG_EMAIL);
+  await captureRowSheet(page, 'members-deactivated', 'Ben');
   await tapButton(page, 'Invite someone');
   await captureScreen(page, 'members-invite-seat-limit');
 });
@@ -81,12 +80,8 @@ test('roles', async ({openApp}) => {
   await tapButton(page, 'Back');
   await findRow(page, /^Manager/).click();
   await captureScreen(page, 'roles-editor');
-  await tapButton(page, 'Leave: Their team');
-  await captureScreen(page, 'roles-scope');
-  await tapButton(page, 'Close');
-  await tapButton(page, 'More actions');
-  await captureScreen(page, 'roles-delete-held');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'roles-scope', 'Leave: Their team');
+  await captureSheet(page, 'roles-delete-held', 'More actions');
   await page.getByRole('checkbox', {name: 'Audit log: View'}).click();
   await captureScreen(page, 'roles-editor-end');
   await tapButton(page, 'Back');

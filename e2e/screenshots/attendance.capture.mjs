@@ -1,4 +1,4 @@
-import {captureScreen} from '../support/captureScreen.mjs';
+import {captureScreen, captureSheet} from '../support/captureScreen.mjs';
 import {createTenantWithEmployee} from '../support/employeeData.mjs';
 import {
   expect,
@@ -37,9 +37,7 @@ test('a month and a roster of the demo company', async ({backend, openApp}) => {
   await captureScreen(page, 'attendance-day');
   await tapButton(page, 'Correct times');
   await pickDate(page, 'Check-out', '01:30');
-  await tapButton(page, 'Save correction');
-  await captureScreen(page, 'attendance-correction');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'attendance-correction', 'Save correction');
   await tapButton(page, 'Discard');
   await tapButton(page, 'View history');
   await tapButton(page, 'Previous month');

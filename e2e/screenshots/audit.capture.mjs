@@ -1,4 +1,4 @@
-import {captureScreen} from '../support/captureScreen.mjs';
+import {captureRowSheet, captureScreen} from '../support/captureScreen.mjs';
 import {
   expect,
   findRow,
@@ -16,9 +16,7 @@ test('audit log', async ({openApp}) => {
   const page = await openApp(TEST_LOGINS.admin.email);
   await openModule(page, 'Audit log');
   await captureScreen(page, 'audit-log');
-  await findRow(page, /^Added/).click();
-  await captureScreen(page, 'audit-added');
-  await tapButton(page, 'Close');
+  await captureRowSheet(page, 'audit-added', /^Added/);
   await tapButton(page, 'Filter');
   await page.getByRole('combobox', {name: 'Action'}).selectOption('Changed');
   await page.getByRole('combobox', {name: 'Module'}).selectOption('Payroll');

@@ -1,4 +1,4 @@
-import {captureScreen} from '../support/captureScreen.mjs';
+import {captureScreen, captureSheet} from '../support/captureScreen.mjs';
 import {expect, findRow, openModule, tapButton, test, TEST_LOGINS} from '../support/fixtures.mjs';
 
 test('customers and projects', async ({openApp}) => {
@@ -15,9 +15,7 @@ test('customers and projects', async ({openApp}) => {
   await captureScreen(page, 'projects-list');
   await findRow(page, 'Marlow refit').click();
   await captureScreen(page, 'projects-detail');
-  await tapButton(page, /^Members/);
-  await captureScreen(page, 'projects-members');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'projects-members', /^Members/);
   await tapButton(page, 'Edit');
   await captureScreen(page, 'projects-form');
   await tapButton(page, /^Customer: /);

@@ -1,4 +1,4 @@
-import {captureNoMatches, captureScreen} from '../support/captureScreen.mjs';
+import {captureNoMatches, captureScreen, captureSheet} from '../support/captureScreen.mjs';
 import {
   expect,
   fillField,
@@ -28,9 +28,7 @@ test('list and forms', async ({openApp}) => {
   const page = await openApp(TEST_LOGINS.hrManager.email);
   await openModule(page, 'Employees');
   await captureScreen(page, 'employees-list');
-  await tapButton(page, 'Filter');
-  await captureScreen(page, 'employees-filter');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'employees-filter', 'Filter');
   await captureNoMatches(page, 'employees');
 
   await tapButton(page, 'New employee');
@@ -49,9 +47,7 @@ test('detail', async ({openApp}) => {
   await captureScreen(page, 'employees-detail');
   await scrollToText(page, 'Leave balance');
   await captureScreen(page, 'employees-detail-end');
-  await tapButton(page, 'Edit pay');
-  await captureScreen(page, 'employees-pay');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'employees-pay', 'Edit pay');
   await tapButton(page, 'Terminate employment');
   await expect(findSheet(page)).toContainText('Assets to collect');
   await captureScreen(page, 'employees-terminate');

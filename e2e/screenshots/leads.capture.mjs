@@ -1,4 +1,4 @@
-import {captureScreen} from '../support/captureScreen.mjs';
+import {captureScreen, captureSheet} from '../support/captureScreen.mjs';
 import {dragCard} from '../support/dragCard.mjs';
 import {
   expect,
@@ -17,15 +17,11 @@ test('leads', async ({openApp}) => {
   const page = await openApp(TEST_LOGINS.manager.email, {hasTouch: true});
   await openModule(page, 'Leads');
   await captureScreen(page, 'leads-list');
-  await tapButton(page, 'Filter');
-  await captureScreen(page, 'leads-filter');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'leads-filter', 'Filter');
   await openTab(page, 'Board');
   await openTab(page, 'Qualified');
   await captureScreen(page, 'leads-board');
-  await tapButton(page, 'Move Elena Rossi');
-  await captureScreen(page, 'leads-move');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'leads-move', 'Move Elena Rossi');
 
   const releaseCard = await dragCard(page, 'Tom Becker');
   await expect(findText(page, 'Convert')).toBeVisible();
@@ -41,9 +37,7 @@ test('a lead and its forms', async ({openApp}) => {
   await page.getByRole('searchbox').fill('Elena');
   await findRow(page, 'Elena Rossi').click();
   await captureScreen(page, 'leads-detail');
-  await tapButton(page, 'Note');
-  await captureScreen(page, 'leads-note');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'leads-note', 'Note');
   await tapButton(page, 'Back');
   await tapButton(page, 'New lead');
   await fillField(page, 'E-mail', 'elena@marlow.example');

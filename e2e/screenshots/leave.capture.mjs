@@ -1,4 +1,4 @@
-import {captureScreen} from '../support/captureScreen.mjs';
+import {captureScreen, captureSheet} from '../support/captureScreen.mjs';
 import {createTenantWithEmployee} from '../support/employeeData.mjs';
 import {
   expect,
@@ -21,9 +21,7 @@ test('an employee', async ({openApp}) => {
   await captureScreen(page, 'leave-own');
   await findRow(page, 'Annual leave').click();
   await captureScreen(page, 'leave-detail');
-  await tapButton(page, 'Cancel leave');
-  await captureScreen(page, 'leave-cancellation');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'leave-cancellation', 'Cancel leave');
   await tapButton(page, 'Leave balance');
   await captureScreen(page, 'leave-balance');
 });
@@ -42,9 +40,7 @@ test('an approver', async ({openApp}) => {
   await openTab(page, 'Everyone');
   await captureScreen(page, 'leave-all');
   await tapButton(page, 'Request leave');
-  await tapButton(page, /^Employee: /);
-  await captureScreen(page, 'leave-employee-sheet');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'leave-employee-sheet', /^Employee: /);
   await tapButton(page, 'Back');
 
   await selectMenuAction(page, 'Balances');

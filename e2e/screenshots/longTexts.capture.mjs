@@ -1,4 +1,4 @@
-import {captureNoMatches, captureScreen} from '../support/captureScreen.mjs';
+import {captureNoMatches, captureRowSheet, captureScreen} from '../support/captureScreen.mjs';
 import {createDocument} from '../support/documentActions.mjs';
 import {
   expect,
@@ -45,9 +45,7 @@ test('long texts and no matches', async ({backend, openApp}) => {
 
   await openModule(page, 'Attendance');
   await captureScreen(page, 'attendance-roster-long');
-  await findRow(page, LONG_NAME).click();
-  await captureScreen(page, 'attendance-day-long');
-  await tapButton(page, 'Close');
+  await captureRowSheet(page, 'attendance-day-long', LONG_NAME);
   await tapButton(page, 'Search');
   await captureNoMatches(page, 'attendance');
 

@@ -1,4 +1,4 @@
-import {captureScreen} from '../support/captureScreen.mjs';
+import {captureScreen, captureSheet} from '../support/captureScreen.mjs';
 import {
   expect,
   findButton,
@@ -21,20 +21,14 @@ test('runs', async ({openApp}) => {
   const page = await openApp(TEST_LOGINS.admin.email);
   await openModule(page, 'Payroll');
   await captureScreen(page, 'payroll-runs');
-  await tapButton(page, 'New run');
-  await captureScreen(page, 'payroll-new-run');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'payroll-new-run', 'New run');
 
   await findRow(page, 'Draft').click();
   await captureScreen(page, 'payroll-draft');
-  await tapButton(page, 'Finalise');
-  await captureScreen(page, 'payroll-finalise');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'payroll-finalise', 'Finalise');
   await findRow(page, 'Anika Verma').click();
   await captureScreen(page, 'payroll-payslip-draft');
-  await tapButton(page, 'Edit');
-  await captureScreen(page, 'payroll-payslip-edit');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'payroll-payslip-edit', 'Edit');
 
   await openModule(page, 'Payroll');
   await findRow(page, 'Finalised').click();

@@ -1,4 +1,4 @@
-import {captureScreen, captureWithText} from '../support/captureScreen.mjs';
+import {captureRowSheet, captureScreen, captureWithText} from '../support/captureScreen.mjs';
 import {findRow, openSetting, openTab, tapButton, test, TEST_LOGINS} from '../support/fixtures.mjs';
 import {answerWithOutage, holdRequests} from '../support/network.mjs';
 import {cycleAppState, enableLock, setStandIn} from '../support/standIns.mjs';
@@ -13,9 +13,7 @@ test('settings, account and lock', async ({openApp}) => {
   await captureWithText(page, 'organisation-form', 'Fixed, because');
   await openSetting(page, TEST_LOGINS.admin.email);
   await captureScreen(page, 'account');
-  await findRow(page, 'Display name').click();
-  await captureScreen(page, 'account-name');
-  await tapButton(page, 'Close');
+  await captureRowSheet(page, 'account-name', 'Display name');
   await tapButton(page, 'Back');
 
   await enableLock(page);

@@ -1,4 +1,4 @@
-import {captureNoMatches, captureScreen} from '../support/captureScreen.mjs';
+import {captureNoMatches, captureScreen, captureSheet} from '../support/captureScreen.mjs';
 import {
   expect,
   fillField,
@@ -17,14 +17,10 @@ test('tasks', async ({openApp}) => {
   await openModule(page, 'Tasks');
   await captureScreen(page, 'tasks-list');
   await openTab(page, 'All tasks');
-  await tapButton(page, 'Filter');
-  await captureScreen(page, 'tasks-filter');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'tasks-filter', 'Filter');
   await findRow(page, 'Send revised floor plan').click();
   await captureScreen(page, 'tasks-detail');
-  await tapButton(page, /^Status/);
-  await captureScreen(page, 'tasks-status');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'tasks-status', /^Status/);
   await tapButton(page, 'Back');
 
   await tapButton(page, 'New task');
@@ -46,15 +42,11 @@ test('tickets', async ({openApp}) => {
   const page = await openApp(TEST_LOGINS.manager.email);
   await openModule(page, 'Tickets');
   await captureScreen(page, 'tickets-list');
-  await tapButton(page, 'Filter');
-  await captureScreen(page, 'tickets-filter');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'tickets-filter', 'Filter');
   await findRow(page, 'Card reader').click();
   await expect(findText(page, 'Loading comments…')).toBeHidden();
   await captureScreen(page, 'tickets-detail');
-  await tapButton(page, /^Status/);
-  await captureScreen(page, 'tickets-status');
-  await tapButton(page, 'Close');
+  await captureSheet(page, 'tickets-status', /^Status/);
   await tapButton(page, 'Edit');
   await captureScreen(page, 'tickets-form');
 });

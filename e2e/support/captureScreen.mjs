@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect} from '@playwright/test';
-import {findPartialText, findText} from './actions.mjs';
+import {findPartialText, findRow, findText, tapButton} from './actions.mjs';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const VARIANTS = [
@@ -62,6 +62,20 @@ export async function captureScreen(page, name, {isLoading = false} = {}) {
 export async function captureWithText(page, name, text) {
   await expect(findPartialText(page, text).first()).toBeVisible();
   await captureScreen(page, name);
+}
+
+/** Opens a sheet with the button `buttonName`, captures it and closes it. */
+export async function captureSheet(page, name, buttonName) {
+  await tapButton(page, buttonName);
+  await captureScreen(page, name);
+  await tapButton(page, 'Close');
+}
+
+/** Opens the sheet of the row `rowTitle`, captures it and closes it. */
+export async function captureRowSheet(page, name, rowTitle) {
+  await findRow(page, rowTitle).click();
+  await captureScreen(page, name);
+  await tapButton(page, 'Close');
 }
 
 export async function captureNoMatches(page, name) {

@@ -23,7 +23,6 @@ function getVariant({accentFill, card, controlBorder, dangerFill, onFill, text, 
 /** `variant` is "primary", "destructive", "secondary", "cautious" (outlined in red) or "link". */
 export function ActionButton({
   label,
-  accessibilityLabel,
   icon,
   onPress,
   variant = 'primary',
@@ -36,7 +35,7 @@ export function ActionButton({
   return (
     <Button
       {...appearance}
-      accessibilityLabel={accessibilityLabel ?? label}
+      accessibilityLabel={label}
       compact={isCompact}
       disabled={isDisabled}
       icon={icon && (({color}) => <Glyph name={icon} size={isCompact ? 18 : 20} color={color} />)}

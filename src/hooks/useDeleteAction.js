@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {notifyError, notifyWriteOutcome} from '../utils/notifications';
-import {capitalize} from '../utils/text';
+import {capitalizeText} from '../utils/text';
 
 /**
  * The OverflowMenu action that deletes the record of a detail screen. It leaves the screen first,
@@ -17,7 +17,7 @@ export function useDeleteAction({noun, message, disabledReason, deleteRecord}) {
     onPress() {
       navigation.goBack();
       deleteRecord().then(
-        outcome => notifyWriteOutcome(outcome, `${capitalize(noun)} deleted`),
+        outcome => notifyWriteOutcome(outcome, `${capitalizeText(noun)} deleted`),
         notifyError,
       );
     },

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
-export * from './tokens';
+export * from './scales';
 
 export function usePalette() {
   return useTheme().palette;

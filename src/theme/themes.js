@@ -1,13 +1,13 @@
 import {DarkTheme, DefaultTheme} from '@react-navigation/native';
 import {configureFonts, MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
-import {capitalize} from '../utils/text';
+import {capitalizeText} from '../utils/text';
 import {DARK_PALETTE, LIGHT_PALETTE} from './palettes';
 
 /** Maps every Material colour role onto the palette, so that no Paper default shows. */
 function buildPaperColors(palette) {
   const {accent, danger} = palette.tones;
   const accentRoles = ['primary', 'secondary', 'tertiary'].flatMap(role => {
-    const capitalizedRole = capitalize(role);
+    const capitalizedRole = capitalizeText(role);
     return [
       [role, palette.accentFill],
       [`on${capitalizedRole}`, palette.onFill],

@@ -10,7 +10,7 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
-export function capitalize(text) {
+export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

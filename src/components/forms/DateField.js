@@ -7,13 +7,6 @@ import {FieldFrame} from './FieldFrame';
 import {PickerBox} from './PickerBox';
 import {useField} from './useField';
 
-function clampDate(date, minimumDate = date, maximumDate = date) {
-  if (date < minimumDate) {
-    return minimumDate;
-  }
-  return date > maximumDate ? maximumDate : date;
-}
-
 /** Holds "YYYY-MM-DD", or "HH:mm" with `mode="time"`. `isClearable` lets the value return to null. */
 export function DateField({
   form,
@@ -23,7 +16,6 @@ export function DateField({
   placeholder,
   mode = 'date',
   minimumDate,
-  maximumDate,
   isClearable = false,
   isDisabled,
   isRequired,
@@ -35,6 +27,7 @@ export function DateField({
   const {value, onChange, errorMessage} = useField({form, name, isRequired, validate});
   const [isOpen, setIsOpen] = useState(false);
   const isDate = mode === 'date';
+  const initialDate = minimumDate > today ? minimumDate : today;
 
   return (
     <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
@@ -51,14 +44,8 @@ export function DateField({
       {isOpen && (
         <DatePicker
           mode={mode}
-          value={
-            value ??
-            (isDate
-              ? clampDate(today, minimumDate, maximumDate)
-              : getTenantTime(tenant, new Date()))
-          }
+          value={value ?? (isDate ? initialDate : getTenantTime(tenant, new Date()))}
           minimumDate={minimumDate}
-          maximumDate={maximumDate}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
           isDark={dark}

@@ -2,7 +2,7 @@ import {SCOPE_LABELS} from '../../config/grantLabels';
 import {getModule} from '../../navigation/modules';
 import {formatAmount} from '../../utils/amounts';
 import {formatCalendarDate, getTenantDate, getTenantTime} from '../../utils/dates';
-import {capitalize} from '../../utils/text';
+import {capitalizeText} from '../../utils/text';
 import {formatWorkWeek} from '../../utils/workWeek';
 import {AUDIT_ACTIONS, FIELD_LABELS, RECORD_TYPES} from './auditLabels';
 
@@ -11,7 +11,7 @@ const NO_VALUE = 'None';
 /** Turns "dueDate" into "Due date". */
 function toSentenceCase(identifier) {
   const words = identifier.replace(/[A-Z]/g, letter => ` ${letter.toLowerCase()}`);
-  return capitalize(words);
+  return capitalizeText(words);
 }
 
 export function formatFullInstant(instant, tenant) {

@@ -5,7 +5,8 @@ import {getFormLabels} from '../../utils/formLabels';
 
 function CustomerForm({account, onSaved}) {
   const {createAccount, updateAccount} = useAccountWrites();
-  const toBody = values => (values.contactEmail === '' ? {...values, contactEmail: null} : values);
+  const buildBody = values =>
+    values.contactEmail === '' ? {...values, contactEmail: null} : values;
   const {title, submitLabel, successMessage} = getFormLabels('customer', account);
   const form = useRecordForm({
     collection: 'accounts',
@@ -18,7 +19,7 @@ function CustomerForm({account, onSaved}) {
       contactPhone: account?.contactPhone ?? '',
     },
     saveValues: (values, changedValues) =>
-      account ? updateAccount(account, toBody(changedValues)) : createAccount(toBody(values)),
+      account ? updateAccount(account, buildBody(changedValues)) : createAccount(buildBody(values)),
     successMessage,
     onSaved,
   });

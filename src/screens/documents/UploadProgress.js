@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {AppText, ProgressBar} from '../../components';
+import {AppText, FractionBar} from '../../components';
 import {SPACING} from '../../theme';
 
 /** Renders nothing when `fraction` is null. */
@@ -17,7 +17,7 @@ export function UploadProgress({fraction}) {
       aria-valuemax={100}
       aria-valuenow={percentage}
       style={styles.row}>
-      <ProgressBar fraction={fraction} height={4} style={styles.bar} />
+      <FractionBar fraction={fraction} height={4} style={styles.bar} />
       <AppText variant="detail" tone="secondary" style={styles.percentage}>
         {percentage}%
       </AppText>

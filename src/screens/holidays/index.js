@@ -1,3 +1,3 @@
-import {HolidayListScreen} from './HolidayListScreen';
+import {HolidaysScreen} from './HolidaysScreen';
 
-export const HOLIDAY_SCREENS = [{name: 'Holidays', component: HolidayListScreen}];
+export const HOLIDAY_SCREENS = [{name: 'Holidays', component: HolidaysScreen}];

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {AppText, MessageState, ProgressBar, ScrollBody} from '../../components';
+import {AppText, FractionBar, MessageState, ScrollBody} from '../../components';
 import {useImportProgress} from '../../services/api/imports';
 import {createStylesHook, SPACING} from '../../theme';
 import {groupDigits} from '../../utils/amounts';
@@ -31,7 +31,7 @@ export function SavingStep({flow, definition}) {
           message="Either every row is saved or none is."
         />
         <View style={styles.progress}>
-          <ProgressBar
+          <FractionBar
             role="progressbar"
             aria-label="Import progress"
             aria-valuemin={0}

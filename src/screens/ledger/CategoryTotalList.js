@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {ProgressBar, RecordList} from '../../components';
+import {FractionBar, RecordList} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useCategoryTotalsQuery} from '../../services/api/ledger';
 import {SPACING} from '../../theme';
@@ -23,7 +23,7 @@ function CategoryRow({row: {kind, category, total, share}, onPress}) {
   const {tenant} = useTenant();
   return (
     <AmountRow title={category} amountText={formatAmount(total, tenant)} onPress={onPress}>
-      <ProgressBar
+      <FractionBar
         fraction={share}
         tone={kind === 'income' ? 'accent' : 'neutral'}
         style={styles.bar}

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {AppText, ProgressBar, Surface} from '../../components';
+import {AppText, FractionBar, Surface} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useProjectProgress} from '../../services/api/projects';
 import {SPACING} from '../../theme';
@@ -23,7 +23,7 @@ export function ProgressLine({project}) {
   return (
     progress.taskCount > 0 && (
       <View style={styles.line}>
-        <ProgressBar fraction={getDonePercentage(progress) / 100} style={styles.shortBar} />
+        <FractionBar fraction={getDonePercentage(progress) / 100} style={styles.shortBar} />
         <AppText variant="caption" tone="secondary">
           {scopePrefix}
           {progress.doneTaskCount} of {progress.taskCount} done
@@ -47,7 +47,7 @@ export function ProgressCard({project}) {
             {progress.doneTaskCount} of {formatCount(progress.taskCount, 'task')} done
           </AppText>
         </View>
-        <ProgressBar fraction={getDonePercentage(progress) / 100} />
+        <FractionBar fraction={getDonePercentage(progress) / 100} />
       </Surface>
     )
   );

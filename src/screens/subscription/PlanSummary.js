@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {
   AppText,
-  ProgressBar,
+  FractionBar,
   RowSeparator,
   StatusIndicator,
   Surface,
@@ -23,7 +23,7 @@ export function PlanSummary({subscription}) {
           </AppText>
           <StatusIndicator {...describePlanStatus(subscription)} />
         </View>
-        <ProgressBar
+        <FractionBar
           aria-hidden
           fraction={seatsUsed / seatLimit}
           tone={hasFreeSeat(subscription) ? 'accent' : 'warning'}

@@ -17,7 +17,7 @@ import {HolidaySheet} from './HolidaySheet';
 
 const getYear = date => Number(date.slice(0, 4));
 
-export function HolidayListScreen() {
+export function HolidaysScreen() {
   const {hasPermission, tenant, today} = useTenant();
   const [year, setYear] = useState(getYear(today));
   const [editing, setEditing] = useState(null);

@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {usePalette} from '../theme';
 
 /** `fraction` is from 0 to 1, and `tone` a key of `palette.tones`. Further props go to the track. */
-export function ProgressBar({fraction, tone = 'accent', height = 6, style, ...trackProps}) {
+export function FractionBar({fraction, tone = 'accent', height = 6, style, ...trackProps}) {
   const {tones, track} = usePalette();
   const shape = {height, borderRadius: height / 2};
   const fill = {
