@@ -1,4 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {memo} from 'react';
 import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Glyph, renderScreenBoundary} from '../components';
@@ -31,10 +32,9 @@ function buildBadgeOptions(unreadCount) {
   };
 }
 
-export function MainTabs() {
+function TabNavigatorContent({unreadCount}) {
   const {colors, fonts, palette} = useTheme();
   const insets = useSafeAreaInsets();
-  const {unreadItems} = useInboxQuery();
   return (
     <Tabs.Navigator
       screenLayout={renderScreenBoundary}
@@ -62,9 +62,16 @@ export function MainTabs() {
       <Tabs.Screen
         name="Inbox"
         component={InboxScreen}
-        options={{...buildTabOptions('inbox'), ...buildBadgeOptions(unreadItems.length)}}
+        options={{...buildTabOptions('inbox'), ...buildBadgeOptions(unreadCount)}}
       />
       <Tabs.Screen name="Settings" component={SettingsScreen} options={buildTabOptions('cog')} />
     </Tabs.Navigator>
   );
+}
+
+const TabNavigator = memo(TabNavigatorContent);
+
+/** Keeps the Inbox loaded. A refetch renders the tabs only when the unread count changes. */
+export function MainTabs() {
+  return <TabNavigator unreadCount={useInboxQuery().unreadItems.length} />;
 }

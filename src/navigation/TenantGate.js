@@ -24,22 +24,26 @@ function PlanStatusLoader() {
   return null;
 }
 
+function ProfileLoadingScreen() {
+  const {store, refreshProfile} = useUserSession().profile;
+  const error = useStore(store, state => state.error);
+  return (
+    <LaunchScreen problem={error ? describeError(error) : undefined} onRetry={refreshProfile} />
+  );
+}
+
 /** Shows the active tenant, or the screens for creating or choosing one. */
 export function TenantGate() {
   const {profile: profileStore, readCache} = useUserSession();
-  const {profile, activeTenantId, error} = useStore(profileStore.store);
+  const profile = useProfile();
+  const activeTenantId = useStore(profileStore.store, state => state.activeTenantId);
   const membership = profile?.memberships.find(({tenantId}) => tenantId === activeTenantId);
 
   useProfileRefresh({hasActiveTenant: Boolean(activeTenantId)});
   useLostAccessNotice(membership?.tenant);
 
   if (!profile) {
-    return (
-      <LaunchScreen
-        problem={error ? describeError(error) : undefined}
-        onRetry={profileStore.refreshProfile}
-      />
-    );
+    return <ProfileLoadingScreen />;
   }
   if (!membership) {
     return (

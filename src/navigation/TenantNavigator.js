@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useCustomFieldsQuery} from '../services/api/customFields';
 import {useMemberDirectoryQuery} from '../services/api/directory';
 import {useLeaveReferenceData} from '../services/api/leaveBalances';
@@ -12,7 +13,7 @@ function ReferenceDataLoader() {
   return null;
 }
 
-export function TenantNavigator() {
+function TenantNavigatorContent() {
   return (
     <>
       <ReferenceDataLoader />
@@ -20,3 +21,5 @@ export function TenantNavigator() {
     </>
   );
 }
+
+export const TenantNavigator = memo(TenantNavigatorContent);

@@ -46,6 +46,31 @@ test('a queued write renders its own row, and no other pending row', async () =>
   expect(listTaskTitles(renders)).toEqual(['Task c']);
 });
 
+test('a write that follows another shows at once, also behind a backlog', async () => {
+  const backlog = Array.from({length: 30}, (_, index) => ({
+    ...buildCreate(`lead ${index}`),
+    effects: [],
+  }));
+  await act(() => queueWrites(app.phone, ...backlog));
+  await queueWrite(buildUpdate('b', {priority: 'low'}));
+
+  const renders = await app.recordRenders(() => queueWrite(buildUpdate('c', {priority: 'low'})));
+
+  expect(listTaskTitles(renders)).toEqual(['Task c']);
+});
+
+test('a queued write to a next task renders its row alone on the Dashboard', async () => {
+  app.dashboard.tasks.nextTasks = [buildTask('next'), buildTask('later')];
+  await announceChange();
+  await queueWrite(buildUpdate('b', {priority: 'low'}));
+
+  const {texts} = await app.recordRenders(() =>
+    queueWrite(buildUpdate('next', {title: 'Task renamed'})),
+  );
+
+  expect(texts.filter(text => /^Task |Acme|Not checked in/.test(text))).toEqual(['Task renamed']);
+});
+
 test('a queued write to another collection renders only the banners', async () => {
   await queueWrite(buildUpdate('b', {priority: 'low'}));
   const write = {...buildCreate('lead'), effects: [{collection: 'leads', type: 'create'}]};

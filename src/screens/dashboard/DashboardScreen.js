@@ -1,54 +1,17 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {
-  MessageState,
-  Page,
-  PendingTotalsNote,
-  QueryFallback,
-  ScrollBody,
-  TenantHeader,
-} from '../../components';
-import {useDashboardQuery, useNextTasks} from '../../services/api/dashboard';
-import {useListPrefetch} from '../../services/api/prefetch';
+import {Page, ScrollBody, TenantHeader} from '../../components';
 import {TodayCard} from '../attendance/TodayCard';
+import {DashboardSections} from './DashboardSections';
 import {Greeting} from './Greeting';
-import {LeadFunnel} from './LeadFunnel';
-import {MoneyChart} from './MoneyChart';
-import {NextTasks} from './NextTasks';
-import {SetupPrompts} from './SetupPrompts';
-import {useSetupSteps} from './useSetupSteps';
-import {WorkFigures} from './WorkFigures';
 
-export function DashboardScreen({navigation}) {
+export function DashboardScreen() {
   const queryClient = useQueryClient();
-  const query = useDashboardQuery();
-  const dashboard = query.data;
-  const nextTasks = useNextTasks(query);
-  const {steps, hideSteps} = useSetupSteps(dashboard);
-  useListPrefetch({isEnabled: Boolean(dashboard)});
-  const hasLeads = dashboard?.populatedTables.includes('leads');
-  const hasEntries = dashboard?.populatedTables.includes('ledger');
-  const hasNoSections = steps?.length === 0 && !hasLeads && !hasEntries && nextTasks.length === 0;
-
   return (
     <Page isTab header={<TenantHeader />}>
       <ScrollBody onRefresh={() => queryClient.refetchQueries({type: 'active'})}>
         <Greeting />
         <TodayCard />
-        <WorkFigures dashboard={dashboard} />
-        {!dashboard && <QueryFallback query={query} />}
-        {steps && <SetupPrompts steps={steps} onHide={hideSteps} />}
-        {hasLeads && <LeadFunnel items={dashboard.leads.items} />}
-        {hasEntries && <MoneyChart months={dashboard.ledger.months} />}
-        <PendingTotalsNote />
-        <NextTasks tasks={nextTasks} />
-        {hasNoSections && (
-          <MessageState
-            icon="view-grid-outline"
-            title="Find your work in Browse"
-            message="It lists what your role can open."
-            action={{label: 'Go to Browse', onPress: () => navigation.navigate('Browse')}}
-          />
-        )}
+        <DashboardSections />
       </ScrollBody>
     </Page>
   );

@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components';
 import {useTenant} from '../../context/TenantContext';
@@ -14,7 +13,7 @@ function getPartOfDay(time) {
   return time < '18:00' ? 'afternoon' : 'evening';
 }
 
-function GreetingContent() {
+export function Greeting() {
   const {tenant, today} = useTenant();
   const [firstName] = useProfile().user.displayName.split(' ');
   const partOfDay = getPartOfDay(getTenantTime(tenant, useCurrentMinute()));
@@ -29,7 +28,5 @@ function GreetingContent() {
     </View>
   );
 }
-
-export const Greeting = memo(GreetingContent);
 
 const styles = StyleSheet.create({greeting: {paddingHorizontal: SPACING.tiny}});

@@ -28,15 +28,28 @@ export function mergeValues(record, values) {
   return mergedRecord;
 }
 
+const createdRecordsByEffect = new WeakMap();
+
+/** Returns the same record each time, so that a list need not compare its unchanged pending rows. */
+function getCreatedRecord(effect) {
+  if (!createdRecordsByEffect.has(effect)) {
+    createdRecordsByEffect.set(effect, {...effect.values, isPending: effect.isPending});
+  }
+  return createdRecordsByEffect.get(effect);
+}
+
 /** Returns the record after `effect`, or undefined when there is none. */
 export function applyEffect(record, effect) {
-  if (effect.type === 'delete' || (!record && effect.type !== 'create')) {
+  if (effect.type === 'delete') {
     return undefined;
+  }
+  if (!record) {
+    return effect.type === 'create' ? getCreatedRecord(effect) : undefined;
   }
   if (effect.type === 'append') {
     return appendItem(record, effect);
   }
-  return {...mergeValues(record ?? {}, effect.values), isPending: effect.isPending};
+  return {...mergeValues(record, effect.values), isPending: effect.isPending};
 }
 
 /** Puts each of `newRows` before the first of `rows` that sorts after it. */

@@ -41,7 +41,7 @@ function applyResult(effect, result) {
 }
 
 /** One user's cached reads, with one query client for each tenant and one, under null, for the user's own. */
-export function createReadCache({storage, userId, onAccessDenied}) {
+export function createReadCache({storage, userId, onAccessDenied, hasQueueBacklog}) {
   const userPrefix = `${CACHE_PREFIX}${CACHE_FORMAT_VERSION}/${encodeURIComponent(userId)}/`;
   const profileKey = `${userPrefix}profile`;
   const tenantCachesById = new Map();
@@ -63,7 +63,7 @@ export function createReadCache({storage, userId, onAccessDenied}) {
       const tenantCache = {
         queryClient,
         connectionGate: createConnectionGate(queryClient),
-        invalidateCollections: createInvalidator(queryClient),
+        invalidateCollections: createInvalidator(queryClient, hasQueueBacklog),
       };
       // An unreadable cache is deleted, so that one bad row does not spoil every later start.
       tenantCache.restoration = restoreQueries(queryClient, storage, prefix)

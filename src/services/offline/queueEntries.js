@@ -2,6 +2,8 @@ import {v4 as generateUuid} from 'uuid';
 import {isPlainObject, mergeValues} from './applyEffects';
 import {listDependentEntries} from './listDependentEntries';
 
+const MIN_BACKLOG_LENGTH = 20;
+
 /**
  * @typedef {object} Write
  * @property {string} tenantId
@@ -32,6 +34,11 @@ export function buildEntry(write, sequenceNumber, id = generateUuid()) {
     createdAt: new Date().toISOString(),
     state: 'waiting',
   };
+}
+
+/** With a backlog, rendering or refetching after each sent write would take longer than sending it. */
+export function hasBacklog(entries) {
+  return entries.filter(entry => entry.state === 'waiting').length >= MIN_BACKLOG_LENGTH;
 }
 
 /** Returns `entry` and those of `waitingEntries` that depend on it, as unsent entries. */

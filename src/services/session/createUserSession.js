@@ -3,6 +3,7 @@ import {createUserApi} from '../api/createUserApi';
 import {createQueueStorage} from '../offline/createQueueStorage';
 import {createReadCache} from '../offline/createReadCache';
 import {createWriteQueue} from '../offline/createWriteQueue';
+import {hasBacklog} from '../offline/queueEntries';
 import {createProfileStore} from './createProfileStore';
 
 /** Everything that belongs to one signed-in user: API access, profile, read cache and write queue. */
@@ -20,6 +21,7 @@ export function createUserSession({
     storage,
     userId,
     onAccessDenied: () => profile.refreshProfile(),
+    hasQueueBacklog: () => hasBacklog(writeQueue.store.getState().entries),
   });
   const profile = createProfileStore({api, readCache});
 
@@ -48,16 +50,23 @@ export function createUserSession({
     },
   });
 
+  /** Starts to read the tenant's cache while the queue is still being read. */
+  async function restoreActiveTenant() {
+    await profile.restoreProfile();
+    readCache.openQueryClient(profile.store.getState().activeTenantId);
+  }
+
   /** Rejects when the queue cannot be read, because a new write must not overtake a stored one. */
   async function startSession() {
     await Promise.all([
-      profile.restoreProfile(),
+      restoreActiveTenant(),
       writeQueue.startQueue(),
       readCache.openQueryClient(null),
       readCache.clearOtherUsers(),
       // A file that was open in the viewer stays behind when the app is killed.
       fileStorage.deleteDownloads().catch(() => {}),
     ]);
+    // Not left to the live connection, so that what was cached under lost access is deleted at once.
     profile.refreshProfile();
   }
 

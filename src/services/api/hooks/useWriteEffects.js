@@ -5,65 +5,62 @@ import {useTenant} from '../../../context/TenantContext';
 import {useUserSession} from '../../../context/UserSessionContext';
 import {haveSameItems} from '../../../utils/haveSameItems';
 import {CONFIRMED_EFFECTS_KEY} from '../../offline/confirmedEffects';
+import {listQueuedEffects} from '../../offline/queuedEffects';
+import {hasBacklog} from '../../offline/queueEntries';
 
-const MIN_BACKLOG_LENGTH = 20;
 const BACKLOG_RENDER_INTERVAL_MS = 500;
 
-const pendingCopiesByEffect = new WeakMap();
+/** Calls `listener` when the queue or the confirmed effects change. Returns the function that unsubscribes. */
+function subscribeToWrites(queueStore, queryClient, listener) {
+  const throttledListener = debounce(listener, BACKLOG_RENDER_INTERVAL_MS, {
+    leading: true,
+    maxWait: BACKLOG_RENDER_INTERVAL_MS,
+  });
+  let queueLength = queueStore.getState().entries.length;
 
-/** Returns the same copy each time, so that an unchanged effect keeps its identity. */
-function markPending(effect) {
-  if (!pendingCopiesByEffect.has(effect)) {
-    pendingCopiesByEffect.set(effect, {...effect, isPending: true});
+  function handleChange() {
+    const {entries} = queueStore.getState();
+    const hasNewWrite = entries.length > queueLength;
+    queueLength = entries.length;
+    if (hasNewWrite || !hasBacklog(entries)) {
+      listener();
+    } else {
+      throttledListener();
+    }
   }
-  return pendingCopiesByEffect.get(effect);
+
+  const unsubscribeFromQueue = queueStore.subscribe(handleChange);
+  // Not useQuery: its notification would arrive a tick after the queue's, and the row would flicker.
+  const unsubscribeFromCache = queryClient
+    .getQueryCache()
+    .subscribe(
+      ({type, query}) =>
+        type === 'updated' && query.queryKey[0] === CONFIRMED_EFFECTS_KEY[0] && handleChange(),
+    );
+  return () => {
+    throttledListener.cancel();
+    unsubscribeFromQueue();
+    unsubscribeFromCache();
+  };
 }
 
-/** Renders the caller again only when the effects that `isSelected` accepts have changed. */
-function useSelectedEffects(isSelected, requestedAt = Infinity) {
+/** Renders the caller again only when the collection's effects that `isSelected` accepts have changed. */
+function useSelectedEffects(collectionName, isSelected, requestedAt = Infinity) {
   const {tenant} = useTenant();
   const {store} = useUserSession().writeQueue;
   const queryClient = useQueryClient();
   const lastEffects = useRef([]);
-
-  // Not useQuery: its notification would arrive a tick after the queue's, and the row would flicker.
   const subscribe = useCallback(
-    listener => {
-      // Rendering a list after each write of a backlog would take longer than sending the write.
-      const throttledListener = debounce(listener, BACKLOG_RENDER_INTERVAL_MS, {
-        leading: true,
-        maxWait: BACKLOG_RENDER_INTERVAL_MS,
-      });
-      const handleChange = () =>
-        store.getState().entries.length < MIN_BACKLOG_LENGTH ? listener() : throttledListener();
-      const unsubscribeFromQueue = store.subscribe(handleChange);
-      const unsubscribeFromCache = queryClient
-        .getQueryCache()
-        .subscribe(
-          ({type, query}) =>
-            type === 'updated' && query.queryKey[0] === CONFIRMED_EFFECTS_KEY[0] && handleChange(),
-        );
-      return () => {
-        throttledListener.cancel();
-        unsubscribeFromQueue();
-        unsubscribeFromCache();
-      };
-    },
+    listener => subscribeToWrites(store, queryClient, listener),
     [queryClient, store],
   );
 
   function getEffects() {
-    const {entries, awaitedIds} = store.getState();
-    const effects = (queryClient.getQueryData(CONFIRMED_EFFECTS_KEY) ?? []).filter(
-      effect => effect.confirmedAt >= requestedAt && isSelected(effect),
+    const confirmedEffects = (queryClient.getQueryData(CONFIRMED_EFFECTS_KEY) ?? []).filter(
+      effect => effect.collection === collectionName && effect.confirmedAt >= requestedAt,
     );
-    for (const entry of entries) {
-      if (entry.state === 'waiting' && entry.tenantId === tenant.id) {
-        for (const effect of entry.effects.filter(isSelected)) {
-          effects.push(awaitedIds.includes(entry.id) ? effect : markPending(effect));
-        }
-      }
-    }
+    const queuedEffects = listQueuedEffects(store.getState(), tenant.id, collectionName);
+    const effects = [...confirmedEffects, ...queuedEffects].filter(isSelected);
     if (!haveSameItems(effects, lastEffects.current)) {
       lastEffects.current = effects;
     }
@@ -79,13 +76,14 @@ function useSelectedEffects(isSelected, requestedAt = Infinity) {
  * @returns {import('../../offline/applyEffects').Effect[]}
  */
 export function useWriteEffects(collectionName, requestedAt) {
-  return useSelectedEffects(effect => effect.collection === collectionName, requestedAt);
+  return useSelectedEffects(collectionName, () => true, requestedAt);
 }
 
 /** As `useWriteEffects`, for the records of `recordIds` alone. */
 export function useRecordEffects(collectionName, recordIds, requestedAt) {
   return useSelectedEffects(
-    effect => effect.collection === collectionName && recordIds.includes(effect.recordId),
+    collectionName,
+    effect => recordIds.includes(effect.recordId),
     requestedAt,
   );
 }
