@@ -85,6 +85,7 @@ describe('a file as people save it', () => {
 
   test.each([
     ["a formula's error", '<c r="B2" t="e"><f>1/0</f><v>#DIV/0!</v></c>'],
+    ['an error in prefixed XML', '<x:c r="B2" t="e"><x:v>#DIV/0!</x:v></x:c>'],
     ['a formula without a result', '<c r="B2"><f>1+1</f><v></v></c>'],
   ])('has %s named as a problem', async (description, cellXml) => {
     const entries = unzipSync(

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {assertValidTermination} from '../employees/employeeRules.js';
 import {extractPay} from '../employees/pay.js';
 import {EMPLOYEE_COLLECTIONS, employeeTable} from '../employees/queries.js';
@@ -6,7 +5,7 @@ import {employeeCreateSchema} from '../employees/schemas.js';
 import {insertOpeningBalances} from '../leave/balances.js';
 import {dayCountSchema, openingBalanceSchema} from '../leave/balanceSchemas.js';
 import {forEachInBatches} from './batches.js';
-import {insertRecords} from './insertRecords.js';
+import {enqueueRecords} from './enqueueRecords.js';
 import {listEmployees, resolvePeople} from './people.js';
 import {checkUniqueField} from './storedRecords.js';
 
@@ -37,10 +36,7 @@ function sortByReportingLine(rows) {
 /** A manager is an existing employee or another row of the file. */
 async function checkRows(transaction, rows) {
   await checkUniqueField(transaction, employeeTable, rows, 'email', 'employee_email_taken');
-  await forEachInBatches(rows, row => {
-    row.setValue('id', randomUUID());
-    row.applyRule(() => assertValidTermination(row.values));
-  });
+  await forEachInBatches(rows, row => row.applyRule(() => assertValidTermination(row.values)));
   const newEmployees = rows.map(({values}) => ({
     id: values.id,
     name: values.fullName,
@@ -68,8 +64,8 @@ async function insertBatch(transaction, records) {
       });
     }
   }
-  await insertRecords(transaction, employeeTable.name, employees);
-  await insertRecords(transaction, 'employee_pay', payRecords);
+  enqueueRecords(transaction, employeeTable.name, employees);
+  enqueueRecords(transaction, 'employee_pay', payRecords);
   await insertOpeningBalances(transaction, balances);
 }
 

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {idSchema} from '../../http/schemas.js';
 import {accountTable} from '../accounts/queries.js';
 import {accountCreateSchema} from '../accounts/schemas.js';
@@ -10,7 +9,7 @@ import {ledgerEntryCreateSchema} from '../ledger/schemas.js';
 import {parsePositiveAmount} from '../ledger/writeLedgerEntry.js';
 import {forEachInBatches} from './batches.js';
 import {employeeImporter} from './employeeImporter.js';
-import {insertRecords} from './insertRecords.js';
+import {enqueueRecords} from './enqueueRecords.js';
 import {leadImporter} from './leadImporter.js';
 import {listEmployees, resolvePeople} from './people.js';
 import {checkUniqueField, resolveLabels} from './storedRecords.js';
@@ -25,7 +24,7 @@ import {checkUniqueField, resolveLabels} from './storedRecords.js';
  * @property {(transaction: object, rows: object[]) => Promise<void>} [checkRows] Resolves
  *   references and applies the rules that the schema does not state.
  * @property {(rows: object[]) => object[]} [sortRows] Returns the order of insertion.
- * @property {(transaction: object, records: object[]) => Promise<void>} insertBatch
+ * @property {(transaction: object, records: object[]) => Promise<void> | void} insertBatch
  */
 
 const accountImporter = {
@@ -33,7 +32,7 @@ const accountImporter = {
   schema: accountCreateSchema,
   identityFields: ['name', 'contactEmail'],
   changes: ['accounts', 'directory'],
-  insertBatch: (transaction, records) => insertRecords(transaction, accountTable.name, records),
+  insertBatch: (transaction, records) => enqueueRecords(transaction, accountTable.name, records),
 };
 
 const assetImporter = {
@@ -50,7 +49,6 @@ const assetImporter = {
       'employee_terminated',
     );
     await forEachInBatches(rows, row => {
-      row.setValue('id', randomUUID());
       if (row.values.assignedEmployeeId) {
         row.applyRule(() => assertAssetIsNotRetired(row.values), 'assignedEmployeeId');
       }
@@ -59,7 +57,7 @@ const assetImporter = {
   // As in the app, an asset starts unassigned and gains its holder through a history entry.
   async insertBatch(transaction, records) {
     const assets = await resolveLabels(transaction, assetTable, records, 'category');
-    await insertRecords(
+    enqueueRecords(
       transaction,
       assetTable.name,
       assets.map(asset => ({...asset, assignedEmployeeId: null})),
@@ -72,7 +70,7 @@ const assetImporter = {
         employeeId: assignedEmployeeId,
         condition,
       }));
-    await insertRecords(transaction, assetEventTable.name, events);
+    enqueueRecords(transaction, assetEventTable.name, events);
   },
 };
 
@@ -88,7 +86,7 @@ const ledgerImporter = {
   async insertBatch(transaction, records) {
     const withAccounts = await resolveLabels(transaction, ledgerTable, records, 'account');
     const entries = await resolveLabels(transaction, ledgerTable, withAccounts, 'category');
-    await insertRecords(transaction, ledgerTable.name, entries);
+    enqueueRecords(transaction, ledgerTable.name, entries);
   },
 };
 

@@ -7,7 +7,7 @@ import {accountTable} from '../accounts/queries.js';
 import {leadTable} from '../leads/queries.js';
 import {LEAD_STATUSES, leadCreateSchema} from '../leads/schemas.js';
 import {forEachInBatches} from './batches.js';
-import {insertRecords} from './insertRecords.js';
+import {enqueueRecords} from './enqueueRecords.js';
 import {buildNameKey, listMembers, resolvePeople} from './people.js';
 
 const CONVERSION_PERMISSIONS = ['leads:edit', 'accounts:create'];
@@ -96,7 +96,7 @@ async function checkRows(transaction, rows) {
   }
 }
 
-async function insertBatch(transaction, records) {
+function insertBatch(transaction, records) {
   const accounts = [];
   const leads = [];
   for (const {convertedAccountName, convertedAccountId, createsAccount, ...lead} of records) {
@@ -111,8 +111,8 @@ async function insertBatch(transaction, records) {
       });
     }
   }
-  await insertRecords(transaction, accountTable.name, accounts);
-  await insertRecords(transaction, leadTable.name, leads);
+  enqueueRecords(transaction, accountTable.name, accounts);
+  enqueueRecords(transaction, leadTable.name, leads);
 }
 
 /** @type {import('./importers.js').Importer} */

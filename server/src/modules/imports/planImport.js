@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {InvalidFieldError} from '../../errors.js';
 import {getFieldValue, isColumnPermitted} from '../exports/columns.js';
 import {forEachInBatches} from './batches.js';
@@ -91,6 +92,12 @@ function validateRow(row, schema, columns) {
   error?.issues.forEach(issue => row.addProblem(issue.path.join('.'), issue.code, issue.message));
 }
 
+/** Ascending ids keep the file's order among records of one instant, and fill each index from one end. */
+function assignIds(rows) {
+  const ids = rows.map(() => randomUUID()).sort();
+  rows.forEach((row, index) => row.setValue('id', ids[index]));
+}
+
 /**
  * Works out what importing `sheet` would do, and writes nothing. It stops at the first stage that
  * needs the user: the mapping, then ambiguous values, then duplicates and problems in rows.
@@ -127,6 +134,7 @@ export async function planImport(transaction, importer, {sheet, columns, options
   );
   const skippedRows = new Set(options.duplicates === 'import' ? [] : duplicateRows);
   const newRows = rows.filter(row => !skippedRows.has(row));
+  assignIds(newRows);
   await importer.checkRows?.(transaction, newRows);
   await forEachInBatches(newRows, row => validateRow(row, importer.schema, columns));
   return {...plan, duplicateRows, newRows, sortedRows: importer.sortRows?.(newRows) ?? newRows};

@@ -10,6 +10,11 @@ const MISSING_RESULT = '#N/A';
 // Zeros and literal text only, as in 000, 00000\-0000 and "AS-"0000. The text is XML-escaped.
 const FORMAT_TOKEN_PATTERN = /&quot;(.*?)&quot;|\\(.)|([-+() ])|0/g;
 
+/** Some programs write each element with a namespace prefix, as in `<x:c>`. */
+function readUnprefixedXml(bytes = new Uint8Array()) {
+  return strFromU8(bytes).replace(/(<\/?)\w+:/g, '$1');
+}
+
 function getAttribute(tag, name) {
   return tag.match(new RegExp(`(?:^|\\s)${name}="([^"]*)"`))?.[1];
 }
@@ -72,12 +77,12 @@ function rewriteSheet(sheetXml, paddingFormats) {
 
 /** `entries` holds the bytes of each file of a workbook by its path, and so does the result. */
 export function rewriteShownValues(entries) {
-  const paddingFormats = listPaddingFormats(strFromU8(entries[STYLES_PATH] ?? new Uint8Array()));
+  const paddingFormats = listPaddingFormats(readUnprefixedXml(entries[STYLES_PATH]));
   return Object.fromEntries(
     Object.entries(entries).map(([path, bytes]) => [
       path,
       SHEET_PATH_PATTERN.test(path)
-        ? strToU8(rewriteSheet(strFromU8(bytes), paddingFormats))
+        ? strToU8(rewriteSheet(readUnprefixedXml(bytes), paddingFormats))
         : bytes,
     ]),
   );

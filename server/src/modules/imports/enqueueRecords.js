@@ -1,8 +1,11 @@
 import sql, {raw} from 'sql-template-tag';
 import {toColumnName} from '../../database/columnNames.js';
 
-/** Inserts records that all have the same keys, in one statement. An undefined value is stored as null. */
-export async function insertRecords(transaction, tableName, records) {
+/**
+ * Enqueues one statement that inserts `records`, which all have the same keys.
+ * An undefined value is stored as null.
+ */
+export function enqueueRecords(transaction, tableName, records) {
   if (records.length === 0) {
     return;
   }
@@ -11,7 +14,7 @@ export async function insertRecords(transaction, tableName, records) {
     Object.fromEntries(columns.map(([field, column]) => [column, record[field]])),
   );
   const columnList = raw(columns.map(([, column]) => column).join(', '));
-  await transaction.execute(sql`
+  transaction.enqueue(sql`
     insert into ${raw(tableName)} (${columnList})
     select ${columnList} from json_populate_recordset(null::${raw(tableName)}, ${JSON.stringify(rows)})`);
 }
