@@ -9,6 +9,7 @@ import {
   listItems,
   openModule,
   pickDate,
+  readBody,
   tapButton,
   test,
 } from './support/fixtures.mjs';
@@ -115,4 +116,17 @@ test("uses the tenant's time zone, whatever the phone's, server's and database's
   expect(await listItems(admin, '/attendance')).toMatchObject([
     {date: '2026-02-03', status: 'present', checkIn: '2026-02-02T21:30:00.000Z'},
   ]);
+});
+
+test('the Dashboard names a holiday in place of the time to be in by', async ({
+  backend,
+  openApp,
+}) => {
+  const {admin, member} = await createTenantWithEmployee(backend);
+  await readBody(admin.post('/holidays', {name: 'Founding Day', date: '2026-02-02'}));
+
+  const page = await openApp(member.email, {time: '2026-02-02T08:00:00Z'});
+
+  await expect(findText(page, 'Founding Day')).toBeVisible();
+  await expect(findText(page, /On time until/)).toBeHidden();
 });

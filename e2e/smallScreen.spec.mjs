@@ -100,3 +100,12 @@ test('the dates of a colleague who is also away stay on one line', async ({backe
     '23 Feb – 3 Mar.',
   ]);
 });
+
+test('the tab of terminated employees shows their status in full', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  const page = await openApp(admin.email, SMALL_SCREEN);
+
+  await openModule(page, 'Employees');
+
+  expect(await isTruncated(page.getByRole('tab').getByText('Terminated'))).toBe(false);
+});

@@ -1,10 +1,14 @@
 import {Pressable, View} from 'react-native';
+import {useIsNarrow} from '../hooks/useIsNarrow';
 import {createStylesHook, MIN_TARGET_SIZE, RADII, SPACING} from '../theme';
 import {AppText} from './AppText';
+
+const MIN_EQUAL_SEGMENT_WIDTH = 90;
 
 /** `options` are `{value, label}`. With `isRadioGroup` it is a form's choice and not a view switch. */
 export function SegmentedTabs({label, options, value, onChange, isRadioGroup = false}) {
   const styles = useStyles();
+  const isSizedByLabel = useIsNarrow(options.length * MIN_EQUAL_SEGMENT_WIDTH);
   return (
     <View role={isRadioGroup ? 'radiogroup' : 'tablist'} aria-label={label} style={styles.row}>
       <View style={styles.track} />
@@ -18,7 +22,7 @@ export function SegmentedTabs({label, options, value, onChange, isRadioGroup = f
             key={option.label}
             {...stateProps}
             onPress={() => onChange(option.value)}
-            style={styles.target}>
+            style={[styles.target, isSizedByLabel && styles.labelSizedTarget]}>
             {({pressed}) => (
               <View
                 style={[styles.segment, pressed && styles.pressed, isSelected && styles.selected]}>
@@ -50,7 +54,14 @@ const useStyles = createStylesHook(palette => ({
     borderRadius: RADII.control,
     backgroundColor: palette.track,
   },
-  target: {flex: 1, minHeight: MIN_TARGET_SIZE, paddingVertical: 5},
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    minHeight: MIN_TARGET_SIZE,
+    paddingVertical: 5,
+  },
+  labelSizedTarget: {flexBasis: 'auto', minWidth: MIN_TARGET_SIZE},
   segment: {
     flex: 1,
     alignItems: 'center',

@@ -1,5 +1,5 @@
 export const EMPLOYEE_STATUSES = {
   active: {label: 'Active', tone: 'success'},
   onLeave: {label: 'On leave', tone: 'info'},
-  terminated: {label: 'Former', tone: 'neutral'},
+  terminated: {label: 'Terminated', tone: 'neutral'},
 };

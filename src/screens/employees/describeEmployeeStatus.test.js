@@ -6,7 +6,7 @@ test.each([
   [{status: 'active', terminationDate: '2026-01-30'}, 'Left 30 Jan'],
   [{status: 'active', terminationDate: '2027-01-29'}, 'Leaves 29 Jan 2027'],
   [{status: 'terminated', terminationDate: '2026-02-02'}, 'Leaves 2 Feb'],
-  [{status: 'terminated', terminationDate: '2026-02-01'}, 'Former'],
+  [{status: 'terminated', terminationDate: '2026-02-01'}, 'Terminated'],
 ])('describes %j on 2 February as "%s"', (fields, expectedLabel) => {
   const employee = {hireDate: '2025-01-06', terminationDate: null, ...fields};
 

@@ -58,7 +58,7 @@ function RoleForm({role, template, moduleOptions, onSaved}) {
   return (
     <FormPage
       form={form}
-      title={role?.name ?? 'New role'}
+      title={role ? 'Role' : 'New role'}
       actions={
         <OverflowMenu
           actions={[
