@@ -66,9 +66,13 @@ begin
 end
 $$;
 
+-- The functions that policies call are PL/pgSQL, because inlining them would double the time to plan a statement.
 create function app.get_permitted_tenant_id(permission text) returns uuid
-language sql stable parallel safe
-return case when app.has_permission(permission) then app.get_tenant_id() end;
+language plpgsql stable parallel safe as $$
+begin
+  return case when app.has_permission(permission) then app.get_tenant_id() end;
+end
+$$;
 
 create function app.get_scope(module text) returns text
 language sql stable parallel safe
@@ -76,18 +80,27 @@ return coalesce(app.get_setting('scopes')::jsonb ->> module, 'all');
 
 -- Meaningful only beside a permission check on the same module.
 create function app.has_full_scope(module text) returns boolean
-language sql stable parallel safe
-return app.get_scope(module) = 'all';
+language plpgsql stable parallel safe as $$
+begin
+  return app.get_scope(module) = 'all';
+end
+$$;
 
 create function app.get_scoped_user_ids(module text) returns text[]
-language sql stable parallel safe
-return array[app.get_user_id()]
-  || case when app.get_scope(module) = 'team' then app.get_setting('team_user_ids')::text[] end;
+language plpgsql stable parallel safe as $$
+begin
+  return array[app.get_user_id()]
+    || case when app.get_scope(module) = 'team' then app.get_setting('team_user_ids')::text[] end;
+end
+$$;
 
 create function app.get_scoped_employee_ids(module text) returns uuid[]
-language sql stable parallel safe
-return array[app.get_employee_id()]
-  || case when app.get_scope(module) = 'team' then app.get_setting('team_employee_ids')::uuid[] end;
+language plpgsql stable parallel safe as $$
+begin
+  return array[app.get_employee_id()]
+    || case when app.get_scope(module) = 'team' then app.get_setting('team_employee_ids')::uuid[] end;
+end
+$$;
 
 -- The server answers SQLSTATE FS409 with HTTP 409 and error_code as the problem's code.
 create procedure app.raise_conflict(error_code text, error_detail text)

@@ -1,27 +1,37 @@
 -- Search by parts of words, ignoring case and accents.
+-- The functions are PL/pgSQL, which keeps its plans. An SQL function is planned again in each statement.
 
 -- The leading space lets the pattern '% ab%' match the start of the first word too.
 create function app.build_search_text(source_text text) returns text
-language sql immutable parallel safe
-return ' ' || lower(public.unaccent('public.unaccent', source_text) collate "und-x-icu");
+language plpgsql immutable parallel safe as $$
+begin
+  return ' ' || lower(public.unaccent('public.unaccent', source_text) collate "und-x-icu");
+end
+$$;
 
 -- One LIKE pattern for each word. One or two ASCII letters match the start of a word, which the
 -- trigram index can serve; any other word matches anywhere.
 create function app.build_search_patterns(search_term text) returns text[]
-language sql immutable parallel safe
-return array(
-  select case when word ~ '^[a-z]{1,2}$' then '% ' else '%' end
-    || regexp_replace(word, '([\\%_])', '\\\1', 'g') || '%'
-  from regexp_split_to_table(app.build_search_text(search_term), '\s+') as word
-  where word <> ''
-);
+language plpgsql immutable parallel safe as $$
+begin
+  return array(
+    select case when word ~ '^[a-z]{1,2}$' then '% ' else '%' end
+      || regexp_replace(word, '([\\%_])', '\\\1', 'g') || '%'
+    from regexp_split_to_table(app.build_search_text(search_term), '\s+') as word
+    where word <> ''
+  );
+end
+$$;
 
 -- A separate LIKE for each pattern, because LIKE ALL cannot use an index.
 create function app.build_like_condition(patterns text[]) returns text
-language sql stable parallel safe
-return (
-  select coalesce(string_agg(format('search_text like %L', pattern), ' and '), 'true') from unnest(patterns) as pattern
-);
+language plpgsql stable parallel safe as $$
+begin
+  return (
+    select coalesce(string_agg(format('search_text like %L', pattern), ' and '), 'true') from unnest(patterns) as pattern
+  );
+end
+$$;
 
 -- LIKE cannot use an index under row-level security, so this definer function reads the
 -- (tenant_id, search_text) index and applies the permission and the scope itself. It takes the scope

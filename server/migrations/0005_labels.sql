@@ -1,4 +1,7 @@
 -- A label is free text that groups records, such as a category. Labels with the same key are one label.
 create function app.build_label_key(label text) returns text
-language sql immutable parallel safe
-return lower(normalize(label) collate "und-x-icu");
+language plpgsql immutable parallel safe as $$
+begin
+  return lower(normalize(label) collate "und-x-icu");
+end
+$$;

@@ -13,6 +13,7 @@ create table employees (
   search_text text not null generated always as (
     app.build_search_text(full_name || ' ' || coalesce(email, '') || ' ' || department || ' ' || title)
   ) stored,
+  name_search_text text not null generated always as (app.build_search_text(full_name)) stored,
   created_at timestamptz(3) not null default app.get_current_time(),
   updated_at timestamptz(3) not null default app.get_current_time(),
   primary key (tenant_id, id),
@@ -61,7 +62,7 @@ alter table memberships
 
 -- Names only, for every member.
 create view employee_directory as
-select tenant_id, id, full_name, status = 'terminated' as is_terminated
+select tenant_id, id, full_name, status = 'terminated' as is_terminated, name_search_text
 from employees
 where tenant_id = (select app.get_tenant_id());
 grant select on employee_directory to firmstead_app;

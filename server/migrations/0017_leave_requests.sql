@@ -110,7 +110,7 @@ grant select on approved_absences to firmstead_app;
 
 -- What the leave rules need of an employee, without employees:view.
 create view leave_employees as
-select tenant_id, id, full_name, department, manager_id, hire_date, termination_date, search_text
+select tenant_id, id, full_name, department, manager_id, hire_date, termination_date, search_text, name_search_text
 from employees
 where tenant_id = (select app.get_permitted_tenant_id('leave:view'))
   and ((select app.has_full_scope('leave')) or id = any ((select app.get_scoped_employee_ids('leave'))::uuid[]));

@@ -19,6 +19,7 @@ create table leave_balance_entries (
 );
 create index on leave_balance_entries (tenant_id, employee_id, sequence_number) include (type, days);
 create index on leave_balance_entries (tenant_id, sequence_number);
+create index on leave_balance_entries (tenant_id, type, sequence_number);
 create index on leave_balance_entries (tenant_id, created_by);
 create unique index on leave_balance_entries (tenant_id, request_id, kind) where request_id is not null;
 create unique index on leave_balance_entries (tenant_id, employee_id, type) where kind = 'opening';

@@ -95,6 +95,7 @@ create table payslips (
 create index on payslips (tenant_id, run_id, employee_name, id);
 create index on payslips (tenant_id, period_start, id);
 create index on payslips (tenant_id, period_start, id) where is_part_paid;
+create index on payslips using gin (tenant_id, search_text gin_trgm_ops);
 
 -- Holds a name and no reference to the employee, who can still be deleted.
 create table payroll_omissions (

@@ -22,7 +22,8 @@ create table documents (
 );
 create index on documents (tenant_id, created_at, id);
 create index on documents (tenant_id, employee_id, created_at, id);
-create index on documents (tenant_id, category_key, created_at, id);
+-- The policy reads the included column, so the suggestions count no table rows.
+create index on documents (tenant_id, category_key, created_at, id) include (employee_id);
 create index on documents (tenant_id, expiry_sort_date, id);
 create index on documents (tenant_id, uploaded_by);
 create index on documents using gin (tenant_id, search_text gin_trgm_ops);

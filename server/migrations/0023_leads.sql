@@ -1,8 +1,13 @@
 -- The last 9 digits, so that a number matches with or without its country code or trunk prefix.
 -- Null for text with fewer than 5 digits.
 create function app.build_phone_key(phone text) returns text
-language sql immutable parallel safe
-return case when length(regexp_replace(phone, '\D', '', 'g')) >= 5 then right(regexp_replace(phone, '\D', '', 'g'), 9) end;
+language plpgsql immutable parallel safe as $$
+declare
+  digits text := regexp_replace(phone, '\D+', '', 'g');
+begin
+  return case when length(digits) >= 5 then right(digits, 9) end;
+end
+$$;
 
 create table leads (
   tenant_id uuid not null default app.get_tenant_id() references tenants on delete cascade,
@@ -28,7 +33,7 @@ create table leads (
   phone_key text generated always as (app.build_phone_key(phone)) stored,
   search_text text not null generated always as (
     app.build_search_text(
-      name || ' ' || company || ' ' || coalesce(email, '') || ' ' || phone || ' ' || regexp_replace(phone, '\D', '', 'g')
+      name || ' ' || company || ' ' || coalesce(email, '') || ' ' || phone || ' ' || regexp_replace(phone, '\D+', '', 'g')
     )
   ) stored,
   primary key (tenant_id, id),

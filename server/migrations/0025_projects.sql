@@ -20,6 +20,7 @@ create index on projects (tenant_id, created_at, id);
 create index on projects (tenant_id, status, created_at, id);
 create index on projects (tenant_id, name, id);
 create index on projects (tenant_id, account_id);
+create index on projects (tenant_id, due_date) where due_date is not null;
 create index on projects (tenant_id, created_by);
 create index on projects using gin (tenant_id, search_text gin_trgm_ops);
 
@@ -36,7 +37,7 @@ create index on project_members (tenant_id, user_id, project_id);
 
 -- The projects that have a member within the caller's scope. A definer function, because the
 -- policies of projects and project_members would otherwise refer to each other.
-create function app.list_scoped_project_ids() returns uuid[]
+create function app.list_scoped_project_ids(max_count integer default null) returns uuid[]
 language plpgsql stable security definer set search_path = public, pg_temp as $$
 declare
   permitted_tenant_id uuid := app.get_permitted_tenant_id('projects:view');
@@ -44,6 +45,7 @@ declare
 begin
   return array(
     select project_id from project_members where tenant_id = permitted_tenant_id and user_id = any (scoped_user_ids)
+    limit max_count
   );
 end
 $$;

@@ -28,7 +28,8 @@ create index on assets (tenant_id, name, id);
 create index on assets (tenant_id, assigned_employee_id, name, id);
 create index on assets (tenant_id, is_assigned, name, id);
 create index on assets (tenant_id, condition, name, id);
-create index on assets (tenant_id, category_key, name, id);
+-- The policy reads the included columns, so the suggestions count no table rows.
+create index on assets (tenant_id, category_key, name, id) include (assigned_employee_id, created_by);
 create index on assets (tenant_id, created_by, name, id);
 create index on assets using gin (tenant_id, search_text gin_trgm_ops);
 

@@ -2,29 +2,32 @@
 
 -- The audited tables whose module the caller may view with scope 'all'.
 create function app.list_unscoped_audit_tables() returns text[]
-language sql stable parallel safe
-return array(
-  select unnest(table_names)
-  from (values
-    ('accounts', array['accounts']),
-    ('assets', array['assets']),
-    ('attendance', array['attendance_records']),
-    ('documents', array['documents']),
-    ('employees', array['employees']),
-    ('leads', array['leads', 'lead_activities']),
-    ('leave', array['leave_requests', 'leave_balance_entries', 'leave_years']),
-    ('ledger', array['ledger_entries']),
-    ('members', array['memberships']),
-    ('payroll', array['employee_pay', 'payroll_runs', 'payslips']),
-    ('projects', array['projects', 'project_members']),
-    ('roles', array['roles']),
-    ('subscription', array['plan_orders']),
-    ('tasks', array['tasks']),
-    ('tenant', array['tenants', 'holidays', 'custom_fields']),
-    ('tickets', array['tickets', 'ticket_comments'])
-  ) as modules (module, table_names)
-  where app.has_permission(module || ':view') and app.has_full_scope(module)
-);
+language plpgsql stable parallel safe as $$
+begin
+  return array(
+    select unnest(table_names)
+    from (values
+      ('accounts', array['accounts']),
+      ('assets', array['assets']),
+      ('attendance', array['attendance_records']),
+      ('documents', array['documents']),
+      ('employees', array['employees']),
+      ('leads', array['leads', 'lead_activities']),
+      ('leave', array['leave_requests', 'leave_balance_entries', 'leave_years']),
+      ('ledger', array['ledger_entries']),
+      ('members', array['memberships']),
+      ('payroll', array['employee_pay', 'payroll_runs', 'payslips']),
+      ('projects', array['projects', 'project_members']),
+      ('roles', array['roles']),
+      ('subscription', array['plan_orders']),
+      ('tasks', array['tasks']),
+      ('tenant', array['tenants', 'holidays', 'custom_fields']),
+      ('tickets', array['tickets', 'ticket_comments'])
+    ) as modules (module, table_names)
+    where app.has_permission(module || ':view') and app.has_full_scope(module)
+  );
+end
+$$;
 
 -- For scope 'own' or 'team', the subject's own policies decide. The sub-selects are not in a function,
 -- which would evaluate those policies' settings again for each audit record.

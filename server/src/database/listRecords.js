@@ -13,8 +13,13 @@ export function buildFilterConditions(table, filters) {
 }
 
 /** The condition of the rows that the member's list holds for `conditions` and `search`. */
-export async function buildListCondition(transaction, table, {conditions, search, isPlanShared}) {
-  const accessCondition = buildAccessCondition(transaction.member, table, {isPlanShared});
+export async function buildListCondition(
+  transaction,
+  table,
+  {conditions = [], search, isPlanShared},
+) {
+  const listTable = (await table.chooseListTable?.(transaction)) ?? table;
+  const accessCondition = buildAccessCondition(transaction.member, listTable, {isPlanShared});
   const allConditions = [accessCondition, ...conditions];
   if (search) {
     allConditions.push(await buildSearchCondition(transaction, table, search));
@@ -52,12 +57,13 @@ export async function listRecords(
     allConditions.push(buildCursorCondition(orderColumns, order.direction, cursor));
   }
 
-  // The limit is a literal, because a generic plan takes a parameter for a tenth of the rows.
+  // A shared plan underestimates a large tenant. With the limit hidden, it still scans in sort order.
+  const rowLimit = isPrepared ? sql`(select ${limit + 1}::integer)` : limit + 1;
   const statement = sql`
     select ${table.columns} from ${raw(table.name)}
     where ${join(allConditions, ' and ')}
     order by ${raw(orderColumns.map(column => `${column} ${order.direction}`).join(', '))}
-    limit ${raw(String(limit + 1))}`;
+    limit ${rowLimit}`;
   const rows = await transaction.queryRows(statement, {isPrepared});
 
   return buildPage(rows, limit, order.getCursorValues);

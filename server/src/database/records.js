@@ -10,6 +10,8 @@ import {buildAccessCondition} from './scope.js';
  * @property {import('sql-template-tag').Sql} columns The select list of a record, aliased to API field names.
  * @property {(member: object) => import('sql-template-tag').Sql} [buildScopeCondition]
  *   The rows that scope "own" or "team" reaches. Absent in a module without scopes.
+ * @property {(transaction: object) => Promise<Table>} [chooseListTable] Returns the definition whose
+ *   scope condition reads the member's rows fastest.
  */
 
 // No rule computes with these, and a Date for each would be half the cost of a list in this process.

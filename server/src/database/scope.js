@@ -20,12 +20,12 @@ export function buildAccessCondition(member, table, {isPlanShared = false} = {})
 
 /**
  * Whether the member's scope holds so many rows of `table` that a scan in sort order fills a page
- * sooner than reading them all. A table may define `selectScopedRows` as a cheaper way to count them.
+ * sooner than reading them all. A table may define `selectScopedRows(member, maxCount)` as a cheaper way to count them.
  */
 export async function hasLargeScope(transaction, table) {
   const {member} = transaction;
   const scopedRows =
-    table.selectScopedRows?.(member) ??
+    table.selectScopedRows?.(member, LARGE_SCOPE_ROW_COUNT + 1) ??
     sql`select from ${raw(table.name)} where ${buildAccessCondition(member, table)}`;
   const {isLarge} = await transaction.queryRow(
     sql`select exists (${scopedRows} offset ${raw(String(LARGE_SCOPE_ROW_COUNT))}) as "isLarge"`,

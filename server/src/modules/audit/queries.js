@@ -85,13 +85,13 @@ async function buildCandidateQueries(transaction, {recordId, module, action, lim
     from unnest(${orderedTableNames}::text[]) as range_table_name,
       unnest(${actions}::text[]) as range_action,
       lateral (${selectNewest(sql`table_name = range_table_name and action = range_action`)}) as newest`;
-  const subjectQueries = tableNames
-    .filter(name => !orderedTableNames.includes(name))
-    .flatMap(name => {
-      const subjectIds = selectScopedSubjectIds(member, name);
-      return subjectIds ? [selectForSubjects(subjectIds, [name])] : [];
-    });
-  return [orderedQuery, ...subjectQueries];
+  const otherTableNames = tableNames.filter(name => !orderedTableNames.includes(name));
+  const subjectIdArrays = otherTableNames
+    .map(name => selectScopedSubjectIds(member, name))
+    .filter(Boolean);
+  return subjectIdArrays.length > 0
+    ? [orderedQuery, selectForSubjects(join(subjectIdArrays, ' || '), otherTableNames)]
+    : [orderedQuery];
 }
 
 /** Returns one keyset page of audit records, newest first, as `{items, nextCursor}`. */

@@ -1,5 +1,5 @@
 import sql, {join, raw} from 'sql-template-tag';
-import {buildAccessCondition} from '../../database/scope.js';
+import {buildListCondition} from '../../database/listRecords.js';
 import {hasPermission} from '../../permissions.js';
 import {accountTable} from '../accounts/queries.js';
 import {assetTable} from '../assets/queries.js';
@@ -10,13 +10,13 @@ import {projectTable} from '../projects/queries.js';
 import {taskTable} from '../tasks/queries.js';
 import {ticketTable} from '../tickets/queries.js';
 
-/** `condition` leaves out the rows that every new tenant has. */
+/** `conditions` leave out the rows that every new tenant has. */
 const SETUP_TABLES = [
-  {name: 'roles', module: 'roles', condition: sql`not system`},
+  {name: 'roles', module: 'roles', conditions: [sql`not system`]},
   {
     name: 'memberships',
     module: 'members',
-    condition: sql`user_id is distinct from app.get_user_id()`,
+    conditions: [sql`user_id is distinct from app.get_user_id()`],
   },
   employeeTable,
   leadTable,
@@ -30,15 +30,16 @@ const SETUP_TABLES = [
 
 export const SETUP_MODULES = SETUP_TABLES.map(table => table.module);
 
+async function buildRecordCheck(transaction, table) {
+  const condition = await buildListCondition(transaction, table, {conditions: table.conditions});
+  return sql`exists (select from ${raw(table.name)} where ${condition})`;
+}
+
 /** Returns the module of each setup table in which the member can see a record. */
 export async function listPopulatedModules(transaction) {
   const {member} = transaction;
   const tables = SETUP_TABLES.filter(table => hasPermission(member, `${table.module}:view`));
-  const checks = tables.map(
-    table => sql`exists (
-      select from ${raw(table.name)}
-      where ${buildAccessCondition(member, table)} and ${table.condition ?? sql`true`})`,
-  );
+  const checks = await Promise.all(tables.map(table => buildRecordCheck(transaction, table)));
   if (checks.length === 0) {
     return [];
   }

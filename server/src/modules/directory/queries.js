@@ -37,5 +37,5 @@ export const EMPLOYEES_BY_NAME = {
 };
 
 export function buildEmployeeNameSearchCondition(search) {
-  return buildUnindexedSearchCondition(sql`app.build_search_text(full_name)`, search);
+  return buildUnindexedSearchCondition(sql`name_search_text`, search);
 }

@@ -44,7 +44,7 @@ export function buildEmployeeSearchConditions(tableName, search) {
   return [
     sql`${raw(tableName)}.employee_id in (
       select id from leave_employees
-      where ${buildUnindexedSearchCondition(sql`app.build_search_text(full_name)`, search)})`,
+      where ${buildUnindexedSearchCondition(sql`name_search_text`, search)})`,
   ];
 }
 

@@ -3,6 +3,7 @@ import {buildFilterConditions, listRecords} from '../../database/listRecords.js'
 import {selectFields} from '../../database/records.js';
 import {buildEmployeeScopeCondition} from '../../database/scope.js';
 import {buildUnindexedSearchCondition} from '../../database/search.js';
+import {getScope} from '../../permissions.js';
 
 const finalisedCondition = sql`payslips.run_id in (select run_id from finalised_payroll_periods)`;
 
@@ -58,6 +59,8 @@ const LATEST_PERIOD_FIRST = {
 };
 
 export function listPayslips(transaction, {limit, cursor, search, status, ...filters}) {
+  // The search index knows neither the run nor the policy of scope "own". Both leave few rows.
+  const isSearchIndexed = !filters.runId && getScope(transaction.member, 'payroll') === 'all';
   const conditions = [
     ...buildFilterConditions(payslipTable, filters),
     // IS TRUE keeps the planner from joining, which would sort every payslip.
@@ -65,10 +68,16 @@ export function listPayslips(transaction, {limit, cursor, search, status, ...fil
     // Drafts are few, and their own condition can use the index of runs.
     status === 'draft' &&
       sql`payslips.run_id = any(array(select id from payroll_runs where status = 'draft'))`,
-    search && buildUnindexedSearchCondition(sql`payslips.search_text`, search),
+    search && !isSearchIndexed && buildUnindexedSearchCondition(sql`payslips.search_text`, search),
   ].filter(Boolean);
   const order = filters.runId ? PAYSLIPS_BY_NAME : LATEST_PERIOD_FIRST;
-  return listRecords(transaction, payslipTable, {limit, cursor, order, conditions});
+  return listRecords(transaction, payslipTable, {
+    limit,
+    cursor,
+    order,
+    conditions,
+    search: isSearchIndexed ? search : undefined,
+  });
 }
 
 export function getRecurringAmounts(transaction, employeeId) {

@@ -12,8 +12,6 @@ const membersOfProject = sql`
 const tasksOfProject = sql`
   from tasks where (tasks.tenant_id, tasks.project_id) = (projects.tenant_id, projects.id)`;
 
-const scopedProjectIds = sql`(select app.list_scoped_project_ids())`;
-
 function buildCreatorCondition(member) {
   return buildUserScopeCondition(member, 'projects', ['projects.created_by']);
 }
@@ -28,22 +26,19 @@ export const projectTable = {
     (select count(*) ${tasksOfProject}) as "taskCount",
     (select count(*) ${tasksOfProject} and not tasks.is_open) as "doneTaskCount"`,
   buildScopeCondition: member =>
-    sql`${buildCreatorCondition(member)} or projects.id = any(${scopedProjectIds}::uuid[])`,
-  selectScopedRows: member => sql`
-    select from unnest(${scopedProjectIds})
+    sql`${buildCreatorCondition(member)} or projects.id = any((select app.list_scoped_project_ids())::uuid[])`,
+  chooseListTable: chooseProjectListTable,
+  selectScopedRows: (member, maxCount) => sql`
+    select from unnest((select app.list_scoped_project_ids(${maxCount})))
     union all
     select from projects where tenant_id = ${member.tenantId} and ${buildCreatorCondition(member)}`,
 };
 
-/** The same scope as a filter that no index serves, so the planner scans in sort order. */
-const largeScopeProjectTable = {
-  ...projectTable,
-  buildScopeCondition: member =>
-    sql`${buildCreatorCondition(member)} or projects.id in (select unnest(${scopedProjectIds}))`,
-};
+/** Leaves the scope to row-level security, whose filter no index serves, so the planner scans in sort order. */
+const largeScopeProjectTable = {...projectTable, buildScopeCondition: () => sql`true`};
 
 /** Returns the definition of projects that lists a page of the member's scope fastest. */
-export async function chooseProjectListTable(transaction) {
+async function chooseProjectListTable(transaction) {
   const isLargeScope =
     getScope(transaction.member, 'projects') !== 'all' &&
     (await hasLargeScope(transaction, projectTable));

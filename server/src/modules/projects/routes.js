@@ -5,12 +5,7 @@ import {defineRoute} from '../../http/defineRoute.js';
 import {booleanFilterSchema, createListQuerySchema, createPageSchema} from '../../http/schemas.js';
 import {insertWithCustomValues, mergeCustomValues} from '../customFields/values.js';
 import {listDirectoryNames} from '../directory/nameDirectories.js';
-import {
-  buildProjectMemberCondition,
-  chooseProjectListTable,
-  projectDirectoryTable,
-  projectTable,
-} from './queries.js';
+import {buildProjectMemberCondition, projectDirectoryTable, projectTable} from './queries.js';
 import {
   directoryProjectSchema,
   projectCreateSchema,
@@ -33,7 +28,7 @@ const listProjectsRoute = defineRoute({
     if (memberId) {
       conditions.push(buildProjectMemberCondition(memberId));
     }
-    return listRecords(transaction, await chooseProjectListTable(transaction), {
+    return listRecords(transaction, projectTable, {
       limit,
       cursor,
       search,
