@@ -2,6 +2,17 @@ import {readdirSync} from 'node:fs';
 import {startScriptedServer} from './scriptedServer.js';
 
 const DEMO_DIRECTORY = new URL('demo/', import.meta.url);
+const UNFINISHED_MARKER_TABLE = 'unfinished_demo_data';
+
+/** Deletes what an interrupted run left, so that the next one starts again. */
+async function deleteUnfinishedDemoData(pool) {
+  const {rowCount} = await pool.query('select from pg_tables where tablename = $1', [
+    UNFINISHED_MARKER_TABLE,
+  ]);
+  if (rowCount > 0) {
+    await pool.query(`delete from tenants; drop table ${UNFINISHED_MARKER_TABLE}`);
+  }
+}
 
 /**
  * Fills a database that has no tenant by calling the API, so the data obeys every rule.
@@ -15,10 +26,13 @@ export async function seedDemoData(settings) {
     LOG_LEVEL: 'error',
   });
   try {
-    const {rowCount} = await server.dependencies.pool.query('select from tenants limit 1');
+    const {pool} = server.dependencies;
+    await deleteUnfinishedDemoData(pool);
+    const {rowCount} = await pool.query('select from tenants limit 1');
     if (rowCount > 0) {
       return;
     }
+    await pool.query(`create table ${UNFINISHED_MARKER_TABLE} ()`);
     const demo = {server};
     const stepFileNames = readdirSync(DEMO_DIRECTORY).filter(name => /^\d/.test(name));
     for (const fileName of stepFileNames.sort()) {
@@ -26,6 +40,7 @@ export async function seedDemoData(settings) {
       await seedData(demo);
       server.clock.resetTime();
     }
+    await pool.query(`drop table ${UNFINISHED_MARKER_TABLE}`);
   } finally {
     await server.stopServer();
   }

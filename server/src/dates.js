@@ -9,7 +9,7 @@ export function countDays(startDate, endDate) {
 }
 
 /** `pattern` is a format string of date-fns. */
-export function formatDate(date, pattern) {
+export function formatCalendarDate(date, pattern) {
   return format(parseISO(date), pattern);
 }
 

@@ -18,6 +18,10 @@ function getCollectionRoom(tenantId, collection) {
   return `collection:${tenantId}:${collection}`;
 }
 
+function getMembershipRoom(tenantId, membershipId) {
+  return `membership:${tenantId}:${membershipId}`;
+}
+
 function listRooms(session, member) {
   const visibleCollections = Object.entries(COLLECTION_MODULES)
     .filter(([, module]) => module === null || hasPermission(member, `${module}:view`))
@@ -26,7 +30,7 @@ function listRooms(session, member) {
     `session:${session.sessionId}`,
     `user:${session.userId}`,
     `tenant:${member.tenantId}`,
-    `membership:${member.tenantId}:${member.id}`,
+    getMembershipRoom(member.tenantId, member.id),
     `role:${member.tenantId}:${member.role.id}`,
     ...visibleCollections.map(collection => getCollectionRoom(member.tenantId, collection)),
   ];
@@ -108,6 +112,11 @@ export function createLiveUpdates(dependencies) {
     collections.forEach(collection => pendingCollectionsByTenantId.get(tenantId).add(collection));
   }
 
+  /** Tells only the devices of `member`, for data that is theirs alone. */
+  function publishOwnChanges(member, collections) {
+    io.to(getMembershipRoom(member.tenantId, member.id)).emit('change', {collections});
+  }
+
   // A disconnected device that connects again is authorised again, with its current role.
   function disconnectRoom(room) {
     io.in(room).disconnectSockets();
@@ -132,11 +141,12 @@ export function createLiveUpdates(dependencies) {
     publishToInstances: (event, payload) => io.serverSideEmit(event, payload),
     subscribeToInstances: (event, listener) => io.on(event, listener),
     publishChanges,
+    publishOwnChanges,
     disconnectSession: sessionId => disconnectRoom(`session:${sessionId}`),
     disconnectUser: userId => disconnectRoom(`user:${userId}`),
     disconnectTenant: tenantId => disconnectRoom(`tenant:${tenantId}`),
     disconnectMembership: (tenantId, membershipId) =>
-      disconnectRoom(`membership:${tenantId}:${membershipId}`),
+      disconnectRoom(getMembershipRoom(tenantId, membershipId)),
     disconnectRole: (tenantId, roleId) => disconnectRoom(`role:${tenantId}:${roleId}`),
   };
 }

@@ -21,7 +21,10 @@ const markInboxItemsReadRoute = defineRoute({
   body: inboxReadSchema,
   changes: [],
   allowsExpiredPlan: true,
-  handler: ({transaction, body}) => markItemsRead(transaction, body.keys),
+  handler({transaction, member, body, dependencies}) {
+    transaction.afterCommit(() => dependencies.liveUpdates.publishOwnChanges(member, ['inbox']));
+    return markItemsRead(transaction, body.keys);
+  },
 });
 
 export const routes = [getInboxRoute, markInboxItemsReadRoute];

@@ -1,5 +1,5 @@
 import {getRecord} from '../../database/records.js';
-import {formatDate} from '../../dates.js';
+import {formatCalendarDate} from '../../dates.js';
 import {ConflictError} from '../../errors.js';
 import {runTable} from '../payroll/queries.js';
 import {createLedgerEntry} from './writeLedgerEntry.js';
@@ -25,7 +25,7 @@ export async function createPayrollExpense(transaction, runId, values) {
   return createLedgerEntry(transaction, {
     category: 'Payroll',
     date: run.periodEnd,
-    memo: `Payroll, ${formatDate(run.periodStart, DATE_PATTERN)} to ${formatDate(run.periodEnd, DATE_PATTERN)}`,
+    memo: `Payroll, ${formatCalendarDate(run.periodStart, DATE_PATTERN)} to ${formatCalendarDate(run.periodEnd, DATE_PATTERN)}`,
     ...values,
     kind: 'expense',
     amount: run.totalNet,

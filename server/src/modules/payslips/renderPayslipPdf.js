@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import PDFDocument from 'pdfkit';
-import {formatDate} from '../../dates.js';
+import {formatCalendarDate} from '../../dates.js';
 import {getFontPath, isCoveredByDejaVu} from './fonts.js';
 
 const DATE_PATTERN = 'd MMMM yyyy';
@@ -62,7 +62,7 @@ function writeHeader(pdf, payslip, tenant) {
   writeText(pdf, tenant.name, {weight: 'bold', size: 18});
   writeText(
     pdf,
-    `Payslip for ${formatDate(payslip.periodStart, DATE_PATTERN)} to ${formatDate(payslip.periodEnd, DATE_PATTERN)}`,
+    `Payslip for ${formatCalendarDate(payslip.periodStart, DATE_PATTERN)} to ${formatCalendarDate(payslip.periodEnd, DATE_PATTERN)}`,
     {
       color: COLORS.muted,
       y: pdf.y + 4,
@@ -96,8 +96,8 @@ export function renderPayslipPdf(payslip, tenant) {
   writeHeader(pdf, payslip, tenant);
   writeSection(pdf, 'Days', [
     ['Working days', String(workingDays)],
-    payslip.hireDate && ['Joined', formatDate(payslip.hireDate, DATE_PATTERN)],
-    payslip.terminationDate && ['Left', formatDate(payslip.terminationDate, DATE_PATTERN)],
+    payslip.hireDate && ['Joined', formatCalendarDate(payslip.hireDate, DATE_PATTERN)],
+    payslip.terminationDate && ['Left', formatCalendarDate(payslip.terminationDate, DATE_PATTERN)],
     ['Paid days', String(payslip.paidDays)],
   ]);
   writeSection(pdf, 'Earnings', [
