@@ -1,3 +1,4 @@
+import {toColumnName} from '../../database/columnNames.js';
 import {assetTable} from '../assets/queries.js';
 import {attendanceTable} from '../attendance/queries.js';
 import {documentTable} from '../documents/queries.js';
@@ -104,3 +105,9 @@ export const REFERENCED_TABLES = {
 
 /** The jsonb fields that are shown as one change for each key. */
 export const KEYED_FIELDS = ['customFields', 'permissions', 'scopes'];
+
+export const SHOWN_FIELDS = [
+  ...Object.keys(FIELD_TYPES),
+  ...Object.keys(REFERENCED_TABLES),
+  ...KEYED_FIELDS,
+].map(field => ({field, column: toColumnName(field)}));

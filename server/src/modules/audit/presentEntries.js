@@ -1,16 +1,12 @@
-import {toColumnName} from '../../database/columnNames.js';
-import {AUDITED_TABLES, FIELD_TYPES, KEYED_FIELDS, REFERENCED_TABLES} from './auditedTables.js';
+import {
+  AUDITED_TABLES,
+  FIELD_TYPES,
+  KEYED_FIELDS,
+  REFERENCED_TABLES,
+  SHOWN_FIELDS,
+} from './auditedTables.js';
 import {listChoiceLabels, loadCustomFields, presentCustomChange} from './customFieldChanges.js';
 import {loadNameLookup} from './loadNameLookup.js';
-
-const SHOWN_FIELDS = [
-  ...Object.keys(FIELD_TYPES),
-  ...Object.keys(REFERENCED_TABLES),
-  ...KEYED_FIELDS,
-].map(field => ({
-  field,
-  column: toColumnName(field),
-}));
 
 function toText(value) {
   return String(value ?? '') || null;

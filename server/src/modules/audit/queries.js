@@ -2,8 +2,10 @@ import sql, {join, raw} from 'sql-template-tag';
 import {buildPage, decodeCursor} from '../../database/cursor.js';
 import {buildAccessCondition, hasLargeScope} from '../../database/scope.js';
 import {hasFullScope, hasPermission} from '../../permissions.js';
-import {AUDITED_TABLES} from './auditedTables.js';
+import {AUDITED_TABLES, SHOWN_FIELDS} from './auditedTables.js';
 import {AUDIT_ACTIONS} from './schemas.js';
+
+const SHOWN_COLUMNS = SHOWN_FIELDS.map(({column}) => column);
 
 /** As text, so that an amount keeps its decimals. */
 function selectTextValues(column) {
@@ -17,6 +19,7 @@ function buildFilterCondition({tenantId, tenant}, {actorId, from, to, cursor}) {
     sql`audit_records.tenant_id = ${tenantId}`,
     // The lead's own audit record already shows a change of status.
     sql`(table_name <> 'lead_activities' or coalesce(new_values, old_values) ->> 'kind' = 'note')`,
+    sql`(action <> 'update' or new_values ?| ${SHOWN_COLUMNS}::text[])`,
     actorId && sql`actor_id = ${actorId}`,
     from && sql`at >= (select ${from}::date::timestamp at time zone ${tenant.timeZone})`,
     to && sql`at < (select (${to}::date + 1)::timestamp at time zone ${tenant.timeZone})`,
