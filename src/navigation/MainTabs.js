@@ -58,13 +58,21 @@ function TabNavigatorContent({unreadCount}) {
         component={DashboardScreen}
         options={buildTabOptions('home-variant')}
       />
-      <Tabs.Screen name="Browse" component={BrowseScreen} options={buildTabOptions('view-grid')} />
+      <Tabs.Screen
+        name="Browse"
+        getComponent={() => BrowseScreen}
+        options={buildTabOptions('view-grid')}
+      />
       <Tabs.Screen
         name="Inbox"
-        component={InboxScreen}
+        getComponent={() => InboxScreen}
         options={{...buildTabOptions('inbox'), ...buildBadgeOptions(unreadCount)}}
       />
-      <Tabs.Screen name="Settings" component={SettingsScreen} options={buildTabOptions('cog')} />
+      <Tabs.Screen
+        name="Settings"
+        getComponent={() => SettingsScreen}
+        options={buildTabOptions('cog')}
+      />
     </Tabs.Navigator>
   );
 }

@@ -14,7 +14,12 @@ function NoAccessScreen() {
   );
 }
 
-/** `screens` are `{name, component, permission?}`. The first one opens unless `initialRouteName` is given. */
+const getNoAccessScreen = () => NoAccessScreen;
+
+/**
+ * `screens` are `{name, getComponent, permission?}`. The first one opens unless `initialRouteName` is given.
+ * Metro evaluates an import where it is first used, so `getComponent` defers a screen's modules until it opens.
+ */
 export function RootStack({screens, initialRouteName}) {
   const {navigation: navigationTheme} = useTheme();
   const tenantContext = useOptionalTenant();
@@ -24,12 +29,14 @@ export function RootStack({screens, initialRouteName}) {
         initialRouteName={initialRouteName}
         screenLayout={renderScreenBoundary}
         screenOptions={{headerShown: false}}>
-        {screens.map(({name, component, permission}) => (
+        {screens.map(({name, getComponent, permission}) => (
           <Stack.Screen
             key={name}
             name={name}
-            component={
-              !permission || tenantContext.hasPermission(permission) ? component : NoAccessScreen
+            getComponent={
+              !permission || tenantContext.hasPermission(permission)
+                ? getComponent
+                : getNoAccessScreen
             }
           />
         ))}

@@ -24,7 +24,7 @@ import {TICKET_SCREENS} from '../screens/tickets';
 import {MainTabs} from './MainTabs';
 
 export const TENANT_SCREENS = [
-  {name: 'MainTabs', component: MainTabs},
+  {name: 'MainTabs', getComponent: () => MainTabs},
   ...ASSET_SCREENS,
   ...ATTENDANCE_SCREENS,
   ...AUDIT_SCREENS,

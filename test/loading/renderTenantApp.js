@@ -44,7 +44,7 @@ jest.mock('../../src/components/AppText', () => {
 });
 
 const Stack = createNativeStackNavigator();
-const SCREENS = [{name: 'Home', component: DashboardScreen}, ...TASK_SCREENS];
+const SCREENS = [{name: 'Home', getComponent: () => DashboardScreen}, ...TASK_SCREENS];
 const MEMBERSHIP = {
   tenantId: 'acme',
   employeeId: 'employee',
@@ -124,8 +124,8 @@ export async function createTenantApp() {
           <TenantProvider membership={MEMBERSHIP}>
             <NavigationContainer ref={navigation}>
               <Stack.Navigator screenLayout={profileScreen}>
-                {SCREENS.map(({name, component}) => (
-                  <Stack.Screen key={name} name={name} component={component} />
+                {SCREENS.map(({name, getComponent}) => (
+                  <Stack.Screen key={name} name={name} getComponent={getComponent} />
                 ))}
               </Stack.Navigator>
             </NavigationContainer>

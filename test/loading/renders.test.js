@@ -46,6 +46,15 @@ test('a queued write renders its own row, and no other pending row', async () =>
   expect(listTaskTitles(renders)).toEqual(['Task c']);
 });
 
+test("a queued write renders neither the screen's frame nor a section title", async () => {
+  await queueWrite(buildUpdate('b', {priority: 'low'}));
+
+  const {texts} = await app.recordRenders(() => queueWrite(buildUpdate('c', {priority: 'low'})));
+
+  expect(texts).toContain('Task c');
+  expect(texts.filter(text => ['Tasks', 'My tasks', 'No due date'].includes(text))).toEqual([]);
+});
+
 test('a write that follows another shows at once, also behind a backlog', async () => {
   const backlog = Array.from({length: 30}, (_, index) => ({
     ...buildCreate(`lead ${index}`),

@@ -1,6 +1,7 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {View} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
+import {useStableRows} from '../../services/api/hooks/useStableRows';
 import {createStylesHook, RADII, SPACING} from '../../theme';
 import {InlineNote} from '../InlineNote';
 import {RowSeparator} from '../RowSeparator';
@@ -11,9 +12,10 @@ const NO_MATCHES = {icon: 'magnify', title: 'No matches', message: 'Try other wo
 const getRecordId = record => record.id;
 
 /** Neighbouring records with the same section title form one group. */
-function buildCells(records = [], getSectionTitle) {
+function buildCells(records = [], getKey, getSectionTitle) {
   const titles = records.map(record => getSectionTitle?.(record));
   return records.map((record, index) => ({
+    id: getKey(record),
     record,
     title: titles[index],
     isFirst: index === 0 || titles[index - 1] !== titles[index],
@@ -38,7 +40,7 @@ function GroupCell({cell: {title, isFirst, isLast}, children}) {
  * A virtualised list of grouped rows that pages, refreshes on pull and shows every state of `list`,
  * the result of `useListQuery` or any query state whose `data` is an array.
  * `emptyState` has the props of MessageState; with `isFiltered` an empty list says "No matches".
- * `header` scrolls with the rows.
+ * `header` scrolls with the rows. While `renderRow` keeps its identity, only changed cells render again.
  */
 export function RecordList({
   list,
@@ -50,7 +52,15 @@ export function RecordList({
   isFiltered = false,
 }) {
   const styles = useStyles();
-  const cells = useMemo(() => buildCells(list.data, getSectionTitle), [list.data, getSectionTitle]);
+  const currentCells = useMemo(
+    () => buildCells(list.data, getKey, getSectionTitle),
+    [list.data, getKey, getSectionTitle],
+  );
+  const cells = useStableRows(currentCells);
+  const renderCell = useCallback(
+    ({item: cell}) => <GroupCell cell={cell}>{renderRow(cell.record)}</GroupCell>,
+    [renderRow],
+  );
   const showsCacheNote = list.isFromCache && list.status === 'ready';
 
   return (
@@ -58,8 +68,8 @@ export function RecordList({
       list={list}
       emptyState={isFiltered ? NO_MATCHES : emptyState}
       data={cells}
-      keyExtractor={cell => getKey(cell.record)}
-      renderItem={({item: cell}) => <GroupCell cell={cell}>{renderRow(cell.record)}</GroupCell>}
+      keyExtractor={getRecordId}
+      renderItem={renderCell}
       ListHeaderComponent={
         header || showsCacheNote ? (
           <View style={styles.header}>

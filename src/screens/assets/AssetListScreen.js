@@ -31,6 +31,8 @@ function getEmptyMessage(canCreate, scope) {
   return scope === 'all' ? undefined : 'Equipment shows here once it is assigned to you.';
 }
 
+const renderAssetRow = asset => <AssetRow asset={asset} />;
+
 export function AssetListScreen({navigation}) {
   const {hasPermission, getScope} = useTenant();
   const canCreate = hasPermission('assets:create');
@@ -85,7 +87,7 @@ export function AssetListScreen({navigation}) {
       <RecordList
         key={view}
         list={list}
-        renderRow={asset => <AssetRow asset={asset} />}
+        renderRow={renderAssetRow}
         isFiltered={isFiltered}
         emptyState={{
           icon: 'laptop',

@@ -3,7 +3,7 @@ import {AssetFormScreen} from './AssetFormScreen';
 import {AssetListScreen} from './AssetListScreen';
 
 export const ASSET_SCREENS = [
-  {name: 'Assets', component: AssetListScreen, permission: 'assets:view'},
-  {name: 'AssetDetail', component: AssetDetailScreen, permission: 'assets:view'},
-  {name: 'AssetForm', component: AssetFormScreen, permission: 'assets:view'},
+  {name: 'Assets', getComponent: () => AssetListScreen, permission: 'assets:view'},
+  {name: 'AssetDetail', getComponent: () => AssetDetailScreen, permission: 'assets:view'},
+  {name: 'AssetForm', getComponent: () => AssetFormScreen, permission: 'assets:view'},
 ];

@@ -1,5 +1,5 @@
 import {AuditLogScreen} from './AuditLogScreen';
 
 export const AUDIT_SCREENS = [
-  {name: 'AuditLog', component: AuditLogScreen, permission: 'audit:view'},
+  {name: 'AuditLog', getComponent: () => AuditLogScreen, permission: 'audit:view'},
 ];

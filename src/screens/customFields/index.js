@@ -3,7 +3,11 @@ import {CustomFieldListScreen} from './CustomFieldListScreen';
 import {CustomFieldModulesScreen} from './CustomFieldModulesScreen';
 
 export const CUSTOM_FIELD_SCREENS = [
-  {name: 'CustomFieldModules', component: CustomFieldModulesScreen, permission: 'tenant:view'},
-  {name: 'CustomFields', component: CustomFieldListScreen, permission: 'tenant:view'},
-  {name: 'CustomFieldForm', component: CustomFieldFormScreen, permission: 'tenant:edit'},
+  {
+    name: 'CustomFieldModules',
+    getComponent: () => CustomFieldModulesScreen,
+    permission: 'tenant:view',
+  },
+  {name: 'CustomFields', getComponent: () => CustomFieldListScreen, permission: 'tenant:view'},
+  {name: 'CustomFieldForm', getComponent: () => CustomFieldFormScreen, permission: 'tenant:edit'},
 ];

@@ -4,6 +4,8 @@ import {useTenant} from '../../context/TenantContext';
 import {useAccountsQuery} from '../../services/api/accounts';
 import {CustomerRow} from './CustomerRow';
 
+const renderCustomerRow = account => <CustomerRow account={account} />;
+
 export function CustomerListScreen({navigation}) {
   const [search, setSearch] = useState('');
   const list = useAccountsQuery({search});
@@ -25,7 +27,7 @@ export function CustomerListScreen({navigation}) {
       }>
       <RecordList
         list={list}
-        renderRow={account => <CustomerRow account={account} />}
+        renderRow={renderCustomerRow}
         isFiltered={Boolean(search)}
         emptyState={{
           icon: 'domain',

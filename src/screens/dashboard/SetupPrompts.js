@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {ListRow, RowGroup} from '../../components';
 
-export function SetupPrompts({steps, onHide}) {
+function SetupPromptsContent({steps, onHide}) {
   const navigation = useNavigation();
   return (
     <RowGroup
@@ -19,3 +20,5 @@ export function SetupPrompts({steps, onHide}) {
     </RowGroup>
   );
 }
+
+export const SetupPrompts = memo(SetupPromptsContent);

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {useTenant} from '../../context/TenantContext';
 import {notifyError} from '../../utils/notifications';
 import {listSetupSteps} from './setupSteps';
@@ -14,16 +14,18 @@ export function useSetupSteps(dashboard) {
     AsyncStorage.getItem(storageKey).then(value => setIsHidden(value !== null), notifyError);
   }, [storageKey]);
 
-  function hideSteps() {
+  const hideSteps = useCallback(() => {
     setIsHidden(true);
     AsyncStorage.setItem(storageKey, 'true').catch(notifyError);
-  }
+  }, [storageKey]);
 
-  if (!dashboard || isHidden === null) {
-    return {hideSteps};
-  }
-  return {
-    steps: isHidden ? [] : listSetupSteps(tenantContext, dashboard.populatedTables),
-    hideSteps,
-  };
+  const populatedTables = dashboard?.populatedTables;
+  const steps = useMemo(() => {
+    if (!populatedTables || isHidden === null) {
+      return undefined;
+    }
+    return isHidden ? [] : listSetupSteps(tenantContext, populatedTables);
+  }, [isHidden, populatedTables, tenantContext]);
+
+  return {steps, hideSteps};
 }

@@ -4,8 +4,8 @@ import {DocumentListScreen} from './DocumentListScreen';
 import {FileViewerScreen} from './FileViewerScreen';
 
 export const DOCUMENT_SCREENS = [
-  {name: 'Documents', component: DocumentListScreen, permission: 'documents:view'},
-  {name: 'DocumentDetail', component: DocumentDetailScreen, permission: 'documents:view'},
-  {name: 'DocumentForm', component: DocumentFormScreen, permission: 'documents:view'},
-  {name: 'FileViewer', component: FileViewerScreen},
+  {name: 'Documents', getComponent: () => DocumentListScreen, permission: 'documents:view'},
+  {name: 'DocumentDetail', getComponent: () => DocumentDetailScreen, permission: 'documents:view'},
+  {name: 'DocumentForm', getComponent: () => DocumentFormScreen, permission: 'documents:view'},
+  {name: 'FileViewer', getComponent: () => FileViewerScreen},
 ];

@@ -20,6 +20,8 @@ import {EmployeeRow} from './EmployeeRow';
 
 const STATUS_FILTER_OPTIONS = [{value: null, label: 'All'}, ...listOptions(EMPLOYEE_STATUSES)];
 
+const renderEmployeeRow = employee => <EmployeeRow employee={employee} />;
+
 export function EmployeeListScreen({navigation}) {
   const {employeeId, getScope, hasPermission} = useTenant();
   const [status, setStatus] = useState(null);
@@ -87,7 +89,7 @@ export function EmployeeListScreen({navigation}) {
             </RowGroup>
           )
         }
-        renderRow={employee => <EmployeeRow employee={employee} />}
+        renderRow={renderEmployeeRow}
         getSectionTitle={filters.department ? () => filters.department : undefined}
         isFiltered={isFiltered}
         emptyState={{

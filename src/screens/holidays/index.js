@@ -1,3 +1,3 @@
 import {HolidaysScreen} from './HolidaysScreen';
 
-export const HOLIDAY_SCREENS = [{name: 'Holidays', component: HolidaysScreen}];
+export const HOLIDAY_SCREENS = [{name: 'Holidays', getComponent: () => HolidaysScreen}];

@@ -1,3 +1,3 @@
 import {ImportScreen} from './ImportScreen';
 
-export const IMPORT_SCREENS = [{name: 'Import', component: ImportScreen}];
+export const IMPORT_SCREENS = [{name: 'Import', getComponent: () => ImportScreen}];

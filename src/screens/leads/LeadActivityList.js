@@ -43,6 +43,8 @@ function ActivityRow({activity}) {
   );
 }
 
+const renderActivityRow = item => <ActivityRow activity={item} />;
+
 /** The lead's notes and status changes, latest first, under `header`. */
 export function LeadActivityList({lead, header, onRefresh}) {
   const activity = useLeadActivityQuery(lead.id);
@@ -57,7 +59,7 @@ export function LeadActivityList({lead, header, onRefresh}) {
       list={list}
       header={header}
       getSectionTitle={getSectionTitle}
-      renderRow={item => <ActivityRow activity={item} />}
+      renderRow={renderActivityRow}
     />
   );
 }

@@ -22,11 +22,13 @@ import {LeadRow} from './LeadRow';
 const VIEWS = {list: {label: 'List'}, board: {label: 'Board'}};
 const FOLLOW_UP_OPTIONS = [{value: true, label: 'Due'}];
 
+const renderLeadRow = lead => <LeadRow lead={lead} />;
+
 function LeadList({filters, canCreate}) {
   return (
     <RecordList
       list={useLeadsQuery(filters)}
-      renderRow={lead => <LeadRow lead={lead} />}
+      renderRow={renderLeadRow}
       isFiltered={hasActiveFilter(filters)}
       emptyState={{
         icon: 'filter-outline',

@@ -4,8 +4,8 @@ import {LeadFormScreen} from './LeadFormScreen';
 import {LeadListScreen} from './LeadListScreen';
 
 export const LEAD_SCREENS = [
-  {name: 'Leads', component: LeadListScreen, permission: 'leads:view'},
-  {name: 'LeadDetail', component: LeadDetailScreen, permission: 'leads:view'},
-  {name: 'LeadForm', component: LeadFormScreen, permission: 'leads:view'},
-  {name: 'LeadConversion', component: LeadConversionScreen, permission: 'leads:edit'},
+  {name: 'Leads', getComponent: () => LeadListScreen, permission: 'leads:view'},
+  {name: 'LeadDetail', getComponent: () => LeadDetailScreen, permission: 'leads:view'},
+  {name: 'LeadForm', getComponent: () => LeadFormScreen, permission: 'leads:view'},
+  {name: 'LeadConversion', getComponent: () => LeadConversionScreen, permission: 'leads:edit'},
 ];

@@ -6,10 +6,10 @@ import {LeaveScreen} from './LeaveScreen';
 import {LeaveYearScreen} from './LeaveYearScreen';
 
 export const LEAVE_SCREENS = [
-  {name: 'Leave', component: LeaveScreen, permission: 'leave:view'},
-  {name: 'LeaveDetail', component: LeaveDetailScreen, permission: 'leave:view'},
-  {name: 'LeaveForm', component: LeaveFormScreen, permission: 'leave:view'},
-  {name: 'LeaveBalance', component: LeaveBalanceScreen, permission: 'leave:view'},
-  {name: 'LeaveBalances', component: LeaveBalanceListScreen, permission: 'leave:view'},
-  {name: 'LeaveYear', component: LeaveYearScreen, permission: 'leave:approve'},
+  {name: 'Leave', getComponent: () => LeaveScreen, permission: 'leave:view'},
+  {name: 'LeaveDetail', getComponent: () => LeaveDetailScreen, permission: 'leave:view'},
+  {name: 'LeaveForm', getComponent: () => LeaveFormScreen, permission: 'leave:view'},
+  {name: 'LeaveBalance', getComponent: () => LeaveBalanceScreen, permission: 'leave:view'},
+  {name: 'LeaveBalances', getComponent: () => LeaveBalanceListScreen, permission: 'leave:view'},
+  {name: 'LeaveYear', getComponent: () => LeaveYearScreen, permission: 'leave:approve'},
 ];

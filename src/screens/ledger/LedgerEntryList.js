@@ -7,6 +7,8 @@ import {TotalFigures} from './TotalFigures';
 
 const getMonthTitle = entry => formatCalendarDate(entry.date, 'MMMM yyyy');
 
+const renderLedgerEntryRow = entry => <LedgerEntryRow entry={entry} />;
+
 export function LedgerEntryList({filters, onSelectKind, emptyState}) {
   const list = useLedgerQuery(filters);
   return (
@@ -16,7 +18,7 @@ export function LedgerEntryList({filters, onSelectKind, emptyState}) {
         list.data?.length > 0 && <TotalFigures filters={filters} onSelectKind={onSelectKind} />
       }
       getSectionTitle={getMonthTitle}
-      renderRow={entry => <LedgerEntryRow entry={entry} />}
+      renderRow={renderLedgerEntryRow}
       isFiltered={hasActiveFilter(filters)}
       emptyState={emptyState}
     />

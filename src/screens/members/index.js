@@ -1,5 +1,5 @@
 import {MemberListScreen} from './MemberListScreen';
 
 export const MEMBER_SCREENS = [
-  {name: 'Members', component: MemberListScreen, permission: 'members:view'},
+  {name: 'Members', getComponent: () => MemberListScreen, permission: 'members:view'},
 ];

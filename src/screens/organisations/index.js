@@ -5,8 +5,8 @@ import {TenantPickerScreen} from './TenantPickerScreen';
 
 /** These screens work with and without an active tenant. */
 export const ONBOARDING_SCREENS = [
-  {name: 'TenantPicker', component: TenantPickerScreen},
-  {name: 'CreateOrganisation', component: CreateOrganisationScreen},
-  {name: 'CreateClient', component: CreateClientScreen},
-  {name: 'DeleteAccount', component: DeleteAccountScreen},
+  {name: 'TenantPicker', getComponent: () => TenantPickerScreen},
+  {name: 'CreateOrganisation', getComponent: () => CreateOrganisationScreen},
+  {name: 'CreateClient', getComponent: () => CreateClientScreen},
+  {name: 'DeleteAccount', getComponent: () => DeleteAccountScreen},
 ];

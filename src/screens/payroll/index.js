@@ -3,7 +3,7 @@ import {PayrollScreen} from './PayrollScreen';
 import {PayslipDetailScreen} from './PayslipDetailScreen';
 
 export const PAYROLL_SCREENS = [
-  {name: 'Payroll', component: PayrollScreen, permission: 'payroll:view'},
-  {name: 'PayrollRun', component: PayrollRunScreen, permission: 'payroll:view'},
-  {name: 'PayslipDetail', component: PayslipDetailScreen, permission: 'payroll:view'},
+  {name: 'Payroll', getComponent: () => PayrollScreen, permission: 'payroll:view'},
+  {name: 'PayrollRun', getComponent: () => PayrollRunScreen, permission: 'payroll:view'},
+  {name: 'PayslipDetail', getComponent: () => PayslipDetailScreen, permission: 'payroll:view'},
 ];

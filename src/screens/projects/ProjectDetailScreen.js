@@ -24,6 +24,8 @@ const TASK_VIEWS = {
   done: {label: 'Done', emptyTitle: 'Nothing done yet', filters: {isOpen: false}},
 };
 
+const renderTaskRow = task => <TaskListRow task={task} showsProject={false} />;
+
 function ProjectWithTasks({project, onRefresh}) {
   const [view, setView] = useState('open');
   const tasks = useTasksQuery({projectId: project.id, ...TASK_VIEWS[view].filters});
@@ -36,7 +38,7 @@ function ProjectWithTasks({project, onRefresh}) {
           <SegmentedTabs options={listOptions(TASK_VIEWS)} value={view} onChange={setView} />
         </>
       }
-      renderRow={task => <TaskListRow task={task} showsProject={false} />}
+      renderRow={renderTaskRow}
       emptyState={{icon: 'checkbox-marked-circle-outline', title: TASK_VIEWS[view].emptyTitle}}
     />
   );

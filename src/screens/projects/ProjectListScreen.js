@@ -39,6 +39,8 @@ function renderFilterFields(form) {
   );
 }
 
+const renderProjectRow = project => <ProjectListRow project={project} />;
+
 /** With `route.params.accountId` it opens on all projects of that customer. */
 export function ProjectListScreen({navigation, route}) {
   const {hasPermission, getScope, userId} = useTenant();
@@ -90,7 +92,7 @@ export function ProjectListScreen({navigation, route}) {
       <RecordList
         key={view}
         list={list}
-        renderRow={project => <ProjectListRow project={project} />}
+        renderRow={renderProjectRow}
         isFiltered={isFiltered}
         emptyState={{
           icon: 'folder-outline',

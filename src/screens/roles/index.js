@@ -3,7 +3,7 @@ import {RoleListScreen} from './RoleListScreen';
 import {RoleTemplateScreen} from './RoleTemplateScreen';
 
 export const ROLE_SCREENS = [
-  {name: 'Roles', component: RoleListScreen, permission: 'roles:view'},
-  {name: 'RoleTemplates', component: RoleTemplateScreen, permission: 'roles:create'},
-  {name: 'RoleForm', component: RoleFormScreen, permission: 'roles:view'},
+  {name: 'Roles', getComponent: () => RoleListScreen, permission: 'roles:view'},
+  {name: 'RoleTemplates', getComponent: () => RoleTemplateScreen, permission: 'roles:create'},
+  {name: 'RoleForm', getComponent: () => RoleFormScreen, permission: 'roles:view'},
 ];

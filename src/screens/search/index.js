@@ -2,6 +2,6 @@ import {ModuleResultsScreen} from './ModuleResultsScreen';
 import {SearchScreen} from './SearchScreen';
 
 export const SEARCH_SCREENS = [
-  {name: 'Search', component: SearchScreen},
-  {name: 'ModuleResults', component: ModuleResultsScreen},
+  {name: 'Search', getComponent: () => SearchScreen},
+  {name: 'ModuleResults', getComponent: () => ModuleResultsScreen},
 ];

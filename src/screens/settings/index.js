@@ -3,7 +3,11 @@ import {OrganisationFormScreen} from './OrganisationFormScreen';
 import {OrganisationSettingsScreen} from './OrganisationSettingsScreen';
 
 export const SETTINGS_SCREENS = [
-  {name: 'Account', component: AccountScreen},
-  {name: 'OrganisationSettings', component: OrganisationSettingsScreen, permission: 'tenant:view'},
-  {name: 'OrganisationForm', component: OrganisationFormScreen, permission: 'tenant:edit'},
+  {name: 'Account', getComponent: () => AccountScreen},
+  {
+    name: 'OrganisationSettings',
+    getComponent: () => OrganisationSettingsScreen,
+    permission: 'tenant:view',
+  },
+  {name: 'OrganisationForm', getComponent: () => OrganisationFormScreen, permission: 'tenant:edit'},
 ];

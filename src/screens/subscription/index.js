@@ -1,5 +1,5 @@
 import {SubscriptionScreen} from './SubscriptionScreen';
 
 export const SUBSCRIPTION_SCREENS = [
-  {name: 'Subscription', component: SubscriptionScreen, permission: 'subscription:view'},
+  {name: 'Subscription', getComponent: () => SubscriptionScreen, permission: 'subscription:view'},
 ];

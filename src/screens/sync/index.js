@@ -1,3 +1,3 @@
 import {UnsentChangesScreen} from './UnsentChangesScreen';
 
-export const SYNC_SCREENS = [{name: 'UnsentChanges', component: UnsentChangesScreen}];
+export const SYNC_SCREENS = [{name: 'UnsentChanges', getComponent: () => UnsentChangesScreen}];

@@ -33,18 +33,39 @@ function getDueSection({dueDate}, today) {
   return dueDate < today ? 'Overdue' : 'Upcoming';
 }
 
+const renderTaskRow = task => <TaskListRow task={task} />;
+
+/** Holds the query, so that a changed task leaves the screen's header and footer alone. */
+function TaskList({view, filters, isFiltered, canCreate}) {
+  const {today} = useTenant();
+  const {isOpen} = filters;
+  return (
+    <RecordList
+      list={useTasksQuery(filters)}
+      renderRow={renderTaskRow}
+      getSectionTitle={isOpen ? task => getDueSection(task, today) : undefined}
+      isFiltered={isFiltered}
+      emptyState={{
+        icon: 'checkbox-marked-circle-outline',
+        title: VIEWS[view].emptyTitle,
+        message: canCreate && isOpen ? 'Add a task to keep track of what needs doing.' : undefined,
+      }}
+    />
+  );
+}
+
 /** `route.params.view` chooses the first view. */
 export function TaskListScreen({navigation, route}) {
-  const {hasPermission, today, userId} = useTenant();
+  const {hasPermission, userId} = useTenant();
   const [view, setView] = useState(route.params?.view ?? 'own');
   const {filters, setFilters, setSearch, criteria, isFiltered} = useListFilters();
   const isOpen = view !== 'done';
-  const list = useTasksQuery({
+  const listFilters = {
     ...criteria,
     ...(view === 'own' && {assigneeId: userId}),
     isOpen,
     sort: isOpen ? 'dueDate' : 'newest',
-  });
+  };
   const canCreate = hasPermission('tasks:create');
 
   const renderFilterFields = form => (
@@ -61,7 +82,7 @@ export function TaskListScreen({navigation, route}) {
       actions={
         <>
           <FilterAction filters={filters} onChange={setFilters} renderFields={renderFilterFields} />
-          <TransferMenu list={list} />
+          <TransferMenu collection="tasks" filters={listFilters} />
         </>
       }
       toolbar={
@@ -79,18 +100,12 @@ export function TaskListScreen({navigation, route}) {
           />
         )
       }>
-      <RecordList
+      <TaskList
         key={view}
-        list={list}
-        renderRow={task => <TaskListRow task={task} />}
-        getSectionTitle={isOpen ? task => getDueSection(task, today) : undefined}
+        view={view}
+        filters={listFilters}
         isFiltered={isFiltered}
-        emptyState={{
-          icon: 'checkbox-marked-circle-outline',
-          title: VIEWS[view].emptyTitle,
-          message:
-            canCreate && isOpen ? 'Add a task to keep track of what needs doing.' : undefined,
-        }}
+        canCreate={canCreate}
       />
     </Page>
   );

@@ -3,7 +3,7 @@ import {TaskFormScreen} from './TaskFormScreen';
 import {TaskListScreen} from './TaskListScreen';
 
 export const TASK_SCREENS = [
-  {name: 'Tasks', component: TaskListScreen, permission: 'tasks:view'},
-  {name: 'TaskDetail', component: TaskDetailScreen, permission: 'tasks:view'},
-  {name: 'TaskForm', component: TaskFormScreen, permission: 'tasks:view'},
+  {name: 'Tasks', getComponent: () => TaskListScreen, permission: 'tasks:view'},
+  {name: 'TaskDetail', getComponent: () => TaskDetailScreen, permission: 'tasks:view'},
+  {name: 'TaskForm', getComponent: () => TaskFormScreen, permission: 'tasks:view'},
 ];

@@ -25,6 +25,8 @@ const VIEWS = {
   all: {label: 'All', emptyTitle: 'No tickets yet'},
 };
 
+const renderTicketRow = ticket => <TicketRow ticket={ticket} />;
+
 /** `route.params.view` chooses the first view. With `route.params.accountId` it opens on all tickets of that customer. */
 export function TicketListScreen({navigation, route}) {
   const {hasPermission, userId} = useTenant();
@@ -85,7 +87,7 @@ export function TicketListScreen({navigation, route}) {
       <RecordList
         key={view}
         list={list}
-        renderRow={ticket => <TicketRow ticket={ticket} />}
+        renderRow={renderTicketRow}
         isFiltered={isFiltered}
         emptyState={{
           icon: 'lifebuoy',
