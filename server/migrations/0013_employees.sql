@@ -25,8 +25,16 @@ create table employees (
 create index on employees (tenant_id, full_name, id);
 create index on employees (tenant_id, manager_id, full_name, id);
 create index on employees (tenant_id, department, full_name, id);
-create index on employees (tenant_id, status, full_name, id);
 create index on employees using gin (tenant_id, search_text gin_trgm_ops);
+
+-- The status on the tenant's date `today`. The last day overrides the stored status, except on that day.
+create function app.get_employee_status(status text, termination_date date, today date) returns text
+language sql immutable parallel safe
+return case
+  when termination_date < today then 'terminated'
+  when termination_date > today and status = 'terminated' then 'active'
+  else status
+end;
 
 call app.protect_table('employees');
 call app.audit_table('employees');
@@ -62,7 +70,10 @@ alter table memberships
 
 -- Names only, for every member.
 create view employee_directory as
-select tenant_id, id, full_name, status = 'terminated' as is_terminated, name_search_text
+select tenant_id, id, full_name, name_search_text,
+  app.get_employee_status(
+    status, termination_date, (select app.get_local_date(time_zone) from tenants where id = app.get_tenant_id())
+  ) = 'terminated' as is_terminated
 from employees
 where tenant_id = (select app.get_tenant_id());
 grant select on employee_directory to firmstead_app;

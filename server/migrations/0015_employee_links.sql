@@ -15,10 +15,17 @@ language sql stable
 return (
   select employees.id
   from employees
+  join tenants on tenants.id = employees.tenant_id
   left join memberships as linked on (linked.tenant_id, linked.employee_id) = (employees.tenant_id, employees.id)
   where employees.tenant_id = (membership).tenant_id
     and employees.email = app.get_membership_email(membership)
-    and (linked.id = (membership).id or (linked.id is null and employees.status <> 'terminated'))
+    and (
+      linked.id = (membership).id
+      or (
+        linked.id is null
+        and app.get_employee_status(employees.status, termination_date, app.get_local_date(time_zone)) <> 'terminated'
+      )
+    )
 );
 
 create function app.link_membership() returns trigger
@@ -76,7 +83,7 @@ begin
   return null;
 end
 $$;
-create trigger link_employee after insert or update of email, status on employees
+create trigger link_employee after insert or update of email, status, termination_date on employees
 for each row execute function app.link_employee();
 
 -- Moving the link would show the employee's pay to the new address.
@@ -102,7 +109,13 @@ create policy employees_create_in_scope on employees for insert to firmstead_app
   with check (
     tenant_id = (select app.get_permitted_tenant_id('employees:create'))
     and (
-      (email = (select app.get_verified_user_email()) and (select app.get_employee_id()) is null and status <> 'terminated')
+      (
+        email = (select app.get_verified_user_email())
+        and (select app.get_employee_id()) is null
+        and app.get_employee_status(
+          status, termination_date, (select app.get_local_date(time_zone) from tenants where id = app.get_tenant_id())
+        ) <> 'terminated'
+      )
       or (manager_id = (select app.get_employee_id()) and (select app.get_scope('employees')) = 'team')
     )
   );

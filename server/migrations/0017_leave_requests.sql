@@ -37,8 +37,8 @@ create index on leave_requests (tenant_id, end_date, start_date) where status = 
 create index on leave_requests (tenant_id, approver_id);
 create index on leave_requests (tenant_id, cancelled_by);
 
--- Whether the caller is the only active member who could decide the caller's own leave.
-create function app.is_sole_leave_approver() returns boolean
+-- Whether the caller is the only active member who could approve the caller's own records of `module`.
+create function app.is_sole_approver(module text) returns boolean
 language sql stable security definer set search_path = public, pg_temp
 return not exists (
   select from memberships
@@ -46,14 +46,18 @@ return not exists (
   where memberships.tenant_id = app.get_tenant_id()
     and memberships.status = 'active'
     and memberships.user_id <> app.get_user_id()
-    and (roles.system or roles.permissions -> 'leave' ? 'approve')
+    and (roles.system or roles.permissions -> module ? 'approve')
     and (
-      coalesce(roles.scopes ->> 'leave', 'all') = 'all'
+      coalesce(roles.scopes ->> module, 'all') = 'all'
       or memberships.employee_id = (
         select manager_id from employees where (tenant_id, id) = (app.get_tenant_id(), app.get_employee_id())
       )
     )
 );
+
+create function app.is_sole_leave_approver() returns boolean
+language sql stable
+return app.is_sole_approver('leave');
 
 call app.protect_table('leave_requests');
 call app.audit_table('leave_requests');

@@ -212,11 +212,35 @@ describe('summarizeAttendance', () => {
     });
   });
 
+  test("gives the caller's holidays and leave for today and the next six days", async () => {
+    const {admin, employee} = await createAttendanceTenant();
+    server.clock.setTime('2026-02-02T08:00:00Z');
+    await createHoliday(admin, '2026-02-02', 'Founding Day');
+    await createApprovedLeave(admin, employee, {
+      type: 'sick',
+      start: '2026-02-03',
+      end: '2026-02-03',
+    });
+
+    const {ownDays} = await summarizeAs(employee);
+
+    expect(ownDays.map(day => [day.date, day.status, day.holidayName])).toEqual([
+      ['2026-02-02', 'dayOff', 'Founding Day'],
+      ['2026-02-03', 'onLeave', null],
+      ['2026-02-04', 'expected', null],
+      ['2026-02-05', 'expected', null],
+      ['2026-02-06', 'expected', null],
+      ['2026-02-07', 'dayOff', null],
+      ['2026-02-08', 'dayOff', null],
+    ]);
+  });
+
   test('gives an unlinked admin the counts and no record', async () => {
     const {admin} = await createRoster();
 
     expect(await summarizeAs(admin)).toEqual({
       ownRecords: [],
+      ownDays: [],
       rosterCounts: {...ZERO_COUNTS, late: 1, absent: 1, present: 1, onLeave: 1},
     });
   });

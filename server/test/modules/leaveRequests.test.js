@@ -7,6 +7,7 @@ import {
   createLeaveRequest,
   sendLeaveRequest,
 } from '../support/leaveFactories.js';
+import {server} from '../support/server.js';
 
 describe('counting days', () => {
   test.each([
@@ -206,3 +207,24 @@ describe('listing and deleting', () => {
     expect(outcomes).toEqual(['leave_not_pending', 'leave_was_approved']);
   });
 });
+
+test.each([1, 2, 3, 50])(
+  'lists upcoming leave from the soonest, then the rest from the latest, in pages of %i',
+  async limit => {
+    const {employee} = await createTenantWithEmployee();
+    server.clock.setTime('2026-02-02T09:00:00Z');
+    for (const start of ['2026-01-05', '2026-08-03', '2026-02-02', '2026-02-09']) {
+      await createLeaveRequest(employee, {start, end: start});
+    }
+
+    const startDates = [];
+    let cursor;
+    do {
+      const page = await readBody(employee.get('/leave', {limit, ...(cursor && {cursor})}));
+      startDates.push(...page.items.map(request => request.start));
+      cursor = page.nextCursor;
+    } while (cursor);
+
+    expect(startDates).toEqual(['2026-02-09', '2026-08-03', '2026-02-02', '2026-01-05']);
+  },
+);

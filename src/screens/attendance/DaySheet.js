@@ -14,6 +14,7 @@ import {
 import {DAY_STATUSES} from '../../config/attendanceStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {useAttendanceWrites} from '../../services/api/attendance';
+import {describeError} from '../../services/api/describeError';
 import {formatCalendarDate} from '../../utils/dates';
 import {notifyWriteOutcome} from '../../utils/notifications';
 import {CorrectionSheet} from './CorrectionSheet';
@@ -26,7 +27,9 @@ export function DaySheet({day, onOpenHistory, onClose}) {
   const {deleteRecord} = useAttendanceWrites();
   const [correction, setCorrection] = useState(null);
   const [recordToDelete, setRecordToDelete] = useState(null);
-  const canCorrect = hasPermission('attendance:approve');
+  const isApprover = hasPermission('attendance:approve');
+  const canCorrect = isApprover && !day.needsOtherApprover;
+  const canDelete = hasPermission('attendance:delete') && !day.needsOtherApprover;
   const hasOpenRecord = day.records.some(record => !record.checkOut);
 
   return (
@@ -58,11 +61,14 @@ export function DaySheet({day, onOpenHistory, onClose}) {
           key={record.id}
           record={record}
           title={day.records.length > 1 ? `Record ${index + 1}` : undefined}
-          onCorrect={() => setCorrection({record})}
-          onDelete={() => setRecordToDelete(record)}
+          onCorrect={canCorrect && (() => setCorrection({record}))}
+          onDelete={canDelete && (() => setRecordToDelete(record))}
         />
       ))}
-      {!canCorrect && ['absent', 'incomplete'].includes(day.status) && (
+      {isApprover && !canCorrect && (
+        <InlineNote message={describeError({code: 'own_attendance_correction'})} />
+      )}
+      {!isApprover && ['absent', 'incomplete'].includes(day.status) && (
         <InlineNote message="If this is wrong, a manager or HR can correct it." />
       )}
       <RowGroup>

@@ -5,9 +5,9 @@ import {formatCalendarDate, getTenantDate, getTenantTime} from '../../utils/date
 import {joinDetails} from '../../utils/text';
 import {formatCoordinates} from './describeAttendance';
 
-/** The times, positions and correction of one record, and the actions that the role permits. */
+/** The times, positions and correction of one record, and an action for each handler given. */
 export function RecordGroup({record, title, onCorrect, onDelete}) {
-  const {hasPermission, tenant} = useTenant();
+  const {tenant} = useTenant();
   const correctorName = useMemberNameLookup()(record.correctedBy);
 
   function formatRecordTime(instant) {
@@ -53,10 +53,8 @@ export function RecordGroup({record, title, onCorrect, onDelete}) {
       {record.isCheckOutRecordedOffline &&
         Boolean(record.originalCheckOut ?? record.checkOut) &&
         renderOfflineRow(record.originalCheckOut ?? record.checkOut, record.checkOutReceivedAt)}
-      {hasPermission('attendance:approve') && (
-        <ActionRow label="Correct times" icon="pencil-outline" onPress={onCorrect} />
-      )}
-      {hasPermission('attendance:delete') && (
+      {onCorrect && <ActionRow label="Correct times" icon="pencil-outline" onPress={onCorrect} />}
+      {onDelete && (
         <ActionRow
           label="Delete record"
           icon="trash-can-outline"

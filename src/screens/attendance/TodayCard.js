@@ -12,7 +12,7 @@ import {
 import {useTenant} from '../../context/TenantContext';
 import {useCurrentMinute} from '../../hooks/useCurrentMinute';
 import {useWriteBlockReason} from '../../hooks/useWriteBlockReason';
-import {useCachedOwnDay, useOwnRecordsTodayQuery} from '../../services/api/attendance';
+import {useOwnRecordsTodayQuery} from '../../services/api/attendance';
 import {SPACING} from '../../theme';
 import {describeToday} from './describeToday';
 import {useCheckInAction} from './useCheckInAction';
@@ -21,8 +21,7 @@ function CheckInCard() {
   const {tenant} = useTenant();
   const now = useCurrentMinute();
   const blockReason = useWriteBlockReason();
-  const {status, records} = useOwnRecordsTodayQuery();
-  const day = useCachedOwnDay();
+  const {status, records, day} = useOwnRecordsTodayQuery();
   const openRecord = records.find(record => !record.checkOut);
   const {recordTap, isRecording, isLocating, locationNote} = useCheckInAction(openRecord);
 

@@ -15,7 +15,7 @@ function describeDayWithoutRecords({day, tenant, now}) {
   return isEarly ? `On time until ${tenant.lateThreshold}` : 'No time recorded today';
 }
 
-/** The content of the check-in card. `day` is today in the member's history, if that is cached. */
+/** The content of the check-in card. `day` is missing when the cached Dashboard does not cover today. */
 export function describeToday({status, records, openRecord, day, tenant, now}) {
   if (status !== 'ready') {
     const detail = 'You can still check in';

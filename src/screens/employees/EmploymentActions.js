@@ -6,7 +6,7 @@ import {notifySuccess, notifyWriteOutcome} from '../../utils/notifications';
 import {TerminateSheet} from './TerminateSheet';
 import {useAccessRemoval} from './useAccessRemoval';
 
-/** Terminating, reinstating, and removing the access that a terminated employee still has. */
+/** Terminating, reinstating, and removing the access that a leaver still has. */
 export function EmploymentActions({employee}) {
   const canEdit = useTenant().hasPermission('employees:edit');
   const {reinstateEmployee} = useEmployeeWrites();
@@ -14,9 +14,14 @@ export function EmploymentActions({employee}) {
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const isTerminated = employee.status === 'terminated';
+  const isLeaving = !isTerminated && Boolean(employee.terminationDate);
+  const reinstateLabel = isLeaving ? 'Withdraw termination' : 'Reinstate';
 
   async function confirmReinstatement() {
-    notifyWriteOutcome(await reinstateEmployee(employee), 'Employee reinstated');
+    notifyWriteOutcome(
+      await reinstateEmployee(employee),
+      isLeaving ? 'Termination withdrawn' : 'Employee reinstated',
+    );
   }
 
   async function confirmAccessRemoval() {
@@ -27,7 +32,7 @@ export function EmploymentActions({employee}) {
   return (
     <>
       <RowGroup>
-        {canEdit && !isTerminated && (
+        {canEdit && !employee.terminationDate && (
           <ActionRow
             label="Terminate employment"
             icon="account-off-outline"
@@ -35,14 +40,14 @@ export function EmploymentActions({employee}) {
             onPress={() => setOpenSheet('terminate')}
           />
         )}
-        {canEdit && isTerminated && (
+        {canEdit && Boolean(employee.terminationDate) && (
           <ActionRow
-            label="Reinstate"
+            label={reinstateLabel}
             icon="account-reactivate-outline"
             onPress={() => setOpenSheet('reinstate')}
           />
         )}
-        {isTerminated && accessRemoval && (
+        {Boolean(employee.terminationDate) && accessRemoval && (
           <ActionRow
             label={accessRemoval.label}
             icon="account-lock-outline"
@@ -55,9 +60,9 @@ export function EmploymentActions({employee}) {
       {openSheet === 'terminate' && <TerminateSheet employee={employee} onClose={closeSheet} />}
       {openSheet === 'reinstate' && (
         <ConfirmSheet
-          title={`Reinstate ${employee.fullName}?`}
-          message="Their last day is cleared, so attendance and pay continue as if they had not left. A deactivated membership stays deactivated."
-          confirmLabel="Reinstate"
+          title={`${isLeaving ? 'Keep' : 'Reinstate'} ${employee.fullName}?`}
+          message="Their last day is cleared, so attendance and pay continue without a break. A deactivated membership stays deactivated."
+          confirmLabel={reinstateLabel}
           isDestructive={false}
           onConfirm={confirmReinstatement}
           onClose={closeSheet}

@@ -49,7 +49,7 @@ export function TerminateSheet({employee, onClose}) {
   }
 
   const form = useApiForm({
-    defaultValues: {terminationDate: employee.terminationDate ?? null},
+    defaultValues: {terminationDate: null},
     saveValues: saveTermination,
     onSaved: closeAndNotify,
   });

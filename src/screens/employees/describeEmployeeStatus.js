@@ -5,14 +5,10 @@ import {formatCalendarDate} from '../../utils/dates';
 export function describeEmployeeStatus({status, hireDate, terminationDate}, today) {
   const formatStatusDate = date =>
     formatCalendarDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'd MMM' : undefined);
-  if (terminationDate && terminationDate >= today) {
-    return {label: `Leaves ${formatStatusDate(terminationDate)}`, tone: 'warning'};
-  }
-  if (status === 'terminated') {
-    return EMPLOYEE_STATUSES.terminated;
-  }
   if (terminationDate) {
-    return {label: `Left ${formatStatusDate(terminationDate)}`, tone: 'neutral'};
+    return terminationDate < today
+      ? EMPLOYEE_STATUSES.terminated
+      : {label: `Leaves ${formatStatusDate(terminationDate)}`, tone: 'warning'};
   }
   if (hireDate > today) {
     return {label: `Starts ${formatStatusDate(hireDate)}`, tone: 'info'};

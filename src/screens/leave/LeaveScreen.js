@@ -14,14 +14,13 @@ import {LEAVE_STATUSES, LEAVE_TYPES} from '../../config/leave';
 import {useTenant} from '../../context/TenantContext';
 import {useListFilters} from '../../hooks/useListFilters';
 import {useLeaveRequestsQuery, useLeaveSummaryQuery} from '../../services/api/leave';
+import {isUpcoming} from '../../services/api/leaveOrder';
 import {formatCalendarDate} from '../../utils/dates';
 import {listOptions} from '../../utils/options';
 import {joinDetails} from '../../utils/text';
 import {LeaveMenu} from './LeaveMenu';
 import {OwnLeaveList} from './OwnLeaveList';
 import {RequestList} from './RequestList';
-
-const getMonthTitle = request => formatCalendarDate(request.start, 'MMMM yyyy');
 
 const renderFilterFields = form => (
   <>
@@ -48,7 +47,10 @@ function RequestButton({navigation}) {
 
 function AllRequestsPage({tabs, footer}) {
   const {filters, setFilters, setSearch, criteria, isFiltered} = useListFilters();
+  const {today} = useTenant();
   const list = useLeaveRequestsQuery(criteria);
+  const getSectionTitle = request =>
+    isUpcoming(request, today) ? 'Upcoming' : formatCalendarDate(request.start, 'MMMM yyyy');
   return (
     <Page
       title="Leave"
@@ -67,7 +69,7 @@ function AllRequestsPage({tabs, footer}) {
       footer={footer}>
       <RequestList
         list={list}
-        getSectionTitle={getMonthTitle}
+        getSectionTitle={getSectionTitle}
         isFiltered={isFiltered}
         emptyState={{icon: 'beach', title: 'No leave requests yet'}}
       />

@@ -4,6 +4,7 @@ import {RecordList, SectionTitle} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useLeaveRequestsQuery} from '../../services/api/leave';
 import {useLeaveBalanceQuery} from '../../services/api/leaveBalances';
+import {isUpcoming} from '../../services/api/leaveOrder';
 import {BalanceFigures} from './BalanceFigures';
 import {LeaveRow} from './LeaveRow';
 
@@ -24,7 +25,7 @@ export function OwnLeaveList() {
           <BalanceFigures employeeBalance={balanceQuery.data} />
         </View>
       }
-      getSectionTitle={request => (request.start > today ? 'Upcoming' : 'Current and past')}
+      getSectionTitle={request => (isUpcoming(request, today) ? 'Upcoming' : 'Current and past')}
       renderRow={request => (
         <LeaveRow
           request={request}

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useTenant} from '../../context/TenantContext';
 import {compareBy, compareDescendingBy} from '../../utils/comparators';
-import {formatCalendarDate, getMonthRange, getTenantDate, getTenantTime} from '../../utils/dates';
+import {formatCalendarDate, getTenantDate, getTenantTime} from '../../utils/dates';
 import {applyEffectsToList} from '../offline/applyEffects';
 import {applyEffectsToDay, applyEffectsToHistory, compareByCheckIn} from './attendanceDays';
 import {useDashboardQuery} from './dashboard';
@@ -37,9 +37,9 @@ export const ROSTER = defineCollection({
 });
 
 /**
- * The member's records of today, earliest first, from the Dashboard's response. Its request names no
- * date, so the cached response stays usable offline after midnight.
- * @returns {{status: string, records: Schemas['AttendanceRecord'][]}}
+ * The member's `day` and `records` of today, earliest first, from the Dashboard's response. Its request
+ * names no date, so the cached response stays usable offline after midnight.
+ * @returns {{status: string, records: Schemas['AttendanceRecord'][], day?: Schemas['AttendanceSummary']['ownDays'][number]}}
  */
 export function useOwnRecordsTodayQuery() {
   const {employeeId, today} = useTenant();
@@ -54,7 +54,8 @@ export function useOwnRecordsTodayQuery() {
       compareRecords: compareByCheckIn,
     },
   );
-  return {status: records.length > 0 ? 'ready' : status, records};
+  const day = data?.attendance?.ownDays?.find(({date}) => date === today);
+  return {status: records.length > 0 ? 'ready' : status, records, day};
 }
 
 /**
@@ -90,17 +91,6 @@ export function useAttendanceHistoryQuery(query) {
     [effects, history.data, tenantContext],
   );
   return {...history, data};
-}
-
-/**
- * Today in the member's cached history, which is prefetched. It sends no request of its own.
- * @returns {Schemas['AttendanceDay'] | undefined}
- */
-export function useCachedOwnDay() {
-  const {employeeId, today} = useTenant();
-  const resource = buildHistoryResource({employeeId, ...getMonthRange(today)});
-  const {data} = useResourceQuery({...resource, isEnabled: false});
-  return data?.days?.find(day => day.date === today);
 }
 
 export function useAttendanceWrites() {

@@ -1,3 +1,4 @@
+import {useTenant} from '../../context/TenantContext';
 import {compareBy} from '../../utils/comparators';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
@@ -36,6 +37,7 @@ export function useDepartmentsQuery() {
 
 /** `predictedValues` carries the `managerName` that the server will add. */
 export function useEmployeeWrites() {
+  const {today} = useTenant();
   const writes = useQueuedWrites(EMPLOYEES);
   const sendWrite = useOnlineWrite();
 
@@ -79,7 +81,11 @@ export function useEmployeeWrites() {
       ),
 
     terminateEmployee: (employee, terminationDate) =>
-      updateEmployee(employee, {status: 'terminated', terminationDate}),
+      updateEmployee(
+        employee,
+        {status: 'terminated', terminationDate},
+        {status: terminationDate > today ? 'active' : 'terminated'},
+      ),
 
     reinstateEmployee: employee =>
       updateEmployee(employee, {status: 'active', terminationDate: null}),

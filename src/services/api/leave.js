@@ -1,5 +1,5 @@
+import {useMemo} from 'react';
 import {useTenant} from '../../context/TenantContext';
-import {compareBy, compareDescendingBy} from '../../utils/comparators';
 import {formatCalendarDate} from '../../utils/dates';
 import {defineCollection} from './hooks/defineCollection';
 import {useListQuery} from './hooks/useListQuery';
@@ -7,10 +7,9 @@ import {useQueuedWrites} from './hooks/useQueuedWrites';
 import {useRecordQuery} from './hooks/useRecordQuery';
 import {useResourceQuery} from './hooks/useResourceQuery';
 import {listBalanceChanges} from './leaveBalanceChanges';
+import {compareEarliestFirst, sortUpcomingFirst} from './leaveOrder';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
-
-const getSortKey = request => `${request.start} ${request.id}`;
 
 export const LEAVE = defineCollection({
   name: 'leave',
@@ -18,10 +17,7 @@ export const LEAVE = defineCollection({
   filterMatchers: {
     awaitsMyDecision: (request, isAwaiting) => Boolean(request.canReject) === isAwaiting,
   },
-  getComparator: ({awaitsMyDecision, status}) =>
-    awaitsMyDecision || status === 'pending'
-      ? compareBy(getSortKey)
-      : compareDescendingBy(getSortKey),
+  getComparator: () => compareEarliestFirst,
 });
 
 /**
@@ -29,7 +25,15 @@ export const LEAVE = defineCollection({
  * @returns {{data?: Schemas['LeaveRequest'][]}}
  */
 export function useLeaveRequestsQuery(filters, options) {
-  return useListQuery(LEAVE, filters, options);
+  const {today} = useTenant();
+  const list = useListQuery(LEAVE, filters, options);
+  const isQueue = filters.awaitsMyDecision || filters.status === 'pending';
+  // Sorted here, because the order of cached and queued rows depends on today's date.
+  const data = useMemo(
+    () => (isQueue ? list.data : list.data && sortUpcomingFirst(list.data, today)),
+    [isQueue, list.data, today],
+  );
+  return {...list, data};
 }
 
 /** @returns {{data?: Schemas['LeaveRequest']}} */

@@ -2,15 +2,23 @@ import {NotFoundError} from '../../errors.js';
 import {getOwnEmployeeId} from '../employees/employeeRules.js';
 import {assertValidHistoryRange, calculateWorkedMinutes} from './attendanceRules.js';
 import {selectEmployeeDays, selectRosterPage} from './dayQueries.js';
-import {findAttendanceEmployee, listEmployeeRecords} from './queries.js';
+import {canCorrectOwnRecords, findAttendanceEmployee, listEmployeeRecords} from './queries.js';
 
-function attachRecords(days, allRecords) {
+async function presentDays(transaction, days, allRecords) {
+  const isOwnDay = day => day.employeeId === transaction.member.employeeId;
+  const hasOtherApprover = days.some(isOwnDay) && !(await canCorrectOwnRecords(transaction));
   return days.map(day => {
     const records = allRecords.filter(
       record => record.date === day.date && record.employeeId === day.employeeId,
     );
     const id = `${day.employeeId}:${day.date}`;
-    return {id, ...day, records, workedMinutes: calculateWorkedMinutes(records)};
+    return {
+      id,
+      ...day,
+      records,
+      workedMinutes: calculateWorkedMinutes(records),
+      needsOtherApprover: isOwnDay(day) && hasOtherApprover,
+    };
   });
 }
 
@@ -19,7 +27,7 @@ export async function loadRoster(transaction, query) {
   const roster = await selectRosterPage(transaction, {...query, date});
   const employeeIds = roster.items.map(day => day.employeeId);
   const records = await listEmployeeRecords(transaction, employeeIds, date, date);
-  return {...roster, items: attachRecords(roster.items, records)};
+  return {...roster, items: await presentDays(transaction, roster.items, records)};
 }
 
 export async function loadHistory(transaction, query) {
@@ -40,7 +48,7 @@ export async function loadHistory(transaction, query) {
     );
   }
 
-  const daysWithRecords = attachRecords(days, records);
+  const daysWithRecords = await presentDays(transaction, days, records);
   const workedMinutes = daysWithRecords.reduce((total, day) => total + day.workedMinutes, 0);
   return {employeeId, ...employee, from, to, counts, workedMinutes, days: daysWithRecords};
 }

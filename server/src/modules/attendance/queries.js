@@ -6,7 +6,10 @@ import {buildUnindexedSearchCondition} from '../../database/search.js';
 import {getScope} from '../../permissions.js';
 import {selectEmployeeName} from '../directory/nameDirectories.js';
 import {tenantToday} from '../tenants/queries.js';
-import {countRosterDays} from './dayQueries.js';
+import {countRosterDays, selectEmployeeDays} from './dayQueries.js';
+
+// A cached Dashboard then names a holiday or leave through a week without a connection.
+const OWN_DAY_COUNT = 7;
 
 const lateCondition = sql`(
   select earliest.is_past_threshold from attendance_records as earliest
@@ -118,13 +121,33 @@ export function getLocalDay(transaction, employeeId, instant) {
     where tenants.id = ${transaction.member.tenantId}`);
 }
 
-/** The caller's records of today, and today's counts for a scope wider than "own". */
+/** Nobody corrects their own attendance while another active member could. */
+export async function canCorrectOwnRecords(transaction) {
+  const {isSoleApprover} = await transaction.queryRow(sql`
+    select app.is_sole_approver('attendance') as "isSoleApprover"`);
+  return isSoleApprover;
+}
+
+async function listOwnDays(transaction) {
+  const {employeeId, tenant} = transaction.member;
+  if (!employeeId) {
+    return [];
+  }
+  const to = sql`(${tenant.today}::date + ${OWN_DAY_COUNT - 1}::integer)`;
+  const {days} = await selectEmployeeDays(transaction, {employeeId, from: tenant.today, to});
+  return days
+    .map(({date, status, leaveDays, holidayName}) => ({date, status, leaveDays, holidayName}))
+    .reverse();
+}
+
+/** The caller's records of today and coming days, and today's counts for a scope wider than "own". */
 export async function summarizeAttendance(transaction) {
   const {member} = transaction;
   const date = member.tenant.today;
-  const [ownRecords, rosterCounts] = await Promise.all([
+  const [ownRecords, ownDays, rosterCounts] = await Promise.all([
     listEmployeeRecords(transaction, [member.employeeId], date, date),
+    listOwnDays(transaction),
     getScope(member, 'attendance') === 'own' ? null : countRosterDays(transaction, date),
   ]);
-  return {ownRecords, rosterCounts};
+  return {ownRecords, ownDays, rosterCounts};
 }

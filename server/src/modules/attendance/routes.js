@@ -1,5 +1,5 @@
 import {listRecords} from '../../database/listRecords.js';
-import {deleteRecord, getRecord} from '../../database/records.js';
+import {getRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
 import {loadHistory, loadRoster} from './attendanceDays.js';
@@ -21,6 +21,7 @@ import {
   checkOutEmployee,
   correctRecord,
   createMissingRecord,
+  deleteAttendanceRecord,
 } from './writeAttendanceRecord.js';
 
 const listAttendanceRecordsRoute = defineRoute({
@@ -130,7 +131,7 @@ const deleteAttendanceRecordRoute = defineRoute({
   path: '/attendance/{id}',
   access: 'attendance:delete',
   changes: ['attendance'],
-  handler: ({transaction, params}) => deleteRecord(transaction, attendanceTable, params.id),
+  handler: ({transaction, params}) => deleteAttendanceRecord(transaction, params.id),
 });
 
 export const routes = [

@@ -108,6 +108,9 @@ const attendanceDaySchema = z
     holidayName: z.string().nullable(),
     workedMinutes: z.int().meta({description: 'The time that completed records cover.'}),
     records: z.array(attendanceRecordSchema).meta({description: 'Earliest first.'}),
+    needsOtherApprover: z.boolean().meta({
+      description: "Whether the day is the caller's own and another active member can correct it.",
+    }),
   })
   .meta({id: 'AttendanceDay'});
 
@@ -149,5 +152,13 @@ export const historySchema = z
   .meta({id: 'AttendanceHistory'});
 
 export const attendanceSummarySchema = z
-  .object({ownRecords: z.array(attendanceRecordSchema), rosterCounts: dayCountsSchema.nullable()})
+  .object({
+    ownRecords: z.array(attendanceRecordSchema),
+    ownDays: z
+      .array(
+        attendanceDaySchema.pick({date: true, status: true, leaveDays: true, holidayName: true}),
+      )
+      .meta({description: "The caller's days of employment among today and the next six."}),
+    rosterCounts: dayCountsSchema.nullable(),
+  })
   .meta({id: 'AttendanceSummary'});

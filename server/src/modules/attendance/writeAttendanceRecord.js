@@ -1,6 +1,12 @@
 import {max} from 'date-fns/max';
 import {acquireTenantLock} from '../../database/locks.js';
-import {getRecord, insertRecord, lockRecord, updateRecord} from '../../database/records.js';
+import {
+  deleteRecord,
+  getRecord,
+  insertRecord,
+  lockRecord,
+  updateRecord,
+} from '../../database/records.js';
 import {ConflictError, ForbiddenError, InvalidReferenceError} from '../../errors.js';
 import {getOwnEmployeeId} from '../employees/employeeRules.js';
 import {
@@ -14,6 +20,7 @@ import {
 } from './attendanceRules.js';
 import {
   attendanceTable,
+  canCorrectOwnRecords,
   findAttendanceEmployee,
   getLocalDay,
   listEmployeeRecords,
@@ -83,8 +90,18 @@ export async function checkOutEmployee(transaction, id, body, now) {
   });
 }
 
+async function assertCanCorrect(transaction, employeeId) {
+  if (employeeId === transaction.member.employeeId && !(await canCorrectOwnRecords(transaction))) {
+    throw new ForbiddenError(
+      'own_attendance_correction',
+      `employee ${employeeId} is the caller's own and another active member can correct the record`,
+    );
+  }
+}
+
 /** Returns the values that the correction `body` writes to `record`, which is stored or new. */
 async function buildCorrection(transaction, record, body, now) {
+  await assertCanCorrect(transaction, record.employeeId);
   const checkIn = new Date(body.checkIn ?? record.checkIn);
   const checkOut =
     body.checkOut === undefined ? record.checkOut : body.checkOut && new Date(body.checkOut);
@@ -126,4 +143,10 @@ export async function createMissingRecord(transaction, {id, employeeId, ...body}
   const values = await buildCorrection(transaction, {employeeId}, body, now);
   const record = await insertRecord(transaction, attendanceTable, {id, employeeId, ...values});
   return getRecord(transaction, attendanceTable, record.id);
+}
+
+export async function deleteAttendanceRecord(transaction, id) {
+  const record = await getRecord(transaction, attendanceTable, id);
+  await assertCanCorrect(transaction, record.employeeId);
+  await deleteRecord(transaction, attendanceTable, id);
 }

@@ -17,8 +17,14 @@ export function assertValidTermination({status, hireDate, terminationDate}) {
   }
 }
 
-/** A reinstated employee loses the termination date, which would otherwise still end their pay. */
+/**
+ * A reinstated employee loses the termination date, which would otherwise still end their pay.
+ * Clearing a date that is still ahead withdraws the termination, so the derived status is stored.
+ */
 export function applyReinstatement(employee, changes) {
+  if (changes.terminationDate === null) {
+    return {status: employee.status, ...changes};
+  }
   const isReinstated =
     employee.status === 'terminated' && ['active', 'onLeave'].includes(changes.status);
   return isReinstated ? {terminationDate: null, ...changes} : changes;

@@ -1,8 +1,10 @@
 import sql from 'sql-template-tag';
+import {buildFilterConditions} from '../../database/listRecords.js';
 import {getRecord, selectFields} from '../../database/records.js';
 import {buildAccessCondition, buildEmployeeScopeCondition} from '../../database/scope.js';
 import {selectEmployeeName} from '../directory/nameDirectories.js';
 import {leaveBalanceColumn} from '../leave/balances.js';
+import {tenantToday} from '../tenants/queries.js';
 import {payColumn, presentPay} from './pay.js';
 
 // "tenant" makes every app reload its membership, whose link or team may have changed.
@@ -14,6 +16,8 @@ export const EMPLOYEE_COLLECTIONS = [
   'members',
   'tenant',
 ];
+
+const employeeStatus = sql`app.get_employee_status(employees.status, employees.termination_date, ${tenantToday})`;
 
 /** Pass each row through `presentEmployee`. */
 export const employeeTable = {
@@ -30,11 +34,11 @@ export const employeeTable = {
       'managerId',
       'hireDate',
       'terminationDate',
-      'status',
       'customFields',
       'createdAt',
       'updatedAt',
     ])},
+    ${employeeStatus} as status,
     ${selectEmployeeName('employees.manager_id')} as "managerName",
     (
       select json_build_object('id', membership_id, 'userId', user_id, 'status', membership_status)
@@ -44,6 +48,13 @@ export const employeeTable = {
     ${payColumn}`,
   buildScopeCondition: member => buildEmployeeScopeCondition(member, 'employees', 'employees.id'),
 };
+
+export function buildEmployeeConditions({status, ...filters}) {
+  return [
+    ...buildFilterConditions(employeeTable, filters),
+    status && sql`${employeeStatus} = ${status}`,
+  ].filter(Boolean);
+}
 
 export function presentEmployee(member, {pay, ...employee}) {
   return {...employee, ...presentPay(member, employee.id, pay)};
@@ -65,8 +76,8 @@ export function countEmployeesByDepartment(transaction) {
 export function summarizeEmployees(transaction) {
   return transaction.queryRow(sql`
     select count(*) as "totalCount",
-      count(*) filter (where status = 'active') as "activeCount",
-      count(*) filter (where status = 'onLeave') as "onLeaveCount"
+      count(*) filter (where ${employeeStatus} = 'active') as "activeCount",
+      count(*) filter (where ${employeeStatus} = 'onLeave') as "onLeaveCount"
     from employees
     where ${buildAccessCondition(transaction.member, employeeTable)}`);
 }

@@ -1,9 +1,10 @@
-import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
+import {listRecords} from '../../database/listRecords.js';
 import {deleteRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
 import {EMPLOYEES_BY_NAME} from '../directory/queries.js';
 import {
+  buildEmployeeConditions,
   countEmployeesByDepartment,
   EMPLOYEE_COLLECTIONS,
   employeeTable,
@@ -33,7 +34,7 @@ const listEmployeesRoute = defineRoute({
       cursor,
       search,
       order: EMPLOYEES_BY_NAME,
-      conditions: buildFilterConditions(employeeTable, filters),
+      conditions: buildEmployeeConditions(filters),
     });
     return {...page, items: page.items.map(row => presentEmployee(member, row))};
   },

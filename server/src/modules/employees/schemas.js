@@ -23,7 +23,9 @@ const employeeFieldsSchema = z.strictObject({
   managerId: idSchema.nullable(),
   hireDate: dateSchema,
   terminationDate: dateSchema.nullable().meta({description: 'The last day of employment.'}),
-  status: z.enum(['active', 'onLeave', 'terminated']),
+  status: z.enum(['active', 'onLeave', 'terminated']).meta({
+    description: 'Reads as "terminated" after the terminationDate, and never before it.',
+  }),
   customFields: customValuesSchema,
 });
 

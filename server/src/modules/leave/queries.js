@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import {buildPage, decodeCursor} from '../../database/cursor.js';
 import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
 import {getRecord, selectFields} from '../../database/records.js';
 import {buildAccessCondition, buildEmployeeScopeCondition} from '../../database/scope.js';
@@ -61,7 +62,40 @@ export async function getLeaveRequest(transaction, id) {
   return presentLeaveRequest(transaction.member, await getRecord(transaction, leaveTable, id));
 }
 
-/** A queue of pending requests runs from the earliest start; any other list from the latest. */
+const EARLIEST_START_FIRST = {
+  columns: ['start_date', 'id'],
+  direction: 'asc',
+  getCursorValues: request => [request.start, request.id],
+};
+const LATEST_START_FIRST = {...EARLIEST_START_FIRST, direction: 'desc'};
+
+/** One page of the requests that start after today, soonest first, and then of the others, latest first. */
+async function listUpcomingFirst(transaction, {limit, cursor, conditions}) {
+  const {today} = transaction.member.tenant;
+  const isCursorInPast = Boolean(cursor) && decodeCursor(cursor, 2)[0] <= today;
+  const rows = [];
+  if (!isCursorInPast) {
+    const upcoming = await listRecords(transaction, leaveTable, {
+      limit: limit + 1,
+      cursor,
+      order: EARLIEST_START_FIRST,
+      conditions: [...conditions, sql`leave_requests.start_date > ${today}`],
+    });
+    rows.push(...upcoming.items);
+  }
+  if (rows.length <= limit) {
+    const started = await listRecords(transaction, leaveTable, {
+      limit: limit + 1 - rows.length,
+      cursor: isCursorInPast ? cursor : undefined,
+      order: LATEST_START_FIRST,
+      conditions: [...conditions, sql`leave_requests.start_date <= ${today}`],
+    });
+    rows.push(...started.items);
+  }
+  return buildPage(rows, limit, EARLIEST_START_FIRST.getCursorValues);
+}
+
+/** A queue of pending requests runs from the earliest start; any other list has upcoming leave first. */
 export async function listLeaveRequests(
   transaction,
   {limit, cursor, search, awaitsMyDecision, from, to, start, end, ...filters},
@@ -75,12 +109,11 @@ export async function listLeaveRequests(
     from && sql`leave_requests.end_date >= ${from}`,
     to && sql`leave_requests.start_date <= ${to}`,
   ].filter(Boolean);
-  const order = {
-    columns: ['start_date', 'id'],
-    direction: awaitsMyDecision || filters.status === 'pending' ? 'asc' : 'desc',
-    getCursorValues: request => [request.start, request.id],
-  };
-  const page = await listRecords(transaction, leaveTable, {limit, cursor, order, conditions});
+  const options = {limit, cursor, conditions};
+  const isQueue = awaitsMyDecision || filters.status === 'pending';
+  const page = isQueue
+    ? await listRecords(transaction, leaveTable, {...options, order: EARLIEST_START_FIRST})
+    : await listUpcomingFirst(transaction, options);
   return {...page, items: page.items.map(request => presentLeaveRequest(member, request))};
 }
 

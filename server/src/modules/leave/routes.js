@@ -45,7 +45,7 @@ function recordDecision({transaction, member, params, body, now}, status) {
 const listLeaveRequestsRoute = defineRoute({
   operationId: 'listLeaveRequests',
   summary:
-    'List leave requests by start date: earliest first when filtered to pending ones, else latest first',
+    'List upcoming leave from the soonest, then the rest from the latest; pending requests from the earliest',
   method: 'get',
   path: '/leave',
   access: 'leave:view',
