@@ -4,6 +4,7 @@ import {describeError} from '../services/api/describeError';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 5000;
+const MAX_SHORT_MESSAGE_LENGTH = 50;
 
 let activeToast = null;
 
@@ -22,7 +23,8 @@ export function showActiveToast() {
 
 function openToast(type, message, action) {
   AccessibilityInfo.announceForAccessibility(message);
-  const durationMs = type === 'error' || action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  const isLong = type === 'error' || action || message.length > MAX_SHORT_MESSAGE_LENGTH;
+  const durationMs = isLong ? LONG_DURATION_MS : SHORT_DURATION_MS;
   activeToast = {
     options: {type, text1: message, props: {action}},
     expiryTime: Date.now() + durationMs,

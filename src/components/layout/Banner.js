@@ -11,7 +11,7 @@ const MIN_WIDTH_FOR_ONE_LINE = 375;
 export function Banner({icon, message, action, backgroundColor, tone = 'onFill'}) {
   // Beside an action, a narrow screen breaks the message between its sentences.
   const isNarrow = useIsNarrow(MIN_WIDTH_FOR_ONE_LINE);
-  const text = action && isNarrow ? message.replace(/([.:]) /, '$1\n') : message;
+  const text = action && isNarrow ? message.replace('. ', '.\n') : message;
   return (
     <View aria-live="polite" style={[styles.banner, {backgroundColor}]}>
       <Glyph name={icon} size={16} tone={tone} />

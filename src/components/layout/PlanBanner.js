@@ -18,7 +18,7 @@ function describePlanBanner({planStatus, planDaysLeft}) {
     return {
       icon: 'lock-outline',
       tone: 'danger',
-      message: 'Read-only: the plan has expired.',
+      message: 'Read-only. The plan has expired.',
     };
   }
   return {

@@ -7,6 +7,7 @@ import {PRIORITY_LEVELS} from '../../config/priorities';
 import {PROJECT_STATUSES} from '../../config/projectStatuses';
 import {TASK_STATUSES} from '../../config/taskStatuses';
 import {TICKET_STATUSES} from '../../config/ticketStatuses';
+import {FIELD_TYPES} from '../customFields/fieldLabels';
 
 export const AUDIT_ACTIONS = {
   insert: {label: 'Added', icon: 'plus', tone: 'success'},
@@ -19,7 +20,7 @@ export const RECORD_TYPES = {
   account: {noun: 'customer'},
   asset: {noun: 'asset', choices: ASSET_CONDITIONS},
   attendanceRecord: {noun: 'a check-in'},
-  customField: {noun: 'custom field', choices: {boolean: {label: 'Yes/no'}}},
+  customField: {noun: 'custom field', choices: FIELD_TYPES},
   document: {noun: 'document'},
   employee: {noun: 'employee', choices: EMPLOYEE_STATUSES},
   holiday: {noun: 'holiday'},
@@ -65,9 +66,11 @@ export const FIELD_LABELS = {
   kind: 'Type',
   lateThreshold: 'Late after',
   managerId: 'Manager',
+  managesClients: 'Manage clients',
   net: 'Net pay',
   ownerId: 'Owner',
   payslipCount: 'Payslips',
+  planExpiresOn: 'Plan ends',
   projectId: 'Project',
   roleId: 'Role',
   totalNet: 'Total net pay',

@@ -50,18 +50,43 @@ function getChangeLabel({field, key}) {
   return FIELD_LABELS[field] ?? toSentenceCase(field);
 }
 
-/** Returns a sentence without its subject, such as: Changed lead “Elena Rossi”. */
-export function describeAction({action, recordType, recordName, employeeName}) {
+/** By the old and new status of a membership. */
+const MEMBER_ACTIONS = {
+  'null invited': 'Invited',
+  'invited active': 'Joined as',
+  'invited null': 'Removed the invite for',
+  'active deactivated': 'Deactivated',
+  'deactivated active': 'Reactivated',
+};
+
+function describeMemberAction({recordName, changes}) {
+  const {from, to} = changes.find(change => change.field === 'status') ?? {};
+  const verb = MEMBER_ACTIONS[`${from} ${to}`];
+  return verb && recordName && `${verb} “${recordName}”`;
+}
+
+function describeRecordAction({action, recordType, recordName, employeeName}) {
   const {noun = 'record', isNamedByDate} = RECORD_TYPES[recordType] ?? {};
   const name = recordName && (isNamedByDate ? formatCalendarDate(recordName) : `“${recordName}”`);
   const owner = employeeName && recordType !== 'member' && `for ${employeeName}`;
   return [AUDIT_ACTIONS[action].label, noun, name, owner].filter(Boolean).join(' ');
 }
 
+/** Returns a sentence without its subject, such as: Changed lead “Elena Rossi”. */
+export function describeAction(entry) {
+  return (
+    (entry.recordType === 'member' && describeMemberAction(entry)) || describeRecordAction(entry)
+  );
+}
+
 /** Returns `{label, from, to}` in words for each change of `entry`. */
 export function describeChanges(entry, tenant) {
   const context = {tenant, choices: RECORD_TYPES[entry.recordType]?.choices};
-  return entry.changes.map(change => ({
+  // A member's entry names the user in its title.
+  const changes = entry.changes.filter(
+    ({field}) => entry.recordType !== 'member' || field !== 'userId',
+  );
+  return changes.map(change => ({
     label: getChangeLabel(change),
     from: formatValue(change.from, change, context),
     to: formatValue(change.to, change, context),

@@ -17,6 +17,18 @@ test.each([
 });
 
 test.each([
+  [null, 'invited', 'Invited “Ben Lee”'],
+  ['invited', 'active', 'Joined as “Ben Lee”'],
+  ['invited', null, 'Removed the invite for “Ben Lee”'],
+  ['active', 'deactivated', 'Deactivated “Ben Lee”'],
+  ['deactivated', 'active', 'Reactivated “Ben Lee”'],
+])("words a member's status change from %s to %s", (from, to, expectedText) => {
+  const changes = [{field: 'status', from, to}];
+
+  expect(describeAction({recordType: 'member', recordName: 'Ben Lee', changes})).toBe(expectedText);
+});
+
+test.each([
   [
     {field: 'status', type: 'choice', from: 'todo', to: 'doing'},
     {label: 'Status', from: 'To do', to: 'Doing'},

@@ -13,7 +13,7 @@ import {describeUnsentReason} from './describeUnsentReason';
 
 const TYPED_FIELDS = ['text', 'description', 'reason', 'comment', 'memo', 'notes'];
 
-export function QueueEntrySheet({entry, tenantName, onClose}) {
+export function QueueEntrySheet({entry, tenant, onClose}) {
   const {writeQueue} = useUserSession();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const isWaiting = entry.state === 'waiting';
@@ -35,13 +35,13 @@ export function QueueEntrySheet({entry, tenantName, onClose}) {
   );
 
   return (
-    <BottomSheet title={entry.label} subtitle={tenantName} onClose={onClose} footer={footer}>
+    <BottomSheet title={entry.label} subtitle={tenant?.name} onClose={onClose} footer={footer}>
       <InlineNote
         tone={isWaiting ? 'info' : 'warning'}
         message={
           isWaiting
             ? 'Changes are sent in order. If this one keeps failing, set it aside so that the others can go.'
-            : describeUnsentReason(entry)
+            : describeUnsentReason(entry, tenant)
         }
       />
       {entry.newerValues && (

@@ -37,8 +37,8 @@ export function UnsentChangesScreen() {
   const [retryAll, isRetrying] = useAsyncAction(() =>
     writeQueue.retryEntries(unsentEntries.map(entry => entry.id)),
   );
-  const getTenantName = ({tenantId}) =>
-    memberships.find(membership => membership.tenantId === tenantId)?.tenant.name;
+  const findTenant = ({tenantId}) =>
+    memberships.find(membership => membership.tenantId === tenantId)?.tenant;
   const isStalled = isOnline && lastError && waitingEntries.length > 0;
 
   return (
@@ -66,8 +66,8 @@ export function UnsentChangesScreen() {
           <ListRow
             title={entry.label}
             subtitle={joinDetails(
-              memberships.length > 1 && getTenantName(entry),
-              entry.state === 'unsent' && describeUnsentReason(entry),
+              memberships.length > 1 && findTenant(entry)?.name,
+              entry.state === 'unsent' && describeUnsentReason(entry, findTenant(entry)),
             )}
             leading={
               entry.state === 'unsent' ? (
@@ -83,7 +83,7 @@ export function UnsentChangesScreen() {
       {selectedEntry && (
         <QueueEntrySheet
           entry={selectedEntry}
-          tenantName={getTenantName(selectedEntry)}
+          tenant={findTenant(selectedEntry)}
           onClose={() => setSelectedId(null)}
         />
       )}
