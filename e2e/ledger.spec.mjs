@@ -126,6 +126,21 @@ test('opens the entries behind a balance', async ({backend, openApp}) => {
   await expect(findButton(page, /4 May/)).toHaveText([/^Fees/, /^Sales/]);
 });
 
+test('shows the balances at the end of the month that is listed', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  await createEntry(admin, {amount: '100', date: '2026-03-15'});
+  await createEntry(admin, {amount: '20', date: '2026-04-30'});
+  await createEntry(admin, {amount: '3', date: '2026-05-01'});
+  const page = await openApp(admin.email);
+  await openModule(page, 'Accounting');
+  await openTab(page, 'Monthly');
+  await findRow(page, /^April/).click();
+
+  await openTab(page, 'Balances');
+
+  await expect(findButton(page, 'Bank $120.00')).toBeVisible();
+});
+
 test('starts a new entry in the account whose entries are listed', async ({backend, openApp}) => {
   const admin = await backend.createTenant();
   await createEntry(admin, {amount: '1'});

@@ -8,17 +8,16 @@ import {
   RecordActions,
   RowGroup,
   ScrollBody,
-  StatusIndicator,
   TextBlock,
   ValueRow,
 } from '../../components';
-import {ASSET_CONDITIONS} from '../../config/assetConditions';
 import {useTenant} from '../../context/TenantContext';
 import {useAssetQuery, useAssetWrites} from '../../services/api/assets';
 import {SPACING} from '../../theme';
 import {hasFullAccess} from '../../utils/permissions';
 import {AssetHistory} from './AssetHistory';
 import {AssetIcon} from './AssetIcon';
+import {ConditionRow} from './ConditionRow';
 import {HolderActions} from './HolderActions';
 
 export function AssetDetailScreen({navigation, route}) {
@@ -74,9 +73,7 @@ export function AssetDetailScreen({navigation, route}) {
                 : undefined
             }
           />
-          <ValueRow label="Condition">
-            <StatusIndicator {...ASSET_CONDITIONS[asset.condition]} />
-          </ValueRow>
+          <ConditionRow asset={asset} />
           <ValueRow label="Tag" value={asset.tag} />
           <ValueRow label="Category" value={asset.category} />
           <ValueRow label="Serial number" value={asset.serialNumber} />

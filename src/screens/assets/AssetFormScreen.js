@@ -7,16 +7,14 @@ import {
   SuggestionField,
   TextInputField,
 } from '../../components';
-import {ASSET_CONDITIONS} from '../../config/assetConditions';
 import {useRecordForm} from '../../hooks/useRecordForm';
 import {useAssetCategories, useAssetQuery, useAssetWrites} from '../../services/api/assets';
 import {getFormLabels} from '../../utils/formLabels';
-import {listOptions} from '../../utils/options';
+import {getConditionChoices} from './getConditionChoices';
 
 function AssetForm({asset, onSaved}) {
   const {createAsset, updateAsset} = useAssetWrites();
   const categories = useAssetCategories();
-  const isHeld = Boolean(asset?.assignedEmployeeId);
   const {title, submitLabel, successMessage} = getFormLabels('asset', asset);
   const form = useRecordForm({
     collection: 'assets',
@@ -71,8 +69,7 @@ function AssetForm({asset, onSaved}) {
         form={form}
         name="condition"
         label="Condition"
-        hint={isHeld ? 'It can be retired once it is returned.' : undefined}
-        options={listOptions(ASSET_CONDITIONS, isHeld ? ['good', 'repair'] : undefined)}
+        {...getConditionChoices(asset)}
       />
       <NoteField form={form} name="notes" label="Notes" />
       <CustomFieldInputs form={form} />

@@ -14,7 +14,8 @@ function findMappingProblem(fields, mapping) {
     ({field, isRequired}) => isRequired && !mapping.includes(field),
   );
   if (missingFields.length > 0) {
-    return `Choose a column for ${missingFields.map(field => field.label).join(', ')}.`;
+    const labels = missingFields.map(field => field.label).join(', ');
+    return `Still needed: ${labels}. Match a column, or add one to your file and choose it again.`;
   }
   const refusedField = fields.find(
     ({field, isPermitted}) => !isPermitted && mapping.includes(field),

@@ -1,7 +1,16 @@
 import {RowGroup, ScrollBody, ValueRow, WriteButton} from '../../components';
+import {useCustomFieldsQuery} from '../../services/api/customFields';
 import {StepHeading, StepPage} from './StepPage';
 
-export function FileStep({flow, definition}) {
+export function FileStep({flow, collection, definition}) {
+  const customFields = useCustomFieldsQuery(collection).data ?? [];
+  const describeColumns = (builtInColumns, isRequired) => {
+    const fields = customFields.filter(
+      field => !field.isArchived && field.isRequired === isRequired,
+    );
+    return [builtInColumns, ...fields.map(field => field.label)].join(', ');
+  };
+
   return (
     <StepPage
       flow={flow}
@@ -23,8 +32,8 @@ export function FileStep({flow, definition}) {
         <RowGroup
           title="Columns"
           footnote="Your headings can differ. You match them in the next step.">
-          <ValueRow label="Required" value={definition.requiredColumns} />
-          <ValueRow label="Optional" value={definition.optionalColumns} />
+          <ValueRow label="Required" value={describeColumns(definition.requiredColumns, true)} />
+          <ValueRow label="Optional" value={describeColumns(definition.optionalColumns, false)} />
         </RowGroup>
         <RowGroup title="File">
           <ValueRow label="Format" value="Excel (.xlsx) or CSV" />

@@ -33,7 +33,7 @@ export function ImportScreen({route}) {
   }
   return (
     <>
-      <Step flow={flow} definition={IMPORTABLE_COLLECTIONS[collection]} />
+      <Step flow={flow} collection={collection} definition={IMPORTABLE_COLLECTIONS[collection]} />
       <DiscardGuard hasChanges={flow.hasChanges} />
     </>
   );

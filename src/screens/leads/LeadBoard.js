@@ -30,9 +30,14 @@ function ColumnFooter({list, status}) {
 
 function BoardColumn({status, filters, onRefresh}) {
   const list = useLeadsQuery({...filters, status});
+  const showsPrompt = useTenant().hasPermission('leads:create') && status === 'new';
   const emptyState = hasActiveFilter(filters)
     ? {icon: 'magnify', title: 'No matches', message: 'Try another column, other words or filters.'}
-    : {icon: 'filter-outline', title: `No ${LEAD_STATUSES[status].label.toLowerCase()} leads`};
+    : {
+        icon: 'filter-outline',
+        title: `No ${LEAD_STATUSES[status].label.toLowerCase()} leads`,
+        message: showsPrompt ? 'A lead that you add starts in this column.' : undefined,
+      };
   return (
     <PagedList
       list={list}

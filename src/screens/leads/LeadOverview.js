@@ -15,7 +15,10 @@ import {
 import {LEAD_STATUSES} from '../../config/leadStatuses';
 import {useTenant} from '../../context/TenantContext';
 import {isLeadOpen} from '../../services/api/leadRules';
+import {useLeadWrites} from '../../services/api/leads';
 import {formatAmount} from '../../utils/amounts';
+import {notifyError} from '../../utils/notifications';
+import {RescheduleSheet} from '../tasks/RescheduleSheet';
 import {DuplicateHint} from './DuplicateHint';
 import {getFollowUpBadge} from './getFollowUpBadge';
 import {LeadNoteSheet} from './LeadNoteSheet';
@@ -26,9 +29,11 @@ import {useLeadMoves} from './useLeadMoves';
 export function LeadOverview({lead}) {
   const {hasPermission, isReadOnly, tenant, today} = useTenant();
   const moves = useLeadMoves(lead);
+  const {updateLead} = useLeadWrites();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const followUpBadge = getFollowUpBadge(lead, today);
+  const isEditable = hasPermission('leads:edit') && !isReadOnly;
 
   return (
     <>
@@ -61,7 +66,11 @@ export function LeadOverview({lead}) {
         )}
         <ValueRow label="Value" value={lead.value && formatAmount(lead.value, tenant)} />
         {isLeadOpen(lead) && (
-          <ValueRow label="Follow-up">{followUpBadge && <ToneBadge {...followUpBadge} />}</ValueRow>
+          <ValueRow
+            label="Follow-up"
+            onPress={isEditable ? () => setOpenSheet('followUp') : undefined}>
+            {followUpBadge && <ToneBadge {...followUpBadge} />}
+          </ValueRow>
         )}
         <ValueRow label="Owner">
           <MemberName userId={lead.ownerId} />
@@ -72,6 +81,16 @@ export function LeadOverview({lead}) {
       </RowGroup>
       <CustomValueGroup collection="leads" record={lead} />
       {openSheet === 'note' && <LeadNoteSheet lead={lead} onClose={closeSheet} />}
+      {openSheet === 'followUp' && (
+        <RescheduleSheet
+          title="Follow up"
+          subtitle={lead.name}
+          date={lead.followUpDate}
+          removeLabel="No follow-up"
+          onChange={followUpDate => updateLead(lead, {followUpDate}).catch(notifyError)}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === 'status' && <MoveLeadSheet lead={lead} moves={moves} onClose={closeSheet} />}
     </>
   );

@@ -7,9 +7,9 @@ import {AmountRow} from './AmountRow';
 
 const getBalanceTone = balance => (balance.startsWith('-') ? 'danger' : 'primary');
 
-export function BalanceList({onOpenEntries, emptyState}) {
+export function BalanceList({filters: {to}, onOpenEntries, emptyState}) {
   const {tenant} = useTenant();
-  const query = useBalancesQuery();
+  const query = useBalancesQuery(to);
   const {items: balances, total} = query.data ?? {};
   return (
     <RecordList
@@ -30,9 +30,10 @@ export function BalanceList({onOpenEntries, emptyState}) {
           title={account}
           amountText={formatAmount(balance, tenant)}
           tone={getBalanceTone(balance)}
-          onPress={() => onOpenEntries({account})}
+          onPress={() => onOpenEntries({account, to})}
         />
       )}
+      isFiltered={Boolean(to)}
       emptyState={emptyState}
     />
   );

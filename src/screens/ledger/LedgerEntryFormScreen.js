@@ -36,7 +36,7 @@ function LedgerEntryForm({entry, presetValues, onSaved}) {
       amount: entry?.amount ?? '',
       category: entry?.category ?? presetValues.category ?? '',
       account: entry?.account ?? presetValues.account ?? accounts[0] ?? '',
-      date: entry?.date ?? today,
+      date: entry?.date ?? presetValues.date ?? today,
       memo: entry?.memo ?? '',
     },
     saveValues: (values, changedValues) =>
@@ -80,7 +80,7 @@ function LedgerEntryForm({entry, presetValues, onSaved}) {
   );
 }
 
-/** Edits the entry of `route.params.id`, or creates one with its `kind`, `account` and `category`. */
+/** Edits the entry of `route.params.id`, or creates one with its `kind`, `account`, `category` and `date`. */
 export function LedgerEntryFormScreen({navigation, route}) {
   const {id, ...presetValues} = route.params ?? {};
   const query = useLedgerEntryQuery(id);

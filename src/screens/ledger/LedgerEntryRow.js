@@ -7,7 +7,7 @@ import {joinDetails} from '../../utils/text';
 import {AmountRow} from './AmountRow';
 import {ENTRY_KINDS, formatSignedAmount} from './entryKinds';
 
-function LedgerEntryRowContent({entry}) {
+function LedgerEntryRowContent({entry, showsYear = false}) {
   const navigation = useNavigation();
   const {tenant} = useTenant();
   return (
@@ -15,7 +15,7 @@ function LedgerEntryRowContent({entry}) {
       title={entry.memo || entry.category}
       details={joinDetails(
         entry.isPending && PENDING_LABEL,
-        formatCalendarDate(entry.date, 'd MMM'),
+        formatCalendarDate(entry.date, showsYear ? 'd MMM yyyy' : 'd MMM'),
         entry.memo && entry.category,
         entry.account,
       )}

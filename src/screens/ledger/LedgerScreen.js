@@ -9,15 +9,16 @@ import {
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {useBalancesQuery} from '../../services/api/ledger';
+import {normalizeAmountSearch} from '../../services/api/normalizeAmountSearch';
 import {listOptions} from '../../utils/options';
+import {BalanceDateAction} from './BalanceDateAction';
 import {BalanceList} from './BalanceList';
 import {CategoryTotalList} from './CategoryTotalList';
-import {describeFilters} from './describeFilters';
+import {describeBalanceDate, describeFilters} from './describeFilters';
 import {LedgerEntryList} from './LedgerEntryList';
 import {LedgerFilterAction} from './LedgerFilterAction';
 import {MonthTotalList} from './MonthTotalList';
 import {NewEntryButtons} from './NewEntryButtons';
-import {normalizeAmountSearch} from './normalizeAmountSearch';
 
 const VIEWS = {
   entries: {label: 'Entries', List: LedgerEntryList},
@@ -33,10 +34,12 @@ export function LedgerScreen({navigation, route}) {
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState(route.params ?? {});
   const {List} = VIEWS[view];
-  // A balance covers every entry of its account, so filters do not apply to it.
-  const isFilterable = view !== 'balances';
-  const listFilters = {...filters, search: normalizeAmountSearch(search)};
-  const filterText = isFilterable && describeFilters(filters);
+  // A balance covers its account from the first entry on, so only the last date applies to it.
+  const isBalances = view === 'balances';
+  const viewFilters = isBalances ? {to: filters.to} : filters;
+  const listFilters = {...viewFilters, search: normalizeAmountSearch(search)};
+  const filterText = isBalances ? describeBalanceDate(filters.to) : describeFilters(filters);
+  const FilterButton = isBalances ? BalanceDateAction : LedgerFilterAction;
   // Caches the balances, so that their view opens offline.
   useBalancesQuery();
 
@@ -52,10 +55,10 @@ export function LedgerScreen({navigation, route}) {
       title="Accounting"
       actions={
         <>
-          {isFilterable && <LedgerFilterAction filters={filters} onChange={setFilters} />}
+          <FilterButton filters={viewFilters} onChange={setFilters} />
           <TransferMenu
             collection="ledger"
-            filters={isFilterable ? listFilters : {}}
+            filters={listFilters}
             exportLabel="Export the entries"
           />
         </>
@@ -79,7 +82,7 @@ export function LedgerScreen({navigation, route}) {
           <PendingTotalsNote />
         </>
       }
-      footer={canCreate && <NewEntryButtons {...(isFilterable && filters)} />}>
+      footer={canCreate && <NewEntryButtons {...viewFilters} />}>
       <List
         filters={listFilters}
         onSelectKind={kind => setFilters({...filters, kind})}

@@ -1,11 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {ActionButton, ButtonRow, WriteButton} from '../../components';
+import {useTenant} from '../../context/TenantContext';
 import {useWriteBlockReason} from '../../hooks/useWriteBlockReason';
 
-/** `account` and `category` are the form's first values. */
-export function NewEntryButtons({account, category}) {
+/** Takes the list's filters, and starts the form with values that they match. */
+export function NewEntryButtons({account, category, to}) {
   const navigation = useNavigation();
-  const openForm = kind => navigation.navigate('LedgerEntryForm', {kind, account, category});
+  const {today} = useTenant();
+  const date = to && to < today ? to : today;
+  const openForm = kind => navigation.navigate('LedgerEntryForm', {kind, account, category, date});
 
   if (useWriteBlockReason()) {
     return <WriteButton label="New entry" icon="plus" />;

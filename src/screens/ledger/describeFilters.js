@@ -22,3 +22,7 @@ function describePeriod(from, to) {
 export function describeFilters({kind, account, category, from, to}) {
   return joinDetails(ENTRY_KINDS[kind]?.pluralLabel, account, category, describePeriod(from, to));
 }
+
+export function describeBalanceDate(to) {
+  return to && `At the end of ${formatCalendarDate(to)}`;
+}

@@ -28,6 +28,7 @@ const renderTaskRow = task => <TaskListRow task={task} showsProject={false} />;
 
 function ProjectWithTasks({project, onRefresh}) {
   const [view, setView] = useState('open');
+  const showsPrompt = useTenant().hasPermission('tasks:create') && view === 'open';
   const tasks = useTasksQuery({projectId: project.id, ...TASK_VIEWS[view].filters});
   return (
     <RecordList
@@ -39,7 +40,11 @@ function ProjectWithTasks({project, onRefresh}) {
         </>
       }
       renderRow={renderTaskRow}
-      emptyState={{icon: 'checkbox-marked-circle-outline', title: TASK_VIEWS[view].emptyTitle}}
+      emptyState={{
+        icon: 'checkbox-marked-circle-outline',
+        title: TASK_VIEWS[view].emptyTitle,
+        message: showsPrompt ? 'Add a task and choose who does it.' : undefined,
+      }}
     />
   );
 }

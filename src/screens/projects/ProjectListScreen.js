@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {
   CustomerField,
   FilterAction,
@@ -12,14 +11,16 @@ import {
 } from '../../components';
 import {PROJECT_STATUSES} from '../../config/projectStatuses';
 import {useTenant} from '../../context/TenantContext';
-import {useListFilters} from '../../hooks/useListFilters';
 import {useProjectsQuery} from '../../services/api/projects';
 import {listOptions} from '../../utils/options';
+import {useViewFilters} from '../tasks/useViewFilters';
 import {ProjectListRow} from './ProjectListRow';
 
+const isDone = status => status === 'done';
+
 const VIEWS = {
-  open: {label: 'Open', emptyTitle: 'No open projects'},
-  own: {label: 'Mine', emptyTitle: "You aren't on any open project"},
+  open: {label: 'Open', emptyTitle: 'No open projects', conflicts: {status: isDone}},
+  own: {label: 'Mine', emptyTitle: "You aren't on any open project", conflicts: {status: isDone}},
   all: {label: 'All', emptyTitle: 'No projects yet'},
 };
 
@@ -45,21 +46,17 @@ const renderProjectRow = project => <ProjectListRow project={project} />;
 export function ProjectListScreen({navigation, route}) {
   const {hasPermission, getScope, userId} = useTenant();
   const accountId = route.params?.accountId;
-  const [view, setView] = useState(accountId ? 'all' : 'open');
-  const {filters, setFilters, setSearch, criteria, isFiltered} = useListFilters({accountId});
+  const {view, changeView, filters, applyFilters, setSearch, criteria, isFiltered} = useViewFilters(
+    VIEWS,
+    accountId ? 'all' : 'open',
+    {accountId},
+  );
   const list = useProjectsQuery({
     ...criteria,
     ...(view === 'own' && {memberId: userId}),
     isOpen: view === 'all' ? undefined : true,
   });
   const canCreate = hasPermission('projects:create');
-
-  function applyFilters(newFilters) {
-    setFilters(newFilters);
-    if (newFilters.status === 'done') {
-      setView('all');
-    }
-  }
 
   return (
     <Page
@@ -77,7 +74,7 @@ export function ProjectListScreen({navigation, route}) {
       toolbar={
         <>
           <SearchInput label="Search projects" onSearch={setSearch} />
-          <SegmentedTabs options={listOptions(VIEWS)} value={view} onChange={setView} />
+          <SegmentedTabs options={listOptions(VIEWS)} value={view} onChange={changeView} />
         </>
       }
       footer={

@@ -2,13 +2,11 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   AppText,
-  BottomSheet,
   ChoiceSheet,
   CustomerValueRow,
   CustomValueGroup,
   DueValueRow,
   InitialsAvatar,
-  ListRow,
   PendingNote,
   RowGroup,
   StatusIndicator,
@@ -22,6 +20,8 @@ import {useProjectWrites} from '../../services/api/projects';
 import {SPACING} from '../../theme';
 import {notifyError} from '../../utils/notifications';
 import {listOptions} from '../../utils/options';
+import {RescheduleSheet} from '../tasks/RescheduleSheet';
+import {ProjectMembersSheet} from './ProjectMembersSheet';
 import {ProgressCard} from './ProjectProgress';
 
 const MAX_AVATAR_COUNT = 4;
@@ -78,10 +78,15 @@ export function ProjectOverview({project}) {
           <StatusIndicator {...PROJECT_STATUSES[project.status]} />
         </ValueRow>
         <CustomerValueRow accountId={project.accountId} accountName={project.accountName} />
-        <ValueRow label="Members" onPress={hasMembers ? () => setOpenSheet('members') : undefined}>
+        <ValueRow
+          label="Members"
+          onPress={hasMembers || isEditable ? () => setOpenSheet('members') : undefined}>
           {hasMembers && <MemberAvatars members={members} />}
         </ValueRow>
-        <DueValueRow record={project} />
+        <DueValueRow
+          record={project}
+          onPress={isEditable ? () => setOpenSheet('dueDate') : undefined}
+        />
       </RowGroup>
       <CustomValueGroup collection="projects" record={project} />
       <TextBlock title="Description" text={project.description} />
@@ -94,14 +99,23 @@ export function ProjectOverview({project}) {
           onClose={closeSheet}
         />
       )}
+      {openSheet === 'dueDate' && (
+        <RescheduleSheet
+          title="Due date"
+          subtitle={project.name}
+          date={project.dueDate}
+          removeLabel="No due date"
+          onChange={dueDate => updateProject(project, {dueDate}).catch(notifyError)}
+          onClose={closeSheet}
+        />
+      )}
       {openSheet === 'members' && (
-        <BottomSheet title="Members" onClose={closeSheet}>
-          <RowGroup>
-            {members.map(({userId, name}) => (
-              <ListRow key={userId} title={name} leading={<InitialsAvatar name={name} />} />
-            ))}
-          </RowGroup>
-        </BottomSheet>
+        <ProjectMembersSheet
+          project={project}
+          members={members}
+          isEditable={isEditable}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

@@ -2,6 +2,7 @@ import {AssetRow} from '../assets/AssetRow';
 import {CustomerRow} from '../customers/CustomerRow';
 import {EmployeeRow} from '../employees/EmployeeRow';
 import {LeadRow} from '../leads/LeadRow';
+import {LedgerEntryRow} from '../ledger/LedgerEntryRow';
 import {ProjectListRow} from '../projects/ProjectListRow';
 import {TaskListRow} from '../tasks/TaskListRow';
 import {TicketRow} from '../tickets/TicketRow';
@@ -14,6 +15,7 @@ const ROW_RENDERERS = {
   tasks: task => <TaskListRow task={task} />,
   tickets: ticket => <TicketRow ticket={ticket} />,
   assets: asset => <AssetRow asset={asset} />,
+  ledger: entry => <LedgerEntryRow entry={entry} showsYear />,
 };
 
 /** A match, as its module's list shows it. */

@@ -23,7 +23,7 @@ function SearchPrompt() {
     <MessageState
       icon="magnify"
       title="Find a record"
-      message={`Type part of a name to search ${titleList}.`}
+      message={`Type a word or part of one to search ${titleList}.`}
     />
   );
 }

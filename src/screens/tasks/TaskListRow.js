@@ -35,7 +35,7 @@ function TaskDetails({task, showsProject}) {
   const assigneeName = useMemberNameLookup()(task.assigneeId);
   const details = joinDetails(
     showsProject && task.projectName,
-    task.assigneeId !== userId && assigneeName,
+    task.assigneeId !== userId && (task.assigneeId ? assigneeName : 'Unassigned'),
     task.isPending && PENDING_LABEL,
   );
   return <DueDetails record={task} details={details} />;

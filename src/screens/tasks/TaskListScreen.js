@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {
   AssigneeField,
   FilterAction,
@@ -12,13 +11,13 @@ import {
   WriteButton,
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
-import {useListFilters} from '../../hooks/useListFilters';
 import {useTasksQuery} from '../../services/api/tasks';
 import {listOptions} from '../../utils/options';
 import {TaskListRow} from './TaskListRow';
+import {useViewFilters} from './useViewFilters';
 
 const VIEWS = {
-  own: {label: 'My tasks', emptyTitle: 'Nothing assigned to you'},
+  own: {label: 'My tasks', emptyTitle: 'Nothing assigned to you', conflicts: {assigneeId: Boolean}},
   all: {label: 'All tasks', emptyTitle: 'No open tasks'},
   done: {label: 'Done', emptyTitle: 'Nothing done yet'},
 };
@@ -57,8 +56,10 @@ function TaskList({view, filters, isFiltered, canCreate}) {
 /** `route.params.view` chooses the first view. */
 export function TaskListScreen({navigation, route}) {
   const {hasPermission, userId} = useTenant();
-  const [view, setView] = useState(route.params?.view ?? 'own');
-  const {filters, setFilters, setSearch, criteria, isFiltered} = useListFilters();
+  const {view, changeView, filters, applyFilters, setSearch, criteria, isFiltered} = useViewFilters(
+    VIEWS,
+    route.params?.view ?? 'own',
+  );
   const isOpen = view !== 'done';
   const listFilters = {
     ...criteria,
@@ -72,7 +73,7 @@ export function TaskListScreen({navigation, route}) {
     <>
       <PriorityField form={form} noneLabel="Any" />
       <ProjectField form={form} noneLabel="Any" />
-      {view !== 'own' && <AssigneeField form={form} noneLabel="Anyone" />}
+      <AssigneeField form={form} noneLabel="Anyone" />
     </>
   );
 
@@ -81,14 +82,18 @@ export function TaskListScreen({navigation, route}) {
       title="Tasks"
       actions={
         <>
-          <FilterAction filters={filters} onChange={setFilters} renderFields={renderFilterFields} />
+          <FilterAction
+            filters={filters}
+            onChange={applyFilters}
+            renderFields={renderFilterFields}
+          />
           <TransferMenu collection="tasks" filters={listFilters} />
         </>
       }
       toolbar={
         <>
           <SearchInput label="Search tasks" onSearch={setSearch} />
-          <SegmentedTabs options={listOptions(VIEWS)} value={view} onChange={setView} />
+          <SegmentedTabs options={listOptions(VIEWS)} value={view} onChange={changeView} />
         </>
       }
       footer={

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {
   ChoiceSheet,
   DueValueRow,
-  MemberName,
   ProjectValueRow,
   RowGroup,
   StatusIndicator,
@@ -15,13 +14,15 @@ import {useTenant} from '../../context/TenantContext';
 import {useTaskWrites} from '../../services/api/tasks';
 import {notifyError} from '../../utils/notifications';
 import {listOptions} from '../../utils/options';
+import {AssigneeRow} from './AssigneeRow';
+import {RescheduleSheet} from './RescheduleSheet';
 
 const CHOICE_SHEETS = {
   status: {title: 'Status', options: listOptions(TASK_STATUSES)},
   priority: {title: 'Priority', options: listOptions(PRIORITY_LEVELS)},
 };
 
-/** The task's fields. An editor changes its status and priority in place. */
+/** The task's fields. An editor changes all but its project in place. */
 export function TaskProperties({task}) {
   const {hasPermission, isReadOnly} = useTenant();
   const {updateTask} = useTaskWrites();
@@ -41,16 +42,29 @@ export function TaskProperties({task}) {
         <ValueRow label="Status" onPress={buildOpener('status')}>
           <StatusIndicator {...TASK_STATUSES[task.status]} />
         </ValueRow>
-        <ValueRow label="Assignee">
-          <MemberName userId={task.assigneeId} />
-        </ValueRow>
+        <AssigneeRow
+          module="tasks"
+          record={task}
+          isEditable={isEditable}
+          saveAssignee={assigneeId => updateTask(task, {assigneeId})}
+        />
         <ProjectValueRow projectId={task.projectId} projectName={task.projectName} />
-        <DueValueRow record={task} />
+        <DueValueRow record={task} onPress={buildOpener('dueDate')} />
         <ValueRow label="Priority" onPress={buildOpener('priority')}>
           <ToneBadge {...PRIORITY_LEVELS[task.priority]} />
         </ValueRow>
       </RowGroup>
-      {editedField && (
+      {editedField === 'dueDate' && (
+        <RescheduleSheet
+          title="Due date"
+          subtitle={task.title}
+          date={task.dueDate}
+          removeLabel="No due date"
+          onChange={value => saveOption({value})}
+          onClose={() => setEditedField(null)}
+        />
+      )}
+      {editedField in CHOICE_SHEETS && (
         <ChoiceSheet
           {...CHOICE_SHEETS[editedField]}
           value={task[editedField]}

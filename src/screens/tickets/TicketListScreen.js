@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {
   AssigneeField,
   CustomerField,
@@ -14,14 +13,20 @@ import {
 } from '../../components';
 import {TICKET_STATUSES} from '../../config/ticketStatuses';
 import {useTenant} from '../../context/TenantContext';
-import {useListFilters} from '../../hooks/useListFilters';
 import {useTicketsQuery} from '../../services/api/tickets';
 import {listOptions} from '../../utils/options';
+import {useViewFilters} from '../tasks/useViewFilters';
 import {TicketRow} from './TicketRow';
 
+const isFinished = status => ['resolved', 'closed'].includes(status);
+
 const VIEWS = {
-  open: {label: 'Open', emptyTitle: 'No open tickets'},
-  own: {label: 'Mine', emptyTitle: 'No open tickets assigned to you'},
+  open: {label: 'Open', emptyTitle: 'No open tickets', conflicts: {status: isFinished}},
+  own: {
+    label: 'Mine',
+    emptyTitle: 'No open tickets assigned to you',
+    conflicts: {status: isFinished, assigneeId: Boolean},
+  },
   all: {label: 'All', emptyTitle: 'No tickets yet'},
 };
 
@@ -31,21 +36,18 @@ const renderTicketRow = ticket => <TicketRow ticket={ticket} />;
 export function TicketListScreen({navigation, route}) {
   const {hasPermission, userId} = useTenant();
   const accountId = route.params?.accountId;
-  const [view, setView] = useState(route.params?.view ?? (accountId ? 'all' : 'open'));
-  const {filters, setFilters, setSearch, criteria, isFiltered} = useListFilters({accountId});
+  const initialView = route.params?.view ?? (accountId ? 'all' : 'open');
+  const {view, changeView, filters, applyFilters, setSearch, criteria, isFiltered} = useViewFilters(
+    VIEWS,
+    initialView,
+    {accountId},
+  );
   const list = useTicketsQuery({
     ...criteria,
     ...(view === 'own' && {assigneeId: userId}),
     isOpen: view === 'all' ? undefined : true,
   });
   const canCreate = hasPermission('tickets:create');
-
-  function applyFilters(newFilters) {
-    setFilters(newFilters);
-    if (newFilters.status || newFilters.assigneeId) {
-      setView('all');
-    }
-  }
 
   const renderFilterFields = form => (
     <>
@@ -72,7 +74,7 @@ export function TicketListScreen({navigation, route}) {
       toolbar={
         <>
           <SearchInput label="Search tickets" onSearch={setSearch} />
-          <SegmentedTabs options={listOptions(VIEWS)} value={view} onChange={setView} />
+          <SegmentedTabs options={listOptions(VIEWS)} value={view} onChange={changeView} />
         </>
       }
       footer={

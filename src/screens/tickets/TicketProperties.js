@@ -1,11 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {
   ChoiceSheet,
   ConfirmSheet,
   CustomerValueRow,
-  MemberName,
-  MemberSheet,
   RowGroup,
   StatusIndicator,
   ToneBadge,
@@ -14,38 +11,23 @@ import {
 import {PRIORITY_LEVELS} from '../../config/priorities';
 import {TICKET_STATUSES} from '../../config/ticketStatuses';
 import {useTenant} from '../../context/TenantContext';
-import {useReassignment} from '../../hooks/useReassignment';
 import {useTicketWrites} from '../../services/api/tickets';
 import {formatInstant} from '../../utils/dates';
-import {notifyError, notifyWriteOutcome} from '../../utils/notifications';
+import {notifyError} from '../../utils/notifications';
 import {listOptions} from '../../utils/options';
+import {AssigneeRow} from '../tasks/AssigneeRow';
 
 /** The ticket's status, assignee and priority, each changed in place when `isEditable`. */
 export function TicketProperties({ticket, isEditable}) {
-  const navigation = useNavigation();
-  const reassignment = useReassignment('tickets', ticket);
-  const [newAssignee, setNewAssignee] = useState(null);
   const {tenant, today} = useTenant();
   const {updateTicket} = useTicketWrites();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const buildOpener = sheet => (isEditable ? () => setOpenSheet(sheet) : undefined);
 
-  async function handOverTicket() {
-    const outcome = await updateTicket(ticket, {assigneeId: newAssignee.value});
-    notifyWriteOutcome(
-      outcome,
-      newAssignee.value ? `Ticket handed to ${newAssignee.label}` : 'Ticket unassigned',
-    );
-    navigation.goBack();
-  }
-
-  function changeField(field, option) {
-    const {value} = option;
+  function changeField(field, {value}) {
     if (field === 'status' && value === 'closed') {
       setOpenSheet('closing');
-    } else if (field === 'assigneeId' && reassignment.leavesScope(value)) {
-      setNewAssignee(option);
     } else if (value !== ticket[field]) {
       updateTicket(ticket, {[field]: value}).catch(notifyError);
     }
@@ -67,9 +49,12 @@ export function TicketProperties({ticket, isEditable}) {
         <ValueRow label="Status" onPress={buildOpener('status')}>
           <StatusIndicator {...TICKET_STATUSES[ticket.status]} />
         </ValueRow>
-        <ValueRow label="Assignee" onPress={buildOpener('assignee')}>
-          <MemberName userId={ticket.assigneeId} />
-        </ValueRow>
+        <AssigneeRow
+          module="tickets"
+          record={ticket}
+          isEditable={isEditable}
+          saveAssignee={assigneeId => updateTicket(ticket, {assigneeId})}
+        />
         <CustomerValueRow accountId={ticket.accountId} accountName={ticket.accountName} />
         <ValueRow label="Priority" onPress={buildOpener('priority')}>
           <ToneBadge {...PRIORITY_LEVELS[ticket.priority]} />
@@ -79,28 +64,11 @@ export function TicketProperties({ticket, isEditable}) {
       {openSheet === 'status' && (
         <ChoiceSheet title="Status" options={statusOptions} {...buildSheetProps('status')} />
       )}
-      {openSheet === 'assignee' && (
-        <MemberSheet title="Assignee" noneLabel="Unassigned" {...buildSheetProps('assigneeId')} />
-      )}
       {openSheet === 'priority' && (
         <ChoiceSheet
           title="Priority"
           options={listOptions(PRIORITY_LEVELS)}
           {...buildSheetProps('priority')}
-        />
-      )}
-      {newAssignee && (
-        <ConfirmSheet
-          title={
-            newAssignee.value
-              ? `Hand this ticket to ${newAssignee.label}?`
-              : 'Unassign this ticket?'
-          }
-          message="You see only your own tickets, so it will leave your list."
-          confirmLabel="Hand over"
-          isDestructive={false}
-          onConfirm={handOverTicket}
-          onClose={() => setNewAssignee(null)}
         />
       )}
       {openSheet === 'closing' && (

@@ -46,9 +46,12 @@ function useTotalsQuery(path, filters = {}) {
   });
 }
 
-/** @returns {{data?: Schemas['LedgerBalances']}} */
-export function useBalancesQuery() {
-  return useTotalsQuery('/ledger/balances');
+/**
+ * @param {string} [to] The last date that counts. Without it, every entry does.
+ * @returns {{data?: Schemas['LedgerBalances']}}
+ */
+export function useBalancesQuery(to) {
+  return useTotalsQuery('/ledger/balances', {to});
 }
 
 /**

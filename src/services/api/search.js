@@ -7,12 +7,13 @@ import {useCachedRecords} from './hooks/useCachedRecords';
 import {useListQuery} from './hooks/useListQuery';
 import {useResourceQuery} from './hooks/useResourceQuery';
 import {LEADS} from './leads';
+import {LEDGER} from './ledger';
+import {normalizeAmountSearch} from './normalizeAmountSearch';
 import {PROJECTS} from './projects';
 import {TASKS} from './tasks';
 import {TICKETS} from './tickets';
 
-/** @typedef {import('./schema').components['schemas']['SearchResults']} SearchResults */
-/** @typedef {{module: keyof SearchResults, items: object[], hasMore: boolean}} SearchGroup */
+/** @typedef {{module: keyof typeof COLLECTIONS, items: object[], hasMore: boolean}} SearchGroup */
 
 const GROUP_SIZE = 5;
 
@@ -24,7 +25,12 @@ const COLLECTIONS = {
   tasks: TASKS,
   tickets: TICKETS,
   assets: ASSETS,
+  ledger: LEDGER,
 };
+
+function buildSearchFilters(module, search) {
+  return {search: module === 'ledger' ? normalizeAmountSearch(search) : search};
+}
 
 /** The modules that the member can search, in the order of their groups. */
 export function listSearchableModules({hasPermission}) {
@@ -41,11 +47,12 @@ function useCachedSearch(search) {
     tasks: useCachedRecords(TASKS),
     tickets: useCachedRecords(TICKETS),
     assets: useCachedRecords(ASSETS),
+    ledger: useCachedRecords(LEDGER),
   };
   return function findCachedGroup(module) {
     const {matchesFilters, getComparator} = COLLECTIONS[module];
     const matches = recordListers[module]()
-      .filter(record => matchesFilters(record, {search}))
+      .filter(record => matchesFilters(record, buildSearchFilters(module, search)))
       .sort(getComparator({}));
     return {module, items: matches.slice(0, GROUP_SIZE), hasMore: matches.length > GROUP_SIZE};
   };
@@ -62,17 +69,28 @@ export function useSearchQuery(search) {
   const query = useResourceQuery({
     path: '/search',
     query: {query: search},
-    dependsOn: modules,
+    dependsOn: modules.filter(module => module !== 'ledger'),
     isPersisted: false,
+  });
+  // GET /search has no ledger group, and entries need their own spelling of an amount.
+  const hasLedger = modules.includes('ledger');
+  const ledgerQuery = useResourceQuery({
+    path: LEDGER.path,
+    query: {...buildSearchFilters('ledger', search), limit: GROUP_SIZE},
+    dependsOn: [LEDGER.name],
+    isPersisted: false,
+    isEnabled: hasLedger,
   });
 
   function getServerGroup(module) {
-    const page = query.data[module];
+    const page = module === 'ledger' ? ledgerQuery.data : query.data[module];
     return {module, items: page?.items ?? [], hasMore: Boolean(page?.nextCursor)};
   }
 
-  if (isOnline && !query.data) {
-    return {...query, isFromCache: false};
+  const queries = hasLedger ? [query, ledgerQuery] : [query];
+  const unansweredQuery = queries.find(({data}) => !data);
+  if (isOnline && unansweredQuery) {
+    return {...unansweredQuery, isFromCache: false};
   }
   const groups = modules.map(isOnline ? getServerGroup : findCachedGroup);
   return {
@@ -85,9 +103,8 @@ export function useSearchQuery(search) {
 
 /**
  * Every match in one module, paged.
- * @param {keyof SearchResults} module
- * @returns {{data?: SearchResults[keyof SearchResults]['items']}}
+ * @param {keyof typeof COLLECTIONS} module
  */
 export function useModuleSearchQuery(module, search) {
-  return useListQuery(COLLECTIONS[module], {search});
+  return useListQuery(COLLECTIONS[module], buildSearchFilters(module, search));
 }
