@@ -1,4 +1,4 @@
-import {captureScreen} from '../support/captureScreen.mjs';
+import {captureScreen, captureSheet} from '../support/captureScreen.mjs';
 import {
   expect,
   fillField,
@@ -28,6 +28,7 @@ test('assets of the demo organisation', async ({openApp}) => {
     .first()
     .click();
   await captureScreen(page, 'asset-held');
+  await captureSheet(page, 'asset-condition', /^Condition/);
   await tapButton(page, 'Edit');
   await captureScreen(page, 'asset-form');
   await tapButton(page, 'Back');

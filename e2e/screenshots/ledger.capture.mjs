@@ -1,4 +1,4 @@
-import {captureNoMatches, captureScreen} from '../support/captureScreen.mjs';
+import {captureNoMatches, captureScreen, captureSheet} from '../support/captureScreen.mjs';
 import {
   expect,
   fillField,
@@ -29,6 +29,13 @@ test('accounting of the demo organisation', async ({openApp}) => {
   await captureScreen(page, 'ledger-filtered');
   await findButton(page, / · /).first().click();
   await captureScreen(page, 'ledger-entry');
+
+  await openModule(page, 'Accounting');
+  await openTab(page, 'Monthly');
+  await findButton(page, /£/).nth(1).click();
+  await openTab(page, 'Balances');
+  await captureScreen(page, 'ledger-balances-month-end');
+  await captureSheet(page, 'ledger-balances-filter', 'Filter, active');
 });
 
 test('empty, large, invalid, offline and no matches', async ({backend, openApp}) => {

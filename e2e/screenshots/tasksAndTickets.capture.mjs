@@ -21,6 +21,7 @@ test('tasks', async ({openApp}) => {
   await findRow(page, 'Send revised floor plan').click();
   await captureScreen(page, 'tasks-detail');
   await captureSheet(page, 'tasks-status', /^Status/);
+  await captureSheet(page, 'tasks-due-date', /^Due/);
   await tapButton(page, 'Back');
 
   await tapButton(page, 'New task');
