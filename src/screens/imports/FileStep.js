@@ -1,6 +1,20 @@
-import {RowGroup, ScrollBody, ValueRow, WriteButton} from '../../components';
+import {AppText, ListRow, RowGroup, ScrollBody, ValueRow, WriteButton} from '../../components';
 import {useCustomFieldsQuery} from '../../services/api/customFields';
 import {StepHeading, StepPage} from './StepPage';
+
+// The subtitle is an element so that a long list of columns is not cut short.
+function ColumnsRow({title, columnsText}) {
+  return (
+    <ListRow
+      title={title}
+      subtitle={
+        <AppText variant="detail" tone="secondary">
+          {columnsText}
+        </AppText>
+      }
+    />
+  );
+}
 
 export function FileStep({flow, collection, definition}) {
   const customFields = useCustomFieldsQuery(collection).data ?? [];
@@ -32,8 +46,14 @@ export function FileStep({flow, collection, definition}) {
         <RowGroup
           title="Columns"
           footnote="Your headings can differ. You match them in the next step.">
-          <ValueRow label="Required" value={describeColumns(definition.requiredColumns, true)} />
-          <ValueRow label="Optional" value={describeColumns(definition.optionalColumns, false)} />
+          <ColumnsRow
+            title="Required"
+            columnsText={describeColumns(definition.requiredColumns, true)}
+          />
+          <ColumnsRow
+            title="Optional"
+            columnsText={describeColumns(definition.optionalColumns, false)}
+          />
         </RowGroup>
         <RowGroup title="File">
           <ValueRow label="Format" value="Excel (.xlsx) or CSV" />

@@ -50,7 +50,7 @@ export function ReviewStep({flow, definition}) {
         {duplicateCount > 0 && (
           <RowGroup>
             <SwitchRow
-              title={`Skip the ${formatCount(duplicateCount, 'row')} already here`}
+              title={`Skip ${formatCount(duplicateCount, 'row')} already here`}
               isDisabled={flow.isBusy}
               isOn={options.duplicates !== 'import'}
               onChange={isSkipping => flow.reviewFile({duplicates: isSkipping ? 'skip' : 'import'})}

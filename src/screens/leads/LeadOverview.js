@@ -32,7 +32,7 @@ export function LeadOverview({lead}) {
   const {updateLead} = useLeadWrites();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
-  const followUpBadge = getFollowUpBadge(lead, today);
+  const followUpBadge = getFollowUpBadge(lead, today, 'Today');
   const isEditable = hasPermission('leads:edit') && !isReadOnly;
 
   return (

@@ -3,7 +3,7 @@ import {countDaysBetween, formatRelativeDate} from '../../utils/dates';
 import {formatCount} from '../../utils/text';
 
 /** The props of a ToneBadge for the lead's follow-up, or null when none is ahead or due. */
-export function getFollowUpBadge(lead, today) {
+export function getFollowUpBadge(lead, today, todayLabel = 'Follow up today') {
   if (!lead.followUpDate || !isLeadOpen(lead)) {
     return null;
   }
@@ -12,6 +12,6 @@ export function getFollowUpBadge(lead, today) {
     return {label: `${formatCount(overdueDayCount, 'day')} overdue`, tone: 'danger'};
   }
   return overdueDayCount === 0
-    ? {label: 'Follow up today', tone: 'warning'}
+    ? {label: todayLabel, tone: 'warning'}
     : {label: formatRelativeDate(lead.followUpDate, today), tone: 'neutral'};
 }
