@@ -17,7 +17,7 @@ import {runSetPlan} from './support/runSetPlan.mjs';
 async function createClient(page, name, adminEmail = '') {
   await tapButton(page, 'New client tenant');
   await fillField(page, 'Name', name);
-  await fillField(page, "Client's admin (optional)", adminEmail);
+  await fillField(page, "Client admin's e-mail", adminEmail);
   await tapButton(page, 'Create client');
   await expect(findRow(page, name)).toBeVisible();
 }

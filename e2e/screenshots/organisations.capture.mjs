@@ -70,7 +70,7 @@ test('a last admin with a long organisation name', async ({backend, openApp}) =>
   await captureScreen(page, 'handover');
   await tapButton(page, 'Choose this member');
   await captureWithText(page, 'delete-account-handover', 'will take over');
-  await tapButton(page, 'Undo');
+  await findRow(page, 'Undo').click();
   await tapButton(page, 'Delete it with my account');
   await fillField(page, 'Type its name to confirm', 'Feather');
   await findButton(page, 'Delete with my account').click();

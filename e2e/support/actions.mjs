@@ -54,8 +54,15 @@ export async function openModule(page, title) {
 /** Picks `optionText` in the searchable sheet of the field `label`. */
 export async function pickOption(page, label, optionText) {
   await tapButton(page, new RegExp(`^${label}: `));
-  await findSheet(page).getByRole('searchbox').fill(optionText);
-  await findSheet(page).getByRole('radio', {name: optionText}).first().click();
+  const sheet = page.getByRole('dialog').filter({has: page.getByRole('searchbox')});
+  await sheet.getByRole('searchbox').fill(optionText);
+  // The debounced search can replace the row between the press and its release.
+  await expect(async () => {
+    if (await sheet.isVisible()) {
+      await sheet.getByRole('radio', {name: optionText}).first().click({timeout: 2000});
+    }
+    await expect(sheet).toBeHidden({timeout: 2000});
+  }).toPass({timeout: 20_000});
 }
 
 /** `value` is "YYYY-MM-DD" or "HH:mm". */

@@ -7,6 +7,7 @@ export function SwitchRow({title, subtitle, icon, isOn, onChange, isDisabled = f
   return (
     <ListRow
       title={title}
+      titleTone={isDisabled ? 'muted' : 'primary'}
       subtitle={subtitle}
       icon={icon}
       trailing={

@@ -10,7 +10,10 @@ const COMMON_CURRENCY_CODES = ['GBP', 'EUR', 'USD'];
 function listCurrencyOptions({currencies}) {
   const isCommon = currency => Number(COMMON_CURRENCY_CODES.includes(currency.code));
   return [...currencies]
-    .sort((first, second) => isCommon(second) - isCommon(first))
+    .sort(
+      (first, second) =>
+        isCommon(second) - isCommon(first) || first.name.localeCompare(second.name),
+    )
     .map(({code, name}) => ({value: code, label: `${name} (${code})`}));
 }
 

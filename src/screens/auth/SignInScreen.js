@@ -50,7 +50,7 @@ export function SignInScreen() {
             Firmstead
           </AppText>
           <AppText variant="title" tone="secondary" style={styles.tagline}>
-            Your people, customers and money, in one place.
+            Your people, customers and money, in&nbsp;one&nbsp;place.
           </AppText>
         </View>
         <View style={styles.highlights}>

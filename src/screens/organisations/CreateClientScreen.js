@@ -70,10 +70,10 @@ export function CreateClientScreen({navigation}) {
       <TextInputField
         form={form}
         name="adminEmail"
-        label="Client's admin (optional)"
+        label="Client admin's e-mail"
         kind="email"
-        placeholder="name@example.com"
-        hint="They become a Tenant Admin when they sign in with this address. Firmstead doesn't send an e-mail, so let them know."
+        placeholder="Optional"
+        hint="They become a Tenant Admin when they sign in with it. Firmstead sends no message, so let them know."
       />
       <AppText variant="detail" tone="secondary">
         The client starts on the Free plan, with you as a Tenant Admin.

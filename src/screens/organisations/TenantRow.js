@@ -38,6 +38,7 @@ export function TenantRow({tenant, isClient = false, markerLabel, onPress}) {
   return (
     <ListRow
       title={tenant.name}
+      showsFullText
       subtitle={
         <>
           {needsRenewal && <StatusIndicator {...status} />}

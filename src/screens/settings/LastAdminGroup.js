@@ -1,12 +1,5 @@
 import {useState} from 'react';
-import {
-  ActionRow,
-  InitialsAvatar,
-  ListRow,
-  RowGroup,
-  StatusIndicator,
-  TextAction,
-} from '../../components';
+import {ActionRow, InitialsAvatar, ListRow, RowGroup, StatusIndicator} from '../../components';
 import {DeleteOrganisationSheet} from './DeleteOrganisationSheet';
 import {HandoverSheet} from './HandoverSheet';
 
@@ -32,10 +25,13 @@ export function LastAdminGroup({tenant, decision, onDecide}) {
       <RowGroup>
         <ListRow
           title={tenant.name}
+          showsFullText
           subtitle={<StatusIndicator {...describeDecision(decision)} />}
           leading={<InitialsAvatar name={tenant.name} size={40} isSquare />}
-          trailing={decision && <TextAction label="Undo" onPress={() => onDecide(undefined)} />}
         />
+        {decision && (
+          <ActionRow label="Undo" icon="undo" isWrite={false} onPress={() => onDecide(undefined)} />
+        )}
         {!decision && (
           <ActionRow
             label="Hand over to a member"
