@@ -5,9 +5,21 @@ export async function blockApi(page, {apiUrl}) {
   return () => page.unroute(pattern);
 }
 
-/** The next request to `url` reaches the server, and its response never reaches the app. */
+/**
+ * The next request to `url` reaches the server, and its response never reaches the app. Neither does
+ * the response to a repeat with the same Idempotency-Key.
+ */
 export function dropNextResponse(page, url) {
-  return page.route(url, route => route.fetch().then(() => route.abort()), {times: 1});
+  let firstRequest;
+  const getKey = request => request.headers()['idempotency-key'];
+  return page.route(url, route => {
+    const request = route.request();
+    firstRequest ??= request;
+    const isRepeat = getKey(request) && getKey(request) === getKey(firstRequest);
+    return request === firstRequest || isRepeat
+      ? route.fetch().then(() => route.abort())
+      : route.fallback();
+  });
 }
 
 /** Fulfils a Playwright `route` with a problem of the API. */

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsOnline} from '../context/ServicesContext';
 import {useWriteBlockReason} from '../hooks/useWriteBlockReason';
 import {SPACING} from '../theme';
 import {ActionButton} from './ActionButton';
@@ -6,7 +7,8 @@ import {AppText} from './AppText';
 
 /**
  * An ActionButton that writes. It is disabled, and says why, on a read-only plan, offline when
- * `isOnlineOnly`, or with a `disabledReason` of the screen's own.
+ * `isOnlineOnly`, or with a `disabledReason` of the screen's own. A write that is already running
+ * stays enabled offline, because it is being repeated.
  */
 export function WriteButton({
   isOnlineOnly,
@@ -16,12 +18,17 @@ export function WriteButton({
   style,
   ...buttonProps
 }) {
-  const reason = useWriteBlockReason({isOnlineOnly, allowsExpiredPlan}) ?? disabledReason;
+  const {isLoading} = buttonProps;
+  const isOnline = useIsOnline();
+  const reason =
+    useWriteBlockReason({isOnlineOnly: isOnlineOnly && !isLoading, allowsExpiredPlan}) ??
+    disabledReason;
+  const note = reason ?? (isOnlineOnly && isLoading && !isOnline && 'Waiting for the connection…');
   return (
     <View style={[styles.container, style]}>
-      {Boolean(reason) && (
+      {Boolean(note) && (
         <AppText variant="detail" tone="secondary" style={styles.reason}>
-          {reason}
+          {note}
         </AppText>
       )}
       <ActionButton {...buttonProps} isDisabled={Boolean(reason || isDisabled)} />

@@ -15,22 +15,13 @@ function listWaitingUpdates({entries}) {
 /** Returns `updateProfile({label, path, body})`, which queues a PATCH of one of PROFILE_PATHS. */
 export function useProfileUpdate() {
   const {tenant} = useTenant();
-  const {profile, writeQueue} = useUserSession();
+  const {writeQueue} = useUserSession();
   return async function updateProfile({label, path, body}) {
     if (Object.keys(body).length === 0) {
       return {isQueued: false};
     }
     const request = {method: 'patch', path, body};
-    const outcome = await writeQueue.submitWrite({
-      tenantId: tenant.id,
-      label,
-      request,
-      effects: [],
-    });
-    if (!outcome.isQueued) {
-      await profile.refreshProfile();
-    }
-    return outcome;
+    return writeQueue.submitWrite({tenantId: tenant.id, label, request, effects: []});
   };
 }
 

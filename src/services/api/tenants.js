@@ -1,11 +1,16 @@
+import {useState} from 'react';
+import {v4 as generateUuid} from 'uuid';
 import {useTenant} from '../../context/TenantContext';
 import {useUserSession} from '../../context/UserSessionContext';
 import {DELETION_TIMEOUT_MS} from './createHttpClient';
 import {useOnlineWrite} from './hooks/useOnlineWrite';
 import {useResourceQuery} from './hooks/useResourceQuery';
 import {useProfileUpdate, useWaitingUpdates} from './profileWrites';
+import {repeatUntilAnswered} from './repeatUntilAnswered';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
+
+const MEMBERSHIP_ENDED_CODES = ['not_a_member', 'not_found'];
 
 /** @returns {{data?: Schemas['LocaleOptions']}} */
 export function useLocaleOptionsQuery() {
@@ -38,29 +43,41 @@ export function useTenantWrites() {
   const {api, profile} = useUserSession();
   const sendWrite = useOnlineWrite();
   const options = {changes: ['tenant']};
+  // One id for each form, so that a retry with edited values cannot create a second tenant.
+  const [newTenantId] = useState(() => generateUuid());
+
+  async function endMembership(request) {
+    await repeatUntilAnswered(({isRepeat}) =>
+      api.sendRequest({...request, method: 'delete'}).catch(error => {
+        // A membership that is gone on a repeat shows that the unanswered request arrived.
+        if (!isRepeat || !MEMBERSHIP_ENDED_CODES.includes(error.code)) {
+          throw error;
+        }
+      }),
+    );
+    await profile.requireFreshProfile();
+  }
+
   return {
     /**
      * @param {Schemas['TenantCreate']} body
      * @returns {Promise<Schemas['Tenant']>}
      */
     createTenant: body =>
-      sendWrite({method: 'post', path: '/tenants', tenantId: body.parentTenantId, body}, options),
+      sendWrite(
+        {
+          method: 'post',
+          path: '/tenants',
+          tenantId: body.parentTenantId,
+          body: {...body, id: newTenantId},
+        },
+        options,
+      ),
     /** @param {Schemas['TenantDelete']} body */
     deleteTenant: (tenantId, body) =>
-      api
-        .sendRequest({
-          method: 'delete',
-          path: '/tenant',
-          tenantId,
-          body,
-          timeoutMs: DELETION_TIMEOUT_MS,
-        })
-        .then(profile.refreshProfile),
+      endMembership({path: '/tenant', tenantId, body, timeoutMs: DELETION_TIMEOUT_MS}),
     /** @param {import('./schema').operations['leaveTenant']['parameters']['query']} [query] */
-    leaveTenant: (tenantId, query) =>
-      api
-        .sendRequest({method: 'delete', path: `/me/memberships/${tenantId}`, query})
-        .then(profile.refreshProfile),
+    leaveTenant: (tenantId, query) => endMembership({path: `/me/memberships/${tenantId}`, query}),
     /** @returns {Promise<Schemas['OwnMembership']>} */
     acceptInvite: invite =>
       sendWrite({method: 'post', path: `/invites/${invite.id}/accept`}, options),

@@ -1,4 +1,5 @@
 import {createStore} from '../../utils/createStore';
+import {repeatUntilAnswered} from '../api/repeatUntilAnswered';
 import {RequestError} from '../api/RequestError';
 
 const CREDENTIALS_KEY = 'credentials';
@@ -33,12 +34,13 @@ export function createAuthSession({httpClient, secureStorage, browserSignIn}) {
     if (!authorization) {
       return;
     }
-    const tokens = await httpClient.sendRequest({
-      method: 'post',
-      path: '/auth/session',
-      body: authorization,
-    });
-    const {user} = await httpClient.sendRequest({path: '/me', accessToken: tokens.accessToken});
+    // Repeated, because a failure from here on costs the user another visit to the browser.
+    const tokens = await repeatUntilAnswered(() =>
+      httpClient.sendRequest({method: 'post', path: '/auth/session', body: authorization}),
+    );
+    const {user} = await repeatUntilAnswered(() =>
+      httpClient.sendRequest({path: '/me', accessToken: tokens.accessToken}),
+    );
     const newCredentials = {...tokens, userId: user.id};
     await storeCredentials(newCredentials).catch(throwKeychainError);
     credentials = newCredentials;

@@ -50,6 +50,15 @@ describe('signing in', () => {
     expect(handleError).toHaveBeenCalledWith(expect.objectContaining({code: 'timeout'}));
   });
 
+  test.each(['post /auth/session', 'get /me'])('outlasts a network error on %s', async route => {
+    api.interceptRequests(route, failNetwork);
+    phone.signIn('ann');
+
+    await advanceTime(1000);
+
+    expect(getUserId()).toBe('ann');
+  });
+
   test('fails when the keychain cannot store the tokens', async () => {
     phone.secureStorage.writeSecret = failStorage;
 

@@ -1,5 +1,6 @@
 import {replaceEqualDeep} from '@tanstack/react-query';
 import {createStore} from '../../utils/createStore';
+import {repeatUntilAnswered} from '../api/repeatUntilAnswered';
 
 function findMembership(profile, tenantId) {
   return profile.memberships.find(membership => membership.tenantId === tenantId);
@@ -84,6 +85,30 @@ export function createProfileStore({api, readCache}) {
     return nextRefresh;
   }
 
+  /** As `refreshProfile`, but outlasts a short outage, and rejects when the profile stays outdated. */
+  function requireFreshProfile() {
+    return repeatUntilAnswered(async () => {
+      await refreshProfile();
+      const {error} = store.getState();
+      if (error) {
+        throw error;
+      }
+    });
+  }
+
+  /** Shows the answer to a queued PATCH of /me or /tenant, because the next refresh can fail. */
+  function confirmUpdate({tenantId, request: {path}}, result) {
+    const {profile, activeTenantId} = store.getState();
+    if (profile && path === '/me') {
+      saveState({...profile, user: result.user}, activeTenantId);
+    } else if (profile && path === '/tenant') {
+      const memberships = profile.memberships.map(membership =>
+        membership.tenantId === tenantId ? {...membership, tenant: result} : membership,
+      );
+      saveState({...profile, memberships}, activeTenantId);
+    }
+  }
+
   function selectTenant(tenantId) {
     const {profile} = store.getState();
     saveState({...profile, user: {...profile.user, lastTenantId: tenantId}}, tenantId);
@@ -91,5 +116,5 @@ export function createProfileStore({api, readCache}) {
     api.sendRequest({method: 'patch', path: '/me', body: {lastTenantId: tenantId}}).catch(() => {});
   }
 
-  return {store, restoreProfile, refreshProfile, selectTenant};
+  return {store, restoreProfile, refreshProfile, requireFreshProfile, confirmUpdate, selectTenant};
 }

@@ -35,7 +35,10 @@ export function createUserSession({
         idempotencyKey,
         onUploadProgress: request.file && onUploadProgress,
       }),
-    onEntrySent: (entry, result) => readCache.confirmWrite(entry, result),
+    onEntrySent(entry, result) {
+      profile.confirmUpdate(entry, result);
+      return readCache.confirmWrite(entry, result);
+    },
     onEntryRefused(entry, error, {wasAwaited}) {
       readCache.invalidateCollections(
         entry.tenantId,
@@ -58,6 +61,8 @@ export function createUserSession({
 
   /** Rejects when the queue cannot be read, because a new write must not overtake a stored one. */
   async function startSession() {
+    // Only a mounted client resumes its queries on reconnecting, and a tenant's provider mounts only its own.
+    readCache.getQueryClient(null).mount();
     await Promise.all([
       restoreActiveTenant(),
       writeQueue.startQueue(),
@@ -73,6 +78,7 @@ export function createUserSession({
   /** The queue stays stored for the same user, also after a forced sign-out. */
   async function stopSession({shouldClearCache}) {
     writeQueue.stopQueue();
+    readCache.getQueryClient(null).unmount();
     if (shouldClearCache) {
       await Promise.allSettled([readCache.closeAndClear(), fileStorage.deleteDownloads()]);
     }

@@ -2,6 +2,7 @@ import {useRef} from 'react';
 import {v4 as generateUuid} from 'uuid';
 import {useOptionalTenant} from '../../../context/TenantContext';
 import {useUserSession} from '../../../context/UserSessionContext';
+import {repeatUntilAnswered} from '../repeatUntilAnswered';
 import {useTenantApi} from './useTenantApi';
 
 /**
@@ -22,13 +23,13 @@ export function useOnlineWrite() {
         ? failedAttempt.current.idempotencyKey
         : generateUuid();
     failedAttempt.current = {requestText, idempotencyKey};
-    const result = await sendRequest({...request, idempotencyKey});
-    failedAttempt.current = null;
+    const result = await repeatUntilAnswered(() => sendRequest({...request, idempotencyKey}));
 
     readCache.invalidateCollections(tenantId, changes);
     if (changes.includes('tenant')) {
-      await profile.refreshProfile();
+      await profile.requireFreshProfile();
     }
+    failedAttempt.current = null;
     return result;
   };
 }
