@@ -63,13 +63,15 @@ describe('a detail screen', () => {
     await expectSavedRecord(path, record, {dueDate: null});
   });
 
-  test('unassigns a task', async () => {
+  test('unassigns a task, which its row then says', async () => {
     const task = await openRecord('TaskDetail', '/tasks', ({assigneeId}) => assigneeId);
 
     await pressButton(/^Assignee/);
     await selectOption('Unassigned');
 
     await expectSavedRecord('/tasks', task, {assigneeId: null});
+    await openScreen('ModuleResults', {module: 'tasks', search: task.title});
+    expect(screen.getByRole('button', {name: /Unassigned/})).toBeTruthy();
   });
 
   test('adds a member to a project', async () => {

@@ -83,7 +83,7 @@ export function LeadOverview({lead}) {
       {openSheet === 'note' && <LeadNoteSheet lead={lead} onClose={closeSheet} />}
       {openSheet === 'followUp' && (
         <RescheduleSheet
-          title="Follow up"
+          title="Follow-up"
           subtitle={lead.name}
           date={lead.followUpDate}
           removeLabel="No follow-up"

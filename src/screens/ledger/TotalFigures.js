@@ -5,7 +5,7 @@ import {useMonthlyTotalsQuery} from '../../services/api/ledger';
 import {formatAmount} from '../../utils/amounts';
 
 /** The screen width that each character of the longest amount needs for three figures to fit side by side. */
-const WIDTH_PER_CHARACTER = 29;
+const WIDTH_PER_CHARACTER = 30;
 
 /** The sums of the entries that match `filters`. Selecting Net selects the kind null. */
 export function TotalFigures({filters, onSelectKind}) {

@@ -1,12 +1,5 @@
 import {useForm, useWatch} from 'react-hook-form';
-import {
-  ActionButton,
-  ActionRow,
-  BottomSheet,
-  DateField,
-  RowGroup,
-  ValueRow,
-} from '../../components';
+import {ActionButton, AppText, BottomSheet, DateField, ListRow, RowGroup} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {formatCalendarDate, shiftDate} from '../../utils/dates';
 
@@ -15,8 +8,8 @@ const DAY_OFFSETS = {Today: 0, Tomorrow: 1, 'In a week': 7};
 /** Changes a due or follow-up `date`, then closes. `onChange` receives another date, or null. */
 export function RescheduleSheet({title, subtitle, date, removeLabel, onChange, onClose}) {
   const {today} = useTenant();
-  const form = useForm({defaultValues: {otherDate: null}});
-  const otherDate = useWatch({control: form.control, name: 'otherDate'});
+  const form = useForm({defaultValues: {date}});
+  const pickedDate = useWatch({control: form.control, name: 'date'});
 
   function selectDate(newDate) {
     onClose();
@@ -28,29 +21,30 @@ export function RescheduleSheet({title, subtitle, date, removeLabel, onChange, o
   function renderShortcut([label, dayOffset]) {
     const newDate = shiftDate(today, dayOffset);
     return (
-      <ValueRow
+      <ListRow
         key={label}
-        label={label}
-        value={formatCalendarDate(newDate, 'EEE d MMM')}
+        title={label}
+        trailing={<AppText tone="secondary">{formatCalendarDate(newDate, 'EEE d MMM')}</AppText>}
+        hasChevron={false}
         onPress={() => selectDate(newDate)}
       />
     );
   }
 
   // The iOS calendar reports a date as it opens and as its months turn, so that date waits for Save.
-  const saveButton = otherDate && (
-    <ActionButton label="Save date" onPress={() => selectDate(otherDate)} />
+  const saveButton = pickedDate !== date && (
+    <ActionButton label="Save date" onPress={() => selectDate(pickedDate)} />
   );
 
   return (
     <BottomSheet title={title} subtitle={subtitle} footer={saveButton} onClose={onClose}>
+      <DateField form={form} name="date" label="Date" placeholder="Choose a date" />
       <RowGroup>
         {Object.entries(DAY_OFFSETS).map(renderShortcut)}
         {Boolean(date) && (
-          <ActionRow label={removeLabel} icon="close" onPress={() => selectDate(null)} />
+          <ListRow title={removeLabel} hasChevron={false} onPress={() => selectDate(null)} />
         )}
       </RowGroup>
-      <DateField form={form} name="otherDate" label="Another date" placeholder="Choose a date" />
     </BottomSheet>
   );
 }
