@@ -208,3 +208,14 @@ test('filters by department and status together', async ({backend, openApp}) => 
 
   await expect(findText(page, /^(Ben Adler|Cara Diaz|Dan Walsh)$/)).toHaveText(['Ben Adler']);
 });
+
+test('opens the own record in place of a list for scope "own"', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  const member = await backend.createMember(admin, {permissions: {employees: ['view']}});
+  await createEmployee(admin, {email: member.email});
+  const page = await openApp(member.email);
+
+  await openModule(page, 'Employees');
+
+  await expect(findText(page, '6 Jan 2025')).toBeVisible();
+});

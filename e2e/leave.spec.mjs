@@ -26,6 +26,9 @@ function findAnnualBalance(page) {
 
 test('6. Leave approval', async ({backend, openApp}) => {
   const {admin, member} = await createTenantWithEmployee(backend);
+  await readBody(
+    admin.post('/employees', {fullName: 'Ann Cole', email: admin.email, hireDate: '2025-01-06'}),
+  );
   const [phone, approverPhone] = [
     await openApp(member.email, {time: TIME}),
     await openApp(admin.email, {time: TIME}),
@@ -35,6 +38,7 @@ test('6. Leave approval', async ({backend, openApp}) => {
   await expect(findText(phone, '10 → 5 days')).toBeVisible();
   await tapButton(phone, 'Send request');
 
+  await expect(findRow(approverPhone, 'Pending leave')).toHaveText('1Pending leave');
   await openModule(approverPhone, 'Leave');
   await findRow(approverPhone, 'Ben Lee').click();
   await tapButton(approverPhone, 'Approve');

@@ -102,7 +102,10 @@ test('explains a refused finalisation, and recalculates with the edits kept', as
   await expect(findRow(page, 'Rita Silva')).toContainText('$4,150.50');
 });
 
-test('does not finalise a run that pays nobody, and shows why', async ({backend, openApp}) => {
+test('does not finalise a run that pays nobody, and leads to the missing salary', async ({
+  backend,
+  openApp,
+}) => {
   const admin = await backend.createTenant();
   await createEmployee(admin, {baseSalary: null});
   await readBody(admin.post('/payroll', FEBRUARY));
@@ -113,6 +116,8 @@ test('does not finalise a run that pays nobody, and shows why', async ({backend,
 
   await expect(findRow(page, 'Rita Silva')).toContainText('No base salary is set');
   await expect(findButton(page, 'Finalise')).toBeDisabled();
+  await findRow(page, 'Rita Silva').click();
+  await expect(findSheet(page)).toContainText('Edit pay');
 });
 
 test('stops offering to cancel a finalisation whose response was lost', async ({

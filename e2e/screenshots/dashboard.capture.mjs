@@ -13,7 +13,7 @@ import {
 
 const WORKING_TIME = new Date(nextMonday(new Date()).setUTCHours(8, 52)).toISOString();
 
-for (const login of ['admin', 'employee', 'accountant']) {
+for (const login of ['admin', 'hrManager', 'employee', 'accountant']) {
   test(`dashboard and browse of the ${login}`, async ({openApp}) => {
     const page = await openApp(TEST_LOGINS[login].email, {time: WORKING_TIME});
     await expect(findText(page, /^Good /)).toBeVisible();

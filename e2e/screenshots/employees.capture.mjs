@@ -63,6 +63,16 @@ test('a line manager', async ({openApp}) => {
   await captureScreen(page, 'employees-detail-manager');
 });
 
+test('somebody who works their notice', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  const dates = {hireDate: '2025-01-06', terminationDate: '2026-02-27'};
+  await readBody(admin.post('/employees', {fullName: 'Dan Walsh', ...dates}));
+  const page = await openApp(admin.email, {time: '2026-02-03T10:00:00Z'});
+  await openEmployee(page, 'Dan Walsh');
+  await tapButton(page, 'Withdraw termination');
+  await captureScreen(page, 'employees-withdrawal');
+});
+
 test('empty, long text, waiting and read-only', async ({backend, openApp}) => {
   const admin = await backend.createTenant();
   const page = await openApp(admin.email);

@@ -57,6 +57,7 @@ const MEMBERSHIP = {
     name: 'Acme',
     planStatus: 'active',
     lateThreshold: '09:15',
+    workWeek: [1, 2, 3, 4, 5],
     createdAt: '2025-01-01T00:00:00Z',
     utcOffsets: [{from: '2026-01-01T00:00:00Z', minutes: 0}],
   },
@@ -88,7 +89,7 @@ function createApi(dashboard) {
   answerRoute('get /me', () => ({user, memberships: [MEMBERSHIP], invites: []}));
   answerRoute('get /dashboard', () => dashboard);
   answerRoute('get /tasks', handle => handle().data);
-  answerRoute('get /attendance/history', () => ({items: []}));
+  answerRoute('get /attendance/history', () => ({days: []}));
   for (const path of ['members', 'employees', 'projects', 'accounts']) {
     answerRoute(`get /directory/${path}`, () => ({items: [], nextCursor: null}));
   }
@@ -102,7 +103,7 @@ export async function createTenantApp() {
   jest.useFakeTimers({now: new Date('2026-02-02T08:00:00Z')});
   const dashboard = {
     populatedTables: ['tasks'],
-    attendance: {ownRecords: []},
+    attendance: {ownRecords: [], ownDays: [], rosterCounts: null},
     tasks: {openCount: 3, nextTasks: [buildTask('next')]},
   };
   const api = createApi(dashboard);

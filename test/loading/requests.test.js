@@ -115,6 +115,17 @@ describe('offline', () => {
     expect(screen.getByText('Task next')).toBeTruthy();
   });
 
+  test('names a holiday on the day after the last response', async () => {
+    app.dashboard.attendance.ownDays = [
+      {date: '2026-02-03', status: 'dayOff', leaveDays: 0, holidayName: 'Founding Day'},
+    ];
+    await startConnected();
+
+    await restartApp({isOnline: false, afterMs: 24 * HOUR_MS});
+
+    expect(screen.getByText('Founding Day')).toBeTruthy();
+  });
+
   test("offers a check-in after midnight, although yesterday's record is open", async () => {
     app.dashboard.attendance.ownRecords = [
       {id: 'open', employeeId: 'employee', date: '2026-02-02', checkIn: '2026-02-02T07:30:00Z'},

@@ -195,6 +195,14 @@ describe('the list of records', () => {
   });
 });
 
+test('counts 08:00:40 to 17:00:00 as nine hours worked', async () => {
+  const {employee} = await createAttendanceTenant();
+
+  await createAttendanceRecord(employee, '2026-02-03T08:00:40Z', '2026-02-03T17:00:00Z');
+
+  expect((await readBody(employee.get('/attendance/history'))).workedMinutes).toBe(540);
+});
+
 describe('summarizeAttendance', () => {
   function summarizeAs(client) {
     return runTransaction(server.dependencies.pool, async transaction => {

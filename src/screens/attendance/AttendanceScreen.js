@@ -10,7 +10,7 @@ const VIEW_OPTIONS = [
   {value: 'team', label: 'Team'},
 ];
 
-/** `route.params.view` chooses the first view. */
+/** `route.params.view` chooses the first view, and `route.params.status` the roster's first filter. */
 export function AttendanceScreen({route}) {
   const {employeeId, getScope} = useTenant();
   const [view, setView] = useState(route.params?.view ?? (employeeId ? 'own' : 'team'));
@@ -18,7 +18,7 @@ export function AttendanceScreen({route}) {
   const tabs = hasTeam && <SegmentedTabs options={VIEW_OPTIONS} value={view} onChange={setView} />;
 
   if (hasTeam && view === 'team') {
-    return <RosterPage tabs={tabs} />;
+    return <RosterPage tabs={tabs} initialStatus={route.params?.status} />;
   }
   if (!employeeId) {
     return (

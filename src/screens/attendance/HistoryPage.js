@@ -42,12 +42,7 @@ export function HistoryPage({employeeId, employeeName, tabs, children}) {
   const days = history.data?.filter(day => day.status !== 'dayOff' || day.holidayName);
   const openDay = history.data?.find(day => day.id === openDayId);
   const workedMinutes = days?.reduce((total, day) => total + day.workedMinutes, 0);
-  const figures = listStatusFigures(days && countStatuses(days), [
-    'present',
-    'late',
-    'absent',
-    'onLeave',
-  ]);
+  const figures = listStatusFigures(days && countStatuses(days));
 
   const renderRow = day => (
     <ListRow

@@ -23,12 +23,10 @@ import {describeDayMarkers, describeDayTimes, listStatusFigures} from './describ
 const getSectionTitle = day => DAY_STATUSES[day.status].section;
 
 function RosterSummary({roster, status, onChangeStatus}) {
-  const figures = listStatusFigures(roster?.counts, ['present', 'late', 'absent', 'onLeave']).map(
-    figure => ({
-      ...figure,
-      onPress: () => onChangeStatus(figure.status === status ? null : figure.status),
-    }),
-  );
+  const figures = listStatusFigures(roster?.counts).map(figure => ({
+    ...figure,
+    onPress: () => onChangeStatus(figure.status === status ? null : figure.status),
+  }));
   return (
     <>
       <FigureStrip figures={figures} />
@@ -57,11 +55,11 @@ function RosterSummary({roster, status, onChangeStatus}) {
 }
 
 /** Everybody in the member's scope on one day. */
-export function RosterPage({tabs}) {
+export function RosterPage({tabs, initialStatus = null}) {
   const navigation = useNavigation();
   const {tenant, today} = useTenant();
   const [pastDate, setPastDate] = useState(null);
-  const [status, setStatus] = useState(null);
+  const [status, setStatus] = useState(initialStatus);
   const [search, setSearch] = useState(null);
   const [openDayId, setOpenDayId] = useState(null);
   const date = pastDate ?? today;

@@ -28,7 +28,7 @@ function CheckInCard() {
   if (status === 'loading') {
     return <SkeletonRows rowCount={1} />;
   }
-  const {icon, tone, title, detail, badges} = describeToday({
+  const {icon, tone, title, detail, badges, isCheckInExpected} = describeToday({
     status,
     records,
     openRecord,
@@ -49,7 +49,7 @@ function CheckInCard() {
         </View>
         <ActionButton
           label={openRecord ? 'Check out' : 'Check in'}
-          variant={records.length === 0 ? 'primary' : 'secondary'}
+          variant={isCheckInExpected ? 'primary' : 'secondary'}
           isCompact
           isDisabled={Boolean(blockReason)}
           isLoading={isRecording}

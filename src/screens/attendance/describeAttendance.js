@@ -44,8 +44,8 @@ export function formatCoordinates(latitude, longitude) {
 }
 
 /** `counts` holds the number of days with each status. */
-export function listStatusFigures(counts, statuses) {
-  return statuses.map(status => ({
+export function listStatusFigures(counts) {
+  return ['present', 'late', 'absent', 'onLeave'].map(status => ({
     status,
     label: DAY_STATUSES[status].label,
     value: counts?.[status],

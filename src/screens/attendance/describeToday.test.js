@@ -22,3 +22,13 @@ test.each([
     expectedDetail,
   );
 });
+
+test.each([
+  [{status: 'dayOff', holidayName: 'Founding Day'}, 'Day off'],
+  [{status: 'onLeave', leaveDays: 1}, 'Day off'],
+  [{status: 'onLeave', leaveDays: 0.5}, 'Not checked in'],
+])('gives the day %j the title "%s"', (day, expectedTitle) => {
+  const now = '2026-02-02T08:00:00Z';
+
+  expect(describeToday({status: 'ready', records: [], day, tenant, now}).title).toBe(expectedTitle);
+});

@@ -21,8 +21,9 @@ import {LeaveSection} from './LeaveSection';
 import {PaySection} from './PaySection';
 import {ProfileSection} from './ProfileSection';
 
+/** With `route.params.isEditingPay` it opens on the pay form. */
 export function EmployeeDetailScreen({route}) {
-  const {id} = route.params;
+  const {id, isEditingPay} = route.params;
   const tenantContext = useTenant();
   const {hasPermission, today} = tenantContext;
   const query = useEmployeeQuery(id);
@@ -66,7 +67,7 @@ export function EmployeeDetailScreen({route}) {
         {hasAccess('documents:view') && <DocumentsSection employee={employee} />}
         <LeaveSection employee={employee} />
         {isOnServer && hasAccess('attendance:view') && <AttendanceSection employee={employee} />}
-        <PaySection employee={employee} />
+        <PaySection employee={employee} isInitiallyEditing={isEditingPay} />
         {isOnServer && <HeldAssets employeeId={id} />}
         <EmploymentActions employee={employee} />
       </ScrollBody>

@@ -16,13 +16,14 @@ import {useTenant} from '../../context/TenantContext';
 import {useDepartmentsQuery, useEmployeesQuery} from '../../services/api/employees';
 import {hasActiveFilter} from '../../utils/blankValues';
 import {listOptions} from '../../utils/options';
+import {EmployeeDetailScreen} from './EmployeeDetailScreen';
 import {EmployeeRow} from './EmployeeRow';
 
 const STATUS_FILTER_OPTIONS = [{value: null, label: 'All'}, ...listOptions(EMPLOYEE_STATUSES)];
 
 const renderEmployeeRow = employee => <EmployeeRow employee={employee} />;
 
-export function EmployeeListScreen({navigation}) {
+function EmployeeListPage({navigation}) {
   const {employeeId, getScope, hasPermission} = useTenant();
   const [status, setStatus] = useState(null);
   const [search, setSearch] = useState('');
@@ -101,5 +102,15 @@ export function EmployeeListScreen({navigation}) {
         }}
       />
     </Page>
+  );
+}
+
+/** Scope "own" reaches one record, which opens in place of a list. */
+export function EmployeeListScreen({navigation}) {
+  const {employeeId, getScope} = useTenant();
+  return employeeId && getScope('employees') === 'own' ? (
+    <EmployeeDetailScreen route={{params: {id: employeeId}}} />
+  ) : (
+    <EmployeeListPage navigation={navigation} />
   );
 }

@@ -29,10 +29,10 @@ function PaySheet({employee, onClose}) {
 }
 
 /** The pay fields are absent for a member who may not see them, and in a stored record. */
-export function PaySection({employee}) {
+export function PaySection({employee, isInitiallyEditing = false}) {
   const tenantContext = useTenant();
   const {tenant, isReadOnly} = tenantContext;
-  const [isEditing, setIsEditing] = useState(false);
+  const [isEditing, setIsEditing] = useState(isInitiallyEditing);
   if (employee.baseSalary === undefined) {
     return null;
   }
@@ -62,7 +62,7 @@ export function PaySection({employee}) {
         <ValueRow label="Allowance" value={formatPay(employee.recurringAllowance)} />
         <ValueRow label="Deduction" value={formatPay(employee.recurringDeduction)} />
       </RowGroup>
-      {isEditing && <PaySheet employee={employee} onClose={() => setIsEditing(false)} />}
+      {isEditing && canEdit && <PaySheet employee={employee} onClose={() => setIsEditing(false)} />}
     </>
   );
 }

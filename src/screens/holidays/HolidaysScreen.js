@@ -14,6 +14,7 @@ import {formatCalendarDate} from '../../utils/dates';
 import {formatCount, joinDetails} from '../../utils/text';
 import {isInWorkWeek} from '../../utils/workingDates';
 import {HolidaySheet} from './HolidaySheet';
+import {listYearHolidays} from './listYearHolidays';
 
 const getYear = date => Number(date.slice(0, 4));
 
@@ -22,7 +23,7 @@ export function HolidaysScreen() {
   const [year, setYear] = useState(getYear(today));
   const [editing, setEditing] = useState(null);
   const list = useHolidaysQuery();
-  const holidays = list.data?.filter(holiday => getYear(holiday.date) === year);
+  const holidays = list.data && listYearHolidays(list.data, year, today);
   const canEdit = hasPermission('tenant:edit');
 
   function showSavedHoliday(date) {

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {InitialsAvatar, ListRow, Page, RecordList, SearchInput} from '../../components';
 import {useLeaveBalancesQuery} from '../../services/api/leaveBalances';
-import {formatDayCount, formatSignedNumber} from '../../utils/dayCounts';
+import {formatDayCount} from '../../utils/dayCounts';
 import {joinDetails} from '../../utils/text';
 
 export function LeaveBalanceListScreen({navigation}) {
@@ -13,7 +13,7 @@ export function LeaveBalanceListScreen({navigation}) {
       leading={<InitialsAvatar name={employeeName} />}
       title={employeeName}
       subtitle={joinDetails(
-        `${formatSignedNumber(balance.sick)} sick`,
+        `Sick: ${formatDayCount(balance.sick)}`,
         pendingDays.annual > 0 && `${pendingDays.annual} annual pending`,
       )}
       trailing={formatDayCount(balance.annual)}

@@ -13,6 +13,7 @@ import {
 import {LEAVE_STATUSES, LEAVE_TYPES} from '../../config/leave';
 import {useTenant} from '../../context/TenantContext';
 import {useListFilters} from '../../hooks/useListFilters';
+import {useDashboardFigures} from '../../services/api/dashboard';
 import {useLeaveRequestsQuery, useLeaveSummaryQuery} from '../../services/api/leave';
 import {isUpcoming} from '../../services/api/leaveOrder';
 import {formatCalendarDate} from '../../utils/dates';
@@ -104,8 +105,10 @@ function LeaveTabs({navigation, initialView}) {
     canApprove && {value: 'approvals', label: joinDetails('Approvals', queueLength)},
     hasTeam && {value: 'all', label: getScope('leave') === 'all' ? 'Everyone' : 'Team'},
   ].filter(Boolean);
+  // The count that Browse shows as "to approve", which is known before the queue has loaded.
+  const hasWaitingRequests = useDashboardFigures().data?.leave?.awaitingDecisionCount > 0;
   const [chosenView, setChosenView] = useState(
-    initialView ?? (employeeId ? 'own' : options[1]?.value),
+    initialView ?? (employeeId && !hasWaitingRequests ? 'own' : options[1]?.value),
   );
   const view = options.some(option => option.value === chosenView) ? chosenView : 'own';
   const tabs = options.length > 1 && (

@@ -84,9 +84,10 @@ function OwnPayslipList({onOpenPayslip}) {
   );
 }
 
-export function PayrollScreen({navigation}) {
+/** `route.params.view` is "runs" or "own". */
+export function PayrollScreen({navigation, route}) {
   const {employeeId, getScope, hasPermission} = useTenant();
-  const [selectedView, setSelectedView] = useState('runs');
+  const [selectedView, setSelectedView] = useState(route.params?.view ?? 'runs');
   const [isCreating, setIsCreating] = useState(false);
   const canViewRuns = getScope('payroll') === 'all';
   const canCreate = hasPermission('payroll:create');

@@ -28,7 +28,11 @@ export function RunOmissionList({run, search, header}) {
           leading={<InitialsAvatar name={employeeName} />}
           onPress={
             canOpenEmployee
-              ? () => navigation.navigate('EmployeeDetail', {id: employeeId})
+              ? () =>
+                  navigation.navigate('EmployeeDetail', {
+                    id: employeeId,
+                    isEditingPay: reason === 'noSalary' && run.status === 'draft',
+                  })
               : undefined
           }
         />

@@ -13,7 +13,7 @@ export function describeOutdatedRun({outdatedCount, outdatedEmployees}) {
 }
 
 export function describePendingLeave({pendingUnpaidLeaveCount}) {
-  return `${formatCount(pendingUnpaidLeaveCount, 'request')} for unpaid leave in this period can't be approved once the run is finalised.`;
+  return `Decide ${formatCount(pendingUnpaidLeaveCount, 'pending request')} for unpaid leave first. It can't be approved after finalising.`;
 }
 
 export function describeMissingSalaries({noSalaryCount}) {

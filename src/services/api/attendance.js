@@ -54,7 +54,7 @@ export function useOwnRecordsTodayQuery() {
       compareRecords: compareByCheckIn,
     },
   );
-  const day = data?.attendance?.ownDays?.find(({date}) => date === today);
+  const day = data?.attendance?.ownDays.find(({date}) => date === today);
   return {status: records.length > 0 ? 'ready' : status, records, day};
 }
 

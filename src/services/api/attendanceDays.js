@@ -6,16 +6,21 @@ import {applyEffectsToList} from '../offline/applyEffects';
 
 export const compareByCheckIn = compareBy(record => Date.parse(record.checkIn));
 
-/** `records` are earliest first. An open record counts up to `now`, if given, and an overlap counts once. */
+const getEpochMinute = instant => Math.floor(new Date(instant) / MINUTE_MS);
+
+/**
+ * `records` are earliest first. An open record counts up to `now`, if given, and an overlap counts once.
+ * Seconds are dropped, so that the result agrees with the times on screen.
+ */
 export function countWorkedMinutes(records, now) {
-  let workedMs = 0;
+  let minuteCount = 0;
   let coveredUntil = -Infinity;
   for (const {checkIn, checkOut} of records) {
-    const endTime = new Date(checkOut ?? now ?? checkIn).getTime();
-    workedMs += Math.max(0, endTime - Math.max(Date.parse(checkIn), coveredUntil));
-    coveredUntil = Math.max(coveredUntil, endTime);
+    const endMinute = getEpochMinute(checkOut ?? now ?? checkIn);
+    minuteCount += Math.max(0, endMinute - Math.max(getEpochMinute(checkIn), coveredUntil));
+    coveredUntil = Math.max(coveredUntil, endMinute);
   }
-  return Math.floor(workedMs / MINUTE_MS);
+  return minuteCount;
 }
 
 function predictStatus({date, records, leaveDays, holidayName}, {tenant, today}) {

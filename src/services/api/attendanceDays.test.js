@@ -36,3 +36,9 @@ test('counts an open record up to now, after the completed ones', () => {
 
   expect(countWorkedMinutes(records, new Date('2026-02-03T13:30:00Z'))).toBe(210);
 });
+
+test('counts 08:00:40 to 17:00:00 as nine hours', () => {
+  const record = {checkIn: '2026-02-03T08:00:40Z', checkOut: '2026-02-03T17:00:00Z'};
+
+  expect(countWorkedMinutes([record])).toBe(540);
+});

@@ -91,13 +91,19 @@ export function assertValidHistoryRange(from, to) {
   }
 }
 
-/** `records` are ordered by `checkIn`. Time that two records cover counts once. */
+const getEpochMinute = instant => Math.floor(instant / millisecondsInMinute);
+
+/**
+ * `records` are ordered by `checkIn`. Time that two records cover counts once.
+ * Seconds are dropped, so that the result agrees with the times that users see.
+ */
 export function calculateWorkedMinutes(records) {
-  let workedMs = 0;
+  let minuteCount = 0;
   let coveredUntil = -Infinity;
   for (const {checkIn, checkOut} of records.filter(record => record.checkOut)) {
-    workedMs += Math.max(0, checkOut - Math.max(checkIn, coveredUntil));
-    coveredUntil = Math.max(coveredUntil, checkOut);
+    const endMinute = getEpochMinute(checkOut);
+    minuteCount += Math.max(0, endMinute - Math.max(getEpochMinute(checkIn), coveredUntil));
+    coveredUntil = Math.max(coveredUntil, endMinute);
   }
-  return Math.floor(workedMs / millisecondsInMinute);
+  return minuteCount;
 }
