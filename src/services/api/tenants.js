@@ -10,8 +10,6 @@ import {repeatUntilAnswered} from './repeatUntilAnswered';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-const MEMBERSHIP_ENDED_CODES = ['not_a_member', 'not_found'];
-
 /** @returns {{data?: Schemas['LocaleOptions']}} */
 export function useLocaleOptionsQuery() {
   return useResourceQuery({path: '/locale-options', isUserLevel: true});
@@ -47,14 +45,9 @@ export function useTenantWrites() {
   const [newTenantId] = useState(() => generateUuid());
 
   async function endMembership(request) {
-    await repeatUntilAnswered(({isRepeat}) =>
-      api.sendRequest({...request, method: 'delete'}).catch(error => {
-        // A membership that is gone on a repeat shows that the unanswered request arrived.
-        if (!isRepeat || !MEMBERSHIP_ENDED_CODES.includes(error.code)) {
-          throw error;
-        }
-      }),
-    );
+    await repeatUntilAnswered(() => api.sendRequest({...request, method: 'delete'}), {
+      deliveredCodes: ['not_a_member', 'not_found'],
+    });
     await profile.requireFreshProfile();
   }
 

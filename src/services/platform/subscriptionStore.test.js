@@ -19,3 +19,16 @@ test('places an order for a purchase', async () => {
     body: {plan: 'pro'},
   });
 });
+
+test('counts an order as placed when its repeat finds it pending', async () => {
+  jest.useFakeTimers();
+  const sendRequest = jest
+    .fn()
+    .mockRejectedValueOnce({code: 'network_error'})
+    .mockRejectedValueOnce({code: 'order_pending'});
+
+  const outcome = createSubscriptionStore({sendRequest}).purchase('pro');
+  await jest.runAllTimersAsync();
+
+  expect(await outcome).toBe('ordered');
+});

@@ -1,3 +1,5 @@
+import {repeatUntilAnswered} from '../api/repeatUntilAnswered';
+
 /**
  * @typedef {import('../api/schema').components['schemas']['Subscription']} Subscription
  *
@@ -17,7 +19,8 @@ export function createApiSubscriptionStore({sendRequest, canPurchase}) {
   const getStatus = () => sendRequest({path: '/subscription'});
 
   async function purchase(plan) {
-    await sendRequest({method: 'post', path: '/subscription/orders', body: {plan}});
+    const request = {method: 'post', path: '/subscription/orders', body: {plan}};
+    await repeatUntilAnswered(() => sendRequest(request), {deliveredCodes: ['order_pending']});
     return 'ordered';
   }
 
