@@ -90,7 +90,8 @@ export function useSearchQuery(search) {
   const queries = hasLedger ? [query, ledgerQuery] : [query];
   const unansweredQuery = queries.find(({data}) => !data);
   if (isOnline && unansweredQuery) {
-    return {...unansweredQuery, isFromCache: false};
+    const refetch = () => Promise.all(queries.map(state => state.refetch()));
+    return {...unansweredQuery, refetch, isFromCache: false};
   }
   const groups = modules.map(isOnline ? getServerGroup : findCachedGroup);
   return {
