@@ -85,7 +85,9 @@ function UploadForm({employeeId, employeeName: initialEmployeeName, onSaved}) {
           name="employeeId"
           label="Employee"
           Sheet={EmployeeSheet}
-          initialText={employeeName}
+          initialText={
+            employeeName ?? (employeeId && employeeId === ownEmployeeId ? 'Me' : undefined)
+          }
           onSelect={option => setEmployeeName(option.label)}
           isRequired
         />

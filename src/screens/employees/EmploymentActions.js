@@ -15,7 +15,6 @@ export function EmploymentActions({employee}) {
   const closeSheet = () => setOpenSheet(null);
   const isTerminated = employee.status === 'terminated';
   const isLeaving = !isTerminated && Boolean(employee.terminationDate);
-  const reinstateLabel = isLeaving ? 'Withdraw termination' : 'Reinstate';
 
   async function confirmReinstatement() {
     notifyWriteOutcome(
@@ -42,7 +41,7 @@ export function EmploymentActions({employee}) {
         )}
         {canEdit && Boolean(employee.terminationDate) && (
           <ActionRow
-            label={reinstateLabel}
+            label={isLeaving ? 'Withdraw termination' : 'Reinstate'}
             icon="account-reactivate-outline"
             onPress={() => setOpenSheet('reinstate')}
           />
@@ -60,9 +59,9 @@ export function EmploymentActions({employee}) {
       {openSheet === 'terminate' && <TerminateSheet employee={employee} onClose={closeSheet} />}
       {openSheet === 'reinstate' && (
         <ConfirmSheet
-          title={`${isLeaving ? 'Keep' : 'Reinstate'} ${employee.fullName}?`}
+          title={isLeaving ? 'Withdraw the termination?' : `Reinstate ${employee.fullName}?`}
           message="Their last day is cleared, so attendance and pay continue without a break. A deactivated membership stays deactivated."
-          confirmLabel={reinstateLabel}
+          confirmLabel={isLeaving ? 'Withdraw' : 'Reinstate'}
           isDestructive={false}
           onConfirm={confirmReinstatement}
           onClose={closeSheet}
