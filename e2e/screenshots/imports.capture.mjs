@@ -1,6 +1,7 @@
 import {captureScreen} from '../support/captureScreen.mjs';
 import {
   expect,
+  fillField,
   findRow,
   findText,
   openModule,
@@ -77,4 +78,26 @@ test('a refused file, problems and offline', async ({backend, openApp}) => {
   await page.context().setOffline(true);
   await expect(findText(page, 'You need to be online for this.')).toBeVisible();
   await captureScreen(page, 'import-offline');
+});
+
+test('a bank statement', async ({backend, openApp}) => {
+  const admin = await backend.createTenant();
+  const page = await openApp(admin.email);
+  await openImport(page, 'Accounting');
+  await chooseSpreadsheet(page, 'statement.csv', [
+    'Date,Description,Amount,Balance',
+    '13/03/2026,CARD 2231,-18.40,81.60',
+    '16/03/2026,INVOICE 15,2400.00,2481.60',
+  ]);
+  await findRow(page, /^Account/).click();
+  await fillField(page, 'Account', 'Bank');
+  await captureScreen(page, 'import-default-sheet');
+  await tapButton(page, 'Use for every row');
+  await captureScreen(page, 'import-statement');
+  await findRow(page, /^Category/).click();
+  await fillField(page, 'Category', 'To sort');
+  await tapButton(page, 'Use for every row');
+  await tapButton(page, 'Continue');
+  await tapButton(page, 'Import 2 entries');
+  await expect(findText(page, '2 entries imported')).toBeVisible();
 });

@@ -31,6 +31,7 @@ export const IMPORTABLE_COLLECTIONS = {
     plural: 'entries',
     requiredColumns: 'Date, Type, Amount, Account, Category',
     optionalColumns: 'Memo',
+    columnsNote: 'A bank statement works too, with signed amounts or money in and out.',
   },
 };
 

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {AppText, ChoiceSheet, ListRow, RowGroup, ScrollBody, WriteButton} from '../../components';
 import {formatCount, joinDetails} from '../../utils/text';
+import {DefaultValueGroup} from './DefaultValueGroup';
 import {StepHeading, StepPage} from './StepPage';
 
 const SKIP_OPTION = {value: null, label: "Don't import"};
@@ -9,13 +10,15 @@ function getColumnTitle({heading}, index) {
   return heading || `Column ${index + 1}`;
 }
 
-function findMappingProblem(fields, mapping) {
+function findMappingProblem(fields, {mapping, defaults}) {
   const missingFields = fields.filter(
-    ({field, isRequired}) => isRequired && !mapping.includes(field),
+    ({field, isRequired}) => isRequired && !mapping.includes(field) && !defaults[field],
   );
   if (missingFields.length > 0) {
     const labels = missingFields.map(field => field.label).join(', ');
-    return `Still needed: ${labels}. Match a column, or add one to your file and choose it again.`;
+    return missingFields.every(field => field.acceptsDefault)
+      ? `Fill in ${labels} under “Same for every row”.`
+      : `Still needed: ${labels}. Match a column, or add one to your file and choose it again.`;
   }
   const refusedField = fields.find(
     ({field, isPermitted}) => !isPermitted && mapping.includes(field),
@@ -42,7 +45,7 @@ export function ColumnsStep({flow}) {
   function mapOpenColumn({value}) {
     const mapping = options.mapping.map(field => (field === value ? null : field));
     mapping[openIndex] = value;
-    flow.changeOptions({mapping});
+    flow.changeOptions({mapping, defaults: {...options.defaults, [value]: undefined}});
   }
 
   function renderColumn(column, index) {
@@ -73,7 +76,7 @@ export function ColumnsStep({flow}) {
         <WriteButton
           label="Continue"
           isOnlineOnly
-          disabledReason={findMappingProblem(result.fields, options.mapping)}
+          disabledReason={findMappingProblem(result.fields, options)}
           isLoading={flow.isBusy}
           onPress={flow.reviewFile}
         />
@@ -97,6 +100,7 @@ export function ColumnsStep({flow}) {
             )}
           />
         </RowGroup>
+        <DefaultValueGroup flow={flow} />
         <RowGroup title="Columns">{result.columns.map(renderColumn)}</RowGroup>
       </ScrollBody>
       {openIndex !== null && (

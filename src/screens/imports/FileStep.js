@@ -45,7 +45,12 @@ export function FileStep({flow, collection, definition}) {
         />
         <RowGroup
           title="Columns"
-          footnote="Your headings can differ. You match them in the next step.">
+          footnote={[
+            'Your headings can differ. You match them in the next step.',
+            definition.columnsNote,
+          ]
+            .filter(Boolean)
+            .join(' ')}>
           <ColumnsRow
             title="Required"
             columnsText={describeColumns(definition.requiredColumns, true)}

@@ -44,7 +44,12 @@ export function useImportFlow(collection) {
     }
     const firstResult = await checkFile(pickedFile, {});
     const mapping = firstResult.columns.map(column => column.field);
-    setState({step: 'columns', file: pickedFile, options: {mapping}, result: firstResult});
+    setState({
+      step: 'columns',
+      file: pickedFile,
+      options: {mapping, defaults: {}},
+      result: firstResult,
+    });
   }
 
   async function reviewFile(newOptions) {
@@ -83,7 +88,11 @@ export function useImportFlow(collection) {
     changeOptions: changes => updateState({options: {...options, ...changes}, isEdited: true}),
     // The answers were about the columns as they were mapped.
     returnToColumns: () =>
-      updateState({step: 'columns', options: {mapping: options.mapping}, errorMessage: null}),
+      updateState({
+        step: 'columns',
+        options: {mapping: options.mapping, defaults: options.defaults},
+        errorMessage: null,
+      }),
     pickFile: () => runStep(pickFile),
     reviewFile: changes => runStep(() => reviewFile({...options, ...changes})),
     saveRows: () => runStep(saveRows),

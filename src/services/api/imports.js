@@ -5,7 +5,7 @@ import {useTenantApi} from './hooks/useTenantApi';
 /**
  * @typedef {import('./schema').components['schemas']['ImportResult']} ImportResult
  * @typedef {import('./schema').components['schemas']['ImportProgress']} ImportProgress
- * @typedef {{mapping?: (string | null)[], dateOrder?: string, decimalSeparator?: string, duplicates?: string}} ImportOptions
+ * @typedef {{mapping?: (string | null)[], defaults?: Record<string, string>, dateOrder?: string, decimalSeparator?: string, duplicates?: string}} ImportOptions
  */
 
 export const MAX_IMPORT_BYTES = 10 * 1024 * 1024;
@@ -15,8 +15,12 @@ export function useImportWrites(collection) {
   const {sendRequest} = useTenantApi();
   const sendWrite = useOnlineWrite();
 
-  function buildRequest(file, {mapping, ...options}) {
-    const body = {...options, mapping: mapping && JSON.stringify(mapping)};
+  function buildRequest(file, {mapping, defaults, ...options}) {
+    const body = {
+      ...options,
+      mapping: mapping && JSON.stringify(mapping),
+      defaults: defaults && JSON.stringify(defaults),
+    };
     return {method: 'post', path: `/imports/${collection}`, file, body};
   }
 

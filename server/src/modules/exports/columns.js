@@ -12,6 +12,7 @@ import {IMPORTABLE_COLUMNS} from './importableColumns.js';
  * @property {string} [nameField] The field that holds the name of an "employee".
  * @property {string[]} [aliases] Other headings that an import recognises.
  * @property {boolean} [isRequired]
+ * @property {boolean} [acceptsDefault] Whether an import may give one text for all rows in place of a column.
  * @property {unknown} [defaultValue] What an import stores for an empty cell.
  * @property {(value: unknown) => {code: string, detail: string} | undefined} [findProblem] A rule that the create schema lacks.
  * @property {boolean} [isExportOnly]

@@ -225,14 +225,15 @@ const ledger = [
     label: 'Account',
     type: 'text',
     isRequired: true,
+    acceptsDefault: true,
     aliases: ['account name', 'bank account'],
   },
-  {field: 'category', label: 'Category', type: 'text', isRequired: true},
+  {field: 'category', label: 'Category', type: 'text', isRequired: true, acceptsDefault: true},
   {
     field: 'memo',
     label: 'Memo',
     type: 'text',
-    aliases: ['description', 'details', 'note', 'notes'],
+    aliases: ['description', 'transaction description', 'details', 'note', 'notes'],
   },
 ];
 

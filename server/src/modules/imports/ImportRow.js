@@ -8,17 +8,18 @@ export class ImportRow {
   /** @type {{field: string | null, code: string, detail: string}[]} */
   problems = [];
 
-  /** `mapping` holds the field of each of `cells`. */
-  constructor({number, cells, formulaErrors}, mapping) {
+  /** `mapping` holds the field of each of `cells`, and `defaults` the text of fields without a column. */
+  constructor({number, cells, formulaErrors}, mapping, defaults) {
     this.number = number;
     this.cells = cells;
     this.formulaErrors = formulaErrors;
     this.mapping = mapping;
+    this.defaults = defaults;
   }
 
-  /** Returns "" for an empty cell and for a field that no column is mapped to. */
+  /** Returns "" for an empty cell and for a field that has neither a column nor a default. */
   getCell(field) {
-    return this.cells[this.mapping.indexOf(field)] ?? '';
+    return this.cells[this.mapping.indexOf(field)] ?? this.defaults[field] ?? '';
   }
 
   hasFormulaError(field) {

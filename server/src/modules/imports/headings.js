@@ -9,7 +9,7 @@ export function buildWordKey(text) {
 }
 
 /** The keys that a heading may stand for: itself, and itself without a unit such as "(GBP)". */
-function listHeadingKeys(heading) {
+export function listHeadingKeys(heading) {
   return [buildWordKey(heading), buildWordKey(String(heading).replace(/\([^()]*\)/, ''))];
 }
 

@@ -12,6 +12,7 @@ import {employeeImporter} from './employeeImporter.js';
 import {enqueueRecords} from './enqueueRecords.js';
 import {leadImporter} from './leadImporter.js';
 import {listEmployees, resolvePeople} from './people.js';
+import {convertStatementColumns} from './statementColumns.js';
 import {checkUniqueField, resolveLabels} from './storedRecords.js';
 
 /**
@@ -21,6 +22,7 @@ import {checkUniqueField, resolveLabels} from './storedRecords.js';
  * @property {string[]} identityFields A row that equals a stored record in these is a duplicate.
  * @property {string[]} changes The collections that an import changes.
  * @property {boolean} [needsFullScope]
+ * @property {(sheet: object) => object} [convertSheet] Rewrites columns before they are matched.
  * @property {(transaction: object, rows: object[]) => Promise<void>} [checkRows] Resolves
  *   references and applies the rules that the schema does not state.
  * @property {(rows: object[]) => object[]} [sortRows] Returns the order of insertion.
@@ -79,6 +81,7 @@ const ledgerImporter = {
   schema: ledgerEntryCreateSchema,
   identityFields: ['date', 'kind', 'amount', 'account', 'category', 'memo'],
   changes: ['ledger'],
+  convertSheet: convertStatementColumns,
   checkRows: (transaction, rows) =>
     forEachInBatches(rows, row =>
       row.applyRule(() => parsePositiveAmount(row.values.amount, transaction.member.tenant)),

@@ -21,10 +21,20 @@ function assertValidMapping(mapping, headings, columns) {
   }
 }
 
-function listMappingProblems(member, mapping, columns) {
+function assertValidDefaults(defaults, mapping, columns) {
+  for (const field of Object.keys(defaults)) {
+    const acceptsDefault = columns.some(column => column.field === field && column.acceptsDefault);
+    if (!acceptsDefault || mapping.includes(field)) {
+      const detail = `defaults names "${field}", which has a column or accepts no default`;
+      throw new InvalidFieldError('defaults', 'invalid_mapping', detail);
+    }
+  }
+}
+
+function listMappingProblems(member, filledFields, columns) {
   return columns.flatMap(column => {
     const {field, isRequired, importPermission} = column;
-    if (!mapping.includes(field)) {
+    if (!filledFields.includes(field)) {
       return isRequired
         ? [{field, code: 'column_required', detail: `no column is mapped to ${field}`}]
         : [];
@@ -107,9 +117,13 @@ export async function planImport(transaction, importer, {sheet, columns, options
   const {member} = transaction;
   const mapping = options.mapping ?? suggestMapping(sheet.headings, columns);
   assertValidMapping(mapping, sheet.headings, columns);
-  const mappingProblems = listMappingProblems(member, mapping, columns);
+  const {defaults = {}} = options;
+  assertValidDefaults(defaults, mapping, columns);
+  const filledFields = [...mapping, ...Object.keys(defaults)];
+  const mappingProblems = listMappingProblems(member, filledFields, columns);
   const plan = {
     mapping,
+    filledFields,
     mappingProblems,
     questions: [],
     duplicateRows: [],
@@ -120,7 +134,7 @@ export async function planImport(transaction, importer, {sheet, columns, options
     return plan;
   }
 
-  const rows = sheet.rows.map(row => new ImportRow(row, mapping));
+  const rows = sheet.rows.map(row => new ImportRow(row, mapping, defaults));
   const questions = await parseColumns(rows, columns, {member, answers: options});
   if (questions.length > 0) {
     return {...plan, questions};

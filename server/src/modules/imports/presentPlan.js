@@ -10,9 +10,17 @@ function shortenText(cell) {
 }
 
 function presentField(member, column) {
-  const {field, label, type, isRequired = false, choices = {}} = column;
+  const {field, label, type, isRequired = false, acceptsDefault = false, choices = {}} = column;
   const isPermitted = isColumnPermitted(member, column, 'import');
-  return {field, label, type, isRequired, isPermitted, choiceLabels: Object.values(choices)};
+  return {
+    field,
+    label,
+    type,
+    isRequired,
+    acceptsDefault,
+    isPermitted,
+    choiceLabels: Object.values(choices),
+  };
 }
 
 function findSample(rows, columnIndex) {
@@ -30,10 +38,10 @@ function presentValue(row, {field, type, choices}) {
 
 /** Returns `importResultSchema` without `isImported`. */
 export function presentPlan(member, plan, {sheet, columns}) {
-  const {mapping, mappingProblems, questions, duplicateRows, newRows} = plan;
+  const {mapping, filledFields, mappingProblems, questions, duplicateRows, newRows} = plan;
   const headings = sheet.headings.map(shortenText);
   const getHeading = field => (field && headings[mapping.indexOf(field)]) ?? null;
-  const mappedColumns = columns.filter(column => mapping.includes(column.field));
+  const filledColumns = columns.filter(column => filledFields.includes(column.field));
   const problems = [
     ...mappingProblems.map(problem => ({problem})),
     ...newRows.flatMap(row => row.problems.map(problem => ({problem, row}))),
@@ -63,7 +71,7 @@ export function presentPlan(member, plan, {sheet, columns}) {
     preview: newRows.slice(0, PREVIEW_ROW_COUNT).map(row => ({
       row: row.number,
       values: Object.fromEntries(
-        mappedColumns.map(column => [column.field, presentValue(row, column)]),
+        filledColumns.map(column => [column.field, presentValue(row, column)]),
       ),
     })),
   };

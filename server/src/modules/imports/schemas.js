@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {booleanFilterSchema} from '../../http/schemas.js';
+import {booleanFilterSchema, createTextSchema} from '../../http/schemas.js';
 import {MAX_COLUMN_COUNT} from './limits.js';
 
 function parseJson(text) {
@@ -24,6 +24,11 @@ export const importOptionsSchema = z
       .describe(
         'A JSON array with a field or null for each column. By default the suggested mapping.',
       ),
+    defaults: z
+      .string()
+      .transform(parseJson)
+      .pipe(z.record(z.string(), createTextSchema(100).min(1)))
+      .describe('A JSON object with the text, by field, for fields that have no column.'),
     dateOrder: z
       .enum(['dayFirst', 'monthFirst'])
       .describe('How to read a date such as 03/04/2026.'),
@@ -48,6 +53,7 @@ export const importResultSchema = z
         label: z.string(),
         type: z.string(),
         isRequired: z.boolean(),
+        acceptsDefault: z.boolean(),
         isPermitted: z.boolean(),
         choiceLabels: z.array(z.string()),
       }),
