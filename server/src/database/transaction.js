@@ -21,6 +21,7 @@ class Transaction {
   rollbackCallbacks = [];
   #client;
   #enqueuedResult;
+  #hasEnded = false;
   /** Overrides the pool's `query_timeout` when it is set. */
   #queryTimeoutMs;
 
@@ -31,6 +32,9 @@ class Transaction {
 
   /** Resolves after the enqueued statements, and rejects with the first error among them all. */
   async #sendStatement({text, values}, {isPrepared = true} = {}) {
+    if (this.#hasEnded) {
+      throw new Error('the transaction has ended, and its connection may serve another request');
+    }
     const [, result] = await Promise.all([
       this.#enqueuedResult,
       this.#client.query({
@@ -94,6 +98,11 @@ class Transaction {
     }
   }
 
+  /** Refuses later statements, such as those of a branch that outlives a failed `Promise.all`. */
+  detachClient() {
+    this.#hasEnded = true;
+  }
+
   /** Registers an effect outside the database that must happen only if the transaction commits. */
   afterCommit(callback) {
     this.commitCallbacks.push(callback);
@@ -125,8 +134,10 @@ export async function runTransaction(pool, work, {isReadOnly = false} = {}) {
     } else {
       await transaction.commit();
     }
+    transaction.detachClient();
     client.release();
   } catch (error) {
+    transaction.detachClient();
     // Passing the rollback's own error to release() discards the broken connection.
     await client.query('rollback').then(() => client.release(), client.release);
     // A COMMIT whose answer was lost may have taken effect.

@@ -211,3 +211,9 @@ describe('stopServer', () => {
     expect(await update).toMatchObject({status: 200, body: {priority: 'high'}});
   });
 });
+
+test('an ended transaction refuses a statement', async () => {
+  const transaction = await runTransaction(server.dependencies.pool, started => started);
+
+  await expect(transaction.execute({text: 'select 1'})).rejects.toThrow('has ended');
+});

@@ -7,21 +7,17 @@ function runInBackground({pool, logger}, {text, values}) {
     .catch(error => logger.warn({reason: error.message}, 'table maintenance for an import failed'));
 }
 
-/**
- * A trigram index collects new entries in a pending list, which every search scans. Returns a
- * function that starts to merge the lists of `table` on another connection, unless it still does.
- */
-export function createSearchIndexMerger(dependencies, table) {
-  const statement = sql`
-    select gin_clean_pending_list(indexrelid)
-    from pg_index where indrelid = ${table.name}::regclass and pg_get_indexdef(indexrelid) like '% USING gin %'`;
-  let runningMerge;
-  return function startMerge() {
-    runningMerge ??= runInBackground(dependencies, statement).then(() => (runningMerge = null));
-  };
+/** A trigram index collects new entries in a pending list, which every search scans until it is merged. */
+export function mergeSearchIndexes(dependencies, table) {
+  return runInBackground(
+    dependencies,
+    sql`
+      select gin_clean_pending_list(indexrelid)
+      from pg_index where indrelid = ${table.name}::regclass and pg_get_indexdef(indexrelid) like '% USING gin %'`,
+  );
 }
 
 /** Until autovacuum notices a large import, the planner takes the tenant for a small one. */
 export function refreshStatistics(dependencies, table) {
-  runInBackground(dependencies, sql`analyze (skip_locked) ${raw(table.name)}`);
+  return runInBackground(dependencies, sql`analyze (skip_locked) ${raw(table.name)}`);
 }
