@@ -1,6 +1,7 @@
 export * from './ActionButton';
 export * from './ActionRow';
 export * from './AppText';
+export * from './AssigneeRow';
 export * from './BrandMark';
 export * from './ButtonRow';
 export * from './CheckControl';
@@ -97,5 +98,6 @@ export * from './sheets/MemberSheet';
 export * from './sheets/OptionRow';
 export * from './sheets/OverflowMenu';
 export * from './sheets/PersonHeading';
+export * from './sheets/RescheduleSheet';
 export * from './sheets/SearchSheet';
 export * from './sheets/SignOutSheet';

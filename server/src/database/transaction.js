@@ -32,9 +32,6 @@ class Transaction {
 
   /** Resolves after the enqueued statements, and rejects with the first error among them all. */
   async #sendStatement({text, values}, {isPrepared = true} = {}) {
-    if (this.#hasEnded) {
-      throw new Error('the transaction has ended, and its connection may serve another request');
-    }
     const [, result] = await Promise.all([
       this.#enqueuedResult,
       this.#client.query({
@@ -47,7 +44,14 @@ class Transaction {
     return result;
   }
 
+  #assertNotEnded() {
+    if (this.#hasEnded) {
+      throw new Error('the transaction has ended, and its connection may serve another request');
+    }
+  }
+
   async #runStatement(statement, options) {
+    this.#assertNotEnded();
     try {
       return await this.#sendStatement(statement, options);
     } catch (error) {
@@ -57,6 +61,7 @@ class Transaction {
 
   /** Sends `statement` in the round trip of the next one, which throws its error. */
   enqueue(statement) {
+    this.#assertNotEnded();
     this.#enqueuedResult = this.#sendStatement(statement);
     this.#enqueuedResult.catch(() => {});
   }

@@ -2,11 +2,12 @@ import {useState} from 'react';
 import {
   ActionButton,
   ContactButtons,
-  CustomerValueRow,
   CustomValueGroup,
+  CustomerValueRow,
   IdentityHeader,
   MemberName,
   PendingNote,
+  RescheduleSheet,
   RowGroup,
   StatusIndicator,
   ToneBadge,
@@ -18,7 +19,6 @@ import {isLeadOpen} from '../../services/api/leadRules';
 import {useLeadWrites} from '../../services/api/leads';
 import {formatAmount} from '../../utils/amounts';
 import {notifyError} from '../../utils/notifications';
-import {RescheduleSheet} from '../tasks/RescheduleSheet';
 import {DuplicateHint} from './DuplicateHint';
 import {getFollowUpBadge} from './getFollowUpBadge';
 import {LeadNoteSheet} from './LeadNoteSheet';

@@ -11,9 +11,9 @@ import {
 } from '../../components';
 import {PROJECT_STATUSES} from '../../config/projectStatuses';
 import {useTenant} from '../../context/TenantContext';
+import {useViewFilters} from '../../hooks/useViewFilters';
 import {useProjectsQuery} from '../../services/api/projects';
 import {listOptions} from '../../utils/options';
-import {useViewFilters} from '../tasks/useViewFilters';
 import {ProjectListRow} from './ProjectListRow';
 
 const isDone = status => status === 'done';

@@ -3,11 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import {
   AppText,
   ChoiceSheet,
-  CustomerValueRow,
   CustomValueGroup,
+  CustomerValueRow,
   DueValueRow,
   InitialsAvatar,
   PendingNote,
+  RescheduleSheet,
   RowGroup,
   StatusIndicator,
   TextBlock,
@@ -20,7 +21,6 @@ import {useProjectWrites} from '../../services/api/projects';
 import {SPACING} from '../../theme';
 import {notifyError} from '../../utils/notifications';
 import {listOptions} from '../../utils/options';
-import {RescheduleSheet} from '../tasks/RescheduleSheet';
 import {ProjectMembersSheet} from './ProjectMembersSheet';
 import {ProgressCard} from './ProjectProgress';
 

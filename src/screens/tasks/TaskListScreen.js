@@ -11,10 +11,10 @@ import {
   WriteButton,
 } from '../../components';
 import {useTenant} from '../../context/TenantContext';
+import {useViewFilters} from '../../hooks/useViewFilters';
 import {useTasksQuery} from '../../services/api/tasks';
 import {listOptions} from '../../utils/options';
 import {TaskListRow} from './TaskListRow';
-import {useViewFilters} from './useViewFilters';
 
 const VIEWS = {
   own: {label: 'My tasks', emptyTitle: 'Nothing assigned to you', conflicts: {assigneeId: Boolean}},

@@ -1,8 +1,10 @@
 import {useState} from 'react';
 import {
+  AssigneeRow,
   ChoiceSheet,
   DueValueRow,
   ProjectValueRow,
+  RescheduleSheet,
   RowGroup,
   StatusIndicator,
   ToneBadge,
@@ -14,8 +16,6 @@ import {useTenant} from '../../context/TenantContext';
 import {useTaskWrites} from '../../services/api/tasks';
 import {notifyError} from '../../utils/notifications';
 import {listOptions} from '../../utils/options';
-import {AssigneeRow} from './AssigneeRow';
-import {RescheduleSheet} from './RescheduleSheet';
 
 const CHOICE_SHEETS = {
   status: {title: 'Status', options: listOptions(TASK_STATUSES)},

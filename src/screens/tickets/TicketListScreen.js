@@ -13,9 +13,9 @@ import {
 } from '../../components';
 import {TICKET_STATUSES} from '../../config/ticketStatuses';
 import {useTenant} from '../../context/TenantContext';
+import {useViewFilters} from '../../hooks/useViewFilters';
 import {useTicketsQuery} from '../../services/api/tickets';
 import {listOptions} from '../../utils/options';
-import {useViewFilters} from '../tasks/useViewFilters';
 import {TicketRow} from './TicketRow';
 
 const isFinished = status => ['resolved', 'closed'].includes(status);

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {
+  AssigneeRow,
   ChoiceSheet,
   ConfirmSheet,
   CustomerValueRow,
@@ -15,7 +16,6 @@ import {useTicketWrites} from '../../services/api/tickets';
 import {formatInstant} from '../../utils/dates';
 import {notifyError} from '../../utils/notifications';
 import {listOptions} from '../../utils/options';
-import {AssigneeRow} from '../tasks/AssigneeRow';
 
 /** The ticket's status, assignee and priority, each changed in place when `isEditable`. */
 export function TicketProperties({ticket, isEditable}) {

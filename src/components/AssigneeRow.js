@@ -1,8 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {ConfirmSheet, MemberName, MemberSheet, ValueRow} from '../../components';
-import {useReassignment} from '../../hooks/useReassignment';
-import {notifyError, notifyWriteOutcome} from '../../utils/notifications';
+import {useReassignment} from '../hooks/useReassignment';
+import {notifyError, notifyWriteOutcome} from '../utils/notifications';
+import {ConfirmSheet} from './sheets/ConfirmSheet';
+import {MemberName} from './MemberName';
+import {MemberSheet} from './sheets/MemberSheet';
+import {ValueRow} from './ValueRow';
 
 const RECORD_LABELS = {tasks: 'Task', tickets: 'Ticket'};
 

@@ -1,7 +1,12 @@
 import {useForm, useWatch} from 'react-hook-form';
-import {ActionButton, AppText, BottomSheet, DateField, ListRow, RowGroup} from '../../components';
 import {useTenant} from '../../context/TenantContext';
 import {formatCalendarDate, shiftDate} from '../../utils/dates';
+import {ActionButton} from '../ActionButton';
+import {AppText} from '../AppText';
+import {BottomSheet} from './BottomSheet';
+import {DateField} from '../forms/DateField';
+import {ListRow} from '../ListRow';
+import {RowGroup} from '../RowGroup';
 
 const DAY_OFFSETS = {Today: 0, Tomorrow: 1, 'In a week': 7};
 

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useListFilters} from '../../hooks/useListFilters';
+import {useListFilters} from './useListFilters';
 
 /**
  * `useListFilters` for a list with tabs, which keeps the tab and the filters from contradicting each
