@@ -103,9 +103,15 @@ language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   omitted_columns text[] := array['tenant_id', 'id', 'created_at', 'updated_at'] || tg_argv;
   subject_column text := app.get_audit_subject_column(tg_table_name);
+  -- The columns' defaults would read these again for each row.
+  request_time timestamptz := app.get_current_time();
+  request_user_id text := app.get_user_id();
 begin
-  insert into audit_records (tenant_id, table_name, record_id, action, new_values, subject_id, employee_id, record_name)
-  select coalesce(new_row ->> 'tenant_id', new_row ->> 'id')::uuid, tg_table_name, (new_row ->> 'id')::uuid,
+  insert into audit_records (
+    at, actor_id, tenant_id, table_name, record_id, action, new_values, subject_id, employee_id, record_name
+  )
+  select request_time, request_user_id,
+    coalesce(new_row ->> 'tenant_id', new_row ->> 'id')::uuid, tg_table_name, (new_row ->> 'id')::uuid,
     'insert', new_row - omitted_columns,
     (new_row ->> subject_column)::uuid, (new_row ->> 'employee_id')::uuid, app.get_audit_record_name(new_row)
   -- OFFSET keeps the conversion from being repeated for each use of new_row.

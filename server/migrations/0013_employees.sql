@@ -28,11 +28,12 @@ create index on employees (tenant_id, department, full_name, id);
 create index on employees using gin (tenant_id, search_text gin_trgm_ops);
 
 -- The status on the tenant's date `today`. The last day overrides the stored status, except on that day.
+-- It reads `today` once, because PostgreSQL inlines no function that repeats a sub-select argument.
 create function app.get_employee_status(status text, termination_date date, today date) returns text
 language sql immutable parallel safe
-return case
-  when termination_date < today then 'terminated'
-  when termination_date > today and status = 'terminated' then 'active'
+return case sign(termination_date - today)
+  when -1 then 'terminated'
+  when 1 then case status when 'terminated' then 'active' else status end
   else status
 end;
 

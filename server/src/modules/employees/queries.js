@@ -52,7 +52,8 @@ export const employeeTable = {
 export function buildEmployeeConditions({status, ...filters}) {
   return [
     ...buildFilterConditions(employeeTable, filters),
-    status && sql`${employeeStatus} = ${status}`,
+    // The planner expects an expression's value in few rows and would sort them all. COALESCE hides it.
+    status && sql`coalesce(${employeeStatus} = ${status}, false)`,
   ].filter(Boolean);
 }
 

@@ -4,6 +4,7 @@ import {reportProgress} from './progress.js';
 import {mergeSearchIndexes, refreshStatistics} from './tableMaintenance.js';
 
 const LARGE_IMPORT_ROW_COUNT = 1000;
+const MERGE_INTERVAL_ROW_COUNT = 10_000;
 
 /** One statement for each batch keeps every statement far below the statement timeout. */
 export async function insertRows(transaction, importer, rows, dependencies) {
@@ -24,7 +25,7 @@ export async function insertRows(transaction, importer, rows, dependencies) {
         batch.map(row => row.values),
       ),
     ]);
-    if (savedRowCount > 0) {
+    if (savedRowCount > 0 && savedRowCount % MERGE_INTERVAL_ROW_COUNT === 0) {
       runningMerge ??= mergeSearchIndexes(dependencies, table).then(() => (runningMerge = null));
     }
     savedRowCount += batch.length;
