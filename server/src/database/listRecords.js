@@ -2,6 +2,7 @@ import sql, {join, raw} from 'sql-template-tag';
 import {getScope} from '../permissions.js';
 import {toColumnName} from './columnNames.js';
 import {buildPage, decodeCursor} from './cursor.js';
+import {JsonPage} from './JsonPage.js';
 import {buildAccessCondition} from './scope.js';
 import {buildSearchCondition} from './search.js';
 
@@ -33,10 +34,11 @@ function buildCursorCondition(orderColumns, direction, cursor) {
 }
 
 /**
- * Returns one keyset page as `{items, nextCursor}`.
- * @param {{limit: number, cursor?: string, search?: string, order: import('./orders.js').Order, conditions?: object[], isPrepared?: boolean}} options
+ * @typedef {{limit: number, cursor?: string, search?: string, order: import('./orders.js').Order, conditions?: object[], isPrepared?: boolean}} PageOptions
  */
-export async function listRecords(
+
+/** The statement selects one row more than the page holds. */
+async function buildPageQuery(
   transaction,
   table,
   {
@@ -64,7 +66,34 @@ export async function listRecords(
     where ${join(allConditions, ' and ')}
     order by ${raw(orderColumns.map(column => `${column} ${order.direction}`).join(', '))}
     limit ${rowLimit}`;
-  const rows = await transaction.queryRows(statement, {isPrepared});
+  return {statement, isPrepared};
+}
 
-  return buildPage(rows, limit, order.getCursorValues);
+/**
+ * Returns one keyset page as `{items, nextCursor}`.
+ * @param {PageOptions} options
+ */
+export async function listRecords(transaction, table, options) {
+  const {statement, isPrepared} = await buildPageQuery(transaction, table, options);
+  const rows = await transaction.queryRows(statement, {isPrepared});
+  return buildPage(rows, options.limit, options.order.getCursorValues);
+}
+
+/**
+ * `listRecords` for a route that returns the records unchanged. PostgreSQL serialises them, so
+ * `table.columns` must select each amount and instant as text.
+ * @param {PageOptions} options
+ */
+export async function listRecordsAsJson(transaction, table, options) {
+  const {statement, isPrepared} = await buildPageQuery(transaction, table, options);
+  const rows = await transaction.queryRows(
+    sql`select row_to_json(record)::text as json from (${statement}) as record`,
+    {isPrepared},
+  );
+  const {items, nextCursor} = buildPage(
+    rows.map(row => row.json),
+    options.limit,
+    json => options.order.getCursorValues(JSON.parse(json)),
+  );
+  return new JsonPage(items, nextCursor);
 }

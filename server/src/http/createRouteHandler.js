@@ -2,6 +2,7 @@ import {rm} from 'node:fs/promises';
 import {pipeline} from 'node:stream/promises';
 import {beginMemberRequest, beginUserRequest} from '../database/beginRequest.js';
 import {translateCursorError} from '../database/cursor.js';
+import {JsonPage} from '../database/JsonPage.js';
 import {runTransaction} from '../database/transaction.js';
 import {ConstraintViolationError} from '../errors.js';
 import {assertPermission, assertPlanAllowsWrites} from '../permissions.js';
@@ -33,6 +34,8 @@ async function sendResult(route, response, result) {
   if (route.download) {
     response.attachment(result.fileName).type(result.contentType);
     await pipeline(result.stream, response);
+  } else if (result instanceof JsonPage) {
+    response.type('json').send(result.json);
   } else if (route.response) {
     response.json(result);
   } else {

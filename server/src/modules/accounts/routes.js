@@ -1,4 +1,4 @@
-import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
+import {buildFilterConditions, listRecordsAsJson} from '../../database/listRecords.js';
 import {BY_NAME} from '../../database/orders.js';
 import {deleteRecord, getRecord, insertRecord, updateRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
@@ -24,7 +24,7 @@ const listAccountsRoute = defineRoute({
   response: createPageSchema(accountSchema),
   handler({transaction, query: {limit, cursor, search, ...filters}}) {
     const conditions = buildFilterConditions(accountTable, filters);
-    return listRecords(transaction, accountTable, {
+    return listRecordsAsJson(transaction, accountTable, {
       limit,
       cursor,
       search,

@@ -1,5 +1,5 @@
 import {buildLabelConditions, listLabels} from '../../database/labels.js';
-import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
+import {buildFilterConditions, listRecordsAsJson} from '../../database/listRecords.js';
 import {BY_NAME} from '../../database/orders.js';
 import {deleteRecord, getRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
@@ -31,7 +31,7 @@ const listAssetsRoute = defineRoute({
       ...buildFilterConditions(assetTable, filters),
       ...buildLabelConditions(assetTable, {tag, category}),
     ];
-    return listRecords(transaction, assetTable, {
+    return listRecordsAsJson(transaction, assetTable, {
       limit,
       cursor,
       search,

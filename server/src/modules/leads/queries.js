@@ -12,7 +12,8 @@ export const leadTable = {
   name: 'leads',
   module: 'leads',
   columns: sql`
-    ${selectFields('leads', ['id', 'tenantId', 'name', 'company', 'email', 'phone', 'source', 'status', 'value', 'followUpDate', 'ownerId', 'convertedAccountId', 'createdBy', 'customFields', 'createdAt', 'updatedAt'])},
+    ${selectFields('leads', ['id', 'tenantId', 'name', 'company', 'email', 'phone', 'source', 'status', 'followUpDate', 'ownerId', 'convertedAccountId', 'createdBy', 'customFields', 'createdAt', 'updatedAt'])},
+    leads.value::text,
     case when leads.converted_account_id is not null
       then ${selectDirectoryName('account_directory', 'leads.converted_account_id')}
     end as "convertedAccountName"`,

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
+import {buildFilterConditions, listRecords, listRecordsAsJson} from '../../database/listRecords.js';
 import {HIGHEST_SEQUENCE_FIRST, NEWEST_FIRST} from '../../database/orders.js';
 import {deleteRecord, getRecord, insertRecord, lockRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
@@ -39,7 +39,7 @@ const listLeadsRoute = defineRoute({
   response: createPageSchema(leadSchema),
   handler({transaction, member, query: {limit, cursor, search, ...filters}}) {
     const conditions = buildLeadConditions(member, filters);
-    return listRecords(transaction, leadTable, {
+    return listRecordsAsJson(transaction, leadTable, {
       limit,
       cursor,
       search,

@@ -6,20 +6,21 @@ import {selectFields} from '../../database/records.js';
 export const ledgerTable = {
   name: 'ledger_entries',
   module: 'ledger',
-  columns: selectFields('ledger_entries', [
-    'id',
-    'tenantId',
-    'kind',
-    'amount',
-    'account',
-    'category',
-    'date',
-    'memo',
-    'payrollRunId',
-    'createdBy',
-    'createdAt',
-    'updatedAt',
-  ]),
+  columns: sql`
+    ${selectFields('ledger_entries', [
+      'id',
+      'tenantId',
+      'kind',
+      'account',
+      'category',
+      'date',
+      'memo',
+      'payrollRunId',
+      'createdBy',
+      'createdAt',
+      'updatedAt',
+    ])},
+    ledger_entries.amount::text`,
 };
 
 export const ENTRIES_BY_DATE = {

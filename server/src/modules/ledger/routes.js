@@ -1,4 +1,4 @@
-import {listRecords} from '../../database/listRecords.js';
+import {listRecordsAsJson} from '../../database/listRecords.js';
 import {deleteRecord, getRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
@@ -25,7 +25,7 @@ const listLedgerEntriesRoute = defineRoute({
   query: ledgerListQuerySchema,
   response: createPageSchema(ledgerEntrySchema),
   handler({transaction, query: {limit, cursor, search, ...filters}}) {
-    return listRecords(transaction, ledgerTable, {
+    return listRecordsAsJson(transaction, ledgerTable, {
       limit,
       cursor,
       search,

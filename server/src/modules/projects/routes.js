@@ -1,4 +1,4 @@
-import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
+import {buildFilterConditions, listRecordsAsJson} from '../../database/listRecords.js';
 import {NEWEST_FIRST} from '../../database/orders.js';
 import {deleteRecord, getRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
@@ -28,7 +28,7 @@ const listProjectsRoute = defineRoute({
     if (memberId) {
       conditions.push(buildProjectMemberCondition(memberId));
     }
-    return listRecords(transaction, projectTable, {
+    return listRecordsAsJson(transaction, projectTable, {
       limit,
       cursor,
       search,

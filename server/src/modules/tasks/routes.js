@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
+import {buildFilterConditions, listRecordsAsJson} from '../../database/listRecords.js';
 import {deleteRecord, getRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
@@ -25,7 +25,7 @@ const listTasksRoute = defineRoute({
       const overdueCondition = buildOverdueCondition(member);
       conditions.push(isOverdue ? overdueCondition : sql`not (${overdueCondition})`);
     }
-    return listRecords(transaction, taskTable, {
+    return listRecordsAsJson(transaction, taskTable, {
       limit,
       cursor,
       search,

@@ -1,4 +1,4 @@
-import {buildFilterConditions, listRecords} from '../../database/listRecords.js';
+import {buildFilterConditions, listRecordsAsJson} from '../../database/listRecords.js';
 import {deleteRecord, getRecord, insertRecord, lockRecord} from '../../database/records.js';
 import {defineRoute} from '../../http/defineRoute.js';
 import {createPageSchema} from '../../http/schemas.js';
@@ -26,7 +26,7 @@ const listTicketsRoute = defineRoute({
   response: createPageSchema(ticketListItemSchema),
   handler({transaction, query: {limit, cursor, search, ...filters}}) {
     const conditions = buildFilterConditions(ticketTable, filters);
-    return listRecords(transaction, ticketTable, {
+    return listRecordsAsJson(transaction, ticketTable, {
       limit,
       cursor,
       search,
