@@ -32,15 +32,15 @@ class Transaction {
 
   /** Resolves after the enqueued statements, and rejects with the first error among them all. */
   async #sendStatement({text, values}, {isPrepared = true} = {}) {
-    const [, result] = await Promise.all([
-      this.#enqueuedResult,
-      this.#client.query({
-        name: isPrepared ? getStatementName(text) : undefined,
-        text,
-        values,
-        query_timeout: this.#queryTimeoutMs,
-      }),
-    ]);
+    const result = this.#client.query({
+      name: isPrepared ? getStatementName(text) : undefined,
+      text,
+      values,
+      query_timeout: this.#queryTimeoutMs,
+    });
+    result.catch(() => {});
+    // In order, because an enqueued statement's error fails this one too, and both may arrive together.
+    await this.#enqueuedResult;
     return result;
   }
 

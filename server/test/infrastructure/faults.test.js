@@ -125,6 +125,17 @@ describe('a failed statement', () => {
 
     await expect(result).rejects.toThrow('division by zero');
   });
+
+  test('is reported instead of the refusals of the statements that follow it', async () => {
+    const result = runTransaction(server.dependencies.pool, transaction => {
+      transaction.enqueue({text: 'select 1 / 0'});
+      for (let index = 0; index < 100; index += 1) {
+        transaction.enqueue({text: 'select 1'});
+      }
+    });
+
+    await expect(result).rejects.toMatchObject({status: 422, message: 'division by zero'});
+  });
 });
 
 describe('a deletion that exceeds STATEMENT_TIMEOUT_MS', () => {
