@@ -9,10 +9,12 @@ export class ImportRow {
   problems = [];
 
   /** `mapping` holds the field of each of `cells`, and `defaults` the text of fields without a column. */
-  constructor({number, cells, formulaErrors}, mapping, defaults) {
-    this.number = number;
-    this.cells = cells;
-    this.formulaErrors = formulaErrors;
+  constructor(row, mapping, defaults) {
+    this.number = row.number;
+    this.cells = row.cells;
+    this.formulaErrors = row.formulaErrors;
+    this.convertedCellCount = row.convertedCellCount ?? 0;
+    this.conversionProblem = row.conversionProblem;
     this.mapping = mapping;
     this.defaults = defaults;
   }

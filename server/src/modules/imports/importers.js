@@ -12,7 +12,7 @@ import {employeeImporter} from './employeeImporter.js';
 import {enqueueRecords} from './enqueueRecords.js';
 import {leadImporter} from './leadImporter.js';
 import {listEmployees, resolvePeople} from './people.js';
-import {convertStatementColumns} from './statementColumns.js';
+import {convertStatementColumns, STATEMENT_HEADING_KEYS} from './statementColumns.js';
 import {checkUniqueField, resolveLabels} from './storedRecords.js';
 
 /**
@@ -22,7 +22,9 @@ import {checkUniqueField, resolveLabels} from './storedRecords.js';
  * @property {string[]} identityFields A row that equals a stored record in these is a duplicate.
  * @property {string[]} changes The collections that an import changes.
  * @property {boolean} [needsFullScope]
- * @property {(sheet: object) => object} [convertSheet] Rewrites columns before they are matched.
+ * @property {(sheet: object) => object} [convertSheet] Rewrites columns before they are matched. It may
+ *   give a row `convertedCellCount`, for the new cells at its start, and a `conversionProblem`.
+ * @property {string[]} [convertedHeadingKeys] The keys of the headings that only `convertSheet` knows.
  * @property {(transaction: object, rows: object[]) => Promise<void>} [checkRows] Resolves
  *   references and applies the rules that the schema does not state.
  * @property {(rows: object[]) => object[]} [sortRows] Returns the order of insertion.
@@ -82,6 +84,7 @@ const ledgerImporter = {
   identityFields: ['date', 'kind', 'amount', 'account', 'category', 'memo'],
   changes: ['ledger'],
   convertSheet: convertStatementColumns,
+  convertedHeadingKeys: STATEMENT_HEADING_KEYS,
   checkRows: (transaction, rows) =>
     forEachInBatches(rows, row =>
       row.applyRule(() => parsePositiveAmount(row.values.amount, transaction.member.tenant)),

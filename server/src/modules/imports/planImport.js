@@ -64,13 +64,13 @@ async function parseColumns(rows, columns, context) {
 }
 
 /** A row of sums would otherwise become a record named "Total". */
-function isTotalRow({cells, mapping}, columns) {
-  const labelIndex = cells.findIndex(cell => cell !== '');
+function isTotalRow({cells, mapping, convertedCellCount}, columns) {
+  const labelIndex = cells.findIndex((cell, index) => index >= convertedCellCount && cell !== '');
   const isFigure = field =>
     columns.some(column => column.field === field && ['amount', 'number'].includes(column.type));
   return (
     TOTAL_LABEL_PATTERN.test(cells[labelIndex]) &&
-    cells.length > labelIndex + 1 &&
+    (convertedCellCount > 0 || cells.length > labelIndex + 1) &&
     cells.every(
       (cell, index) =>
         index <= labelIndex || cell === '' || !mapping[index] || isFigure(mapping[index]),
@@ -81,6 +81,10 @@ function isTotalRow({cells, mapping}, columns) {
 function validateRow(row, schema, columns) {
   if (isTotalRow(row, columns)) {
     row.problems = [{field: null, code: 'total_row', detail: 'the row holds totals, not a record'}];
+    return;
+  }
+  if (row.conversionProblem) {
+    row.problems = [{field: null, ...row.conversionProblem}];
     return;
   }
   // An unquoted delimiter shifts the later cells into the wrong columns.

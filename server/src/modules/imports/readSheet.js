@@ -19,9 +19,10 @@ function translateWorkerError(error) {
  * Parses the file in a worker thread, which keeps the event loop free and bounds memory and time.
  * @returns {Promise<import('./parseSheet.js').Sheet>}
  */
-export async function readSheet(filePath, columns) {
+export async function readSheet(filePath, columns, otherHeadingKeys = []) {
+  const knownKeys = new Set([...columns.flatMap(listColumnKeys), ...otherHeadingKeys]);
   const worker = new Worker(WORKER_URL, {
-    workerData: {filePath, knownKeys: new Set(columns.flatMap(listColumnKeys))},
+    workerData: {filePath, knownKeys},
     resourceLimits: {maxOldGenerationSizeMb: WORKER_HEAP_MB},
   });
   try {

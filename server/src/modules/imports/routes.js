@@ -68,7 +68,7 @@ function defineImportRoute([collection, importer]) {
       const columns = (await listColumns(transaction, collection)).filter(
         column => !column.isExportOnly,
       );
-      const fileSheet = await readSheet(file.path, columns);
+      const fileSheet = await readSheet(file.path, columns, importer.convertedHeadingKeys);
       const sheet = importer.convertSheet?.(fileSheet) ?? fileSheet;
       const plan = await planImport(transaction, importer, {sheet, columns, options});
       const result = presentPlan(member, plan, {sheet, columns});

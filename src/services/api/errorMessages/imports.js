@@ -3,6 +3,7 @@ const FILE_HAS_CHANGED = 'Your records changed after this file was checked. Revi
 export const IMPORT_MESSAGES = {
   ambiguous_account: 'More than one customer has this name. Rename one of them first.',
   ambiguous_person: 'More than one person has this name. Use their e-mail address.',
+  balance_row: 'This looks like a balance, not a payment. Remove it from the file.',
   column_not_permitted: "Your role can't import this column.",
   column_required: 'Choose the column that holds this.',
   converted_lead: 'A converted lead needs both this status and its customer under “Converted to”.',
@@ -28,6 +29,7 @@ export const IMPORT_MESSAGES = {
   too_many_columns: "This file has more than 200 columns. Remove the ones you don't need.",
   too_many_rows: 'This file has more than 50,000 rows. Split it into smaller files.',
   total_row: 'This looks like a row of totals. Remove it from the file.',
+  two_amounts: 'This row has both money in and money out. Split it into two rows.',
   unknown_choice: "This isn't one of the choices.",
   unknown_person: 'Nobody with this name or e-mail address was found.',
   unmatched_quote: ({row}) => `Row ${row} has an unmatched quotation mark.`,
