@@ -8,15 +8,25 @@ const MAX_SHORT_MESSAGE_LENGTH = 50;
 
 let activeToast = null;
 
+/** The timer of a replaced toast may still end, and must not take the latest toast with it. */
+function handleToastHidden(toast) {
+  if (toast === activeToast) {
+    activeToast = null;
+  } else {
+    showActiveToast();
+  }
+}
+
 /** Shows the latest toast for the rest of its time, on whichever host is current. */
 export function showActiveToast() {
-  const visibilityTime = activeToast ? activeToast.expiryTime - Date.now() : 0;
+  const toast = activeToast;
+  const visibilityTime = toast ? toast.expiryTime - Date.now() : 0;
   if (visibilityTime > 0) {
     Toast.show({
-      ...activeToast.options,
+      ...toast.options,
       position: Keyboard.isVisible() ? 'top' : 'bottom',
       visibilityTime,
-      onHide: () => (activeToast = null),
+      onHide: () => handleToastHidden(toast),
     });
   }
 }

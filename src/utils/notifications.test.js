@@ -1,5 +1,5 @@
 import Toast from 'react-native-toast-message';
-import {notifySuccess} from './notifications';
+import {notifySuccess, showActiveToast} from './notifications';
 
 test.each([
   ['Role saved', 2500],
@@ -11,4 +11,18 @@ test.each([
   notifySuccess(message);
 
   expect(showToast).toHaveBeenLastCalledWith(expect.objectContaining({visibilityTime}));
+});
+
+test("keeps a toast when an earlier one's time ends on another host", () => {
+  jest.useFakeTimers();
+  const showToast = jest.spyOn(Toast, 'show').mockImplementation(() => {});
+  notifySuccess('Lead saved');
+  const [earlierToast] = showToast.mock.lastCall;
+  notifySuccess('Leave approved');
+
+  earlierToast.onHide();
+  showToast.mockClear();
+  showActiveToast();
+
+  expect(showToast).toHaveBeenCalledWith(expect.objectContaining({text1: 'Leave approved'}));
 });
